@@ -1,0 +1,32 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { IsoDate } from './dates';
+
+const integerFormat = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 0 });
+const poundsFormat = new Intl.NumberFormat('en-GB', { style: 'currency', currency: 'GBP' });
+
+/** `2027-01-28` → `28 Jan 2027` */
+export function formatDate(date: IsoDate): string {
+  return format(parseISO(date), 'd MMM yyyy');
+}
+
+/** `2027-01-28` → `28/01/2027`, the inverse of `parseUkDate`. */
+export function formatNumericDate(date: IsoDate): string {
+  return format(parseISO(date), 'dd/MM/yyyy');
+}
+
+/** `54200` → `54,200` */
+export function formatInteger(value: number): string {
+  return integerFormat.format(value);
+}
+
+/** `54200` → `54,200 miles` */
+export function formatMiles(miles: number): string {
+  return miles === 1 ? '1 mile' : `${formatInteger(miles)} miles`;
+}
+
+/** `999` → `£9.99` */
+export function formatPounds(amountGbpPence: number): string {
+  return poundsFormat.format(amountGbpPence / 100);
+}

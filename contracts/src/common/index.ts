@@ -1,0 +1,6 @@
+export * from './api';
+export * from './dates';
+export * from './fields';
+export * from './format';
+export * from './parseInput';
+export * from './units';

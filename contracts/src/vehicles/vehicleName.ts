@@ -1,0 +1,4 @@
+/** `Ford Fiesta`, or the make alone when the register holds no model. */
+export function getVehicleName(vehicle: { make: string; model: string }): string {
+  return `${vehicle.make} ${vehicle.model}`.trim();
+}
