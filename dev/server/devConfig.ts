@@ -1,0 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ServerConfig } from '@tickover/server/config';
+
+export function createDevConfig(databaseUrl: string): ServerConfig {
+  return {
+    databaseUrl,
+    databasePoolSize: 8,
+    publicUrl: 'http://localhost',
+    signInCodeSecret: randomUUID(),
+    // Every local caller has the same loopback address.
+    signInClientLimit: 100_000,
+    vehicleSyncConcurrency: 4,
+  };
+}

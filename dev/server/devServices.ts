@@ -1,0 +1,11 @@
+import type { ServerContext } from '@tickover/server/context';
+
+import type { FakeVehicleRegister } from './fakes/fakeVehicleRegister';
+import type { SmtpInbox } from './smtpInbox';
+
+/** What the /dev routes can inspect and control. */
+export interface DevServices {
+  context: ServerContext;
+  inbox: SmtpInbox;
+  vehicleRegister: FakeVehicleRegister;
+}

@@ -1,0 +1,85 @@
+import cors from '@fastify/cors';
+import { buildApp } from '@tickover/server/app';
+import { closeContext, createContext } from '@tickover/server/createContext';
+import { migrateDatabase } from '@tickover/server/database/migrate';
+import { startWorker } from '@tickover/server/jobs/startWorker';
+import { createLogger } from '@tickover/server/logger';
+import { systemClock, type Clock } from '@tickover/server/services/clock';
+import { createSmtpMailer } from '@tickover/server/services/smtpMailer';
+
+import { ensureDatabase, type DatabaseLocation } from './databases';
+import { createDevConfig } from './devConfig';
+import { FakeVehicleRegister } from './fakes/fakeVehicleRegister';
+import { registerDevRoutes } from './routes';
+import { loadSampleData } from './sampleData';
+import { TEST_LOGINS, type TestLogin } from './sampleData/account';
+import { startSmtpInbox, type ReceivedEmail } from './smtpInbox';
+
+export { dropDatabase } from './databases';
+
+export interface DevServerOptions extends DatabaseLocation {
+  /** 0 selects a free port. */
+  port: number;
+  host?: string;
+  withSampleData: boolean;
+  /** A pino level. `silent` also stops emails from being printed. */
+  logLevel?: string;
+  clock?: Clock;
+}
+
+export interface DevServer {
+  url: string;
+  testLogins: TestLogin[];
+  stop(): Promise<void>;
+}
+
+/** A sign-in email has its code in the subject. */
+function printEmail(email: ReceivedEmail): void {
+  console.log(`Email to ${email.recipients.join(', ')}: ${email.subject}`);
+}
+
+/** Runs the API, the worker and an SMTP inbox in this process, with a fake for each external service. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const { port, host = '127.0.0.1', withSampleData, logLevel = 'warn', clock = systemClock } = options;
+
+  const config = createDevConfig(await ensureDatabase(options));
+  const inbox = await startSmtpInbox(logLevel === 'silent' ? undefined : printEmail);
+  const vehicleRegister = new FakeVehicleRegister(clock);
+  const context = createContext({
+    config,
+    logger: createLogger(logLevel),
+    clock,
+    mailer: createSmtpMailer({ url: inbox.url, from: 'Tickover <hello@tickover.example>' }),
+    vehicleRegister,
+  });
+
+  const app = await buildApp(context, (rootApp) => {
+    // The browser preview is served from another port.
+    rootApp.register(cors, { origin: true, methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+    rootApp.register(async (scope) => registerDevRoutes(scope, { context, inbox, vehicleRegister }));
+  });
+
+  async function closeResources() {
+    await app.close();
+    await closeContext(context);
+    await inbox.stop();
+  }
+
+  try {
+    await migrateDatabase(context.database);
+    if (withSampleData) await loadSampleData(context);
+
+    await app.listen({ port, host });
+    config.publicUrl = `http://${host === '0.0.0.0' ? '127.0.0.1' : host}:${app.addresses()[0]?.port}`;
+    const worker = await startWorker(context);
+
+    return {
+      url: config.publicUrl,
+      testLogins: withSampleData ? Object.values(TEST_LOGINS) : [],
+      stop: () => worker.stop().finally(closeResources),
+    };
+  } catch (error) {
+    await closeResources();
+    throw error;
+  }
+}

@@ -1,0 +1,39 @@
+import helmet from '@fastify/helmet';
+import { fastify, type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import type { ServerContext } from './context';
+import { registerErrorHandlers } from './http/errorHandlers';
+import { registerOpenApi } from './http/openApi';
+import type { App } from './http/types';
+import { serverModules } from './modules';
+import { requireAuthentication } from './modules/auth/requireAuthentication';
+
+const MAX_JSON_BODY_BYTES = 1024 * 1024;
+
+/** `extendApp` lets an entry point add plugins whose hooks must run before authentication. */
+export async function buildApp(context: ServerContext, extendApp?: (app: App) => void): Promise<App> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = fastify({
+    loggerInstance,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    trustProxy: context.config.trustedProxies,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  registerErrorHandlers(app);
+  await app.register(helmet);
+  extendApp?.(app);
+  await registerOpenApi(app);
+
+  // Each group of routes has its own scope, so its hooks and plugins affect no other module.
+  for (const { routes, publicRoutes } of serverModules) {
+    app.register(async (scope) => publicRoutes?.(scope, context));
+    app.register(async (scope) => {
+      requireAuthentication(scope, context);
+      await routes?.(scope, context);
+    });
+  }
+  return app;
+}

@@ -1,0 +1,26 @@
+import type { Logger } from 'pino';
+
+import type { ServerConfig } from './config';
+import type { Database, Transaction } from './database/connection';
+import type { VehicleRow } from './modules/vehicles/tables';
+import type { Clock } from './services/clock';
+import type { Mailer } from './services/mailer';
+import type { VehicleRegister } from './services/vehicleRegister';
+
+/** Runs inside the transaction that removes `vehicle`; throwing rolls the removal back. */
+export type VehicleRemovedListener = (transaction: Transaction, vehicle: VehicleRow) => Promise<void>;
+
+/** What an entry point supplies. */
+export interface ServerDependencies {
+  config: ServerConfig;
+  logger: Logger;
+  clock: Clock;
+  mailer: Mailer;
+  vehicleRegister: VehicleRegister;
+}
+
+/** The first parameter of every service function and job. */
+export interface ServerContext extends ServerDependencies {
+  database: Database;
+  vehicleRemovedListeners: VehicleRemovedListener[];
+}

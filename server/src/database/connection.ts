@@ -1,0 +1,30 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { Pool } from 'pg';
+import type { Logger } from 'pino';
+
+import type { ServerConfig } from '../config';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export type Database = NodePgDatabase & { $client: Pool };
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+/** The parameter type of a query that is correct both inside and outside a transaction. */
+export type Queryable = Database | Transaction;
+
+export function connectDatabase(
+  config: Pick<ServerConfig, 'databaseUrl' | 'databasePoolSize'>,
+  logger: Logger,
+): Database {
+  const pool = new Pool({
+    connectionString: config.databaseUrl,
+    max: config.databasePoolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+
+  // Without these listeners a PostgreSQL restart ends the process. The pool replaces the connections itself.
+  const logError = (error: Error) => logger.warn({ err: error }, 'PostgreSQL connection failed');
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
+
+  return drizzle({ client: pool, casing: 'snake_case' });
+}

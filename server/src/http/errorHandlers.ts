@@ -1,0 +1,25 @@
+import type { FastifyError } from 'fastify';
+
+import { ApiError } from './apiError';
+import type { App } from './types';
+
+function toApiError(error: FastifyError | ApiError): ApiError {
+  if (error instanceof ApiError) return error;
+
+  const status = error.statusCode ?? 500;
+  if (status === 413) return new ApiError(status, 'payload_too_large', error.message);
+  if (status < 500) return new ApiError(status, 'validation_failed', error.message);
+  return new ApiError(500, 'internal_error', 'Internal server error');
+}
+
+export function registerErrorHandlers(app: App): void {
+  app.setNotFoundHandler((request) => {
+    throw new ApiError(404, 'not_found', `No route matches the request: method=${request.method}`);
+  });
+
+  app.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
+    const { status, code, message, headers } = toApiError(error);
+    if (status === 500) request.log.error({ err: error }, 'Request failed');
+    return reply.status(status).headers(headers).send({ error: { code, message } });
+  });
+}

@@ -1,0 +1,5 @@
+import type { ServerModule } from '../serverModule';
+import { purgeAccountJob } from './jobs';
+import { registerAccountRoutes } from './routes';
+
+export const accountModule: ServerModule = { routes: registerAccountRoutes, jobs: [purgeAccountJob] };

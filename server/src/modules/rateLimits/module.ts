@@ -1,0 +1,4 @@
+import type { ServerModule } from '../serverModule';
+import { deleteExpiredCountersJob } from './jobs';
+
+export const rateLimitsModule: ServerModule = { cronJobs: [deleteExpiredCountersJob] };

@@ -1,0 +1,160 @@
+import { and, desc, eq, inArray, lte, sql } from 'drizzle-orm';
+
+import type { Database, Queryable, Transaction } from '../../database/connection';
+import { definePreparedQuery } from '../../database/preparedQuery';
+import { getOnlyRow } from '../../database/rows';
+import { ApiError } from '../../http/apiError';
+import {
+  motTests,
+  vehicles,
+  type MotTestRow,
+  type MotTestValues,
+  type NewVehicleRow,
+  type VehicleRow,
+} from './tables';
+
+/** A literal rather than a parameter, so that prepared statements can use the partial indexes. */
+const isActive = sql`${vehicles.status} = 'active'`;
+
+function selectOwnedVehicle(database: Queryable, userId: string, vehicleId: string) {
+  return database
+    .select()
+    .from(vehicles)
+    .where(and(eq(vehicles.id, vehicleId), eq(vehicles.userId, userId), isActive));
+}
+
+function requireVehicle([vehicle]: VehicleRow[], vehicleId: string): VehicleRow {
+  if (!vehicle) throw new ApiError(404, 'not_found', `Vehicle not found: id=${vehicleId}`);
+  return vehicle;
+}
+
+/** Throws 404 when the vehicle does not exist, was removed or belongs to another user. */
+export async function getOwnedVehicle(
+  database: Queryable,
+  userId: string,
+  vehicleId: string,
+): Promise<VehicleRow> {
+  return requireVehicle(await selectOwnedVehicle(database, userId, vehicleId), vehicleId);
+}
+
+/** As `getOwnedVehicle`, and blocks edits, syncs and removal of the vehicle until `transaction` ends. */
+export async function lockOwnedVehicle(
+  transaction: Transaction,
+  userId: string,
+  vehicleId: string,
+): Promise<VehicleRow> {
+  return requireVehicle(
+    await selectOwnedVehicle(transaction, userId, vehicleId).for('no key update'),
+    vehicleId,
+  );
+}
+
+const getActiveVehiclesQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(vehicles)
+    .where(and(eq(vehicles.userId, sql.placeholder('userId')), isActive))
+    .orderBy(vehicles.createdAt, vehicles.registration)
+    .prepare('list_active_vehicles'),
+);
+
+export function listActiveVehicles(database: Database, userId: string): Promise<VehicleRow[]> {
+  return getActiveVehiclesQuery(database).execute({ userId });
+}
+
+export function lockActiveVehicles(transaction: Transaction, userId: string): Promise<VehicleRow[]> {
+  return transaction
+    .select()
+    .from(vehicles)
+    .where(and(eq(vehicles.userId, userId), isActive))
+    .for('no key update');
+}
+
+export function countActiveVehicles(database: Queryable, userId: string): Promise<number> {
+  return database.$count(vehicles, and(eq(vehicles.userId, userId), isActive));
+}
+
+/** Includes removed vehicles. The most recently synced comes first. */
+export function listVehiclesByRegistration(
+  database: Queryable,
+  userId: string,
+  registration: string,
+): Promise<VehicleRow[]> {
+  return database
+    .select()
+    .from(vehicles)
+    .where(and(eq(vehicles.userId, userId), eq(vehicles.registration, registration)))
+    .orderBy(desc(vehicles.lastSyncedAt));
+}
+
+export async function insertVehicle(transaction: Transaction, values: NewVehicleRow): Promise<VehicleRow> {
+  return getOnlyRow(await transaction.insert(vehicles).values(values).returning());
+}
+
+/** The caller must have locked the vehicle, which also checks its owner. */
+export async function updateVehicle(
+  transaction: Transaction,
+  vehicleId: string,
+  changes: Partial<NewVehicleRow>,
+): Promise<VehicleRow> {
+  return getOnlyRow(
+    await transaction.update(vehicles).set(changes).where(eq(vehicles.id, vehicleId)).returning(),
+  );
+}
+
+/** Moves `nextSyncAt` to `leaseExpiresAt`, so a vehicle whose sync fails or crashes becomes due again then. */
+export function claimVehiclesDueForSync(
+  database: Queryable,
+  { now, leaseExpiresAt, limit }: { now: Date; leaseExpiresAt: Date; limit: number },
+): Promise<VehicleRow[]> {
+  const dueVehicles = database.$with('due_vehicles').as(
+    database
+      .select({ id: vehicles.id })
+      .from(vehicles)
+      .where(and(isActive, lte(vehicles.nextSyncAt, now)))
+      .orderBy(vehicles.nextSyncAt)
+      .limit(limit)
+      .for('no key update', { skipLocked: true }),
+  );
+  return database
+    .with(dueVehicles)
+    .update(vehicles)
+    .set({ nextSyncAt: leaseExpiresAt })
+    .where(inArray(vehicles.id, database.select().from(dueVehicles)))
+    .returning();
+}
+
+/** Newest first. */
+export function listMotTests(database: Queryable, vehicleId: string): Promise<MotTestRow[]> {
+  return database
+    .select()
+    .from(motTests)
+    .where(eq(motTests.vehicleId, vehicleId))
+    .orderBy(desc(motTests.completedAt));
+}
+
+/** Adds new tests and applies corrections. A stored test keeps its ID and is never deleted. */
+export async function saveMotTests(
+  transaction: Transaction,
+  vehicleId: string,
+  tests: MotTestValues[],
+): Promise<void> {
+  if (tests.length === 0) return;
+
+  await transaction
+    .insert(motTests)
+    .values(tests.map((test) => ({ ...test, vehicleId })))
+    .onConflictDoUpdate({
+      target: [motTests.vehicleId, motTests.completedAt],
+      set: {
+        result: sql`excluded.result`,
+        expiryDate: sql`excluded.expiry_date`,
+        odometer: sql`excluded.odometer`,
+        odometerKilometres: sql`excluded.odometer_kilometres`,
+        defects: sql`excluded.defects`,
+      },
+      // Without this the daily sync would rewrite every row.
+      setWhere: sql`(${motTests.result}, ${motTests.expiryDate}, ${motTests.odometer}, ${motTests.defects})
+        is distinct from (excluded.result, excluded.expiry_date, excluded.odometer, excluded.defects)`,
+    });
+}

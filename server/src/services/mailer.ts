@@ -1,0 +1,16 @@
+export interface EmailMessage {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+  /** Set it where a message can be sent twice, so that mail clients discard the duplicate. */
+  messageId?: string;
+  /** Adds the one-click unsubscribe headers of RFC 8058. */
+  unsubscribeUrl?: string;
+}
+
+export interface Mailer {
+  /** Resolves once the mail server has accepted `message`, and rejects otherwise. */
+  sendEmail(message: EmailMessage): Promise<void>;
+  close(): void;
+}
