@@ -1,0 +1,19 @@
+// Entry point of the Chromium preview, which serves screenshots and end-to-end tests.
+import iconFont from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
+import { registerRootComponent } from 'expo';
+import { useFonts } from 'expo-font';
+
+import { App } from '@tickover/mobile/src/App';
+
+import { createPreviewServices } from './preview/createPreviewServices';
+
+const services = createPreviewServices();
+window.previewServices = services;
+
+function Preview() {
+  // The icon package's own loader calls Image.resolveAssetSource, which react-native-web lacks.
+  const [isIconFontLoaded] = useFonts({ Ionicons: iconFont });
+  return isIconFontLoaded ? <App services={services} /> : null;
+}
+
+registerRootComponent(Preview);

@@ -1,0 +1,24 @@
+import { systemClock } from '@tickover/mobile/src/services/device/clock';
+import type { Services } from '@tickover/mobile/src/services/services';
+
+import { createFakeServices } from '../fakes/createFakeServices';
+import { browserKeyValueStore, browserTokenStore } from './browserStorage';
+import { readApiUrl } from './previewUrl';
+
+/** The in-memory fakes, except where a browser has the real thing: storage, connectivity and time. */
+export function createPreviewServices() {
+  const fakeServices = createFakeServices();
+
+  const updateConnectivity = () => fakeServices.networkMonitor.setOnline(navigator.onLine);
+  updateConnectivity();
+  window.addEventListener('online', updateConnectivity);
+  window.addEventListener('offline', updateConnectivity);
+
+  return {
+    ...fakeServices,
+    config: { ...fakeServices.config, apiUrl: readApiUrl(window.location.href) },
+    clock: systemClock,
+    keyValueStore: browserKeyValueStore,
+    tokenStore: browserTokenStore,
+  } satisfies Services;
+}

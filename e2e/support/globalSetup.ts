@@ -1,0 +1,15 @@
+import type { TestProject } from 'vitest/node';
+
+import { startServers, type ServerUrls } from './servers';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    serverUrls: ServerUrls;
+  }
+}
+
+export default async function setUpServers(project: TestProject) {
+  const servers = await startServers();
+  project.provide('serverUrls', servers.urls);
+  return servers.stop;
+}

@@ -1,0 +1,75 @@
+import type { Browser, BrowserContextOptions, Locator, Page } from 'playwright-core';
+
+import type { Session } from '@tickover/contracts/auth';
+import { TOKEN_STORAGE_KEY } from '@tickover/dev/preview/browserStorage';
+
+export const ACTION_TIMEOUT_MS = 15_000;
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+
+interface PhoneOptions extends Pick<BrowserContextOptions, 'viewport' | 'deviceScaleFactor'> {
+  previewUrl: string;
+  /** Null for a new installation. */
+  session: Session | null;
+}
+
+/** Returns what the app has in storage after a sign-in. */
+function buildStorageItems({ token, user }: Session) {
+  const serializeStore = (state: object) => JSON.stringify({ state });
+  return [
+    { name: TOKEN_STORAGE_KEY, value: token },
+    { name: 'localAccount', value: serializeStore({ user: { id: user.id, email: user.email } }) },
+    { name: 'preferences', value: serializeStore({ hasSeenIntroduction: true }) },
+  ];
+}
+
+/** Creates a blank phone-sized page with storage of its own. `pageErrors` collects its errors. */
+export async function createPhone(browser: Browser, { previewUrl, session, ...display }: PhoneOptions) {
+  const localStorage = session === null ? [] : buildStorageItems(session);
+  const page = await browser.newPage({
+    viewport: PHONE_VIEWPORT,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    reducedMotion: 'reduce',
+    storageState: { cookies: [], origins: [{ origin: new URL(previewUrl).origin, localStorage }] },
+    ...display,
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+
+  // Sets CSS env(safe-area-inset-*), which react-native-safe-area-context reads in a browser.
+  const devToolsSession = await page.context().newCDPSession(page);
+  await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+
+  return { page, pageErrors: collectPageErrors(page) };
+}
+
+/** Collects uncaught exceptions and console errors; React logs there what an error boundary caught. */
+function collectPageErrors(page: Page): string[] {
+  const pageErrors: string[] = [];
+  page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    // Chromium logs every failed request, including those that the app handles.
+    const isRequestLog = message.text().startsWith('Failed to load resource');
+    if (message.type() === 'error' && !isRequestLog) pageErrors.push(message.text());
+  });
+  return pageErrors;
+}
+
+/** Simulates aeroplane mode: every request fails, and the network monitor reports the change. */
+export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
+  await page.context().setOffline(isOffline);
+}
+
+/** Simulates a cold start, online or offline: storage is preserved and memory is not. */
+export async function restartApp(page: Page): Promise<void> {
+  // A phone holds the app's files itself. route.fetch runs in Node, so offline mode does not affect it.
+  await page.route(`${new URL(page.url()).origin}/**`, async (route) => {
+    await route.fulfill({ response: await route.fetch() });
+  });
+  await page.reload();
+}
+
+/** Like `page.getByText`, but excludes the hidden screens lower in the navigation stack. */
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text).filter({ visible: true });
+}
