@@ -1,0 +1,11 @@
+import { useNotificationPrompt } from '../modules/reminders/hooks/useNotificationPrompt';
+import { useNotificationTaps } from '../modules/reminders/hooks/useNotificationTaps';
+import { useReminderNotifications } from '../modules/reminders/hooks/useReminderNotifications';
+
+/** Runs the work that belongs to no screen, for as long as an account is signed in. */
+export function SignedInTasks() {
+  useReminderNotifications();
+  useNotificationPrompt();
+  useNotificationTaps();
+  return null;
+}

@@ -1,0 +1,100 @@
+import { formatRegistration } from '@tickover/contracts/vehicles';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, View, type TextInputProps } from 'react-native';
+import MaskInput from 'react-native-mask-input';
+
+import { fixedColors, PLATE_FONT_FAMILY, radii, spacing } from '../../constants/theme';
+
+/** Room for eight characters and the spaces typed between them. */
+const REGISTRATION_MASK = Array.from({ length: 11 }, () => /[a-z\d ]/i);
+
+export function NumberPlate({ registration }: { registration: string }) {
+  const { t } = useTranslation();
+  const plateText = formatRegistration(registration);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('plate.label', { registration: plateText })}
+      style={styles.plate}
+    >
+      <View style={styles.band}>
+        <Text allowFontScaling={false} style={styles.country}>
+          {t('plate.country')}
+        </Text>
+      </View>
+      <Text maxFontSizeMultiplier={1.3} style={styles.registration}>
+        {plateText}
+      </Text>
+    </View>
+  );
+}
+
+interface PlateInputProps extends Pick<
+  TextInputProps,
+  'autoFocus' | 'editable' | 'onSubmitEditing' | 'onBlur'
+> {
+  accessibilityLabel: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+/** A registration field drawn as a number plate. Parse its text with `registrationSchema`. */
+export function PlateInput({ accessibilityLabel, onChangeText, ...inputProps }: PlateInputProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.plate, styles.largePlate]}>
+      <View aria-hidden style={[styles.band, styles.largeBand]}>
+        <Text allowFontScaling={false} style={[styles.country, styles.largeCountry]}>
+          {t('plate.country')}
+        </Text>
+      </View>
+      <MaskInput
+        aria-label={accessibilityLabel}
+        mask={REGISTRATION_MASK}
+        onChangeText={(text) => onChangeText(text.toUpperCase())}
+        placeholder={t('plate.placeholder')}
+        placeholderTextColor={fixedColors.platePlaceholder}
+        selectionColor={fixedColors.accent}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        allowFontScaling={false}
+        returnKeyType="search"
+        style={[styles.registration, styles.input]}
+        {...inputProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: 6,
+    borderColor: fixedColors.plateText,
+    backgroundColor: fixedColors.plate,
+  },
+  band: {
+    width: 18,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: 2,
+    backgroundColor: fixedColors.navy,
+  },
+  country: { fontFamily: PLATE_FONT_FAMILY, fontSize: 9, color: fixedColors.onGradient },
+  registration: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    fontFamily: PLATE_FONT_FAMILY,
+    fontSize: 17,
+    letterSpacing: 1,
+    color: fixedColors.plateText,
+  },
+  largePlate: { borderWidth: 2, borderRadius: radii.control },
+  largeBand: { width: 42, paddingBottom: spacing.md },
+  largeCountry: { fontSize: 15 },
+  input: { flex: 1, minWidth: 0, height: 70, fontSize: 42, letterSpacing: 2, textAlign: 'center' },
+});

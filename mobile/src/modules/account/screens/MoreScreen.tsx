@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  HStack,
+  IconTile,
+  Row,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  SectionLabel,
+  TabHeader,
+  Text,
+  VStack,
+} from '../../../components/ui';
+import { useLocalAccountStore } from '../../../store/sessionStore';
+
+export function MoreScreen() {
+  const { t } = useTranslation('account', { keyPrefix: 'more' });
+  const navigation = useNavigation();
+  const email = useLocalAccountStore((state) => state.user?.email);
+
+  return (
+    <Screen>
+      <TabHeader title={t('title')} />
+      <ScrollContent>
+        <Card>
+          <HStack gap="md">
+            <IconTile name="person-outline" size={52} isRound />
+            <VStack flex={1}>
+              <Text variant="caption" color="textMuted">
+                {t('signedInAs')}
+              </Text>
+              <Text variant="cardTitle">{email}</Text>
+            </VStack>
+          </HStack>
+        </Card>
+
+        <SectionLabel>{t('appSection')}</SectionLabel>
+        <RowGroup>
+          <Row
+            icon="settings-outline"
+            title={t('settings')}
+            subtitle={t('settingsHint')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+          <Row
+            icon="information-circle-outline"
+            title={t('about')}
+            subtitle={t('aboutHint')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+export const accountStrings = {
+  more: {
+    title: 'More',
+    signedInAs: 'Signed in as',
+    appSection: 'App',
+    settings: 'Settings',
+    settingsHint: 'Reminders, appearance and account',
+    about: 'About Tickover',
+    aboutHint: 'Privacy and terms',
+  },
+  settings: {
+    title: 'Settings',
+    remindersSection: 'Reminders',
+    leadTimesLabel: 'When should we remind you?',
+    leadTimesHint: 'At 9am, this long before each date is due.',
+    leadDays_zero: 'On the day',
+    leadDays_one: '1 day',
+    leadDays_other: '{{count}} days',
+    leadTimeRequired: 'Keep at least one. To stop reminders, use the switches below.',
+    notifications: 'Notifications',
+    notificationsHint: 'Reminders on your phone',
+    emails: 'Emails',
+    emailsHint: 'Reminders to {{email}}',
+    appearanceSection: 'Appearance',
+    theme: 'Theme',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    accountSection: 'Account',
+  },
+  signOut: {
+    action: 'Sign out',
+    pending: 'Signing out…',
+    title: 'Sign out?',
+    message: "Your cars stay in your account. This phone won't show reminders until you sign in again.",
+  },
+  deleteAccount: {
+    action: 'Delete account',
+    hint: 'Removes your cars and records for good',
+    pending: 'Deleting…',
+    title: 'Delete your account?',
+    message:
+      "Reminders and shared links stop at once, and all your cars and records are erased within 30 days. This can't be undone.",
+    confirm: 'Delete my account',
+    done: 'Your account has been deleted',
+  },
+  about: {
+    title: 'About',
+    tagline: 'Never miss an MOT or tax date.',
+    version: 'Version {{version}}',
+    privacy: 'Privacy policy',
+    terms: 'Terms of use',
+    noticeTitle: 'Good to know',
+    affiliation:
+      'Tickover is not affiliated with any vehicle manufacturer. Makes and models are shown only to identify your car.',
+    coverage:
+      'Tickover is for cars registered in the UK. Results depend on what the registers hold for each car.',
+  },
+};

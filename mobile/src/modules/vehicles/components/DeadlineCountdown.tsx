@@ -1,0 +1,29 @@
+import { useWindowDimensions } from 'react-native';
+
+import { ProgressBar, Text, VStack } from '../../../components/ui';
+import { toneColors } from '../../../constants/theme';
+import type { DeadlineDescription } from '../services/describeDeadlines';
+
+const MIN_COLUMN_WIDTH = 72;
+
+export function DeadlineCountdown({ deadline }: { deadline: DeadlineDescription }) {
+  const { label, tone, status, detail, remainingFraction = 0 } = deadline;
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <VStack gap="xs" flex={1} style={{ minWidth: MIN_COLUMN_WIDTH * fontScale }}>
+      <VStack>
+        <Text variant="captionStrong" color="textMuted">
+          {label}
+        </Text>
+        <Text variant="value" color={tone === 'success' ? 'text' : toneColors[tone].foreground}>
+          {status}
+        </Text>
+      </VStack>
+      <ProgressBar fraction={tone === 'error' ? 1 : remainingFraction} tone={tone} />
+      <Text variant="caption" color="textMuted">
+        {detail}
+      </Text>
+    </VStack>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Vehicle } from '@tickover/contracts/vehicles';
+import { useTranslation } from 'react-i18next';
+
+import { OfflineNotice, QueryState, Row, RowGroup, ScrollContent } from '../../../components/ui';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useToday } from '../../../hooks/useNow';
+import { useSyncVehicle } from '../hooks/useVehicleMutations';
+import { useVehicleDetail } from '../hooks/useVehicles';
+import { listAlerts } from '../services/vehicleAlerts';
+import { AlertCard } from './AlertCard';
+import { GuidanceRows } from './GuidanceRows';
+import { MileageCard } from './MileageCard';
+import { MotSummaryCard } from './MotSummaryCard';
+import { RemoveVehicleRow } from './RemoveVehicleRow';
+import { SyncNotice } from './SyncNotice';
+import { VehicleFactCards } from './VehicleFactCards';
+import { VehicleTiles } from './VehicleTiles';
+
+export function OverviewTab({ vehicle }: { vehicle: Vehicle }) {
+  const { t } = useTranslation('vehicles');
+  const navigation = useNavigation();
+  const today = useToday();
+  const { showError } = useFeedback();
+  const detailQuery = useVehicleDetail(vehicle.id);
+  const syncVehicle = useSyncVehicle(vehicle.id);
+
+  return (
+    <ScrollContent onRefresh={() => syncVehicle.mutateAsync().catch(showError)}>
+      <OfflineNotice error={detailQuery.error} />
+      <SyncNotice vehicle={vehicle} />
+      <VehicleTiles vehicle={vehicle} />
+      {listAlerts([vehicle], today).map((alert) => (
+        <AlertCard key={alert.type} alert={alert} />
+      ))}
+      {detailQuery.data ? (
+        <>
+          <MileageCard motTests={detailQuery.data.motTests} />
+          <MotSummaryCard vehicle={detailQuery.data} />
+        </>
+      ) : (
+        <QueryState query={detailQuery} />
+      )}
+      <GuidanceRows vehicle={vehicle} />
+      <VehicleFactCards vehicle={vehicle} />
+      <RowGroup>
+        <Row
+          icon="swap-horizontal-outline"
+          title={t('changeRegistration.action')}
+          subtitle={t('changeRegistration.hint')}
+          onPress={() => navigation.navigate('ChangeRegistration', { vehicleId: vehicle.id })}
+        />
+        <RemoveVehicleRow vehicle={vehicle} />
+      </RowGroup>
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatMiles, toIsoDate, type IsoDate } from '@tickover/contracts/common';
+import { formatRegistration, getVehicleName, isSyncStale, type Vehicle } from '@tickover/contracts/vehicles';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet } from 'react-native';
+
+import {
+  Card,
+  HStack,
+  Icon,
+  NumberPlate,
+  Pill,
+  Text,
+  Touchable,
+  VehicleDrawing,
+  VStack,
+} from '../../../components/ui';
+import { radii, spacing, type Tone } from '../../../constants/theme';
+import { useColors } from '../../../hooks/useColors';
+import { useNow } from '../../../hooks/useNow';
+import { i18n } from '../../../i18n/i18n';
+import { describeInsurance, describeMot, describeTax } from '../services/describeDeadlines';
+import { ALERT_TYPES, listAlerts } from '../services/vehicleAlerts';
+import { DeadlineCountdown } from './DeadlineCountdown';
+
+const t = i18n.getFixedT(null, 'vehicles');
+
+function getBadge(vehicle: Vehicle, today: IsoDate): { label: string; tone: Tone } {
+  const [alert] = listAlerts([vehicle], today);
+  if (alert) return { label: t(`alerts.${alert.type}.badge`), tone: ALERT_TYPES[alert.type].tone };
+  if (vehicle.taxStatus === 'sorn') return { label: t('garage.offRoad'), tone: 'neutral' };
+  if (vehicle.motDue === null || vehicle.taxStatus === 'unknown') {
+    return { label: t('garage.datesMissing'), tone: 'neutral' };
+  }
+  return { label: t('garage.upToDate'), tone: 'success' };
+}
+
+function formatSummary({ year, fuelType, mileage, mileageIsEstimate }: Vehicle): string {
+  const facts = [String(year), t(`fuelTypes.${fuelType}`)];
+  if (mileage !== null) {
+    const miles = formatMiles(mileage);
+    facts.push(mileageIsEstimate ? t('estimatedMiles', { miles }) : miles);
+  }
+  return facts.join(' · ');
+}
+
+export function VehicleCard({ vehicle }: { vehicle: Vehicle }) {
+  const navigation = useNavigation();
+  const colors = useColors();
+  const now = useNow();
+  const today = toIsoDate(now);
+
+  const name = getVehicleName(vehicle);
+  const badges = [getBadge(vehicle, today)];
+  if (vehicle.hasRegisterMismatch || isSyncStale(vehicle.lastSyncedAt, now)) {
+    badges.push({ label: t('stale'), tone: 'neutral' });
+  }
+  const deadlines = [
+    describeMot(vehicle, today),
+    describeTax(vehicle, today),
+    describeInsurance(vehicle, today),
+  ];
+  const accessibilityLabel = [
+    name,
+    formatRegistration(vehicle.registration),
+    ...badges.map(({ label }) => label),
+    ...deadlines.map(({ label, status }) => `${label}: ${status}`),
+  ].join(', ');
+
+  return (
+    <Touchable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
+    >
+      <Card style={styles.card}>
+        <LinearGradient colors={[colors.backdrop, colors.tint]} style={styles.picture}>
+          <HStack gap="xs" canWrap>
+            {badges.map((badge) => (
+              <Pill key={badge.label} {...badge} />
+            ))}
+          </HStack>
+          <HStack gap="md" align="flex-end" justify="space-between">
+            <VStack style={styles.plate}>
+              <NumberPlate registration={vehicle.registration} />
+            </VStack>
+            <VehicleDrawing vehicle={vehicle} width={210} />
+          </HStack>
+        </LinearGradient>
+        <VStack gap="md" style={styles.details}>
+          <HStack gap="sm">
+            <VStack flex={1}>
+              <Text variant="cardTitle">{name}</Text>
+              <Text variant="caption" color="textMuted">
+                {formatSummary(vehicle)}
+              </Text>
+            </VStack>
+            <Icon name="chevron-forward" size={18} color="textMuted" />
+          </HStack>
+          <HStack gap="md" align="flex-start" canWrap>
+            {deadlines.map((deadline) => (
+              <DeadlineCountdown key={deadline.label} deadline={deadline} />
+            ))}
+          </HStack>
+        </VStack>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, overflow: 'hidden', borderRadius: radii.vehicleCard },
+  picture: { gap: spacing.xs, padding: spacing.md, paddingBottom: spacing.xs },
+  plate: { marginBottom: spacing.sm },
+  details: { padding: spacing.lg, paddingTop: spacing.md },
+});

@@ -1,0 +1,52 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { VehicleDetail, VehiclePatch } from '@tickover/contracts/vehicles';
+
+import { useApi } from '../../../services/ServicesContext';
+import { cacheVehicle, evictVehicle } from '../services/vehicleCache';
+import {
+  addVehicle,
+  changeRegistration,
+  lookUpVehicle,
+  patchVehicle,
+  removeVehicle,
+  syncVehicle,
+} from '../services/vehicleService';
+
+function useVehicleMutation<Variables = void>(mutationFn: (variables: Variables) => Promise<VehicleDetail>) {
+  const queryClient = useQueryClient();
+  return useMutation({ mutationFn, onSuccess: (vehicle) => cacheVehicle(queryClient, vehicle) });
+}
+
+export function useLookUpVehicle() {
+  const api = useApi();
+  return useMutation({ mutationFn: (registration: string) => lookUpVehicle(api, registration) });
+}
+
+export function useAddVehicle() {
+  const api = useApi();
+  return useVehicleMutation((registration: string) => addVehicle(api, registration));
+}
+
+export function useSyncVehicle(vehicleId: string) {
+  const api = useApi();
+  return useVehicleMutation(() => syncVehicle(api, vehicleId));
+}
+
+export function usePatchVehicle(vehicleId: string) {
+  const api = useApi();
+  return useVehicleMutation((patch: VehiclePatch) => patchVehicle(api, vehicleId, patch));
+}
+
+export function useChangeRegistration(vehicleId: string) {
+  const api = useApi();
+  return useVehicleMutation((registration: string) => changeRegistration(api, vehicleId, registration));
+}
+
+export function useRemoveVehicle(vehicleId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => removeVehicle(api, vehicleId),
+    onSuccess: () => evictVehicle(queryClient, vehicleId),
+  });
+}

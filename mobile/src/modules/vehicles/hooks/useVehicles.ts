@@ -1,0 +1,28 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Vehicle } from '@tickover/contracts/vehicles';
+
+import { useApi } from '../../../services/ServicesContext';
+import { getVehicleDetailKey, vehicleListKey } from '../services/vehicleCache';
+import { fetchVehicle, fetchVehicles } from '../services/vehicleService';
+
+export function useVehicles() {
+  const api = useApi();
+  return useQuery({ queryKey: vehicleListKey, queryFn: () => fetchVehicles(api) });
+}
+
+/** One vehicle of the cached garage, so a screen can draw it with no request of its own. */
+export function useVehicle(vehicleId: string): Vehicle | undefined {
+  const api = useApi();
+  const { data: vehicles } = useQuery({
+    queryKey: vehicleListKey,
+    queryFn: () => fetchVehicles(api),
+    refetchOnMount: false,
+  });
+  return vehicles?.find(({ id }) => id === vehicleId);
+}
+
+/** The vehicle with its MOT tests. */
+export function useVehicleDetail(vehicleId: string) {
+  const api = useApi();
+  return useQuery({ queryKey: getVehicleDetailKey(vehicleId), queryFn: () => fetchVehicle(api, vehicleId) });
+}

@@ -1,0 +1,62 @@
+import { getDueStatus, type IsoDate } from '@tickover/contracts/common';
+import { getTaxDueStatus, type Vehicle } from '@tickover/contracts/vehicles';
+
+/** A lower priority number is more urgent. Alerts of one priority are ordered by due date. */
+export const ALERT_TYPES = {
+  motExpired: { subject: 'mot', tone: 'error', priority: 1 },
+  motFailed: { subject: 'mot', tone: 'error', priority: 1 },
+  taxOverdue: { subject: 'tax', tone: 'error', priority: 2 },
+  insurancePassed: { subject: 'insurance', tone: 'warning', priority: 3 },
+  motDueSoon: { subject: 'mot', tone: 'warning', priority: 4 },
+  taxDueSoon: { subject: 'tax', tone: 'warning', priority: 4 },
+  insuranceDueSoon: { subject: 'insurance', tone: 'warning', priority: 4 },
+} as const;
+
+type AlertType = keyof typeof ALERT_TYPES;
+
+export interface VehicleAlert {
+  type: AlertType;
+  vehicle: Vehicle;
+  dueDate: IsoDate;
+}
+
+function getMotAlertType(vehicle: Vehicle, today: IsoDate): AlertType | null {
+  const dueStatus = getDueStatus(vehicle.motDue, today);
+  // A vehicle declared off the road may stay without an MOT.
+  if (dueStatus === 'overdue') return vehicle.taxStatus === 'sorn' ? null : 'motExpired';
+  if (vehicle.lastMotResult === 'fail') return 'motFailed';
+  return dueStatus === 'dueSoon' ? 'motDueSoon' : null;
+}
+
+function getTaxAlertType(vehicle: Vehicle, today: IsoDate): AlertType | null {
+  const dueStatus = getTaxDueStatus(vehicle, today);
+  if (dueStatus === 'overdue') return 'taxOverdue';
+  return dueStatus === 'dueSoon' ? 'taxDueSoon' : null;
+}
+
+function getInsuranceAlertType(vehicle: Vehicle, today: IsoDate): AlertType | null {
+  const dueStatus = getDueStatus(vehicle.insuranceRenewal, today);
+  if (dueStatus === 'overdue') return 'insurancePassed';
+  return dueStatus === 'dueSoon' ? 'insuranceDueSoon' : null;
+}
+
+function compareAlerts(first: VehicleAlert, second: VehicleAlert): number {
+  const priorityDifference = ALERT_TYPES[first.type].priority - ALERT_TYPES[second.type].priority;
+  return priorityDifference || Date.parse(first.dueDate) - Date.parse(second.dueDate);
+}
+
+function listVehicleAlerts(vehicle: Vehicle, today: IsoDate): VehicleAlert[] {
+  const candidates = [
+    { type: getMotAlertType(vehicle, today), dueDate: vehicle.motDue },
+    { type: getTaxAlertType(vehicle, today), dueDate: vehicle.taxDue },
+    { type: getInsuranceAlertType(vehicle, today), dueDate: vehicle.insuranceRenewal },
+  ];
+  return candidates.flatMap(({ type, dueDate }) =>
+    type ? [{ type, vehicle, dueDate: dueDate ?? today }] : [],
+  );
+}
+
+/** Returns what needs the owner's attention across `vehicles`, most urgent first. */
+export function listAlerts(vehicles: Vehicle[], today: IsoDate): VehicleAlert[] {
+  return vehicles.flatMap((vehicle) => listVehicleAlerts(vehicle, today)).sort(compareAlerts);
+}
