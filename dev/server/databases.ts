@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 
@@ -26,6 +27,11 @@ export function resolveDatabaseUrl({ databaseUrl, databaseName }: DatabaseLocati
   const url = new URL(databaseUrl || process.env.DATABASE_URL || getLocalServerUrl());
   url.pathname = `/${databaseName || url.pathname.slice(1) || DEV_DATABASE_NAME}`;
   return url.href;
+}
+
+/** Random, because several checkouts can share one PostgreSQL server. */
+export function generateDatabaseName(purpose: string): string {
+  return `tickover_${purpose}_${randomBytes(6).toString('hex')}`;
 }
 
 function getDatabaseName(location: DatabaseLocation): string {

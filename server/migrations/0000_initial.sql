@@ -104,7 +104,7 @@ CREATE UNIQUE INDEX "users_unsubscribe_token_index" ON "users" USING btree ("uns
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reminders_identity_index" ON "reminders" USING btree ("vehicle_id","kind","due_date","lead_days");--> statement-breakpoint
 CREATE INDEX "reminders_next_attempt_at_index" ON "reminders" USING btree ("next_attempt_at") WHERE state = 'scheduled';--> statement-breakpoint
-CREATE UNIQUE INDEX "mot_tests_vehicle_completed_at_index" ON "mot_tests" USING btree ("vehicle_id","completed_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "mot_tests_identity_index" ON "mot_tests" USING btree ("vehicle_id","completed_at","result");--> statement-breakpoint
 CREATE INDEX "vehicles_user_id_index" ON "vehicles" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles_active_registration_index" ON "vehicles" USING btree ("user_id","registration") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "vehicles_next_sync_at_index" ON "vehicles" USING btree ("next_sync_at") WHERE status = 'active';

@@ -3,7 +3,7 @@ import { fastify, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import type { ServerContext } from './context';
-import { registerErrorHandlers } from './http/errorHandlers';
+import { handleError, handleNotFound } from './http/errorHandlers';
 import { registerOpenApi } from './http/openApi';
 import type { App } from './http/types';
 import { serverModules } from './modules';
@@ -17,12 +17,14 @@ export async function buildApp(context: ServerContext, extendApp?: (app: App) =>
   const app = fastify({
     loggerInstance,
     bodyLimit: MAX_JSON_BODY_BYTES,
+    frameworkErrors: handleError,
     trustProxy: context.config.trustedProxies,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  registerErrorHandlers(app);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleNotFound);
   await app.register(helmet);
   extendApp?.(app);
   await registerOpenApi(app);

@@ -1,7 +1,6 @@
-import type { FastifyError } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { ApiError } from './apiError';
-import type { App } from './types';
 
 function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
@@ -12,14 +11,16 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   return new ApiError(500, 'internal_error', 'Internal server error');
 }
 
-export function registerErrorHandlers(app: App): void {
-  app.setNotFoundHandler((request) => {
-    throw new ApiError(404, 'not_found', `No route matches the request: method=${request.method}`);
-  });
+export function handleError(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, code, message, headers } = toApiError(error);
+  if (status === 500) request.log.error({ err: error }, 'Request failed');
+  reply.status(status).headers(headers).send({ error: { code, message } });
+}
 
-  app.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
-    const { status, code, message, headers } = toApiError(error);
-    if (status === 500) request.log.error({ err: error }, 'Request failed');
-    return reply.status(status).headers(headers).send({ error: { code, message } });
-  });
+export function handleNotFound(request: FastifyRequest): never {
+  throw new ApiError(404, 'not_found', `No route matches the request: method=${request.method}`);
 }

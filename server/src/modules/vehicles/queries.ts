@@ -124,13 +124,13 @@ export function claimVehiclesDueForSync(
     .returning();
 }
 
-/** Newest first. */
+/** Newest first, with a pass before a fail that has the same timestamp. */
 export function listMotTests(database: Queryable, vehicleId: string): Promise<MotTestRow[]> {
   return database
     .select()
     .from(motTests)
     .where(eq(motTests.vehicleId, vehicleId))
-    .orderBy(desc(motTests.completedAt));
+    .orderBy(desc(motTests.completedAt), desc(motTests.result));
 }
 
 /** Adds new tests and applies corrections. A stored test keeps its ID and is never deleted. */
@@ -145,7 +145,7 @@ export async function saveMotTests(
     .insert(motTests)
     .values(tests.map((test) => ({ ...test, vehicleId })))
     .onConflictDoUpdate({
-      target: [motTests.vehicleId, motTests.completedAt],
+      target: [motTests.vehicleId, motTests.completedAt, motTests.result],
       set: {
         result: sql`excluded.result`,
         expiryDate: sql`excluded.expiry_date`,

@@ -101,7 +101,7 @@ export const motTests = pgTable(
     odometerKilometres: integer(),
     defects: jsonb().$type<MotDefect[]>().notNull(),
   },
-  (table) => [uniqueIndex('mot_tests_vehicle_completed_at_index').on(table.vehicleId, table.completedAt)],
+  (table) => [uniqueIndex('mot_tests_identity_index').on(table.vehicleId, table.completedAt, table.result)],
 );
 
 export type VehicleRow = typeof vehicles.$inferSelect;

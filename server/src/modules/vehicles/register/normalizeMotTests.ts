@@ -27,10 +27,11 @@ function normalizeMotTest(test: RegisterMotTest): MotTestValues {
   };
 }
 
-/** Returns the tests newest first, with one test per `completedAt`. */
+/** Returns the distinct tests newest first, with a pass before a fail that has the same timestamp. */
 export function normalizeMotTests(registerTests: RegisterMotTest[]): MotTestValues[] {
-  const testByTimestamp = new Map(registerTests.map((test) => [Date.parse(test.completedAt), test]));
-  return [...testByTimestamp.values()]
-    .map(normalizeMotTest)
-    .sort((a, b) => b.completedAt.getTime() - a.completedAt.getTime());
+  const tests = registerTests.map(normalizeMotTest);
+  const testByKey = new Map(tests.map((test) => [`${test.completedAt.getTime()}:${test.result}`, test]));
+  return [...testByKey.values()].sort(
+    (a, b) => b.completedAt.getTime() - a.completedAt.getTime() || b.result.localeCompare(a.result),
+  );
 }

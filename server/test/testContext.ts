@@ -1,0 +1,34 @@
+import { createDevConfig } from '../../dev/server/devConfig';
+import { FakeVehicleRegister } from '../../dev/server/fakes/fakeVehicleRegister';
+import { buildApp } from '../src/app';
+import type { ServerConfig } from '../src/config';
+import { closeContext, createContext } from '../src/createContext';
+import { createLogger } from '../src/logger';
+import { RecordingMailer } from './recordingMailer';
+import { TestClock } from './testClock';
+
+export type TestContext = Awaited<ReturnType<typeof createTestContext>>;
+
+/** A ServerContext of fakes, with the real app built on it. Tests get one from the `context` fixture. */
+export async function createTestContext(databaseUrl: string, configOverrides: Partial<ServerConfig> = {}) {
+  const clock = new TestClock();
+  const fakes = { clock, mailer: new RecordingMailer(), vehicleRegister: new FakeVehicleRegister(clock) };
+  const logLines: string[] = [];
+
+  const context = createContext({
+    ...fakes,
+    config: {
+      ...createDevConfig(databaseUrl),
+      databasePoolSize: 4,
+      publicUrl: 'https://tickover.example',
+      ...configOverrides,
+    },
+    logger: createLogger('info', { write: (line) => logLines.push(line) }),
+  });
+  return { ...context, ...fakes, logLines, app: await buildApp(context) };
+}
+
+export async function closeTestContext(context: TestContext): Promise<void> {
+  await context.app.close();
+  await closeContext(context);
+}
