@@ -1,0 +1,18 @@
+import { registerApp } from '@tickover/mobile/src/registerApp';
+import { createDeviceServices } from '@tickover/mobile/src/services/createDeviceServices';
+import { readAppConfig } from '@tickover/mobile/src/services/readAppConfig';
+import Constants from 'expo-constants';
+
+/** A phone cannot reach the computer as `localhost`, so `apiUrl` takes the host that served the bundle. */
+function applyMetroHost(apiUrl: string): string {
+  const hostUri = Constants.expoConfig?.hostUri;
+  if (!hostUri) throw new Error('expoConfig.hostUri is missing: load this build from `npm run dev`');
+
+  const url = new URL(apiUrl);
+  url.hostname = new URL(`http://${hostUri}`).hostname;
+  return url.origin;
+}
+
+const config = readAppConfig();
+
+registerApp(createDeviceServices({ ...config, apiUrl: applyMetroHost(config.apiUrl) }));

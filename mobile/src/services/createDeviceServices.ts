@@ -1,0 +1,24 @@
+import { createDeviceHaptics } from './device/adapters/deviceHaptics';
+import { createDeviceKeyValueStore } from './device/adapters/deviceKeyValueStore';
+import { createDeviceLinkOpener } from './device/adapters/deviceLinkOpener';
+import { createDeviceNetworkMonitor } from './device/adapters/deviceNetworkMonitor';
+import { createDeviceNotifier } from './device/adapters/deviceNotifier';
+import { createDeviceSplashScreen } from './device/adapters/deviceSplashScreen';
+import { createDeviceTokenStore } from './device/adapters/deviceTokenStore';
+import { systemClock } from './device/clock';
+import type { AppConfig, Services } from './services';
+
+/** Builds the real adapters. Only entry points import this file, because it loads every native module. */
+export function createDeviceServices(config: AppConfig): Services {
+  return {
+    config,
+    clock: systemClock,
+    haptics: createDeviceHaptics(),
+    keyValueStore: createDeviceKeyValueStore(),
+    linkOpener: createDeviceLinkOpener(),
+    networkMonitor: createDeviceNetworkMonitor(),
+    notifier: createDeviceNotifier(systemClock),
+    splashScreen: createDeviceSplashScreen(),
+    tokenStore: createDeviceTokenStore(),
+  };
+}
