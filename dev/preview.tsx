@@ -9,6 +9,8 @@ import { createPreviewServices } from './preview/createPreviewServices';
 
 const services = createPreviewServices();
 window.previewServices = services;
+// Lets a test configure the fakes before the app reads them.
+window.dispatchEvent(new Event('previewservicescreated'));
 
 function Preview() {
   // The icon package's own loader calls Image.resolveAssetSource, which react-native-web lacks.

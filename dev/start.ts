@@ -8,8 +8,10 @@ import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expoCli';
 import { buildPreviewUrl } from './preview/previewUrl';
 import { startDevServer, type DevServer } from './server/startDevServer';
 
-const apiPort = process.env.PORT || '4000';
-const metroPort = process.env.METRO_PORT || '8081';
+// Expo's global types declare the values of process.env as any.
+const environment: NodeJS.Dict<string> = process.env;
+const apiPort = environment.PORT || '4000';
+const metroPort = environment.METRO_PORT || '8081';
 
 function startMetro(): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--dev-client', '--port', metroPort], {
@@ -37,9 +39,9 @@ async function runDevEnvironment(): Promise<void> {
   const server = await startDevServer({
     port: Number(apiPort),
     // A phone on the same network must be able to connect.
-    host: process.env.HOST || '0.0.0.0',
+    host: environment.HOST || '0.0.0.0',
     withSampleData: true,
-    logLevel: process.env.LOG_LEVEL || undefined,
+    logLevel: environment.LOG_LEVEL || undefined,
   });
   printAddresses(server);
 

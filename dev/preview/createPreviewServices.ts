@@ -5,9 +5,13 @@ import { createFakeServices } from '../fakes/createFakeServices';
 import { browserKeyValueStore, browserTokenStore } from './browserStorage';
 import { readApiUrl } from './previewUrl';
 
+export type PreviewServices = ReturnType<typeof createPreviewServices>;
+
 /** The in-memory fakes, except where a browser has the real thing: storage, connectivity and time. */
 export function createPreviewServices() {
   const fakeServices = createFakeServices();
+  // The fake is reset by each page load, which would otherwise repeat the permission prompt.
+  fakeServices.notifier.permissionStatus = 'granted';
 
   const updateConnectivity = () => fakeServices.networkMonitor.setOnline(navigator.onLine);
   updateConnectivity();

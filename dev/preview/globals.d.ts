@@ -1,8 +1,8 @@
-import type { createPreviewServices } from './createPreviewServices';
+import type { PreviewServices } from './createPreviewServices';
 
 declare global {
   interface Window {
     /** Lets a test or the browser's console inspect and control the fakes. */
-    previewServices: ReturnType<typeof createPreviewServices>;
+    previewServices: PreviewServices;
   }
 }

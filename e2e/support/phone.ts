@@ -1,11 +1,16 @@
-import type { Browser, BrowserContextOptions, Locator, Page } from 'playwright-core';
+import type { Browser, BrowserContextOptions, CDPSession, Locator, Page } from 'playwright-core';
 
 import type { Session } from '@tickover/contracts/auth';
 import { TOKEN_STORAGE_KEY } from '@tickover/dev/preview/browserStorage';
+import type { PreviewServices } from '@tickover/dev/preview/createPreviewServices';
+
+import { collectPageErrors } from './pageErrors';
 
 export const ACTION_TIMEOUT_MS = 15_000;
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+
+const devToolsSessions = new WeakMap<Page, CDPSession>();
 
 interface PhoneOptions extends Pick<BrowserContextOptions, 'viewport' | 'deviceScaleFactor'> {
   previewUrl: string;
@@ -36,28 +41,43 @@ export async function createPhone(browser: Browser, { previewUrl, session, ...di
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
 
-  // Sets CSS env(safe-area-inset-*), which react-native-safe-area-context reads in a browser.
   const devToolsSession = await page.context().newCDPSession(page);
+  devToolsSessions.set(page, devToolsSession);
+  // Sets CSS env(safe-area-inset-*), which react-native-safe-area-context reads in a browser.
   await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
 
   return { page, pageErrors: collectPageErrors(page) };
 }
 
-/** Collects uncaught exceptions and console errors; React logs there what an error boundary caught. */
-function collectPageErrors(page: Page): string[] {
-  const pageErrors: string[] = [];
-  page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
-  page.on('console', (message) => {
-    // Chromium logs every failed request, including those that the app handles.
-    const isRequestLog = message.text().startsWith('Failed to load resource');
-    if (message.type() === 'error' && !isRequestLog) pageErrors.push(message.text());
-  });
-  return pageErrors;
+/** Runs `configure` before each later start of the app. It runs in the page, so it can use no outer variable. */
+export async function configureFakes(
+  page: Page,
+  configure: (services: PreviewServices) => void,
+): Promise<void> {
+  await page.addInitScript(
+    `addEventListener('previewservicescreated', () => (${configure.toString()})(window.previewServices))`,
+  );
 }
 
 /** Simulates aeroplane mode: every request fails, and the network monitor reports the change. */
 export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
+  const devToolsSession = devToolsSessions.get(page);
+  if (devToolsSession === undefined) throw new Error('page was not created by createPhone');
+
   await page.context().setOffline(isOffline);
+  // Playwright's offline mode alone resets navigator.onLine to true on a reload.
+  await devToolsSession.send('Network.enable');
+  await devToolsSession.send('Network.overrideNetworkState', {
+    offline: isOffline,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: -1,
+  });
+}
+
+/** Waits until the app has persisted `text`. It throttles its writes, so call this before `restartApp`. */
+export async function waitForStoredText(page: Page, text: string): Promise<void> {
+  await page.waitForFunction((expectedText) => JSON.stringify(localStorage).includes(expectedText), text);
 }
 
 /** Simulates a cold start, online or offline: storage is preserved and memory is not. */
