@@ -22,4 +22,7 @@ jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
   Commands: { hotspotUpdate: jest.fn(), setPressed: jest.fn() },
 }));
 
+// jest-expo simulates Expo Go, in which libraries disable features that this app's own builds have.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+
 afterEach(assertNoUnscriptedRequests);
