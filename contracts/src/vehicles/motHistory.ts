@@ -5,6 +5,8 @@ const DAYS_PER_YEAR = 365.25;
 const MIN_DAYS_FOR_ANNUAL_MILEAGE = 90;
 /** Tests this close together are a test and its retest, not separate years. */
 const RETEST_WINDOW_DAYS = 60;
+/** A section number and its optional clauses, such as `(1.1.13 (a) (ii))`, but not a measurement: `(2.5mm)`. */
+const MANUAL_REFERENCE_PATTERN = /\s*\(\d+\.\d+(\.\w+)*(\s*\(\w+\))*\)\s*$/;
 
 export interface MileageReading {
   date: IsoDate;
@@ -40,8 +42,10 @@ export function findMileageDrop(
 
 /** Miles per year since the latest mileage drop, or over all `readings` (oldest first) when there is none. */
 export function calculateAnnualMileage(readings: MileageReading[]): number | null {
-  const firstReading = findMileageDrop(readings)?.current ?? readings[0];
-  const lastReading = readings.at(-1);
+  // The last reading of a day is used, because a retest can correct a mistyped one.
+  const dailyReadings = readings.filter((reading, index) => reading.date !== readings[index + 1]?.date);
+  const firstReading = findMileageDrop(dailyReadings)?.current ?? dailyReadings[0];
+  const lastReading = dailyReadings.at(-1);
   if (!firstReading || !lastReading) return null;
 
   const elapsedDays = countDaysBetween(firstReading.date, lastReading.date);
@@ -51,7 +55,7 @@ export function calculateAnnualMileage(readings: MileageReading[]): number | nul
 
 /** Removes the trailing inspection manual reference: `Tyre worn (5.2.3 (e))` → `Tyre worn`. */
 export function stripManualReference(defectText: string): string {
-  return defectText.replace(/\s*\(\d+\.\d[^]*\)\s*$/, '');
+  return defectText.replace(MANUAL_REFERENCE_PATTERN, '');
 }
 
 function countMotsWithAdvisory(motTests: MotTest[], advisoryText: string): number {
