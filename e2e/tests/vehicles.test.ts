@@ -1,3 +1,4 @@
+import { fillField, openVehicle, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { getVisibleText, restartApp, setOffline, waitForStoredText } from '../support/phone';
 import { addVehicle } from '../support/vehicles';
@@ -7,16 +8,16 @@ function getVehicleCard(page) {
 }
 
 async function lookUpRegistration(page, registration) {
-  await page.getByRole('button', { name: 'Add a car' }).click();
-  await page.getByRole('textbox', { name: 'Registration' }).pressSequentially(registration);
-  await page.getByRole('button', { name: 'Find my car' }).click();
+  await pressButton(page, 'Add a car');
+  await fillField(page, 'Registration', registration);
+  await pressButton(page, 'Find my car');
 }
 
 async function editField(page, label, text) {
-  await getVehicleCard(page).click();
-  await page.getByRole('button', { name: 'Edit car' }).click();
-  await page.getByRole('textbox', { name: label }).fill(text);
-  await page.getByRole('button', { name: 'Save changes' }).click();
+  await openVehicle(page, 'AB12 CDE');
+  await pressButton(page, 'Edit car');
+  await fillField(page, label, text);
+  await pressButton(page, 'Save changes');
 }
 
 async function goOfflineWithCachedGarage(page) {
@@ -34,7 +35,7 @@ test('acceptance 2: "ab12 cde" is saved as AB12CDE with its MOT history', async 
   await openApp();
 
   await lookUpRegistration(page, 'ab12 cde');
-  await page.getByRole('button', { name: 'Add to my garage' }).click();
+  await pressButton(page, 'Add to my garage');
 
   await expect(page.getByRole('heading', { name: 'MOT history' })).toBeVisible();
   await expect(getVisibleText(page, '88,410 miles')).toBeVisible();

@@ -1,24 +1,25 @@
 import type { Page } from 'playwright-core';
 
+import { fillField, pressButton, waitForText } from '../../support/actions';
 import { getVisibleText, setOffline } from '../../support/phone';
 import { createUniqueEmail } from '../../support/users';
 import type { Scenario } from '../scenario';
 
 async function openSignIn(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Skip' }).click();
+  await pressButton(page, 'Skip');
   await page.getByRole('heading', { name: 'Sign in' }).waitFor();
 }
 
 async function submitEmail(page: Page, email: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'Email address' }).fill(email);
-  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await fillField(page, 'Email address', email);
+  await pressButton(page, 'Email me a code');
 }
 
 export const scenarios: Scenario[] = [
   {
     name: 'introduction',
     login: 'signedOut',
-    steps: ({ page }) => getVisibleText(page, 'Just type your reg').waitFor(),
+    steps: ({ page }) => waitForText(page, 'Just type your reg'),
   },
   {
     name: 'sign-in',
@@ -40,7 +41,8 @@ export const scenarios: Scenario[] = [
     steps: async ({ page }) => {
       await openSignIn(page);
       await setOffline(page, true);
-      await getVisibleText(page, 'Connect to sign in').waitFor();
+      await submitEmail(page, 'sam@example.com');
+      await waitForText(page, 'Connect to sign in');
     },
   },
   {
@@ -49,7 +51,7 @@ export const scenarios: Scenario[] = [
     steps: async ({ page }) => {
       await openSignIn(page);
       await submitEmail(page, createUniqueEmail());
-      await page.getByRole('textbox', { name: '6-digit code' }).fill('482');
+      await fillField(page, '6-digit code', '482');
     },
   },
   {
@@ -58,8 +60,8 @@ export const scenarios: Scenario[] = [
     steps: async ({ page }) => {
       await openSignIn(page);
       await submitEmail(page, createUniqueEmail());
-      await page.getByRole('textbox', { name: '6-digit code' }).fill('000000');
-      await getVisibleText(page, 'That code is wrong').waitFor();
+      await fillField(page, '6-digit code', '000000');
+      await waitForText(page, 'That code is wrong');
     },
   },
 ];
