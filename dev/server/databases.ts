@@ -4,6 +4,8 @@ import { userInfo } from 'node:os';
 
 import { Client, DatabaseError, escapeIdentifier } from 'pg';
 
+import { devEnvironment } from './devEnvironment';
+
 const DEV_DATABASE_NAME = 'tickover_dev';
 const LINUX_SOCKET_DIRECTORY = '/var/run/postgresql';
 const UPSTREAM_SOCKET_DIRECTORY = '/tmp';
@@ -23,8 +25,8 @@ function getLocalServerUrl(): string {
   return `postgresql://${encodeURIComponent(userInfo().username)}@localhost?host=${socketDirectory}`;
 }
 
-export function resolveDatabaseUrl({ databaseUrl, databaseName }: DatabaseLocation): string {
-  const url = new URL(databaseUrl || process.env.DATABASE_URL || getLocalServerUrl());
+function resolveDatabaseUrl({ databaseUrl, databaseName }: DatabaseLocation): string {
+  const url = new URL(databaseUrl || devEnvironment.DATABASE_URL || getLocalServerUrl());
   url.pathname = `/${databaseName || url.pathname.slice(1) || DEV_DATABASE_NAME}`;
   return url.href;
 }

@@ -69,8 +69,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     await migrateDatabase(context.database);
     if (withSampleData) await loadSampleData(context);
 
-    await app.listen({ port, host });
-    config.publicUrl = `http://${host === '0.0.0.0' ? '127.0.0.1' : host}:${app.addresses()[0]?.port}`;
+    // The address is known only after listening, since `port` can be 0.
+    config.publicUrl = await app.listen({ port, host });
     const worker = await startWorker(context);
 
     return {

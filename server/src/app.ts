@@ -5,6 +5,7 @@ import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fas
 import type { ServerContext } from './context';
 import { handleError, handleNotFound } from './http/errorHandlers';
 import { registerOpenApi } from './http/openApi';
+import { RequestLogController } from './http/requestLogController';
 import type { App } from './http/types';
 import { serverModules } from './modules';
 import { requireAuthentication } from './modules/auth/requireAuthentication';
@@ -16,6 +17,7 @@ export async function buildApp(context: ServerContext, extendApp?: (app: App) =>
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = fastify({
     loggerInstance,
+    logController: new RequestLogController(),
     bodyLimit: MAX_JSON_BODY_BYTES,
     frameworkErrors: handleError,
     trustProxy: context.config.trustedProxies,

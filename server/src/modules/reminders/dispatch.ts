@@ -1,3 +1,4 @@
+import type { IsoDate } from '@tickover/contracts/common';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import type { ServerContext } from '../../context';
@@ -5,23 +6,36 @@ import type { Transaction } from '../../database/connection';
 import { MAX_CRON_RUN_DURATION_MS } from '../../jobs/job';
 import { toUkDate } from '../../utils/ukTime';
 import { buildReminderEmail } from './emails';
+import { getReminderKey } from './planReminders';
 import { claimDueReminders, finishReminders, recordFailedAttempt, type DueReminder } from './queries';
-import { getReminderWording } from './wording';
+import { getReminderWording, type ReminderWording } from './wording';
 
 /** The number of messages in flight, and therefore the most that a crashed run repeats. */
 const BATCH_SIZE = 100;
 const MAX_RETRY_DELAY_MINUTES = 60;
 
+/** A day's reminders share a few wordings, and formatting their dates is the costliest step of a dispatch. */
+function memoizeWording(today: IsoDate) {
+  const wordingByKey = new Map<string, ReminderWording>();
+
+  return (reminder: DueReminder): ReminderWording => {
+    const key = getReminderKey(reminder);
+    const wording = wordingByKey.get(key) ?? getReminderWording(reminder, today);
+    wordingByKey.set(key, wording);
+    return wording;
+  };
+}
+
 /** Sends the emails concurrently and returns the reminders whose delivery failed. */
 async function sendEmails(context: ServerContext, reminders: DueReminder[]): Promise<Set<DueReminder>> {
-  const today = toUkDate(context.clock.now());
+  const getWording = memoizeWording(toUkDate(context.clock.now()));
   const failedReminders = new Set<DueReminder>();
 
   await Promise.all(
     reminders.map(async (reminder) => {
       try {
-        const wording = getReminderWording(reminder, today);
-        await context.mailer.sendEmail(buildReminderEmail(reminder, wording, context.config.publicUrl));
+        const email = buildReminderEmail(reminder, getWording(reminder), context.config.publicUrl);
+        await context.mailer.sendEmail(email);
       } catch (error) {
         context.logger.warn({ err: error, reminderId: reminder.id }, 'Reminder email failed');
         failedReminders.add(reminder);

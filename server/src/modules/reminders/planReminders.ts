@@ -7,6 +7,11 @@ import { OVERDUE_LEAD_DAYS, type PlannedReminder } from './tables';
 /** UK time. */
 const REMINDER_HOUR = 9;
 
+/** Unique among one vehicle's reminders. */
+export function getReminderKey({ kind, dueDate, leadDays }: Omit<PlannedReminder, 'sendAt'>): string {
+  return `${kind}:${dueDate}:${leadDays}`;
+}
+
 /** Returns the reminders that `deadlines` call for after `now`. */
 export function planReminders(
   deadlines: Deadline[],

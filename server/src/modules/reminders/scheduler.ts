@@ -2,13 +2,9 @@ import type { Transaction } from '../../database/connection';
 import { getUser } from '../account/queries';
 import type { VehicleRow } from '../vehicles/tables';
 import { listVehicleDeadlines, type Deadline } from './deadlines';
-import { planReminders } from './planReminders';
+import { getReminderKey, planReminders } from './planReminders';
 import { finishReminders, listUncancelledReminders, scheduleReminders } from './queries';
-import type { PlannedReminder, ReminderRow } from './tables';
-
-function getReminderKey({ kind, dueDate, leadDays }: PlannedReminder): string {
-  return `${kind}:${dueDate}:${leadDays}`;
-}
+import type { ReminderRow } from './tables';
 
 /** A reminder whose time has passed is in no plan, but must still be delivered while its deadline stands. */
 function isAwaitingDelivery(reminder: ReminderRow, deadlines: Deadline[], now: Date): boolean {
