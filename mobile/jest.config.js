@@ -19,7 +19,8 @@ function createProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     // Testing Library advances fake timers while it waits, so retries and animations take no real time.
-    fakeTimers: { enableGlobally: true },
+    // React schedules its own work with the functions in `doNotFake`.
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     clearMocks: true,
   };
 }

@@ -1,7 +1,7 @@
-import { Divider } from '@rneui/themed';
+import { Divider, Switch } from '@rneui/themed';
 import { Children, Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, type Tone } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
@@ -81,6 +81,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
           aria-label={rowProps.title}
           value={value}
           onValueChange={onChange}
+          color={colors.onGradient}
           trackColor={{ true: colors.accent, false: colors.inputBorder }}
           thumbColor={colors.onGradient}
         />
@@ -106,11 +107,12 @@ export function DetailRow({ label, value }: { label: string; value: string | nul
 
 /** Draws a divider between its children, for use inside a Card or a Sheet. */
 export function DividedList({ children }: { children: ReactNode }) {
+  const colors = useColors();
   return (
     <View style={styles.list}>
       {Children.map(Children.toArray(children), (child, index) => (
         <Fragment>
-          {index > 0 && <Divider width={1} />}
+          {index > 0 && <Divider width={1} color={colors.divider} />}
           {child}
         </Fragment>
       ))}

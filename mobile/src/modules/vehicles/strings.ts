@@ -62,7 +62,7 @@ export const vehicleStrings = {
     motDueSoon: {
       badge: 'MOT due soon',
       title: '{{name}} MOT due {{when}}',
-      message: 'Test now and keep your renewal date',
+      message: 'Test now, keep your renewal date',
     },
     motTooEarly: 'Test from {{date}} to keep your renewal date',
     taxOverdue: {

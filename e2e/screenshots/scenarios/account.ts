@@ -1,0 +1,22 @@
+import { pressButton, selectTab, waitForText } from '../../support/actions';
+import type { Scenario } from '../scenario';
+
+function buildMoreScenario(name: string, buttonNames: RegExp[], expectedText: string): Scenario {
+  return {
+    name,
+    login: 'owner@example.com',
+    steps: async ({ page }) => {
+      await selectTab(page, 'More');
+      for (const buttonName of buttonNames) await pressButton(page, buttonName);
+      await waitForText(page, expectedText);
+    },
+  };
+}
+
+export const scenarios: Scenario[] = [
+  buildMoreScenario('more', [], 'Signed in as'),
+  buildMoreScenario('settings', [/^Settings/], 'When should we remind you?'),
+  buildMoreScenario('sign-out', [/^Settings/, /^Sign out/], 'Sign out?'),
+  buildMoreScenario('delete-account', [/^Settings/, /^Delete account/], 'Delete your account?'),
+  buildMoreScenario('about', [/^About/], 'Privacy policy'),
+];
