@@ -6,12 +6,10 @@ import { waitForShutdownSignal } from '@tickover/server/shutdown';
 
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expoCli';
 import { buildPreviewUrl } from './preview/previewUrl';
+import { devEnvironment } from './server/devEnvironment';
 import { startDevServer, type DevServer } from './server/startDevServer';
 
-// Expo's global types declare the values of process.env as any.
-const environment: NodeJS.Dict<string> = process.env;
-const apiPort = environment.PORT || '4000';
-const metroPort = environment.METRO_PORT || '8081';
+const metroPort = String(process.env.METRO_PORT || 8081);
 
 function startMetro(): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--dev-client', '--port', metroPort], {
@@ -21,7 +19,7 @@ function startMetro(): ChildProcess {
       // Headless mode skips the DevTools download and LAN discovery, which need a person at a terminal.
       EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
       ...EXPO_ENVIRONMENT,
-      EXPO_PUBLIC_API_PORT: apiPort,
+      EXPO_PUBLIC_API_PORT: String(devEnvironment.PORT),
     },
   });
 }
@@ -37,11 +35,10 @@ function printAddresses({ url, testLogins }: DevServer): void {
 
 async function runDevEnvironment(): Promise<void> {
   const server = await startDevServer({
-    port: Number(apiPort),
-    // A phone on the same network must be able to connect.
-    host: environment.HOST || '0.0.0.0',
+    port: devEnvironment.PORT,
+    host: devEnvironment.HOST,
     withSampleData: true,
-    logLevel: environment.LOG_LEVEL || undefined,
+    logLevel: devEnvironment.LOG_LEVEL,
   });
   printAddresses(server);
 

@@ -1,6 +1,8 @@
 import { countDaysBetween } from '@tickover/contracts/common';
 
+import { pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
+import { configureFakes } from '../support/phone';
 import { addVehicle } from '../support/vehicles';
 
 /** The fake register dates this vehicle's MOT expiry 20 days from today. */
@@ -34,4 +36,22 @@ test("schedules the server's reminders as notifications on the phone", async ({ 
   await expect
     .poll(async () => getLeadDays(await listMotNotifications(page), vehicle.motDue))
     .toEqual([7, 1]);
+});
+
+test('requests the notification permission when the owner turns reminders on', async ({
+  api,
+  page,
+  openApp,
+}) => {
+  await addVehicle(api, MOT_DUE_IN_20_DAYS);
+  await configureFakes(page, ({ notifier }) => {
+    notifier.permissionStatus = 'undetermined';
+  });
+  await openApp();
+
+  await pressButton(page, 'Turn on reminders');
+
+  await expect
+    .poll(() => page.evaluate(() => window.previewServices.notifier.permissionStatus))
+    .toBe('granted');
 });

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { fillField, pressButton, waitForText } from '../../support/actions';
-import { getVisibleText, setOffline } from '../../support/phone';
+import { setOffline } from '../../support/phone';
 import { createUniqueEmail } from '../../support/users';
 import type { Scenario } from '../scenario';
 
