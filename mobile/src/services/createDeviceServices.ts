@@ -10,14 +10,16 @@ import type { AppConfig, Services } from './services';
 
 /** Builds the real adapters. Only entry points import this file, because it loads every native module. */
 export function createDeviceServices(config: AppConfig): Services {
+  const keyValueStore = createDeviceKeyValueStore();
+
   return {
     config,
     clock: systemClock,
     haptics: createDeviceHaptics(),
-    keyValueStore: createDeviceKeyValueStore(),
+    keyValueStore,
     linkOpener: createDeviceLinkOpener(),
     networkMonitor: createDeviceNetworkMonitor(),
-    notifier: createDeviceNotifier(systemClock),
+    notifier: createDeviceNotifier(systemClock, keyValueStore),
     splashScreen: createDeviceSplashScreen(),
     tokenStore: createDeviceTokenStore(),
   };

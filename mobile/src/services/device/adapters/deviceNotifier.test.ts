@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { FakeKeyValueStore } from '../../../../../dev/fakes/FakeKeyValueStore';
 import { createDeviceNotifier } from './deviceNotifier';
 import { registerReminderRefreshTask } from './reminderRefreshTask';
 
@@ -29,7 +30,7 @@ const NOTIFICATION_REQUEST = {
 };
 
 function createNotifier(now = '2027-01-08T12:00:00.000Z') {
-  return createDeviceNotifier({ getNow: () => new Date(now) });
+  return createDeviceNotifier({ getNow: () => new Date(now) }, new FakeKeyValueStore());
 }
 
 it('shows a notification that arrives in the foreground', async () => {
@@ -51,6 +52,17 @@ describe('getPermissionStatus', () => {
     notifications.getPermissionsAsync.mockResolvedValueOnce(response);
 
     expect(await createNotifier().getPermissionStatus()).toBe(expected);
+  });
+
+  it('returns denied after one denial, although Android could prompt again', async () => {
+    const response = { status: 'denied', granted: false, canAskAgain: true };
+    notifications.requestPermissionsAsync.mockResolvedValueOnce(response);
+    notifications.getPermissionsAsync.mockResolvedValueOnce(response);
+    const notifier = createNotifier();
+
+    await notifier.registerDevice();
+
+    expect(await notifier.getPermissionStatus()).toBe('denied');
   });
 });
 

@@ -2,11 +2,13 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { Clock } from '../clock';
+import type { KeyValueStore } from '../keyValueStore';
 import type { Notifier, ScheduledReminder } from '../notifier';
 import type { PermissionStatus } from '../permission';
 import { registerReminderRefreshTask } from './reminderRefreshTask';
 
 const ANDROID_CHANNEL_ID = 'reminders';
+const HAS_PROMPTED_KEY = 'hasPromptedForNotifications';
 
 const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldShowBanner: true,
@@ -15,13 +17,16 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldSetBadge: false,
 };
 
-async function getPermissionStatus(): Promise<PermissionStatus> {
+async function getPermissionStatus(keyValueStore: KeyValueStore): Promise<PermissionStatus> {
   const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  // Android 13 and later report `denied` before the first prompt; only `canAskAgain` shows the difference.
-  return !granted && canAskAgain ? 'undetermined' : status;
+  if (granted || !canAskAgain) return status;
+
+  // Android 13 and later give the same `denied` response before the first prompt and after one denial.
+  const hasPrompted = (await keyValueStore.getItem(HAS_PROMPTED_KEY)) !== null;
+  return hasPrompted ? status : 'undetermined';
 }
 
-async function registerDevice(): Promise<PermissionStatus> {
+async function registerDevice(keyValueStore: KeyValueStore): Promise<PermissionStatus> {
   // Android 13 and later show the permission prompt only after a channel exists.
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
@@ -30,6 +35,7 @@ async function registerDevice(): Promise<PermissionStatus> {
     });
   }
   const { status } = await Notifications.requestPermissionsAsync();
+  await keyValueStore.setItem(HAS_PROMPTED_KEY, 'true');
   // Registered after a denial too, because the user can grant the permission later in the system settings.
   await registerReminderRefreshTask();
   return status;
@@ -82,13 +88,13 @@ function addOpenListener(listener: (vehicleId: string) => void): () => void {
   return () => subscription.remove();
 }
 
-export function createDeviceNotifier(clock: Clock): Notifier {
+export function createDeviceNotifier(clock: Clock, keyValueStore: KeyValueStore): Notifier {
   // Without a handler, a notification that arrives while the app is in the foreground is discarded.
   Notifications.setNotificationHandler({ handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOR) });
 
   return {
-    getPermissionStatus,
-    registerDevice,
+    getPermissionStatus: () => getPermissionStatus(keyValueStore),
+    registerDevice: () => registerDevice(keyValueStore),
     scheduleReminder: (reminder) => scheduleReminder(reminder, clock.getNow()),
     cancelReminder: (reminderId) => Notifications.cancelScheduledNotificationAsync(reminderId),
     listScheduledReminders,
