@@ -3,6 +3,8 @@ import { createDeviceServices } from '@tickover/mobile/src/services/createDevice
 import { readAppConfig } from '@tickover/mobile/src/services/readAppConfig';
 import Constants from 'expo-constants';
 
+import { addSimulatedAdapters } from './fakes/obd/addSimulatedAdapters';
+
 /** A phone cannot reach the computer as `localhost`, so `apiUrl` takes the host that served the bundle. */
 function applyMetroHost(apiUrl: string): string {
   const hostUri = Constants.expoConfig?.hostUri;
@@ -14,5 +16,6 @@ function applyMetroHost(apiUrl: string): string {
 }
 
 const config = readAppConfig();
+const services = createDeviceServices({ ...config, apiUrl: applyMetroHost(config.apiUrl) });
 
-registerApp(createDeviceServices({ ...config, apiUrl: applyMetroHost(config.apiUrl) }));
+registerApp({ ...services, obdTransport: addSimulatedAdapters(services.obdTransport) });

@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { userInfo } from 'node:os';
+import { rm } from 'node:fs/promises';
+import { homedir, userInfo } from 'node:os';
+import path from 'node:path';
 
 import { Client, DatabaseError, escapeIdentifier } from 'pg';
 
@@ -38,6 +40,11 @@ export function generateDatabaseName(purpose: string): string {
 
 function getDatabaseName(location: DatabaseLocation): string {
   return decodeURIComponent(new URL(resolveDatabaseUrl(location)).pathname.slice(1));
+}
+
+/** The directory of the files that belong with a database. `dropDatabase` deletes it. */
+export function getStateDirectory(location: DatabaseLocation, subdirectory = ''): string {
+  return path.join(homedir(), '.cache', 'tickover', getDatabaseName(location), subdirectory);
 }
 
 function describeConnectionError(error: unknown, client: Client): string {
@@ -88,4 +95,5 @@ export async function dropDatabase(databaseName: string, databaseUrl?: string): 
     { databaseUrl },
     `drop database if exists ${escapeIdentifier(databaseName)} with (force)`,
   );
+  await rm(getStateDirectory({ databaseName }), { recursive: true, force: true });
 }

@@ -5,9 +5,10 @@ import { migrateDatabase } from '@tickover/server/database/migrate';
 import { startWorker } from '@tickover/server/jobs/startWorker';
 import { createLogger } from '@tickover/server/logger';
 import { systemClock, type Clock } from '@tickover/server/services/clock';
+import { createDiskFileStorage } from '@tickover/server/services/diskFileStorage';
 import { createSmtpMailer } from '@tickover/server/services/smtpMailer';
 
-import { ensureDatabase, type DatabaseLocation } from './databases';
+import { ensureDatabase, getStateDirectory, type DatabaseLocation } from './databases';
 import { createDevConfig } from './devConfig';
 import { FakeVehicleRegister } from './fakes/fakeVehicleRegister';
 import { registerDevRoutes } from './routes';
@@ -49,6 +50,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     config,
     logger: createLogger(logLevel),
     clock,
+    fileStorage: createDiskFileStorage(getStateDirectory(options, 'files')),
     mailer: createSmtpMailer({ url: inbox.url, from: 'Tickover <hello@tickover.example>' }),
     vehicleRegister,
   });

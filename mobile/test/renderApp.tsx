@@ -4,8 +4,10 @@ import type { VehicleDetail } from '@tickover/contracts/vehicles';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { App } from '../src/App';
+import { respondToBillingLaunchRequests } from './billing';
 import { buildPage, buildUser, NOW } from './builders';
 import { FakeApi } from './FakeApi';
+import { respondToHelpNowLaunchRequests } from './helpNow';
 
 /** Longer than the query cache's persist throttle. */
 const PERSIST_DELAY_MS = 1_000;
@@ -32,6 +34,8 @@ export function createTestApp({ user = buildUser(), vehicles = [] }: TestAppOpti
   api.respond('GET /v1/account', user ?? buildUser());
   api.respond('GET /v1/reminders', buildPage([]));
   respondWithVehicles(api, vehicles);
+  respondToBillingLaunchRequests(api);
+  respondToHelpNowLaunchRequests(api);
 
   const services = { ...createFakeServices(), httpAdapter: api.adapter };
   services.clock.setNow(NOW);

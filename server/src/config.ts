@@ -6,6 +6,8 @@ const positiveIntegerSchema = z.coerce.number().int().positive();
 const environmentSchema = z.object({
   DATABASE_URL: z.string(),
   DATABASE_POOL_SIZE: positiveIntegerSchema.min(4).default(10),
+  DATA_DIRECTORY: z.string(),
+  FILE_DIRECTORY: z.string(),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   PUBLIC_URL: httpUrlSchema,
@@ -26,6 +28,8 @@ export type Environment = z.infer<typeof environmentSchema>;
 export interface ServerConfig {
   databaseUrl: string;
   databasePoolSize: number;
+  /** Where the operator puts the seed files of postcodes and providers. */
+  dataDirectory: string;
   /** Base of the links in emails, with no trailing slash. */
   publicUrl: string;
   /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */

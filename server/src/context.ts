@@ -4,17 +4,22 @@ import type { ServerConfig } from './config';
 import type { Database, Transaction } from './database/connection';
 import type { VehicleRow } from './modules/vehicles/tables';
 import type { Clock } from './services/clock';
+import type { FileStorage } from './services/fileStorage';
 import type { Mailer } from './services/mailer';
 import type { VehicleRegister } from './services/vehicleRegister';
 
 /** Runs inside the transaction that removes `vehicle`; throwing rolls the removal back. */
 export type VehicleRemovedListener = (transaction: Transaction, vehicle: VehicleRow) => Promise<void>;
 
+/** Returns one feature's part of the account export, keyed by entity name. */
+export type UserDataExporter = (context: ServerContext, userId: string) => Promise<Record<string, unknown>>;
+
 /** What an entry point supplies. */
 export interface ServerDependencies {
   config: ServerConfig;
   logger: Logger;
   clock: Clock;
+  fileStorage: FileStorage;
   mailer: Mailer;
   vehicleRegister: VehicleRegister;
 }
@@ -23,4 +28,5 @@ export interface ServerDependencies {
 export interface ServerContext extends ServerDependencies {
   database: Database;
   vehicleRemovedListeners: VehicleRemovedListener[];
+  userDataExporters: UserDataExporter[];
 }

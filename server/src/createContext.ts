@@ -7,6 +7,7 @@ export function createContext(dependencies: ServerDependencies): ServerContext {
     ...dependencies,
     database: connectDatabase(dependencies.config, dependencies.logger),
     vehicleRemovedListeners: serverModules.flatMap((serverModule) => serverModule.onVehicleRemoved ?? []),
+    userDataExporters: serverModules.flatMap((serverModule) => serverModule.exportUserData ?? []),
   };
 }
 

@@ -1,9 +1,11 @@
+import { getStateDirectory } from '../../dev/server/databases';
 import { createDevConfig } from '../../dev/server/devConfig';
 import { FakeVehicleRegister } from '../../dev/server/fakes/fakeVehicleRegister';
 import { buildApp } from '../src/app';
 import type { ServerConfig } from '../src/config';
 import { closeContext, createContext } from '../src/createContext';
 import { createLogger } from '../src/logger';
+import { createDiskFileStorage } from '../src/services/diskFileStorage';
 import { RecordingMailer } from './recordingMailer';
 import { TestClock } from './testClock';
 
@@ -23,6 +25,7 @@ export async function createTestContext(databaseUrl: string, configOverrides: Pa
       publicUrl: 'https://tickover.example',
       ...configOverrides,
     },
+    fileStorage: createDiskFileStorage(getStateDirectory({ databaseUrl }, 'files')),
     logger: createLogger('info', { write: (line) => logLines.push(line) }),
   });
   return { ...context, ...fakes, logLines, app: await buildApp(context) };

@@ -26,6 +26,16 @@ export function formatMiles(miles: number): string {
   return miles === 1 ? '1 mile' : `${formatInteger(miles)} miles`;
 }
 
+/** `799500` → `£7,995`, rounded to the pound. */
+export function formatWholePounds(amountGbpPence: number): string {
+  return `£${formatInteger(amountGbpPence / 100)}`;
+}
+
+/** `28 Jan 2027, 14:05`, in the time zone of `instant` (the process's, for a string or a plain Date). */
+export function formatDateTime(instant: string | Date): string {
+  return format(instant, 'd MMM yyyy, HH:mm');
+}
+
 /** `999` → `£9.99` */
 export function formatPounds(amountGbpPence: number): string {
   return poundsFormat.format(amountGbpPence / 100);

@@ -2,6 +2,13 @@ import type { ServerContext } from '@tickover/server/context';
 import { users } from '@tickover/server/modules/account/tables';
 
 import { createSampleUsers } from './account';
+import { createSamplePurchases } from './billing';
+import { createSampleObdSessions } from './diagnostics';
+import { createSampleIncidents } from './helpNow';
+import { createSampleListings } from './market';
+import { createSamplePassports } from './passports';
+import { createSampleProviders } from './providers';
+import { createSampleRecords } from './records';
 import { createSampleVehicles } from './vehicles';
 
 /** Loads each feature's sample data through its own service, unless the database already has a user. */
@@ -10,4 +17,11 @@ export async function loadSampleData(context: ServerContext): Promise<void> {
 
   const sampleUsers = await createSampleUsers(context);
   await createSampleVehicles(context, sampleUsers);
+  await createSampleRecords(context, sampleUsers);
+  await createSamplePurchases(context, sampleUsers);
+  await createSamplePassports(context, sampleUsers);
+  await createSampleProviders(context, sampleUsers);
+  await createSampleIncidents(context, sampleUsers);
+  await createSampleObdSessions(context, sampleUsers);
+  await createSampleListings(context, sampleUsers);
 }

@@ -1,3 +1,6 @@
+import { usePurchaseRecovery } from '../modules/billing/hooks/usePurchaseRecovery';
+import { useHelpNowPrefetch } from '../modules/helpNow/hooks/useHelpNowPrefetch';
+import { useUploadRunner } from '../modules/uploads/hooks/useUploadRunner';
 import { useNotificationPrompt } from '../modules/reminders/hooks/useNotificationPrompt';
 import { useNotificationTaps } from '../modules/reminders/hooks/useNotificationTaps';
 import { useReminderNotifications } from '../modules/reminders/hooks/useReminderNotifications';
@@ -7,5 +10,8 @@ export function SignedInTasks() {
   useReminderNotifications();
   useNotificationPrompt();
   useNotificationTaps();
+  usePurchaseRecovery();
+  useHelpNowPrefetch();
+  useUploadRunner();
   return null;
 }

@@ -1,8 +1,20 @@
+import { useDiagnosticsStore } from '../modules/diagnostics/diagnosticsStore';
+import { useHelpNowStore } from '../modules/helpNow/helpNowStore';
+import { useSearchLocationStore } from '../modules/postcodes/searchLocationStore';
+import { useUploadQueueStore } from '../modules/uploads/uploadQueueStore';
+import { useSelectedVehicleStore } from '../modules/vehicles/selectedVehicleStore';
 import { useLocalAccountStore } from '../store/sessionStore';
 import { usePreferencesStore } from '../store/preferencesStore';
 
 /** Stores that belong to the signed-in account. They are reset when its data is cleared from the phone. */
-const accountStores = [useLocalAccountStore];
+const accountStores = [
+  useLocalAccountStore,
+  useDiagnosticsStore,
+  useHelpNowStore,
+  useSearchLocationStore,
+  useUploadQueueStore,
+  useSelectedVehicleStore,
+];
 
 const deviceStores = [usePreferencesStore];
 

@@ -14,7 +14,7 @@ export const commonStrings = {
     retry: 'Try again',
     save: 'Save',
   },
-  tabs: { garage: 'Garage', more: 'More' },
+  tabs: { garage: 'Garage', services: 'Services', helpNow: 'Help Now', market: 'Market', more: 'More' },
   states: {
     loading: 'Loading',
     errorTitle: "That didn't load",
@@ -64,6 +64,8 @@ export const commonStrings = {
     formats: {
       date: 'Enter a real date, like 28/01/2027',
       email: 'Enter an email address, like you@example.com',
+      pounds: 'Enter an amount, like 45.50',
+      postcode: 'Enter a UK postcode, like RG1 1AA',
       number: 'Enter a number, using digits only',
       phoneNumber: 'Enter a full phone number, with its area code',
     },

@@ -2,6 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { SignedInTasks } from '../app/SignedInTasks';
 import { MoreScreen } from '../modules/account/screens/MoreScreen';
+import { HelpNowScreen } from '../modules/helpNow/screens/HelpNowScreen';
+import { MarketScreen } from '../modules/market/screens/MarketScreen';
+import { ServicesScreen } from '../modules/providers/screens/ServicesScreen';
 import { GarageScreen } from '../modules/vehicles/screens/GarageScreen';
 import { TabBar } from './TabBar';
 
@@ -17,6 +20,9 @@ export const MainTabs = createBottomTabNavigator({
   ),
   screens: {
     Garage: GarageScreen,
+    Services: ServicesScreen,
+    HelpNow: HelpNowScreen,
+    Market: MarketScreen,
     More: MoreScreen,
   },
 });

@@ -5,6 +5,23 @@ import { accountScreens } from '../modules/account/screens';
 import { CodeScreen } from '../modules/auth/screens/CodeScreen';
 import { IntroductionScreen } from '../modules/auth/screens/IntroductionScreen';
 import { SignInScreen } from '../modules/auth/screens/SignInScreen';
+import { billingScreens } from '../modules/billing/screens';
+import { bookingScreens } from '../modules/bookings/screens';
+import { checkScreens } from '../modules/checks/screens';
+import { costScreens } from '../modules/costs/screens';
+import { diagnosticsScreens } from '../modules/diagnostics/screens';
+import { emergencyContactScreens } from '../modules/emergencyContacts/screens';
+import { fileScreens } from '../modules/files/screens';
+import { fuelScreens } from '../modules/fuel/screens';
+import { helpNowScreens } from '../modules/helpNow/screens';
+import { importScreens } from '../modules/imports/screens';
+import { marketScreens } from '../modules/market/screens';
+import { passportScreens } from '../modules/passports/screens';
+import { providerScreens } from '../modules/providers/screens';
+import { recordScreens } from '../modules/records/screens';
+import { scheduleScreens } from '../modules/schedule/screens';
+import { shopScreens } from '../modules/shop/screens';
+import { uploadScreens } from '../modules/uploads/screens';
 import { vehicleScreens } from '../modules/vehicles/screens';
 import { usePreferencesStore } from '../store/preferencesStore';
 import { useIsSignedIn } from '../store/sessionStore';
@@ -27,6 +44,23 @@ const RootStack = createNativeStackNavigator({
       screens: {
         MainTabs,
         ...accountScreens,
+        ...billingScreens,
+        ...bookingScreens,
+        ...checkScreens,
+        ...costScreens,
+        ...diagnosticsScreens,
+        ...emergencyContactScreens,
+        ...fileScreens,
+        ...fuelScreens,
+        ...helpNowScreens,
+        ...importScreens,
+        ...marketScreens,
+        ...passportScreens,
+        ...providerScreens,
+        ...recordScreens,
+        ...scheduleScreens,
+        ...shopScreens,
+        ...uploadScreens,
         ...vehicleScreens,
       },
     },

@@ -16,6 +16,14 @@ interface TabAppearance {
 
 const TAB_APPEARANCES: Record<string, TabAppearance> = {
   Garage: { label: i18n.t('tabs.garage'), icon: 'car-outline', selectedIcon: 'car' },
+  Services: { label: i18n.t('tabs.services'), icon: 'location-outline', selectedIcon: 'location' },
+  HelpNow: {
+    label: i18n.t('tabs.helpNow'),
+    icon: 'warning-outline',
+    selectedIcon: 'warning',
+    color: 'error',
+  },
+  Market: { label: i18n.t('tabs.market'), icon: 'pricetags-outline', selectedIcon: 'pricetags' },
   More: { label: i18n.t('tabs.more'), icon: 'menu-outline', selectedIcon: 'menu' },
 };
 

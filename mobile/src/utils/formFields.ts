@@ -1,4 +1,4 @@
-import { parseUkDate, parseUkNumber } from '@tickover/contracts/common';
+import { parsePoundsToPence, parseUkDate, parseUkNumber } from '@tickover/contracts/common';
 import { z } from 'zod';
 
 /** A form field holds text. These schemas parse it, and are piped into the contract's schema for the value. */
@@ -18,6 +18,8 @@ function createParsedField<Value>(parseText: (text: string) => Value | null, for
 
 export const dateField = createParsedField(parseUkDate, 'date');
 export const numberField = createParsedField(parseUkNumber, 'number');
+/** Parses pounds into pence. */
+export const poundsField = createParsedField(parsePoundsToPence, 'pounds');
 
 /** Blank text becomes null; other text must satisfy `field`. */
 export function allowBlank<Value>(field: z.ZodType<Value, string | null>) {

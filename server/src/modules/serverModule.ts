@@ -1,4 +1,4 @@
-import type { ServerContext, VehicleRemovedListener } from '../context';
+import type { ServerContext, UserDataExporter, VehicleRemovedListener } from '../context';
 import type { App } from '../http/types';
 import type { CronJob, Job } from '../jobs/job';
 
@@ -14,4 +14,5 @@ export interface ServerModule {
   cronJobs?: CronJob[];
   /** Also runs for each vehicle of an account that is being deleted. */
   onVehicleRemoved?: VehicleRemovedListener;
+  exportUserData?: UserDataExporter;
 }

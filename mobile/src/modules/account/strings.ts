@@ -2,6 +2,7 @@ export const accountStrings = {
   more: {
     title: 'More',
     signedInAs: 'Signed in as',
+    motoringSection: 'Your motoring',
     appSection: 'App',
     settings: 'Settings',
     settingsHint: 'Reminders, appearance and account',

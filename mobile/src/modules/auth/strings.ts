@@ -30,8 +30,8 @@ export const authStrings = {
     submit: 'Email me a code',
     offline: 'Connect to sign in',
     benefitReminders: 'Free reminders, for as long as you own it',
-    benefitChecks: 'Full MOT history and mileage check',
-    benefitHelp: 'Every car you own, in one garage',
+    benefitChecks: 'History checks and a sale-ready Passport',
+    benefitHelp: 'Step-by-step help at the roadside',
   },
   code: {
     headerTitle: 'Sign in',

@@ -117,7 +117,14 @@ export const vehicleStrings = {
     mismatchTitle: 'Has this car changed its plate?',
     mismatchMessage:
       "The register no longer lists it under {{registration}}. We've kept your details, but can't update them.",
-    tabs: { overview: 'Overview' },
+    tabs: {
+      overview: 'Overview',
+      records: 'Records',
+      checks: 'Checks',
+      ask: 'Ask',
+      diagnostics: 'Diagnostics',
+      sell: 'Sell',
+    },
     mileage: 'Mileage',
     mileageEstimate: 'Estimate',
     mileageUnset: 'Add mileage',
@@ -244,6 +251,7 @@ export const vehicleStrings = {
     pending: 'Removing…',
     done: 'Car removed',
   },
+  picker: { title: 'Which car?', change: 'Change car, {{name}} selected' },
   errors: {
     vehicle_not_found: 'No vehicle found',
     vehicle_already_added: 'Already in your garage',

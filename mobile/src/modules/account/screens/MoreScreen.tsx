@@ -15,6 +15,11 @@ import {
   VStack,
 } from '../../../components/ui';
 import { useLocalAccountStore } from '../../../store/sessionStore';
+import { SubscriptionRow } from '../../billing/components/SubscriptionRow';
+import { BookingsRow } from '../../bookings/components/BookingsRow';
+import { EmergencyContactsRow } from '../../emergencyContacts/components/EmergencyContactsRow';
+import { ShopRow } from '../../shop/components/ShopRow';
+import { UploadsNotice } from '../../uploads/components/UploadsNotice';
 
 export function MoreScreen() {
   const { t } = useTranslation('account', { keyPrefix: 'more' });
@@ -36,6 +41,16 @@ export function MoreScreen() {
             </VStack>
           </HStack>
         </Card>
+
+        <UploadsNotice />
+
+        <SectionLabel>{t('motoringSection')}</SectionLabel>
+        <RowGroup>
+          <BookingsRow />
+          <EmergencyContactsRow />
+          <SubscriptionRow />
+          <ShopRow />
+        </RowGroup>
 
         <SectionLabel>{t('appSection')}</SectionLabel>
         <RowGroup>

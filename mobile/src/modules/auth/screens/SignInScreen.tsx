@@ -27,7 +27,7 @@ import { getSignInErrorMessage } from '../services/getSignInErrorMessage';
 const BENEFITS = [
   { icon: 'notifications-outline', key: 'benefitReminders' },
   { icon: 'shield-checkmark-outline', key: 'benefitChecks' },
-  { icon: 'car-outline', key: 'benefitHelp' },
+  { icon: 'warning-outline', key: 'benefitHelp' },
 ] as const;
 
 function SignInHero() {

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { Vehicle } from '@tickover/contracts/vehicles';
 
 import { useApi } from '../../../services/ServicesContext';
+import { useSelectedVehicleStore } from '../selectedVehicleStore';
 import { getVehicleDetailKey, vehicleListKey } from '../services/vehicleCache';
 import { fetchVehicle, fetchVehicles } from '../services/vehicleService';
 
@@ -19,6 +20,13 @@ export function useVehicle(vehicleId: string): Vehicle | undefined {
     refetchOnMount: false,
   });
   return vehicles?.find(({ id }) => id === vehicleId);
+}
+
+/** The vehicle last opened or picked, or else the first of the garage. */
+export function useSelectedVehicle(): Vehicle | undefined {
+  const selectedId = useSelectedVehicleStore((state) => state.vehicleId);
+  const { data: vehicles } = useVehicles();
+  return vehicles?.find(({ id }) => id === selectedId) ?? vehicles?.[0];
 }
 
 /** The vehicle with its MOT tests. */

@@ -10,6 +10,7 @@ import { MissingVehicleScreen } from '../components/MissingVehicleScreen';
 import { VehicleHero } from '../components/VehicleHero';
 import { useSyncVehicle } from '../hooks/useVehicleMutations';
 import { useVehicle } from '../hooks/useVehicles';
+import { selectVehicle } from '../selectedVehicleStore';
 
 export function VehicleDetailScreen({
   route,
@@ -20,6 +21,8 @@ export function VehicleDetailScreen({
   const isOnline = useIsOnline();
   const vehicle = useVehicle(vehicleId);
   const { mutate: syncVehicle } = useSyncVehicle(vehicleId);
+
+  useEffect(() => selectVehicle(vehicleId), [vehicleId]);
 
   // A failed sync is not reported: the screen shows the stored data and its age.
   useEffect(() => {
@@ -36,13 +39,11 @@ export function VehicleDetailScreen({
       ) : (
         <Header title={getVehicleName(vehicle)} />
       )}
-      {VEHICLE_TABS.length > 1 && (
-        <TabStrip
-          tabs={VEHICLE_TABS.map(({ name }) => ({ value: name, label: t(`detail.tabs.${name}`) }))}
-          value={tabName}
-          onChange={(tab) => navigation.dispatch(CommonActions.setParams({ tab }))}
-        />
-      )}
+      <TabStrip
+        tabs={VEHICLE_TABS.map(({ name }) => ({ value: name, label: t(`detail.tabs.${name}`) }))}
+        value={tabName}
+        onChange={(tab) => navigation.dispatch(CommonActions.setParams({ tab }))}
+      />
       {selectedTab && <selectedTab.Content key={vehicle.id} vehicle={vehicle} />}
     </Screen>
   );

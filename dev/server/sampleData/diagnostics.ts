@@ -1,0 +1,8 @@
+import type { ServerContext } from '@tickover/server/context';
+
+import type { SampleUsers } from './account';
+
+export const createSampleObdSessions: (
+  context: ServerContext,
+  users: SampleUsers,
+) => Promise<void> = async () => {};

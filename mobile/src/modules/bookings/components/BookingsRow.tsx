@@ -1,0 +1,3 @@
+export function BookingsRow() {
+  return null;
+}

@@ -1,0 +1,7 @@
+import { createPersistedStore } from '../../store/createPersistedStore';
+
+export const useDiagnosticsStore = createPersistedStore({
+  name: 'diagnostics',
+  version: 1,
+  initialState: {},
+});

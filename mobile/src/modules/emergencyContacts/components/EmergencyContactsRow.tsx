@@ -1,0 +1,3 @@
+export function EmergencyContactsRow() {
+  return null;
+}

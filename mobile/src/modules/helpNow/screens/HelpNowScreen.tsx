@@ -1,0 +1,3 @@
+export function HelpNowScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SellTab() {
+  return null;
+}

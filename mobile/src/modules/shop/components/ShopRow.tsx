@@ -1,0 +1,3 @@
+export function ShopRow() {
+  return null;
+}

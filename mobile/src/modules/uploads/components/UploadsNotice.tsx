@@ -1,0 +1,3 @@
+export function UploadsNotice() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ObdTransport } from '../obdTransport';
+
+export function createDeviceObdTransport(): ObdTransport {
+  return {};
+}

@@ -1,0 +1,3 @@
+-- Both are trusted extensions, so the owner of the database can create them.
+CREATE EXTENSION IF NOT EXISTS cube;--> statement-breakpoint
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
