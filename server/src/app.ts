@@ -1,8 +1,9 @@
 import helmet from '@fastify/helmet';
 import { fastify, type FastifyBaseLogger } from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import type { ServerContext } from './context';
+import { compileSerializer } from './http/compileSerializer';
 import { handleError, handleNotFound } from './http/errorHandlers';
 import { registerOpenApi } from './http/openApi';
 import { RequestLogController } from './http/requestLogController';
@@ -24,7 +25,7 @@ export async function buildApp(context: ServerContext, extendApp?: (app: App) =>
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
   await app.register(helmet);

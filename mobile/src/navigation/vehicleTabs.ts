@@ -10,9 +10,15 @@ import { OverviewTab } from '../modules/vehicles/components/OverviewTab';
 
 export type VehicleTabName = 'overview' | 'records' | 'checks' | 'ask' | 'diagnostics' | 'sell';
 
+export interface VehicleTabProps {
+  vehicle: Vehicle;
+  /** The question that another screen opened the Ask tab with. */
+  question?: string;
+}
+
 interface VehicleTab {
   name: VehicleTabName;
-  Content: ComponentType<{ vehicle: Vehicle }>;
+  Content: ComponentType<VehicleTabProps>;
 }
 
 /** The tabs of Car Detail, in display order. */

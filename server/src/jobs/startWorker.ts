@@ -3,12 +3,16 @@ import { Logger, parseCronItems, run, type Runner, type RunnerOptions, type Task
 import type { ServerContext } from '../context';
 import { serializeError } from '../logger';
 import { serverModules } from '../modules';
+import { releaseAbandonedJobsJob } from './releaseAbandonedJobs';
 
 const JOB_CONCURRENCY = 8;
 const PINO_LEVEL_BY_QUEUE_LEVEL = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
 
 const jobs = serverModules.flatMap((serverModule) => serverModule.jobs ?? []);
-const cronJobs = serverModules.flatMap((serverModule) => serverModule.cronJobs ?? []);
+const cronJobs = [
+  releaseAbandonedJobsJob,
+  ...serverModules.flatMap((serverModule) => serverModule.cronJobs ?? []),
+];
 
 function buildTaskList(context: ServerContext): TaskList {
   const taskList: TaskList = {};

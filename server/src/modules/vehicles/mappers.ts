@@ -1,8 +1,9 @@
 import type { MotTest, Vehicle, VehicleDetail } from '@tickover/contracts/vehicles';
 
+import type { ListedVehicleRow } from './queries';
 import type { MotTestRow, VehicleRow } from './tables';
 
-export function toVehicle(row: VehicleRow): Vehicle {
+export function toVehicle(row: ListedVehicleRow): Vehicle {
   return {
     id: row.id,
     userId: row.userId,

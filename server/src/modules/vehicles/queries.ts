@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, lte, sql } from 'drizzle-orm';
 
 import type { Database, Queryable, Transaction } from '../../database/connection';
 import { definePreparedQuery } from '../../database/preparedQuery';
@@ -16,12 +16,18 @@ import {
 /** A literal rather than a parameter, so that prepared statements can use the partial indexes. */
 const isActive = sql`${vehicles.status} = 'active'`;
 
-function selectOwnedVehicle(database: Queryable, userId: string, vehicleId: string) {
+const isOwnedAndActive = and(eq(vehicles.userId, sql.placeholder('userId')), isActive);
+
+function selectOwnedVehicle(database: Queryable) {
   return database
     .select()
     .from(vehicles)
-    .where(and(eq(vehicles.id, vehicleId), eq(vehicles.userId, userId), isActive));
+    .where(and(eq(vehicles.id, sql.placeholder('vehicleId')), isOwnedAndActive));
 }
+
+const getOwnedVehicleQuery = definePreparedQuery((database) =>
+  selectOwnedVehicle(database).prepare('get_owned_vehicle'),
+);
 
 function requireVehicle([vehicle]: VehicleRow[], vehicleId: string): VehicleRow {
   if (!vehicle) throw new ApiError(404, 'not_found', `Vehicle not found: id=${vehicleId}`);
@@ -34,7 +40,7 @@ export async function getOwnedVehicle(
   userId: string,
   vehicleId: string,
 ): Promise<VehicleRow> {
-  return requireVehicle(await selectOwnedVehicle(database, userId, vehicleId), vehicleId);
+  return requireVehicle(await getOwnedVehicleQuery(database).execute({ userId, vehicleId }), vehicleId);
 }
 
 /** As `getOwnedVehicle`, and blocks edits, syncs and removal of the vehicle until `transaction` ends. */
@@ -44,21 +50,40 @@ export async function lockOwnedVehicle(
   vehicleId: string,
 ): Promise<VehicleRow> {
   return requireVehicle(
-    await selectOwnedVehicle(transaction, userId, vehicleId).for('no key update'),
+    await selectOwnedVehicle(transaction).for('no key update').execute({ userId, vehicleId }),
     vehicleId,
   );
 }
 
+// The Garage is the most frequent request, and its cost grows with the number of columns parsed.
+const {
+  createdAt,
+  nextSyncAt,
+  registerMake,
+  registerModel,
+  registerColour,
+  registerBodyStyle,
+  estimatedMileage,
+  ownerMake,
+  ownerModel,
+  ownerColour,
+  ownerBodyStyle,
+  ownerMileage,
+  ...listedColumns
+} = getTableColumns(vehicles);
+
+export type ListedVehicleRow = Pick<VehicleRow, keyof typeof listedColumns>;
+
 const getActiveVehiclesQuery = definePreparedQuery((database) =>
   database
-    .select()
+    .select(listedColumns)
     .from(vehicles)
-    .where(and(eq(vehicles.userId, sql.placeholder('userId')), isActive))
+    .where(isOwnedAndActive)
     .orderBy(vehicles.createdAt, vehicles.registration)
     .prepare('list_active_vehicles'),
 );
 
-export function listActiveVehicles(database: Database, userId: string): Promise<VehicleRow[]> {
+export function listActiveVehicles(database: Database, userId: string): Promise<ListedVehicleRow[]> {
   return getActiveVehiclesQuery(database).execute({ userId });
 }
 
@@ -124,13 +149,18 @@ export function claimVehiclesDueForSync(
     .returning();
 }
 
-/** Newest first, with a pass before a fail that has the same timestamp. */
-export function listMotTests(database: Queryable, vehicleId: string): Promise<MotTestRow[]> {
-  return database
+const getMotTestsQuery = definePreparedQuery((database) =>
+  database
     .select()
     .from(motTests)
-    .where(eq(motTests.vehicleId, vehicleId))
-    .orderBy(desc(motTests.completedAt), desc(motTests.result));
+    .where(eq(motTests.vehicleId, sql.placeholder('vehicleId')))
+    .orderBy(desc(motTests.completedAt), desc(motTests.result))
+    .prepare('list_mot_tests'),
+);
+
+/** Newest first, with a pass before a fail that has the same timestamp. */
+export function listMotTests(database: Queryable, vehicleId: string): Promise<MotTestRow[]> {
+  return getMotTestsQuery(database).execute({ vehicleId });
 }
 
 /** Adds new tests and applies corrections. A stored test keeps its ID and is never deleted. */

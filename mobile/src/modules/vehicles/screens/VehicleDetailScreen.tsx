@@ -14,8 +14,8 @@ import { selectVehicle } from '../selectedVehicleStore';
 
 export function VehicleDetailScreen({
   route,
-}: StaticScreenProps<{ vehicleId: string; tab?: VehicleTabName }>) {
-  const { vehicleId, tab: tabName = 'overview' } = route.params;
+}: StaticScreenProps<{ vehicleId: string; tab?: VehicleTabName; question?: string }>) {
+  const { vehicleId, tab: tabName = 'overview', question } = route.params;
   const { t } = useTranslation('vehicles');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -44,7 +44,7 @@ export function VehicleDetailScreen({
         value={tabName}
         onChange={(tab) => navigation.dispatch(CommonActions.setParams({ tab }))}
       />
-      {selectedTab && <selectedTab.Content key={vehicle.id} vehicle={vehicle} />}
+      {selectedTab && <selectedTab.Content key={vehicle.id} vehicle={vehicle} question={question} />}
     </Screen>
   );
 }
