@@ -69,9 +69,7 @@ export const fixedColors = {
 export type ColorName = keyof ThemeColors | keyof typeof fixedColors;
 
 declare module '@rneui/themed' {
-  interface Colors extends Record<ColorName, string> {
-    readonly card: string;
-  }
+  interface Colors extends Record<ColorName, string> {}
 }
 
 function createAppTheme(mode: 'light' | 'dark') {
