@@ -3,6 +3,7 @@ import type { App } from '@tickover/server/http/types';
 
 import type { DevServices } from '../devServices';
 import { registerEmailRoutes } from './emails';
+import { registerSubscriptionRoutes } from './subscriptions';
 import { registerVehicleRegisterRoutes } from './vehicleRegister';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
@@ -16,5 +17,6 @@ export function registerDevRoutes(app: App, services: DevServices): void {
   });
 
   registerEmailRoutes(app, services);
+  registerSubscriptionRoutes(app, services);
   registerVehicleRegisterRoutes(app, services);
 }

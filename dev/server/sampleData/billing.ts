@@ -1,8 +1,8 @@
 import type { ServerContext } from '@tickover/server/context';
 
+import { setPlan } from '../plans';
 import type { SampleUsers } from './account';
 
-export const createSamplePurchases: (
-  context: ServerContext,
-  users: SampleUsers,
-) => Promise<void> = async () => {};
+export async function createSamplePurchases(context: ServerContext, { owner }: SampleUsers): Promise<void> {
+  await setPlan(context, owner.id, 'premium');
+}

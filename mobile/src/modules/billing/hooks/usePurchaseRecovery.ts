@@ -1,1 +1,5 @@
-export function usePurchaseRecovery(): void {}
+import { useSubscription } from './useSubscription';
+
+export function usePurchaseRecovery(): void {
+  useSubscription();
+}

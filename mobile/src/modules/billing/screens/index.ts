@@ -1,1 +1,3 @@
-export const billingScreens = {};
+import { SubscriptionScreen } from './SubscriptionScreen';
+
+export const billingScreens = { Subscription: SubscriptionScreen };

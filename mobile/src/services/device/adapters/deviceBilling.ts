@@ -1,5 +1,9 @@
+import { Platform } from 'react-native';
+
 import type { Billing } from '../billing';
+import { appStoreBilling } from './appStoreBilling';
+import { googlePlayBilling } from './googlePlayBilling';
 
 export function createDeviceBilling(): Billing {
-  return {};
+  return Platform.OS === 'ios' ? appStoreBilling : googlePlayBilling;
 }

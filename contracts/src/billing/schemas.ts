@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { instantSchema } from '../common';
+import { PAID_PLANS, PRODUCT_CODES } from './catalogue';
+import { PLANS } from './entitlements';
+
+const MAX_RECEIPT_TOKEN_LENGTH = 20_000;
+
+export const STORES = ['appStore', 'googlePlay'] as const;
+export type Store = (typeof STORES)[number];
+
+/** An item of `GET /v1/products`. */
+export const productSchema = z.object({
+  code: z.enum(PRODUCT_CODES),
+  productId: z.string(),
+  priceGbpPence: z.int(),
+});
+
+/** `GET /v1/subscription`, and the response of every route under it. */
+export const subscriptionSchema = z.object({
+  userId: z.uuid(),
+  /** The plan in force: `free` once a paid plan has expired. */
+  plan: z.enum(PLANS),
+  /** On the free plan: `trial` during the trial, `expired` after it or after a paid plan, otherwise `active`. */
+  state: z.enum(['trial', 'active', 'grace', 'expired']),
+  /** Null until Help Now is first used. */
+  trialEndsAt: instantSchema.nullable(),
+  /** Null when the plan will not renew; the same for `renewalPlan`. */
+  renewsAt: instantSchema.nullable(),
+  /** Lower than `plan` after a downgrade. */
+  renewalPlan: z.enum(PAID_PLANS).nullable(),
+  /** When the paid plan or its grace period ends, or ended. Null if the account never had one; the same for `store`. */
+  endsAt: instantSchema.nullable(),
+  store: z.enum(STORES).nullable(),
+});
+export type Subscription = z.infer<typeof subscriptionSchema>;
+
+/** Body of `POST /v1/subscription/trial`. */
+export const trialRequestSchema = z.object({ startedAt: instantSchema });
+
+/** Body of `POST /v1/subscription/receipts` and `POST /v1/purchases/receipts`. */
+export const receiptSchema = z.object({
+  store: z.enum(STORES),
+  productId: z.string().regex(/^\w[\w.]{0,99}$/),
+  /** The App Store's signed transaction, or Google Play's purchase token. */
+  token: z.string().min(1).max(MAX_RECEIPT_TOKEN_LENGTH),
+});
+export type Receipt = z.infer<typeof receiptSchema>;
+
+export type BillingErrorCode =
+  | 'plan_required' // 403
+  | 'payment_pending' // 409: the store has not taken the payment yet
+  | 'receipt_owned_by_another_account' // 409
+  | 'receipt_invalid' // 422
+  | 'store_unreachable'; // 503

@@ -1,0 +1,20 @@
+import type { AxiosInstance } from 'axios';
+import type { Page } from 'playwright-core';
+
+import type { User } from '@tickover/contracts/account';
+import type { Plan } from '@tickover/contracts/billing';
+
+import { pressButton } from './actions';
+
+/** Sets the plan of the account that `api` is signed in to. Call it before the app starts. */
+export async function setPlan(api: AxiosInstance, plan: Plan, trialStartedAt?: string): Promise<void> {
+  const account = await api.get<User>('/v1/account');
+  await api.put('/dev/subscriptions', { email: account.data.email, plan, trialStartedAt });
+}
+
+/** Buys a plan on the Subscription screen, through the fake store's payment sheet. */
+export async function buyPlan(page: Page, planName: 'Basic' | 'Plus' | 'Premium'): Promise<void> {
+  await page.getByRole('radio', { name: new RegExp(`^${planName},`) }).click();
+  await pressButton(page, new RegExp(` to ${planName}$`));
+  await pressButton(page, /^Pay £/);
+}

@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Subscription } from '@tickover/contracts/billing';
+
+import type { ApiClient } from '../../../services/http/apiClient';
+import { useApi } from '../../../services/ServicesContext';
+import { fetchSubscription, reportTrialStart } from '../services/subscriptionService';
+import { useTrialStore } from '../trialStore';
+
+export const subscriptionKey = ['subscription'];
+
+/** A trial that began offline is reported by the first refresh that reaches the server. */
+async function syncSubscription(api: ApiClient): Promise<Subscription> {
+  const { unreportedStartedAt } = useTrialStore.getState();
+  if (unreportedStartedAt === null) return fetchSubscription(api);
+
+  const subscription = await reportTrialStart(api, unreportedStartedAt);
+  useTrialStore.resetState();
+  return subscription;
+}
+
+export function useSubscription() {
+  const api = useApi();
+  return useQuery({ queryKey: subscriptionKey, queryFn: () => syncSubscription(api) });
+}

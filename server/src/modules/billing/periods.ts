@@ -1,0 +1,30 @@
+import { comparePlans } from '@tickover/contracts/billing';
+import { addHours } from 'date-fns/addHours';
+
+import type { SubscriptionPeriodRow } from './tables';
+
+/** How long a plan that is due to renew stays in force while the store has not reported the outcome. */
+const RENEWAL_LEEWAY_HOURS = 24;
+
+export function getPeriodEnd(period: Pick<SubscriptionPeriodRow, 'expiresAt' | 'graceEndsAt'>): Date {
+  return period.graceEndsAt ?? period.expiresAt;
+}
+
+function isAwaitingRenewal(period: SubscriptionPeriodRow, instant: Date): boolean {
+  return period.renewalPlan !== null && instant < addHours(period.expiresAt, RENEWAL_LEEWAY_HOURS);
+}
+
+/** `periods` is newest first. Where several cover `instant`, as after an upgrade, the highest plan applies. */
+export function findPeriodInForce(
+  periods: SubscriptionPeriodRow[],
+  instant: Date,
+): SubscriptionPeriodRow | undefined {
+  const startedPeriods = periods.filter((period) => period.startsAt <= instant);
+  const [highestPeriod] = startedPeriods
+    .filter((period) => instant < getPeriodEnd(period))
+    .sort((a, b) => comparePlans(b.plan, a.plan));
+  if (highestPeriod) return highestPeriod;
+
+  const [newestPeriod] = startedPeriods;
+  return newestPeriod && isAwaitingRenewal(newestPeriod, instant) ? newestPeriod : undefined;
+}

@@ -1,0 +1,1 @@
+export { setPlan, setTrialStart } from '../../dev/server/plans';
