@@ -17,7 +17,12 @@ export const notesSchema = createTextSchema(MAX_NOTES_LENGTH);
 
 export const mileageSchema = z.int().min(0).max(MAX_MILEAGE);
 
+/** iOS wraps a number copied from Contacts in these invisible characters. */
+const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e]/g;
+
 /** A phone number as typed, in UK national or international format. */
-export const phoneNumberSchema = createTextSchema(30).refine((text) => isPossiblePhoneNumber(text, 'GB'), {
-  params: { format: 'phoneNumber' },
-});
+export const phoneNumberSchema = createTextSchema(30)
+  .overwrite((text) => text.replace(DIRECTION_MARKS, ''))
+  .refine((text) => isPossiblePhoneNumber(text, 'GB'), {
+    params: { format: 'phoneNumber' },
+  });

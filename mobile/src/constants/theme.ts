@@ -1,7 +1,7 @@
 import { createTheme } from '@rneui/themed';
 import type { TextStyle } from 'react-native';
 
-const lightColors = {
+export const lightColors = {
   background: '#E9EDF8',
   card: '#FFFFFF',
   input: '#F9FAFB',

@@ -7,7 +7,8 @@ import { useColors } from '../../hooks/useColors';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-type ButtonVariant = 'primary' | 'secondary' | 'inverse' | 'destructive' | 'text' | 'destructiveText';
+type ButtonVariant =
+  'primary' | 'secondary' | 'inverse' | 'emergency' | 'destructive' | 'text' | 'destructiveText';
 
 interface ButtonAppearance {
   foreground: ColorName;
@@ -19,6 +20,7 @@ const APPEARANCES: Record<ButtonVariant, ButtonAppearance> = {
   primary: { foreground: 'onGradient', gradient: 'brand' },
   secondary: { foreground: 'primary', fill: 'tint' },
   inverse: { foreground: 'navy', fill: 'onGradient' },
+  emergency: { foreground: 'emergency', fill: 'onGradient' },
   destructive: { foreground: 'onGradient', gradient: 'emergency' },
   text: { foreground: 'primary' },
   destructiveText: { foreground: 'error' },
