@@ -67,6 +67,7 @@ export function buildVehicle(overrides: Partial<VehicleDetail> = {}): VehicleDet
     insurerName: 'Harbour Mutual',
     insurerPhone: '0808 157 0192',
     notes: '',
+    serviceDeadlines: [],
     hasRegisterMismatch: false,
     lastSyncedAt: NOW,
     status: 'active',

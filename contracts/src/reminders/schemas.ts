@@ -5,7 +5,7 @@ import { instantSchema, isoDateSchema } from '../common';
 /** iOS keeps at most 64 pending local notifications. */
 export const MAX_UPCOMING_REMINDERS = 60;
 
-export const REMINDER_KINDS = ['mot', 'tax', 'insurance'] as const;
+export const REMINDER_KINDS = ['mot', 'tax', 'insurance', 'service'] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
 export const REMINDER_STATES = ['scheduled', 'sent', 'cancelled'] as const;

@@ -1,7 +1,7 @@
 import { countDaysBetween, type IsoDate } from '../common';
 import type { MotTest } from './schemas';
 
-const DAYS_PER_YEAR = 365.25;
+export const DAYS_PER_YEAR = 365.25;
 const MIN_DAYS_FOR_ANNUAL_MILEAGE = 90;
 /** Tests this close together are a test and its retest, not separate years. */
 const RETEST_WINDOW_DAYS = 60;

@@ -8,6 +8,7 @@ import {
   notesSchema,
   phoneNumberSchema,
 } from '../common';
+import { serviceDeadlineSchema } from '../schedule';
 import { registrationSchema } from './registration';
 
 export const MAX_VEHICLES_PER_USER = 100;
@@ -88,6 +89,8 @@ export const vehicleSchema = vehicleLookupSchema.extend({
   insurerName: z.string().nullable(),
   insurerPhone: z.string().nullable(),
   notes: z.string(),
+  /** One for each item of the service schedule, earliest first. */
+  serviceDeadlines: z.array(serviceDeadlineSchema),
   /** True when the register no longer describes this vehicle under `registration` (a plate transfer). */
   hasRegisterMismatch: z.boolean(),
   lastSyncedAt: instantSchema,

@@ -17,5 +17,5 @@ export const reminderStrings = {
     unknown: 'Choose when we remind you',
     off: 'Reminders are turned off',
   },
-  kinds: { mot: 'MOT', tax: 'Tax', insurance: 'Insurance' },
+  kinds: { mot: 'MOT', tax: 'Tax', insurance: 'Insurance', service: 'Service' },
 };

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { registerCostRoutes } from './routes';
 
-export const costsModule: ServerModule = {};
+export const costsModule: ServerModule = { routes: registerCostRoutes };

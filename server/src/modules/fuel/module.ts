@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { registerFuelRoutes } from './routes';
 
-export const fuelModule: ServerModule = {};
+export const fuelModule: ServerModule = { routes: registerFuelRoutes };

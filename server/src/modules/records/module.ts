@@ -1,3 +1,5 @@
 import type { ServerModule } from '../serverModule';
+import { registerRecordRoutes } from './routes';
+import { exportRecords } from './service';
 
-export const recordsModule: ServerModule = {};
+export const recordsModule: ServerModule = { routes: registerRecordRoutes, exportUserData: exportRecords };

@@ -32,5 +32,8 @@ export function listVehicleDeadlines(vehicle: VehicleRow, now: Date): Deadline[]
       isOverdue: insuranceRenewal < toUkDate(now),
     });
   }
+  for (const { dueDate } of vehicle.serviceDeadlines) {
+    deadlines.push({ kind: 'service', dueDate, isOverdue: dueDate < toUkDate(now) });
+  }
   return deadlines;
 }

@@ -19,6 +19,9 @@ function memoizeWording(today: IsoDate) {
   const wordingByKey = new Map<string, ReminderWording>();
 
   return (reminder: DueReminder): ReminderWording => {
+    // A service reminder names its own vehicle's tasks, so its wording cannot be shared.
+    if (reminder.kind === 'service') return getReminderWording(reminder, today, reminder.serviceDeadlines);
+
     const key = getReminderKey(reminder);
     const wording = wordingByKey.get(key) ?? getReminderWording(reminder, today);
     wordingByKey.set(key, wording);

@@ -8,10 +8,11 @@ import { vehicles } from '../vehicles/tables';
 import { OVERDUE_LEAD_DAYS, reminders, type PlannedReminder, type ReminderRow } from './tables';
 
 const isScheduled = eq(reminders.state, 'scheduled');
-const vehicleNameColumns = {
+const vehicleWordingColumns = {
   registration: vehicles.registration,
   make: vehicles.make,
   model: vehicles.model,
+  serviceDeadlines: vehicles.serviceDeadlines,
 };
 
 export function listUncancelledReminders(database: Queryable, vehicleId: string): Promise<ReminderRow[]> {
@@ -24,7 +25,7 @@ export function listUncancelledReminders(database: Queryable, vehicleId: string)
 
 export function listFutureReminders(database: Queryable, userId: string, now: Date) {
   return database
-    .select({ reminder: reminders, vehicle: vehicleNameColumns })
+    .select({ reminder: reminders, vehicle: vehicleWordingColumns })
     .from(reminders)
     .innerJoin(vehicles, eq(vehicles.id, reminders.vehicleId))
     .where(and(eq(vehicles.userId, userId), isScheduled, gt(reminders.sendAt, now)))
@@ -121,7 +122,7 @@ export function claimDueReminders(transaction: Transaction, now: Date, limit: nu
       leadDays: due.leadDays,
       failedAttemptCount: due.failedAttemptCount,
       isSuperseded: exists(laterRemindersForSameDeadline).mapWith(Boolean),
-      ...vehicleNameColumns,
+      ...vehicleWordingColumns,
       email: users.email,
       emailRemindersEnabled: users.emailRemindersEnabled,
       unsubscribeToken: users.unsubscribeToken,

@@ -30,7 +30,11 @@ export async function listUpcomingReminders(
 ): Promise<Page<UpcomingReminder>> {
   const rows = await listFutureReminders(context.database, userId, context.clock.now());
   const items = rows.map(({ reminder, vehicle }) => {
-    const { headline, summary, advice } = getReminderWording(reminder, toUkDate(reminder.sendAt));
+    const { headline, summary, advice } = getReminderWording(
+      reminder,
+      toUkDate(reminder.sendAt),
+      vehicle.serviceDeadlines,
+    );
     return {
       ...toReminder(reminder),
       title: headline,

@@ -1,5 +1,12 @@
-import { addDaysToDate, countDaysBetween, formatDate, type IsoDate } from '@tickover/contracts/common';
+import {
+  addDaysToDate,
+  countDaysBetween,
+  formatDate,
+  formatMiles,
+  type IsoDate,
+} from '@tickover/contracts/common';
 import type { ReminderKind } from '@tickover/contracts/reminders';
+import { SCHEDULE_TASK_LABELS, type ServiceDeadline } from '@tickover/contracts/schedule';
 import { formatRegistration, getEarliestMotDate, getVehicleName } from '@tickover/contracts/vehicles';
 
 import type { EmailContent } from '../../rendering/renderEmail';
@@ -9,6 +16,8 @@ import { OVERDUE_LEAD_DAYS, type ReminderRow } from './tables';
 const MOT_ACTION = { label: 'Getting an MOT on GOV.UK', url: 'https://www.gov.uk/getting-an-mot' };
 const TAX_ACTION = { label: 'Tax your car on GOV.UK', url: 'https://www.gov.uk/vehicle-tax' };
 const DIRECT_DEBIT_ADVICE = 'If you pay by Direct Debit it renews by itself, so don’t pay twice.';
+
+const listFormat = new Intl.ListFormat('en-GB');
 
 /** What a reminder says, apart from the vehicle's name. */
 export interface ReminderWording {
@@ -22,6 +31,7 @@ interface WordingInput {
   dueDate: IsoDate;
   deliveryDate: IsoDate;
   isOverdueNotice: boolean;
+  serviceDeadlines: ServiceDeadline[];
 }
 
 /** The past tense is for a delivery that was delayed beyond the due date. */
@@ -83,18 +93,49 @@ function getInsuranceWording(input: WordingInput): ReminderWording {
   };
 }
 
+/** `Service and brake fluid` */
+function describeTasks(deadlines: ServiceDeadline[]): string {
+  const [firstLabel = SCHEDULE_TASK_LABELS.service, ...otherLabels] = deadlines.map(
+    ({ task }) => SCHEDULE_TASK_LABELS[task],
+  );
+  return listFormat.format([firstLabel, ...otherLabels.map((label) => label.toLowerCase())]);
+}
+
+function getServiceWording(input: WordingInput): ReminderWording {
+  const deadlines = input.serviceDeadlines.filter(({ dueDate }) => dueDate === input.dueDate);
+  const dueMileage = deadlines.find((deadline) => deadline.isDueByMileage)?.dueMileage;
+  const dueDate = formatDate(input.dueDate);
+  const duePoint = dueMileage ? `at ${formatMiles(dueMileage)}, around ${dueDate}` : `on ${dueDate}`;
+
+  if (input.isOverdueNotice) {
+    return {
+      headline: `${describeTasks(deadlines)} overdue`,
+      summary: `The work was due ${duePoint}.`,
+      advice: 'If it’s been done, add it to the car’s records in Tickover to set the next date.',
+    };
+  }
+  return {
+    headline: `${describeTasks(deadlines)} ${describeDueDate(input)}`,
+    summary: `The work is due ${duePoint}.`,
+    advice: 'Book a garage in Tickover, and add a record once it’s done.',
+  };
+}
+
 const WORDING_BY_KIND: Record<ReminderKind, (input: WordingInput) => ReminderWording> = {
   mot: getMotWording,
   tax: getTaxWording,
   insurance: getInsuranceWording,
+  service: getServiceWording,
 };
 
 /** `deliveryDate` is the UK date on which the owner receives the reminder. */
 export function getReminderWording(
   { kind, dueDate, leadDays }: Pick<ReminderRow, 'kind' | 'dueDate' | 'leadDays'>,
   deliveryDate: IsoDate,
+  serviceDeadlines: ServiceDeadline[] = [],
 ): ReminderWording {
-  return WORDING_BY_KIND[kind]({ dueDate, deliveryDate, isOverdueNotice: leadDays === OVERDUE_LEAD_DAYS });
+  const isOverdueNotice = leadDays === OVERDUE_LEAD_DAYS;
+  return WORDING_BY_KIND[kind]({ dueDate, deliveryDate, isOverdueNotice, serviceDeadlines });
 }
 
 /** `Ford Fiesta (AB12 CDE)` */

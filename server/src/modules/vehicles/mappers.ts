@@ -31,6 +31,7 @@ export function toVehicle(row: ListedVehicleRow): Vehicle {
     insurerName: row.insurerName,
     insurerPhone: row.insurerPhone,
     notes: row.notes,
+    serviceDeadlines: row.serviceDeadlines,
     hasRegisterMismatch: row.hasRegisterMismatch,
     lastSyncedAt: row.lastSyncedAt.toISOString(),
     status: row.status,

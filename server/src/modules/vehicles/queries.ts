@@ -18,11 +18,11 @@ const isActive = sql`${vehicles.status} = 'active'`;
 
 const isOwnedAndActive = and(eq(vehicles.userId, sql.placeholder('userId')), isActive);
 
+/** For a query that is executed with the placeholders `userId` and `vehicleId`. */
+export const isRequestedVehicle = and(eq(vehicles.id, sql.placeholder('vehicleId')), isOwnedAndActive);
+
 function selectOwnedVehicle(database: Queryable) {
-  return database
-    .select()
-    .from(vehicles)
-    .where(and(eq(vehicles.id, sql.placeholder('vehicleId')), isOwnedAndActive));
+  return database.select().from(vehicles).where(isRequestedVehicle);
 }
 
 const getOwnedVehicleQuery = definePreparedQuery((database) =>
@@ -69,6 +69,7 @@ const {
   ownerColour,
   ownerBodyStyle,
   ownerMileage,
+  mileageRecordId,
   ...listedColumns
 } = getTableColumns(vehicles);
 
@@ -110,6 +111,15 @@ export function listVehiclesByRegistration(
     .from(vehicles)
     .where(and(eq(vehicles.userId, userId), eq(vehicles.registration, registration)))
     .orderBy(desc(vehicles.lastSyncedAt));
+}
+
+/** Includes removed vehicles. */
+export function listAllVehicles(database: Queryable, userId: string): Promise<VehicleRow[]> {
+  return database
+    .select()
+    .from(vehicles)
+    .where(eq(vehicles.userId, userId))
+    .orderBy(vehicles.createdAt, vehicles.registration);
 }
 
 export async function insertVehicle(transaction: Transaction, values: NewVehicleRow): Promise<VehicleRow> {

@@ -13,7 +13,7 @@ import { ApiError } from '../../http/apiError';
 import { toUkDate } from '../../utils/ukTime';
 import { lockUser } from '../account/queries';
 import { enforceRateLimit, type RateLimit } from '../rateLimits/service';
-import { rescheduleReminders } from '../reminders/scheduler';
+import { refreshDeadlines } from '../schedule/refreshDeadlines';
 import { toVehicle, toVehicleDetail } from './mappers';
 import {
   countActiveVehicles,
@@ -124,9 +124,9 @@ export async function patchVehicle(
       ownerBodyStyle: bodyStyle,
       ownerMileage: mileage,
       mileageDate: mileage === undefined ? undefined : toUkDate(now),
+      mileageRecordId: mileage === undefined ? undefined : null,
     });
-    await rescheduleReminders(transaction, vehicle, now);
-    return loadVehicleDetail(transaction, vehicle);
+    return loadVehicleDetail(transaction, await refreshDeadlines(transaction, vehicle, now));
   });
 }
 

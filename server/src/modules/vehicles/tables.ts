@@ -1,3 +1,4 @@
+import type { ServiceDeadline } from '@tickover/contracts/schedule';
 import {
   BODY_STYLES,
   FUEL_TYPES,
@@ -53,11 +54,16 @@ export const vehicles = pgTable(
     ownerBodyStyle: text({ enum: BODY_STYLES }),
     ownerMileage: integer(),
     mileageDate: date(),
+    /** The record that `ownerMileage` was copied from, so that a correction to it is copied too. */
+    mileageRecordId: uuid(),
     insuranceRenewal: date(),
     insurancePolicyNo: text(),
     insurerName: text(),
     insurerPhone: text(),
     notes: text().notNull().default(''),
+
+    /** Derived from the schedule and the records by `refreshDeadlines`. Empty exactly when the schedule is. */
+    serviceDeadlines: jsonb().$type<ServiceDeadline[]>().notNull().default([]),
 
     // What the owner sees: their own value where they set one.
     make: text()

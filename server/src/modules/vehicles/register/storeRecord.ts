@@ -1,6 +1,6 @@
 import type { Transaction } from '../../../database/connection';
 import { getNextUkInstant, toUkDate } from '../../../utils/ukTime';
-import { rescheduleReminders } from '../../reminders/scheduler';
+import { refreshDeadlines } from '../../schedule/refreshDeadlines';
 import { insertVehicle, saveMotTests, updateVehicle } from '../queries';
 import type { VehicleRow } from '../tables';
 import { estimateMileage } from './estimateMileage';
@@ -52,8 +52,7 @@ export async function createVehicleFromRecord(
     createdAt: now,
   });
   await saveMotTests(transaction, vehicle.id, record.motTests);
-  await rescheduleReminders(transaction, vehicle, now);
-  return vehicle;
+  return refreshDeadlines(transaction, vehicle, now);
 }
 
 /** The caller must have locked `stored` and checked `isSameVehicle`. */
@@ -65,8 +64,7 @@ export async function updateVehicleFromRecord(
 ): Promise<VehicleRow> {
   const vehicle = await updateVehicle(transaction, stored.id, mergeSyncedColumns(stored, record, now));
   await saveMotTests(transaction, vehicle.id, record.motTests);
-  await rescheduleReminders(transaction, vehicle, now);
-  return vehicle;
+  return refreshDeadlines(transaction, vehicle, now);
 }
 
 /** Leaves `lastSyncedAt` alone, so the vehicle becomes stale and no date is reported as overdue. */
@@ -79,6 +77,5 @@ export async function markRegisterMismatch(
     hasRegisterMismatch: true,
     nextSyncAt: getNextUkInstant(now, DAILY_SYNC_HOUR),
   });
-  await rescheduleReminders(transaction, vehicle, now);
-  return vehicle;
+  return refreshDeadlines(transaction, vehicle, now);
 }

@@ -1,0 +1,2 @@
+export * from './economy';
+export * from './schemas';

@@ -1,0 +1,4 @@
+export * from './categories';
+export * from './schemas';
+export * from './search';
+export * from './workItems';

@@ -1,0 +1,94 @@
+import { addMonthsToDate, countDaysBetween, type IsoDate } from '@tickover/contracts/common';
+import { calculateAnnualMileage, DAYS_PER_YEAR, type MileageReading } from '@tickover/contracts/vehicles';
+import { and, desc, eq, gt, gte, lte } from 'drizzle-orm';
+
+import type { Queryable } from '../../database/connection';
+import type { VehicleRow } from '../vehicles/tables';
+import { mileageReadings } from './tables';
+
+/** About the average for a UK car. Used until the readings span three months. */
+const DEFAULT_ANNUAL_MILEAGE = 7_000;
+
+const readingColumns = { date: mileageReadings.date, mileage: mileageReadings.mileage };
+
+export interface MileageTrend {
+  newestReading: MileageReading;
+  milesPerDay: number;
+}
+
+export function getRegistrationReading(vehicle: VehicleRow): MileageReading {
+  return { date: vehicle.firstRegistered ?? `${vehicle.year}-01-01`, mileage: 0 };
+}
+
+export async function findNewestReading(
+  database: Queryable,
+  vehicleId: string,
+  maxDate: IsoDate,
+): Promise<MileageReading | undefined> {
+  const [reading] = await database
+    .select(readingColumns)
+    .from(mileageReadings)
+    .where(and(eq(mileageReadings.vehicleId, vehicleId), lte(mileageReadings.date, maxDate)))
+    .orderBy(desc(mileageReadings.date), desc(mileageReadings.mileage))
+    .limit(1);
+  return reading;
+}
+
+/** The oldest reading after `afterDate` that shows at least `minMileage`. */
+export async function findNextReading(
+  database: Queryable,
+  vehicleId: string,
+  afterDate: IsoDate,
+  minMileage = 0,
+): Promise<MileageReading | undefined> {
+  const [reading] = await database
+    .select(readingColumns)
+    .from(mileageReadings)
+    .where(
+      and(
+        eq(mileageReadings.vehicleId, vehicleId),
+        gt(mileageReadings.date, afterDate),
+        gte(mileageReadings.mileage, minMileage),
+      ),
+    )
+    .orderBy(mileageReadings.date, mileageReadings.mileage)
+    .limit(1);
+  return reading;
+}
+
+/** The newest reading up to `date`, and the rate over the year or more before it. */
+export async function getMileageTrend(
+  database: Queryable,
+  vehicle: VehicleRow,
+  date: IsoDate,
+): Promise<MileageTrend> {
+  const registrationReading = getRegistrationReading(vehicle);
+  const newestReading = (await findNewestReading(database, vehicle.id, date)) ?? registrationReading;
+  const earlierReading = await findNewestReading(
+    database,
+    vehicle.id,
+    addMonthsToDate(newestReading.date, -12),
+  );
+  const annualMileage = calculateAnnualMileage([earlierReading ?? registrationReading, newestReading]);
+  return { newestReading, milesPerDay: (annualMileage ?? DEFAULT_ANNUAL_MILEAGE) / DAYS_PER_YEAR };
+}
+
+/** Interpolates between the readings on either side of `date`, or projects from the newest one. */
+export async function estimateMileageOn(
+  database: Queryable,
+  vehicle: VehicleRow,
+  date: IsoDate,
+): Promise<number> {
+  const { newestReading: previous, milesPerDay: trendMilesPerDay } = await getMileageTrend(
+    database,
+    vehicle,
+    date,
+  );
+  if (date <= previous.date) return previous.mileage;
+
+  const next = await findNextReading(database, vehicle.id, date, previous.mileage);
+  const milesPerDay = next
+    ? (next.mileage - previous.mileage) / countDaysBetween(previous.date, next.date)
+    : trendMilesPerDay;
+  return Math.round(previous.mileage + milesPerDay * countDaysBetween(previous.date, date));
+}

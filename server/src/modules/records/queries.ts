@@ -1,0 +1,96 @@
+import type { IsoDate } from '@tickover/contracts/common';
+import type { RecordCategory, RecordOverview, WorkItem } from '@tickover/contracts/records';
+import { and, arrayContains, desc, eq, getTableColumns, inArray, lte, sql } from 'drizzle-orm';
+
+import type { Queryable } from '../../database/connection';
+import { ApiError } from '../../http/apiError';
+import { vehicles } from '../vehicles/tables';
+import { deletedRecords, records, type RecordRow } from './tables';
+
+export const NEWEST_FIRST = [desc(records.date), desc(records.sequenceNumber)];
+
+/** A literal rather than a parameter, so that the partial index applies. */
+const hasWorkItems = sql`${records.workItems} <> '{}'`;
+
+/** Throws 404 when the vehicle has no such record. */
+export async function getRecord(
+  database: Queryable,
+  vehicleId: string,
+  recordId: string,
+): Promise<RecordRow> {
+  const [record] = await database
+    .select()
+    .from(records)
+    .where(and(eq(records.id, recordId), eq(records.vehicleId, vehicleId)));
+  if (!record) throw new ApiError(404, 'not_found', `Record not found: id=${recordId}`);
+  return record;
+}
+
+export async function isRecordDeleted(
+  database: Queryable,
+  vehicleId: string,
+  recordId: string,
+): Promise<boolean> {
+  const isSameRecord = and(eq(deletedRecords.vehicleId, vehicleId), eq(deletedRecords.id, recordId));
+  return (await database.$count(deletedRecords, isSameRecord)) > 0;
+}
+
+/** Every record of the vehicle, or those in `categories`, newest first. */
+export function listAllRecords(
+  database: Queryable,
+  vehicleId: string,
+  categories?: readonly RecordCategory[],
+): Promise<RecordRow[]> {
+  return database
+    .select()
+    .from(records)
+    .where(and(eq(records.vehicleId, vehicleId), categories && inArray(records.category, categories)))
+    .orderBy(...NEWEST_FIRST);
+}
+
+/** Includes the records of removed vehicles. */
+export function listUserRecords(database: Queryable, userId: string): Promise<RecordRow[]> {
+  return database
+    .select(getTableColumns(records))
+    .from(records)
+    .innerJoin(vehicles, eq(vehicles.id, records.vehicleId))
+    .where(eq(vehicles.userId, userId))
+    .orderBy(records.vehicleId, ...NEWEST_FIRST);
+}
+
+/** The newest record that meets every given condition. */
+export async function findNewestRecord(
+  database: Queryable,
+  vehicleId: string,
+  { category, workItem, maxDate }: { category?: RecordCategory; workItem?: WorkItem; maxDate?: IsoDate },
+): Promise<RecordRow | undefined> {
+  const [record] = await database
+    .select()
+    .from(records)
+    .where(
+      and(
+        eq(records.vehicleId, vehicleId),
+        category && eq(records.category, category),
+        workItem && and(hasWorkItems, arrayContains(records.workItems, [workItem])),
+        maxDate === undefined ? undefined : lte(records.date, maxDate),
+      ),
+    )
+    .orderBy(...NEWEST_FIRST)
+    .limit(1);
+  return record;
+}
+
+/** The advisories that a record marks as fixed, each with that record's ID and date, newest first. */
+export async function listFixedAdvisories(
+  database: Queryable,
+  vehicleId: string,
+): Promise<RecordOverview['fixedAdvisories']> {
+  const rows = await database
+    .select({ recordId: records.id, date: records.date, advisories: records.fixedAdvisories })
+    .from(records)
+    .where(and(eq(records.vehicleId, vehicleId), sql`${records.fixedAdvisories} <> '[]'`))
+    .orderBy(...NEWEST_FIRST);
+  return rows.flatMap(({ advisories, ...record }) =>
+    advisories.map((advisory) => ({ ...advisory, ...record })),
+  );
+}

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  and,
+  eq,
+  getTableColumns,
+  notExists,
+  sql,
+  type Column,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+
+import type { Database, Transaction } from '../../database/connection';
+import { definePreparedQuery } from '../../database/preparedQuery';
+import { getOnlyRow } from '../../database/rows';
+import { isRequestedVehicle } from '../vehicles/queries';
+import { vehicles } from '../vehicles/tables';
+import { toRecordFields, type RecordFields } from './mappers';
+import { deletedRecords, records, type RecordRow, type RecordValues } from './tables';
+
+type NewRecord = Omit<RecordRow, 'sequenceNumber'>;
+
+/** `insert ... select` takes a value for every column, in the table's order. */
+function buildSelectList(getValue: (key: string, column: Column) => SQLWrapper): SQL {
+  const values = Object.entries(getTableColumns(records)).map(([key, column]) =>
+    key === 'sequenceNumber' ? sql`nextval('records_sequence')` : getValue(key, column),
+  );
+  return sql.join(values, sql`, `);
+}
+
+const getUnscheduledInsertQuery = definePreparedQuery((database) => {
+  const deletedRecord = database
+    .select()
+    .from(deletedRecords)
+    .where(and(eq(deletedRecords.vehicleId, vehicles.id), eq(deletedRecords.id, sql.placeholder('id'))));
+
+  // The lock makes the insert wait for a concurrent first schedule item, and then see it.
+  const selectValues = sql`
+    select ${buildSelectList((key, column) => sql.param(sql.placeholder(key), column))} from ${vehicles}
+    where ${isRequestedVehicle} and ${vehicles.serviceDeadlines} = '[]' and ${notExists(deletedRecord)}
+    for share
+  `;
+  return database
+    .insert(records)
+    .select(selectValues)
+    .onConflictDoNothing()
+    .prepare('insert_unscheduled_record');
+});
+
+/** Returns false, and stores nothing, unless `record` is new and its vehicle is the user's and has no schedule. */
+export async function insertRecordIfUnscheduled(
+  database: Database,
+  userId: string,
+  record: NewRecord,
+): Promise<boolean> {
+  const { rowCount } = await getUnscheduledInsertQuery(database).execute({ ...record, userId });
+  return rowCount === 1;
+}
+
+/** Returns undefined when the ID is already in use. */
+export async function insertRecord(
+  transaction: Transaction,
+  record: NewRecord,
+): Promise<RecordRow | undefined> {
+  const [row] = await transaction.insert(records).values(record).onConflictDoNothing().returning();
+  return row;
+}
+
+/**
+ * Returns the number of inserted rows; a row whose `id` is in use is skipped. The rows travel as one JSON
+ * parameter, because a statement takes at most 65,535 parameters.
+ */
+export async function insertRecords(
+  transaction: Transaction,
+  vehicleId: string,
+  valuesList: RecordValues[],
+): Promise<number> {
+  const rows = valuesList.map((values): NewRecord => ({
+    id: values.id ?? randomUUID(),
+    vehicleId,
+    ...toRecordFields(values),
+  }));
+  const columnTypes = Object.entries(getTableColumns(records)).map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
+  const selectRows = sql`
+    select ${buildSelectList((key) => sql.identifier(key))}
+    from jsonb_to_recordset(${JSON.stringify(rows)}) as input(${sql.join(columnTypes, sql`, `)})
+  `;
+
+  const { rowCount } = await transaction.insert(records).select(selectRows).onConflictDoNothing();
+  return rowCount ?? 0;
+}
+
+export async function updateRecord(
+  transaction: Transaction,
+  recordId: string,
+  fields: RecordFields,
+): Promise<RecordRow> {
+  return getOnlyRow(
+    await transaction.update(records).set(fields).where(eq(records.id, recordId)).returning(),
+  );
+}
+
+export async function deleteRecord(transaction: Transaction, { id, vehicleId }: RecordRow): Promise<void> {
+  await transaction.delete(records).where(eq(records.id, id));
+  await transaction.insert(deletedRecords).values({ id, vehicleId }).onConflictDoNothing();
+}
