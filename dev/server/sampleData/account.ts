@@ -8,7 +8,10 @@ export interface TestLogin {
 }
 
 export const TEST_LOGINS = {
-  owner: { email: 'owner@example.com', description: 'two cars, one with its MOT due in 20 days' },
+  owner: {
+    email: 'owner@example.com',
+    description: 'Premium; two cars, one with its MOT due in 20 days, one with a Passport',
+  },
   fleet: { email: 'fleet@example.com', description: 'expired, SORN, untaxed and other unusual cars' },
   buyer: { email: 'buyer@example.com', description: 'no cars' },
 } satisfies Record<string, TestLogin>;

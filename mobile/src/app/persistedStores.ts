@@ -1,3 +1,4 @@
+import { useTrialStore } from '../modules/billing/trialStore';
 import { useDiagnosticsStore } from '../modules/diagnostics/diagnosticsStore';
 import { useHelpNowStore } from '../modules/helpNow/helpNowStore';
 import { useSearchLocationStore } from '../modules/postcodes/searchLocationStore';
@@ -12,6 +13,7 @@ const accountStores = [
   useDiagnosticsStore,
   useHelpNowStore,
   useSearchLocationStore,
+  useTrialStore,
   useUploadQueueStore,
   useSelectedVehicleStore,
 ];
