@@ -40,3 +40,13 @@ export function formatDateTime(instant: string | Date): string {
 export function formatPounds(amountGbpPence: number): string {
   return poundsFormat.format(amountGbpPence / 100);
 }
+
+/** `139.9` → `139.9p` */
+export function formatPence(amountPence: number): string {
+  return `${amountPence.toFixed(1)}p`;
+}
+
+/** `2027-01-28` → `January 2027` */
+export function formatMonth(date: IsoDate): string {
+  return format(parseISO(date), 'MMMM yyyy');
+}
