@@ -1,5 +1,7 @@
 export interface EmailMessage {
   to: string;
+  /** Where a reply goes, when the message is sent on a user's behalf. */
+  replyTo?: string;
   subject: string;
   text: string;
   html: string;

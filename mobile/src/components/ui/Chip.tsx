@@ -13,10 +13,13 @@ interface ChipProps {
   /** `radio` for one of several, `checkbox` for any of several, `button` for a chip that opens something. */
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
+  icon?: IconName;
   trailingIcon?: IconName;
+  accessibilityLabel?: string;
 }
 
-export function Chip({ label, onPress, role = 'button', isSelected = false, trailingIcon }: ChipProps) {
+export function Chip(props: ChipProps) {
+  const { label, onPress, role = 'button', isSelected = false, icon, trailingIcon } = props;
   const colors = useColors();
   const foreground = isSelected ? 'onGradient' : 'textSecondary';
   const surface = isSelected
@@ -26,12 +29,13 @@ export function Chip({ label, onPress, role = 'button', isSelected = false, trai
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={props.accessibilityLabel ?? label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       style={styles.touchTarget}
     >
       <View style={[styles.chip, surface]}>
+        {icon && <Icon name={icon} size={16} color={foreground} />}
         <Text variant="label" color={foreground} style={styles.label}>
           {label}
         </Text>
