@@ -1,0 +1,3 @@
+export * from './faultCodes';
+export * from './schemas';
+export * from './statistics';
