@@ -43,6 +43,21 @@ CREATE TABLE "trials" (
 	"started_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "obd_sessions" (
+	"id" uuid NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone NOT NULL,
+	"has_read_fault_codes" boolean NOT NULL,
+	"fault_codes" text[] NOT NULL,
+	"cleared_fault_codes" text[] NOT NULL,
+	"freeze_frame" jsonb,
+	"statistics" jsonb NOT NULL,
+	"readings" jsonb NOT NULL,
+	"is_deleted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "obd_sessions_vehicle_id_id_pk" PRIMARY KEY("vehicle_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"request_count" integer NOT NULL,
@@ -158,6 +173,7 @@ CREATE TABLE "vehicles" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscription_periods" ADD CONSTRAINT "subscription_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trials" ADD CONSTRAINT "trials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "obd_sessions" ADD CONSTRAINT "obd_sessions_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_records" ADD CONSTRAINT "deleted_records_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -170,6 +186,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "subscription_periods_user_id_index" ON "subscription_periods" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscription_periods_subscription_id_index" ON "subscription_periods" USING btree ("subscription_id");--> statement-breakpoint
 CREATE INDEX "subscription_periods_next_refresh_at_index" ON "subscription_periods" USING btree ("next_refresh_at") WHERE "subscription_periods"."next_refresh_at" is not null;--> statement-breakpoint
+CREATE INDEX "obd_sessions_started_at_index" ON "obd_sessions" USING btree ("vehicle_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "records_timeline_index" ON "records" USING btree ("vehicle_id","date","sequence_number");--> statement-breakpoint
 CREATE INDEX "records_category_index" ON "records" USING btree ("vehicle_id","category","date","sequence_number");--> statement-breakpoint
 CREATE INDEX "records_work_items_index" ON "records" USING btree ("vehicle_id","date","sequence_number") WHERE work_items <> '{}';--> statement-breakpoint

@@ -1,3 +1,8 @@
 import type { ServerModule } from '../serverModule';
+import { registerDiagnosticsRoutes } from './routes';
+import { exportObdSessions } from './service';
 
-export const diagnosticsModule: ServerModule = {};
+export const diagnosticsModule: ServerModule = {
+  routes: registerDiagnosticsRoutes,
+  exportUserData: exportObdSessions,
+};
