@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import type { AppConfig } from './services';
@@ -24,4 +25,9 @@ export function readAppConfig(): AppConfig {
     termsUrl: readUrl('termsUrl', 'TERMS_URL'),
     appVersion,
   };
+}
+
+export function hasGoogleMapsKey(): boolean {
+  const extraKey = Platform.OS === 'ios' ? 'hasIosMapsKey' : 'hasAndroidMapsKey';
+  return Constants.expoConfig?.extra?.[extraKey] === true;
 }

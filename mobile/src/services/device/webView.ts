@@ -1,0 +1,8 @@
+/** The view fills its parent. Change its `key` to reload the page. */
+export interface WebViewProps {
+  url: string;
+  accessibilityLabel: string;
+  onLoad?: () => void;
+  /** Called when no response arrives. A page with an error status is displayed like any other. */
+  onError?: () => void;
+}
