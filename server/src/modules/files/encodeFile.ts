@@ -1,0 +1,63 @@
+import { createReadStream } from 'node:fs';
+import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+
+import { MAX_IMAGE_PIXELS } from '@tickover/contracts/files';
+import sharp from 'sharp';
+
+import { ApiError } from '../../http/apiError';
+
+const FULL_DIMENSION_PX = 2048;
+/** Sharp enough for a card as wide as a phone. */
+const THUMBNAIL_DIMENSION_PX = 720;
+const SIGNATURE_BYTES = 12;
+const PDF_SIGNATURE = '%PDF-';
+/** JPEG, PNG and WebP. Checked here so that sharp's other decoders, such as SVG, never see an upload. */
+const IMAGE_SIGNATURE_PATTERN = /^(\xFF\xD8\xFF|\x89PNG|RIFF.{4}WEBP)/s;
+
+// Every input is read once, so the cache would only hold memory and file descriptors.
+sharp.cache(false);
+
+/** A path on this machine, or the bytes. */
+export type FileSource = string | Buffer;
+
+/** Identifies the format from the content, because the name and declared type come from the client. */
+export async function detectFormat(source: FileSource): Promise<'image' | 'pdf' | null> {
+  const bytes = Buffer.isBuffer(source)
+    ? source
+    : await buffer(createReadStream(source, { end: SIGNATURE_BYTES }));
+  const signature = bytes.toString('latin1', 0, SIGNATURE_BYTES);
+  if (signature.startsWith(PDF_SIGNATURE)) return 'pdf';
+  return IMAGE_SIGNATURE_PATTERN.test(signature) ? 'image' : null;
+}
+
+export function openSource(source: FileSource): Buffer | Readable {
+  return Buffer.isBuffer(source) ? source : createReadStream(source);
+}
+
+/** sharp writes no metadata unless asked to, which removes EXIF and its location. */
+function encodeJpeg(source: FileSource, maxDimensionPx: number): Promise<Buffer> {
+  return sharp(source, { autoOrient: true, failOn: 'error' })
+    .resize(maxDimensionPx, maxDimensionPx, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer();
+}
+
+function throwUnsupportedImage(): never {
+  throw new ApiError(415, 'unsupported_file', 'The image cannot be decoded');
+}
+
+export async function encodeImage(source: FileSource): Promise<{ full: Buffer; thumbnail: Buffer }> {
+  // Reads only the header, so an oversized image is refused without being decoded.
+  const { width, height } = await sharp(source, { limitInputPixels: false })
+    .metadata()
+    .catch(throwUnsupportedImage);
+  if (width * height > MAX_IMAGE_PIXELS) {
+    const message = `Image is too large: width=${width}, height=${height}, maxPixels=${MAX_IMAGE_PIXELS}`;
+    throw new ApiError(413, 'image_too_large', message);
+  }
+
+  const full = await encodeJpeg(source, FULL_DIMENSION_PX).catch(throwUnsupportedImage);
+  return { full, thumbnail: await encodeJpeg(full, THUMBNAIL_DIMENSION_PX) };
+}
