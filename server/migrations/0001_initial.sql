@@ -58,6 +58,25 @@ CREATE TABLE "obd_sessions" (
 	CONSTRAINT "obd_sessions_vehicle_id_id_pk" PRIMARY KEY("vehicle_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"parent_type" text NOT NULL,
+	"parent_id" uuid NOT NULL,
+	"content_type" text NOT NULL,
+	"name" text NOT NULL,
+	"storage_key" text NOT NULL,
+	"taken_at" timestamp (3) with time zone,
+	"added_at" timestamp (3) with time zone NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "files_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1)
+);
+--> statement-breakpoint
+CREATE TABLE "orphaned_files" (
+	"storage_key" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"retain_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"request_count" integer NOT NULL,
@@ -111,6 +130,12 @@ CREATE TABLE "schedule_items" (
 	"baseline_mileage" integer,
 	CONSTRAINT "schedule_items_vehicle_id_task_pk" PRIMARY KEY("vehicle_id","task"),
 	CONSTRAINT "schedule_items_interval_check" CHECK (interval_months is not null or interval_miles is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "tombstones" (
+	"user_id" uuid NOT NULL,
+	"entity_id" uuid NOT NULL,
+	CONSTRAINT "tombstones_user_id_entity_id_pk" PRIMARY KEY("user_id","entity_id")
 );
 --> statement-breakpoint
 CREATE TABLE "mot_tests" (
@@ -174,10 +199,13 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "subscription_periods" ADD CONSTRAINT "subscription_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trials" ADD CONSTRAINT "trials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "obd_sessions" ADD CONSTRAINT "obd_sessions_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orphaned_files" ADD CONSTRAINT "orphaned_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_records" ADD CONSTRAINT "deleted_records_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mot_tests" ADD CONSTRAINT "mot_tests_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email_index" ON "users" USING btree ("email") WHERE "users"."deleted_at" is null;--> statement-breakpoint
@@ -187,6 +215,8 @@ CREATE INDEX "subscription_periods_user_id_index" ON "subscription_periods" USIN
 CREATE INDEX "subscription_periods_subscription_id_index" ON "subscription_periods" USING btree ("subscription_id");--> statement-breakpoint
 CREATE INDEX "subscription_periods_next_refresh_at_index" ON "subscription_periods" USING btree ("next_refresh_at") WHERE "subscription_periods"."next_refresh_at" is not null;--> statement-breakpoint
 CREATE INDEX "obd_sessions_started_at_index" ON "obd_sessions" USING btree ("vehicle_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "files_user_id_index" ON "files" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "files_parent_id_index" ON "files" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "records_timeline_index" ON "records" USING btree ("vehicle_id","date","sequence_number");--> statement-breakpoint
 CREATE INDEX "records_category_index" ON "records" USING btree ("vehicle_id","category","date","sequence_number");--> statement-breakpoint
 CREATE INDEX "records_work_items_index" ON "records" USING btree ("vehicle_id","date","sequence_number") WHERE work_items <> '{}';--> statement-breakpoint

@@ -4,6 +4,7 @@ import type { Session } from '@tickover/contracts/auth';
 import { resetAccountStores } from '../../../app/persistedStores';
 import type { Services } from '../../../services/services';
 import { useLocalAccountStore, useSessionStore } from '../../../store/sessionStore';
+import { deleteAllLocalFiles } from '../../files/services/localFiles';
 import { reconcileNotifications } from '../../reminders/services/reconcileNotifications';
 
 export async function restoreSession({ tokenStore }: Services): Promise<void> {
@@ -30,5 +31,5 @@ export async function endSession({ tokenStore }: Services): Promise<void> {
 export async function clearAccountData(services: Services, queryClient: QueryClient): Promise<void> {
   resetAccountStores();
   queryClient.clear();
-  await reconcileNotifications(services.notifier, []);
+  await Promise.all([deleteAllLocalFiles(services), reconcileNotifications(services.notifier, [])]);
 }

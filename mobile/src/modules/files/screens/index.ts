@@ -1,1 +1,5 @@
-export const fileScreens = {};
+import { PhotoViewerScreen } from './PhotoViewerScreen';
+
+export const fileScreens = {
+  PhotoViewer: { screen: PhotoViewerScreen, options: { animation: 'fade' } },
+} as const;

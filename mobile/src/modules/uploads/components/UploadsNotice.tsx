@@ -1,3 +1,29 @@
-export function UploadsNotice() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../components/ui';
+import { useUnsentUploads } from '../hooks/usePendingChanges';
+
+/** Summarizes the unsent uploads of one entity, or of all, and links to the Uploads screen. */
+export function UploadsNotice({ entityId }: { entityId?: string }) {
+  const { t } = useTranslation('uploads', { keyPrefix: 'notice' });
+  const navigation = useNavigation();
+  const uploads = useUnsentUploads(entityId);
+  const rejectedCount = uploads.filter(({ state }) => state === 'rejected').length;
+  const action = { label: t('action'), onPress: () => navigation.navigate('Uploads') };
+
+  if (uploads.length === 0) return null;
+  if (rejectedCount > 0) {
+    const title = t('rejectedTitle', { count: rejectedCount });
+    return <Notice tone="error" title={title} message={t('rejectedMessage')} action={action} />;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-upload-outline"
+      title={t('waitingTitle', { count: uploads.length })}
+      message={t('waitingMessage')}
+      action={action}
+    />
+  );
 }

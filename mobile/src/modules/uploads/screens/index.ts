@@ -1,1 +1,3 @@
-export const uploadScreens = {};
+import { UploadsScreen } from './UploadsScreen';
+
+export const uploadScreens = { Uploads: UploadsScreen };
