@@ -77,6 +77,38 @@ CREATE TABLE "orphaned_files" (
 	"retain_until" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "postcodes" (
+	"postcode" text PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "dataset_imports" (
+	"dataset" text PRIMARY KEY NOT NULL,
+	"fingerprint" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "providers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"dataset" text NOT NULL,
+	"external_id" text NOT NULL,
+	"is_listed" boolean DEFAULT true NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"brand" text,
+	"address" text NOT NULL,
+	"phone" text,
+	"booking_email" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"position" "cube" GENERATED ALWAYS AS (cube(array[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)])) STORED NOT NULL,
+	"is_position_approximate" boolean DEFAULT false NOT NULL,
+	"opening_hours" jsonb,
+	"services" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"fuel_prices" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"connectors" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"request_count" integer NOT NULL,
@@ -217,6 +249,11 @@ CREATE INDEX "subscription_periods_next_refresh_at_index" ON "subscription_perio
 CREATE INDEX "obd_sessions_started_at_index" ON "obd_sessions" USING btree ("vehicle_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "files_user_id_index" ON "files" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_parent_id_index" ON "files" USING btree ("parent_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "providers_identity_index" ON "providers" USING btree ("dataset","external_id");--> statement-breakpoint
+CREATE INDEX "providers_garage_position_index" ON "providers" USING gist ("position") WHERE is_listed and kind = 'garage';--> statement-breakpoint
+CREATE INDEX "providers_fuel_position_index" ON "providers" USING gist ("position") WHERE is_listed and kind = 'fuel';--> statement-breakpoint
+CREATE INDEX "providers_charging_position_index" ON "providers" USING gist ("position") WHERE is_listed and kind = 'charging';--> statement-breakpoint
+CREATE INDEX "providers_recovery_position_index" ON "providers" USING gist ("position") WHERE is_listed and kind = 'recovery';--> statement-breakpoint
 CREATE INDEX "records_timeline_index" ON "records" USING btree ("vehicle_id","date","sequence_number");--> statement-breakpoint
 CREATE INDEX "records_category_index" ON "records" USING btree ("vehicle_id","category","date","sequence_number");--> statement-breakpoint
 CREATE INDEX "records_work_items_index" ON "records" USING btree ("vehicle_id","date","sequence_number") WHERE work_items <> '{}';--> statement-breakpoint

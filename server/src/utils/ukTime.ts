@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { addDaysToDate, toIsoDate, type IsoDate } from '@tickover/contracts/common';
+import { format } from 'date-fns/format';
 
 const UK_TIME_ZONE = 'Europe/London';
 
@@ -7,10 +8,17 @@ export function toUkDate(instant: Date): IsoDate {
   return toIsoDate(new TZDate(instant, UK_TIME_ZONE));
 }
 
-/** The instant at which UK clocks show `hour`:00 on `date`. */
-export function toUkInstant(date: IsoDate, hour: number): Date {
+/** The instant at which UK clocks show `hour`:`minute` on `date`. */
+export function toUkInstant(date: IsoDate, hour: number, minute = 0): Date {
   const day = new Date(date);
-  const ukTime = new TZDate(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), hour, UK_TIME_ZONE);
+  const ukTime = new TZDate(
+    day.getUTCFullYear(),
+    day.getUTCMonth(),
+    day.getUTCDate(),
+    hour,
+    minute,
+    UK_TIME_ZONE,
+  );
   return new Date(ukTime.getTime());
 }
 
@@ -19,4 +27,9 @@ export function getNextUkInstant(now: Date, hour: number): Date {
   const today = toUkDate(now);
   const instantToday = toUkInstant(today, hour);
   return instantToday > now ? instantToday : toUkInstant(addDaysToDate(today, 1), hour);
+}
+
+/** `HH:mm`, as UK clocks show it at `instant`. */
+export function toUkTime(instant: Date): string {
+  return format(new TZDate(instant, UK_TIME_ZONE), 'HH:mm');
 }

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { registerPostcodeRoutes } from './routes';
 
-export const postcodesModule: ServerModule = {};
+export const postcodesModule: ServerModule = { routes: registerPostcodeRoutes };

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { registerProviderRoutes } from './routes';
 
-export const providersModule: ServerModule = {};
+export const providersModule: ServerModule = { routes: registerProviderRoutes };

@@ -1,0 +1,3 @@
+export * from './fuelPrices';
+export * from './nationwideRecovery';
+export * from './schemas';
