@@ -254,6 +254,7 @@ CREATE INDEX "providers_garage_position_index" ON "providers" USING gist ("posit
 CREATE INDEX "providers_fuel_position_index" ON "providers" USING gist ("position") WHERE is_listed and kind = 'fuel';--> statement-breakpoint
 CREATE INDEX "providers_charging_position_index" ON "providers" USING gist ("position") WHERE is_listed and kind = 'charging';--> statement-breakpoint
 CREATE INDEX "providers_recovery_position_index" ON "providers" USING gist ("position") WHERE is_listed and kind = 'recovery';--> statement-breakpoint
+CREATE INDEX "records_maintenance_index" ON "records" USING btree ("vehicle_id","date","sequence_number") WHERE category in ('service', 'repair', 'tyres');--> statement-breakpoint
 CREATE INDEX "records_timeline_index" ON "records" USING btree ("vehicle_id","date","sequence_number");--> statement-breakpoint
 CREATE INDEX "records_category_index" ON "records" USING btree ("vehicle_id","category","date","sequence_number");--> statement-breakpoint
 CREATE INDEX "records_work_items_index" ON "records" USING btree ("vehicle_id","date","sequence_number") WHERE work_items <> '{}';--> statement-breakpoint

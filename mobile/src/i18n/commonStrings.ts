@@ -66,7 +66,6 @@ export const commonStrings = {
       email: 'Enter an email address, like you@example.com',
       pounds: 'Enter an amount, like 45.50',
       postcode: 'Enter a UK postcode, like RG1 1AA',
-      postcodeDistrict: 'Enter the first part of your postcode, like RG1',
       number: 'Enter a number, using digits only',
       phoneNumber: 'Enter a full phone number, with its area code',
     },

@@ -15,6 +15,7 @@ export * from './IconButton';
 export * from './LoadingState';
 export * from './LockedState';
 export * from './Logo';
+export * from './MapMarkers';
 export * from './MessageState';
 export * from './Notice';
 export * from './NumberPlate';

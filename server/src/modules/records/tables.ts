@@ -44,6 +44,9 @@ export const records = pgTable(
     hasMissedFill: boolean().notNull().default(false),
   },
   (table) => [
+    index('records_maintenance_index')
+      .on(table.vehicleId, table.date, table.sequenceNumber)
+      .where(sql`category in ('service', 'repair', 'tyres')`),
     index('records_timeline_index').on(table.vehicleId, table.date, table.sequenceNumber),
     index('records_category_index').on(table.vehicleId, table.category, table.date, table.sequenceNumber),
     index('records_work_items_index')

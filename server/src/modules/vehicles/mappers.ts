@@ -38,7 +38,7 @@ export function toVehicle(row: ListedVehicleRow): Vehicle {
   };
 }
 
-function toMotTest(row: MotTestRow): MotTest {
+export function toMotTest(row: MotTestRow): MotTest {
   return {
     id: row.id,
     vehicleId: row.vehicleId,
