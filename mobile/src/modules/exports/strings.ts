@@ -1,1 +1,15 @@
-export const exportStrings = {};
+export const exportStrings = {
+  records: {
+    title: 'Export records',
+    hint: 'A CSV file for any spreadsheet',
+    fileName: '{{plate}} records.csv',
+  },
+  account: {
+    title: 'Export your data',
+    hint: "All your account's data, as a JSON file",
+    fileName: 'Tickover data.json',
+  },
+  preparing: 'Preparing your file…',
+  offline: 'Connect to export.',
+  failed: "We couldn't make that file. Check your signal and try again.",
+};

@@ -13,6 +13,7 @@ import {
   SegmentedControl,
 } from '../../../components/ui';
 import { THEME_PREFERENCES, usePreferencesStore } from '../../../store/preferencesStore';
+import { ExportAccountRow } from '../../exports/components/ExportAccountRow';
 import { DeleteAccountRow } from '../components/DeleteAccountRow';
 import { ReminderSettings } from '../components/ReminderSettings';
 import { SignOutRow } from '../components/SignOutRow';
@@ -49,6 +50,7 @@ export function SettingsScreen() {
 
         <SectionLabel>{t('accountSection')}</SectionLabel>
         <RowGroup>
+          <ExportAccountRow />
           <SignOutRow />
           <DeleteAccountRow />
         </RowGroup>

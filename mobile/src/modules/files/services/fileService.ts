@@ -35,14 +35,17 @@ export async function uploadFile(api: ApiClient, fileStore: FileStore, upload: F
   await api.put(url, formData, { ...MULTIPART_REQUEST, params: { takenAt, addedAt, ...params } });
 }
 
+/** Saves the response to an authenticated GET at `path`, without holding it in memory. */
+export function downloadFile({ fileStore, config }: Services, apiPath: string, path: string): Promise<void> {
+  const headers = { Authorization: `Bearer ${useSessionStore.getState().token}` };
+  return fileStore.downloadFile(config.apiUrl + apiPath, path, headers);
+}
+
 /** Returns the URI of this phone's copy of the user's own file, and downloads it first if there is none. */
-export async function ensureLocalFile({ fileStore, config }: Services, file: FileReference): Promise<string> {
+export async function ensureLocalFile(services: Services, file: FileReference): Promise<string> {
   const path = getLocalPath(file);
-  if (!fileStore.hasFile(path)) {
-    const headers = { Authorization: `Bearer ${useSessionStore.getState().token}` };
-    await fileStore.downloadFile(config.apiUrl + getFileApiPath(file.id), path, headers);
-  }
-  return fileStore.getUri(path);
+  if (!services.fileStore.hasFile(path)) await downloadFile(services, getFileApiPath(file.id), path);
+  return services.fileStore.getUri(path);
 }
 
 /** Returns a downscaled `data:` URI for a PDF. Rejects when the photo is not on the phone and it is offline. */

@@ -1,1 +1,4 @@
-export const importScreens = {};
+import { ImportProblemsScreen } from './ImportProblemsScreen';
+import { ImportRecordsScreen } from './ImportRecordsScreen';
+
+export const importScreens = { ImportRecords: ImportRecordsScreen, ImportProblems: ImportProblemsScreen };

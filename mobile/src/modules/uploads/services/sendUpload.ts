@@ -18,7 +18,7 @@ function classifyError(error: unknown, { method }: Upload): UploadOutcome {
   if (!(error instanceof ApiError)) return { type: 'serverError' };
   if (error.status === null || RETRYABLE_STATUSES.includes(error.status)) return { type: 'unavailable' };
   if (error.status >= 500) return { type: 'serverError' };
-  if (error.code === 'entity_deleted') return { type: 'obsolete' };
+  if (error.status === 410) return { type: 'obsolete' };
   if (error.code === 'not_found' && method === 'DELETE') return { type: 'sent' };
   return { type: 'rejected', errorCode: error.code };
 }
