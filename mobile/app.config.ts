@@ -1,4 +1,5 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withAndroidManifest } from 'expo/config-plugins';
 import path from 'node:path';
 
 import { version } from './package.json';
@@ -9,12 +10,49 @@ const APPLICATION_ID = 'uk.co.tickover.app';
 const SPLASH_BACKGROUND_COLOUR = '#0C1F5C';
 const ACCENT_COLOUR = '#2563EB';
 
+const USAGE_DESCRIPTIONS = {
+  bluetooth: "Tickover uses Bluetooth to read your car's fault codes and live data from an OBD-II adapter.",
+  camera: 'Tickover uses the camera to photograph receipts, accident damage and cars you are selling.',
+  location:
+    'Tickover uses your location to find garages, fuel and recovery near you, and to record where an incident happened.',
+  photos: 'Tickover adds the photos you choose to your records, accident reports and listings.',
+};
+
+/** The last Android API level that needs each permission. */
+const MAX_SDK_VERSIONS: Record<string, string> = {
+  'android.permission.BLUETOOTH': '30',
+  'android.permission.BLUETOOTH_ADMIN': '30',
+  // expo-image-picker requires it to open the camera.
+  'android.permission.WRITE_EXTERNAL_STORAGE': '28',
+};
+
+/** Narrows what the libraries request. Applied before their plugins, so that it edits the manifest after them. */
+function withMinimalAndroidPermissions(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (modConfig) => {
+    const { manifest } = modConfig.modResults;
+    // react-native-ble-plx repeats expo-location's permissions here, and Google Play rejects duplicates.
+    delete manifest['uses-permission-sdk-23'];
+
+    for (const { $: attributes } of manifest['uses-permission'] ?? []) {
+      const maxSdkVersion = MAX_SDK_VERSIONS[attributes['android:name']];
+      if (maxSdkVersion === undefined) continue;
+      Object.assign(attributes, {
+        'android:maxSdkVersion': maxSdkVersion,
+        'tools:replace': 'android:maxSdkVersion',
+      });
+    }
+    return modConfig;
+  });
+}
+
 export default function createAppConfig({ projectRoot }: ConfigContext): ExpoConfig {
   // Expo resolves assets against projectRoot, which is dev/ for the development build.
   const getAssetPath = (fileName: string) =>
     path.relative(projectRoot, path.join(__dirname, 'assets', fileName));
+  const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
+  const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
-  return {
+  return withMinimalAndroidPermissions({
     name: 'Tickover',
     slug: 'tickover',
     scheme: 'tickover',
@@ -45,11 +83,36 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.USE_BIOMETRIC',
         'android.permission.USE_FINGERPRINT',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
       ],
     },
     plugins: [
       'expo-background-task',
+      [
+        'expo-camera',
+        {
+          cameraPermission: USAGE_DESCRIPTIONS.camera,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+          barcodeScannerEnabled: false,
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: USAGE_DESCRIPTIONS.camera,
+          photosPermission: USAGE_DESCRIPTIONS.photos,
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: USAGE_DESCRIPTIONS.location,
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
       ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: ACCENT_COLOUR }],
       ['expo-secure-store', { faceIDPermission: false }],
       [
@@ -60,12 +123,19 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
           backgroundColor: SPLASH_BACKGROUND_COLOUR,
         },
       ],
+      [
+        'react-native-ble-plx',
+        { bluetoothAlwaysPermission: USAGE_DESCRIPTIONS.bluetooth, neverForLocation: true },
+      ],
+      ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
     ],
     experiments: { reactCompiler: true },
     extra: {
       apiUrl: process.env.API_URL,
       privacyUrl: process.env.PRIVACY_URL,
       termsUrl: process.env.TERMS_URL,
+      hasIosMapsKey: Boolean(iosGoogleMapsApiKey),
+      hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey),
     },
-  };
+  });
 }

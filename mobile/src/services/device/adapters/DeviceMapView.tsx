@@ -36,8 +36,8 @@ function StaticMarker({
   );
 }
 
-export function DeviceMapView({ centre, pins, selectedPinId, onPinPress, bottomInset = 0 }: MapViewProps) {
-  const { mode } = useTheme().theme;
+function GoogleMap(props: MapViewProps & { mode: 'light' | 'dark' }) {
+  const { mode, centre, pins, selectedPinId, onPinPress, bottomInset = 0 } = props;
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
   const region = getMapRegion([centre, ...pins]);
@@ -86,4 +86,10 @@ export function DeviceMapView({ centre, pins, selectedPinId, onPinPress, bottomI
       {isReady && pinMarkers}
     </MapView>
   );
+}
+
+export function DeviceMapView(props: MapViewProps) {
+  const { mode } = useTheme().theme;
+  // Android reads `userInterfaceStyle` only when it creates the map.
+  return <GoogleMap key={mode} mode={mode} {...props} />;
 }
