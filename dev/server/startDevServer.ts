@@ -10,6 +10,8 @@ import { createSmtpMailer } from '@tickover/server/services/smtpMailer';
 
 import { ensureDatabase, getStateDirectory, type DatabaseLocation } from './databases';
 import { createDevConfig } from './devConfig';
+import { FakeCheckProvider } from './fakes/fakeCheckProvider';
+import { createFakeReceiptVerifiers } from './fakes/fakeReceiptVerifiers';
 import { FakeVehicleRegister } from './fakes/fakeVehicleRegister';
 import { registerDevRoutes } from './routes';
 import { loadSampleData } from './sampleData';
@@ -46,19 +48,24 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const config = createDevConfig(await ensureDatabase(options));
   const inbox = await startSmtpInbox(logLevel === 'silent' ? undefined : printEmail);
   const vehicleRegister = new FakeVehicleRegister(clock);
+  const checkProvider = new FakeCheckProvider(clock, vehicleRegister);
   const context = createContext({
     config,
     logger: createLogger(logLevel),
     clock,
+    checkProvider,
     fileStorage: createDiskFileStorage(getStateDirectory(options, 'files')),
     mailer: createSmtpMailer({ url: inbox.url, from: 'Tickover <hello@tickover.example>' }),
+    receiptVerifiers: createFakeReceiptVerifiers(),
     vehicleRegister,
   });
 
   const app = await buildApp(context, (rootApp) => {
     // The browser preview is served from another port.
     rootApp.register(cors, { origin: true, methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'] });
-    rootApp.register(async (scope) => registerDevRoutes(scope, { context, inbox, vehicleRegister }));
+    rootApp.register(async (scope) =>
+      registerDevRoutes(scope, { context, checkProvider, inbox, vehicleRegister }),
+    );
   });
 
   async function closeResources() {

@@ -2,7 +2,9 @@ import type { AxiosInstance } from 'axios';
 import type { Page } from 'playwright-core';
 
 import type { User } from '@tickover/contracts/account';
-import type { Plan } from '@tickover/contracts/billing';
+import type { Plan, PurchaseCode, Store } from '@tickover/contracts/billing';
+import type { CheckPurchase } from '@tickover/contracts/checks';
+import type { Vehicle } from '@tickover/contracts/vehicles';
 
 import { pressButton } from './actions';
 
@@ -17,4 +19,15 @@ export async function buyPlan(page: Page, planName: 'Basic' | 'Plus' | 'Premium'
   await page.getByRole('radio', { name: new RegExp(`^${planName},`) }).click();
   await pressButton(page, new RegExp(` to ${planName}$`));
   await pressButton(page, /^Pay £/);
+}
+
+/** Buys a check or a Passport with no payment sheet, and waits until it is fulfilled or has failed. */
+export async function buyCheck(
+  api: AxiosInstance,
+  vehicle: Vehicle,
+  code: PurchaseCode,
+  store?: Store,
+): Promise<CheckPurchase> {
+  const response = await api.post<CheckPurchase>('/dev/purchases', { vehicle, code, store });
+  return response.data;
 }

@@ -43,6 +43,34 @@ CREATE TABLE "trials" (
 	"started_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "check_fetches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"purchase_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"state" text NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone NOT NULL,
+	"result_json" jsonb,
+	"fetched_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "check_purchases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"store" text,
+	"payment_id" text,
+	"paid_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"store" text NOT NULL,
+	"payment_id" text NOT NULL,
+	"refund_due_at" timestamp (3) with time zone,
+	CONSTRAINT "payments_store_payment_id_pk" PRIMARY KEY("store","payment_id")
+);
+--> statement-breakpoint
 CREATE TABLE "obd_sessions" (
 	"id" uuid NOT NULL,
 	"vehicle_id" uuid NOT NULL,
@@ -230,6 +258,8 @@ CREATE TABLE "vehicles" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscription_periods" ADD CONSTRAINT "subscription_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trials" ADD CONSTRAINT "trials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_fetches" ADD CONSTRAINT "check_fetches_purchase_id_check_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."check_purchases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_purchases" ADD CONSTRAINT "check_purchases_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "obd_sessions" ADD CONSTRAINT "obd_sessions_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orphaned_files" ADD CONSTRAINT "orphaned_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -246,6 +276,12 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "subscription_periods_user_id_index" ON "subscription_periods" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscription_periods_subscription_id_index" ON "subscription_periods" USING btree ("subscription_id");--> statement-breakpoint
 CREATE INDEX "subscription_periods_next_refresh_at_index" ON "subscription_periods" USING btree ("next_refresh_at") WHERE "subscription_periods"."next_refresh_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "check_fetches_purchase_code_index" ON "check_fetches" USING btree ("purchase_id","code");--> statement-breakpoint
+CREATE INDEX "check_fetches_next_attempt_at_index" ON "check_fetches" USING btree ("next_attempt_at") WHERE state = 'fetching';--> statement-breakpoint
+CREATE INDEX "check_purchases_vehicle_id_index" ON "check_purchases" USING btree ("vehicle_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "check_purchases_payment_index" ON "check_purchases" USING btree ("store","payment_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "check_purchases_pending_index" ON "check_purchases" USING btree ("vehicle_id","code") WHERE state = 'pending';--> statement-breakpoint
+CREATE INDEX "payments_refund_due_at_index" ON "payments" USING btree ("refund_due_at") WHERE "payments"."refund_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "obd_sessions_started_at_index" ON "obd_sessions" USING btree ("vehicle_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "files_user_id_index" ON "files" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_parent_id_index" ON "files" USING btree ("parent_id");--> statement-breakpoint

@@ -1,7 +1,30 @@
+import { createPrivateKey, X509Certificate } from 'node:crypto';
+
 import { z } from 'zod';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 const positiveIntegerSchema = z.coerce.number().int().positive();
+
+/** Reports an error thrown by `parseValue` as an invalid variable, without quoting its value. */
+function createParsedSchema<Value>(expectedFormat: string, parseValue: (text: string) => Value) {
+  return z.string().transform((text, context) => {
+    try {
+      return parseValue(text);
+    } catch {
+      context.addIssue(`Expected ${expectedFormat}`);
+      return z.NEVER;
+    }
+  });
+}
+
+const certificateSchema = createParsedSchema(
+  'a Base64 DER certificate',
+  (text) => new X509Certificate(Buffer.from(text, 'base64')),
+);
+// Google's key file writes each line break as `\n`, which a shell or a container does not expand.
+const privateKeySchema = createParsedSchema('a PEM private key', (text) =>
+  createPrivateKey(text.replaceAll('\\n', '\n')),
+);
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string(),
@@ -20,6 +43,14 @@ const environmentSchema = z.object({
   VEHICLE_REGISTER_URL: httpUrlSchema,
   VEHICLE_REGISTER_API_KEY: z.string().optional(),
   VEHICLE_SYNC_CONCURRENCY: positiveIntegerSchema.default(20),
+  CHECK_PROVIDER_URL: httpUrlSchema,
+  CHECK_PROVIDER_API_KEY: z.string().optional(),
+  APP_STORE_BUNDLE_ID: z.string(),
+  APP_STORE_ROOT_CERTIFICATE: certificateSchema,
+  APP_STORE_ACCEPT_SANDBOX: z.stringbool().default(false),
+  GOOGLE_PLAY_PACKAGE_NAME: z.string(),
+  GOOGLE_PLAY_CLIENT_EMAIL: z.email(),
+  GOOGLE_PLAY_PRIVATE_KEY: privateKeySchema,
 });
 
 export type Environment = z.infer<typeof environmentSchema>;

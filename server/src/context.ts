@@ -3,9 +3,11 @@ import type { Logger } from 'pino';
 import type { ServerConfig } from './config';
 import type { Database, Transaction } from './database/connection';
 import type { VehicleRow } from './modules/vehicles/tables';
+import type { CheckProvider } from './services/checkProvider';
 import type { Clock } from './services/clock';
 import type { FileStorage } from './services/fileStorage';
 import type { Mailer } from './services/mailer';
+import type { ReceiptVerifiers } from './services/receiptVerifier';
 import type { VehicleRegister } from './services/vehicleRegister';
 
 /** Runs inside the transaction that removes `vehicle`; throwing rolls the removal back. */
@@ -19,8 +21,10 @@ export interface ServerDependencies {
   config: ServerConfig;
   logger: Logger;
   clock: Clock;
+  checkProvider: CheckProvider;
   fileStorage: FileStorage;
   mailer: Mailer;
+  receiptVerifiers: ReceiptVerifiers;
   vehicleRegister: VehicleRegister;
 }
 

@@ -4,8 +4,12 @@ import { createContext } from './createContext';
 import { createLogger } from './logger';
 import { systemClock } from './services/clock';
 import { createDiskFileStorage } from './services/diskFileStorage';
+import { createHttpCheckProvider } from './services/httpCheckProvider';
 import { createHttpVehicleRegister } from './services/httpVehicleRegister';
 import { createSmtpMailer } from './services/smtpMailer';
+import { createAppStoreVerifier } from './services/stores/appStoreVerifier';
+import { GOOGLE_ENDPOINTS } from './services/stores/googlePlayClient';
+import { createGooglePlayVerifier } from './services/stores/googlePlayVerifier';
 
 export function createProductionContext(environment: Environment): ServerContext {
   return createContext({
@@ -21,8 +25,26 @@ export function createProductionContext(environment: Environment): ServerContext
     },
     logger: createLogger(environment.LOG_LEVEL),
     clock: systemClock,
+    checkProvider: createHttpCheckProvider({
+      baseUrl: environment.CHECK_PROVIDER_URL,
+      apiKey: environment.CHECK_PROVIDER_API_KEY,
+    }),
     fileStorage: createDiskFileStorage(environment.FILE_DIRECTORY),
     mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
+    receiptVerifiers: {
+      appStore: createAppStoreVerifier({
+        rootCertificate: environment.APP_STORE_ROOT_CERTIFICATE,
+        bundleId: environment.APP_STORE_BUNDLE_ID,
+        acceptsSandbox: environment.APP_STORE_ACCEPT_SANDBOX,
+      }),
+      googlePlay: createGooglePlayVerifier({
+        ...GOOGLE_ENDPOINTS,
+        packageName: environment.GOOGLE_PLAY_PACKAGE_NAME,
+        clientEmail: environment.GOOGLE_PLAY_CLIENT_EMAIL,
+        privateKey: environment.GOOGLE_PLAY_PRIVATE_KEY,
+        clock: systemClock,
+      }),
+    },
     vehicleRegister: createHttpVehicleRegister({
       baseUrl: environment.VEHICLE_REGISTER_URL,
       apiKey: environment.VEHICLE_REGISTER_API_KEY,

@@ -1,1 +1,62 @@
+import { randomUUID } from 'node:crypto';
+
+import { CATALOGUE, type PurchaseCode, type Store } from '@tickover/contracts/billing';
+import { expect } from 'vitest';
+
+import { toFakeReceipt, type FakeTransaction } from '../../dev/fakes/billing/fakeTransaction';
+import { createClient, createSignedInClient, type TestClient } from './client';
+import type { TestContext } from './testContext';
+import { createVehicle } from './vehicles';
+
 export { setPlan, setTrialStart } from '../../dev/server/plans';
+export { buyCheck, refundPurchase } from '../../dev/server/purchases';
+
+/** Creates a signed-in user with one vehicle. */
+export async function createOwner(context: TestContext, registration?: string) {
+  const client = await createSignedInClient(context);
+  const vehicle = await createVehicle(client, { registration });
+  return {
+    client,
+    vehicle,
+    getChecks: async () => (await client.get(`/v1/vehicles/${vehicle.id}/checks`)).json(),
+    requestPurchase: (code: PurchaseCode) => client.post(`/v1/vehicles/${vehicle.id}/purchases`, { code }),
+  };
+}
+
+/** Creates the pending purchase, and returns the transaction that the store reports once it is paid. */
+export async function startPurchase(
+  client: TestClient,
+  vehicleId: string,
+  code: PurchaseCode,
+): Promise<FakeTransaction> {
+  const response = await client.post(`/v1/vehicles/${vehicleId}/purchases`, { code });
+  expect(response.statusCode, response.body).toBe(201);
+  return {
+    transactionId: randomUUID(),
+    productId: CATALOGUE[code].productId,
+    referenceId: response.json().id,
+    signedAt: new Date('2027-01-08T12:00:00Z'),
+    isRefunded: false,
+  };
+}
+
+export function sendPurchaseReceipt(
+  client: TestClient,
+  transaction: FakeTransaction,
+  store: Store = 'appStore',
+) {
+  return client.post('/v1/purchases/receipts', toFakeReceipt(store, transaction));
+}
+
+export function sendSubscriptionReceipt(
+  client: TestClient,
+  transaction: FakeTransaction,
+  store: Store = 'appStore',
+) {
+  return client.post('/v1/subscription/receipts', toFakeReceipt(store, transaction));
+}
+
+export function sendAppStoreNotification(context: TestContext, transaction: FakeTransaction) {
+  const signedPayload = toFakeReceipt('appStore', transaction).token;
+  return createClient(context).post('/v1/app-store/notifications', { signedPayload });
+}

@@ -1,5 +1,7 @@
 import { getStateDirectory } from '../../dev/server/databases';
 import { createDevConfig } from '../../dev/server/devConfig';
+import { FakeCheckProvider } from '../../dev/server/fakes/fakeCheckProvider';
+import { createFakeReceiptVerifiers } from '../../dev/server/fakes/fakeReceiptVerifiers';
 import { FakeVehicleRegister } from '../../dev/server/fakes/fakeVehicleRegister';
 import { buildApp } from '../src/app';
 import type { ServerConfig } from '../src/config';
@@ -14,7 +16,14 @@ export type TestContext = Awaited<ReturnType<typeof createTestContext>>;
 /** A ServerContext of fakes, with the real app built on it. Tests get one from the `context` fixture. */
 export async function createTestContext(databaseUrl: string, configOverrides: Partial<ServerConfig> = {}) {
   const clock = new TestClock();
-  const fakes = { clock, mailer: new RecordingMailer(), vehicleRegister: new FakeVehicleRegister(clock) };
+  const vehicleRegister = new FakeVehicleRegister(clock);
+  const fakes = {
+    clock,
+    checkProvider: new FakeCheckProvider(clock, vehicleRegister),
+    mailer: new RecordingMailer(),
+    receiptVerifiers: createFakeReceiptVerifiers(),
+    vehicleRegister,
+  };
   const logLines: string[] = [];
 
   const context = createContext({

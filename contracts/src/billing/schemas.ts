@@ -25,9 +25,9 @@ export const subscriptionSchema = z.object({
   state: z.enum(['trial', 'active', 'grace', 'expired']),
   /** Null until Help Now is first used. */
   trialEndsAt: instantSchema.nullable(),
-  /** Null when the plan will not renew; the same for `renewalPlan`. */
+  /** Null when no plan in force will renew. */
   renewsAt: instantSchema.nullable(),
-  /** Lower than `plan` after a downgrade. */
+  /** What the store will charge for next: lower than `plan` after a downgrade, and still set while a plan is on hold. */
   renewalPlan: z.enum(PAID_PLANS).nullable(),
   /** When the paid plan or its grace period ends, or ended. Null if the account never had one; the same for `store`. */
   endsAt: instantSchema.nullable(),
@@ -51,5 +51,6 @@ export type BillingErrorCode =
   | 'plan_required' // 403
   | 'payment_pending' // 409: the store has not taken the payment yet
   | 'receipt_owned_by_another_account' // 409
+  | 'receipt_orphaned' // 410: the account that made the purchase has been deleted
   | 'receipt_invalid' // 422
   | 'store_unreachable'; // 503

@@ -2,6 +2,7 @@ import { ApiError } from '@tickover/server/http/apiError';
 import type { App } from '@tickover/server/http/types';
 
 import type { DevServices } from '../devServices';
+import { registerCheckRoutes } from './checks';
 import { registerEmailRoutes } from './emails';
 import { registerSubscriptionRoutes } from './subscriptions';
 import { registerVehicleRegisterRoutes } from './vehicleRegister';
@@ -16,6 +17,7 @@ export function registerDevRoutes(app: App, services: DevServices): void {
     }
   });
 
+  registerCheckRoutes(app, services);
   registerEmailRoutes(app, services);
   registerSubscriptionRoutes(app, services);
   registerVehicleRegisterRoutes(app, services);

@@ -28,7 +28,8 @@ export function toSubscription(
       state: getFreePlanState(trialEndsAt, lastPeriod !== undefined, instant),
       trialEndsAt,
       renewsAt: null,
-      renewalPlan: null,
+      // Google Play is still polled for a plan that is on hold or paused, which can resume.
+      renewalPlan: lastPeriod?.nextRefreshAt ? lastPeriod.renewalPlan : null,
       endsAt: lastPeriod ? getPeriodEnd(lastPeriod).toISOString() : null,
       store: lastPeriod?.store ?? null,
     };

@@ -1,8 +1,11 @@
 import type { ServerModule } from '../serverModule';
 import { getSubscription } from './entitlements';
-import { registerBillingRoutes } from './routes';
+import { refreshDueSubscriptionsJob } from './jobs';
+import { registerBillingRoutes, registerStoreNotificationRoutes } from './routes';
 
 export const billingModule: ServerModule = {
   routes: registerBillingRoutes,
+  publicRoutes: registerStoreNotificationRoutes,
+  cronJobs: [refreshDueSubscriptionsJob],
   exportUserData: async (context, userId) => ({ subscription: await getSubscription(context, userId) }),
 };

@@ -2,14 +2,19 @@ import {
   CATALOGUE,
   PRODUCT_CODES,
   productSchema,
+  receiptSchema,
   subscriptionSchema,
   trialRequestSchema,
 } from '@tickover/contracts/billing';
+import { checkPurchaseSchema } from '@tickover/contracts/checks';
 import { createPageSchema } from '@tickover/contracts/common';
+import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
+import { noContentSchema } from '../../http/schemas';
 import type { App } from '../../http/types';
 import { getSubscription, startTrial } from './entitlements';
+import { applyAppStoreNotification, submitPurchaseReceipt, submitSubscriptionReceipt } from './receipts';
 
 export function registerBillingRoutes(app: App, context: ServerContext): void {
   app.get('/v1/products', { schema: { response: { 200: createPageSchema(productSchema) } } }, () => ({
@@ -27,6 +32,30 @@ export function registerBillingRoutes(app: App, context: ServerContext): void {
     async ({ userId, body }) => {
       await startTrial(context, userId, new Date(body.startedAt));
       return getSubscription(context, userId);
+    },
+  );
+
+  app.post(
+    '/v1/subscription/receipts',
+    { schema: { body: receiptSchema, response: { 200: subscriptionSchema } } },
+    ({ userId, body }) => submitSubscriptionReceipt(context, userId, body),
+  );
+
+  app.post(
+    '/v1/purchases/receipts',
+    { schema: { body: receiptSchema, response: { 200: checkPurchaseSchema } } },
+    ({ userId, body }) => submitPurchaseReceipt(context, userId, body),
+  );
+}
+
+/** App Store Server Notifications, version 2. The payload's signature authenticates the caller. */
+export function registerStoreNotificationRoutes(app: App, context: ServerContext): void {
+  app.post(
+    '/v1/app-store/notifications',
+    { schema: { body: z.object({ signedPayload: z.string() }), response: { 204: noContentSchema } } },
+    async ({ body }, reply) => {
+      await applyAppStoreNotification(context, body.signedPayload);
+      return reply.status(204).send();
     },
   );
 }

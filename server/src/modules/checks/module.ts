@@ -1,3 +1,18 @@
 import type { ServerModule } from '../serverModule';
+import {
+  fetchDueChecksJob,
+  recordVoidedPaymentsJob,
+  refundDuePaymentsJob,
+  startCheckFetchesJob,
+} from './jobs';
+import { registerCheckRoutes } from './routes';
+import { exportChecks } from './service';
+import { abandonFetches } from './settlement';
 
-export const checksModule: ServerModule = {};
+export const checksModule: ServerModule = {
+  routes: registerCheckRoutes,
+  jobs: [startCheckFetchesJob],
+  cronJobs: [fetchDueChecksJob, refundDuePaymentsJob, recordVoidedPaymentsJob],
+  onVehicleRemoved: abandonFetches,
+  exportUserData: exportChecks,
+};

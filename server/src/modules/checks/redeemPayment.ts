@@ -1,0 +1,106 @@
+import { CATALOGUE } from '@tickover/contracts/billing';
+import { listApplicableChecks, type CheckPurchase } from '@tickover/contracts/checks';
+
+import type { ServerContext } from '../../context';
+import type { Transaction } from '../../database/connection';
+import { ApiError } from '../../http/apiError';
+import { enqueueJob } from '../../jobs/job';
+import type { StoreTransaction } from '../../services/receiptVerifier';
+import type { VehicleRow } from '../vehicles/tables';
+import { insertFetches } from './fetchQueries';
+import { startCheckFetchesJob } from './jobs';
+import {
+  insertPayment,
+  insertPurchase,
+  lockPurchase,
+  lockVehicleOfPurchase,
+  updatePurchase,
+} from './purchaseQueries';
+import { findPurchaseByPayment } from './queries';
+import { recordRefund, scheduleRefund, settlePurchase } from './settlement';
+import type { CheckPurchaseRow, PaymentKey } from './tables';
+
+/** What a receipt's `referenceId` names. */
+interface PaymentTarget {
+  vehicle: VehicleRow;
+  purchase: CheckPurchaseRow;
+}
+
+async function lockPaymentTarget(
+  transaction: Transaction,
+  purchaseId: string | null,
+): Promise<PaymentTarget | undefined> {
+  if (purchaseId === null) return undefined;
+  const vehicle = await lockVehicleOfPurchase(transaction, purchaseId);
+  const purchase = await lockPurchase(transaction, purchaseId);
+  return vehicle && purchase && { vehicle, purchase };
+}
+
+function assertPaymentMatches(
+  { vehicle, purchase }: PaymentTarget,
+  productId: string,
+  senderId?: string,
+): void {
+  if (senderId !== undefined && senderId !== vehicle.userId) {
+    throw new ApiError(
+      409,
+      'receipt_owned_by_another_account',
+      `Another account made the purchase: id=${purchase.id}`,
+    );
+  }
+  if (productId !== CATALOGUE[purchase.code].productId) {
+    throw new ApiError(
+      422,
+      'receipt_invalid',
+      `The receipt is for another product: code=${purchase.code}, productId=${productId}`,
+    );
+  }
+}
+
+/** A second payment for one purchase, or a payment for a removed vehicle, fails at once and so is refunded. */
+async function grantChecks(
+  transaction: Transaction,
+  { vehicle, purchase }: PaymentTarget,
+  payment: PaymentKey,
+  now: Date,
+): Promise<void> {
+  const isDuplicate = purchase.state !== 'pending';
+  const paidValues = { ...payment, state: 'paid', paidAt: now } as const;
+  const { id: purchaseId } = isDuplicate
+    ? await insertPurchase(transaction, { vehicleId: vehicle.id, code: purchase.code, ...paidValues })
+    : await updatePurchase(transaction, purchase.id, paidValues);
+
+  const state = isDuplicate || vehicle.status === 'removed' ? 'failed' : 'fetching';
+  const codes = purchase.code === 'passport' ? listApplicableChecks(vehicle) : [purchase.code];
+  await insertFetches(
+    transaction,
+    codes.map((code) => ({ purchaseId, code, state, nextAttemptAt: now })),
+  );
+
+  if (state === 'failed') await settlePurchase(transaction, purchaseId);
+  else await enqueueJob(transaction, startCheckFetchesJob, {});
+}
+
+/**
+ * Applies a verified one-time payment, once. `senderId` is absent when the store itself reported it.
+ * Resolves to undefined when the payment belongs to no account, as after the buyer's was deleted.
+ */
+export function redeemPayment(
+  context: ServerContext,
+  { store, transactionId, productId, referenceId, isRefunded }: StoreTransaction,
+  senderId?: string,
+): Promise<CheckPurchase | undefined> {
+  const payment = { store, paymentId: transactionId };
+
+  return context.database.transaction(async (transaction) => {
+    const target = await lockPaymentTarget(transaction, referenceId);
+    if (target) assertPaymentMatches(target, productId, senderId);
+
+    const isNewPayment = await insertPayment(transaction, payment);
+    if (isNewPayment && target) await grantChecks(transaction, target, payment, context.clock.now());
+    if (isNewPayment && !target) await scheduleRefund(transaction, payment);
+    if (isRefunded) await recordRefund(transaction, payment);
+
+    return target && findPurchaseByPayment(transaction, payment);
+  });
+}

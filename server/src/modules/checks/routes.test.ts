@@ -1,0 +1,264 @@
+import { describe, expect, vi } from 'vitest';
+
+import { createSignedInClient, expectError, findTablesContaining, it, runJobs } from '../../../test';
+import {
+  buyCheck,
+  createOwner,
+  refundPurchase,
+  sendAppStoreNotification,
+  sendPurchaseReceipt,
+  startPurchase,
+} from '../../../test/billing';
+import { PendingPaymentError } from '../../services/receiptVerifier';
+import { findPassportPurchase } from './queries';
+import { exportChecks } from './service';
+
+const listCodes = (items) => items.map(({ code }) => code);
+
+describe('POST /v1/vehicles/:id/purchases', () => {
+  it('fetches nothing before the payment', async ({ context }) => {
+    const { client, vehicle, getChecks } = await createOwner(context);
+    await startPurchase(client, vehicle.id, 'history');
+
+    await runJobs(context);
+
+    expect(await getChecks()).toEqual({ checks: [], purchases: [] });
+  });
+
+  it('reuses the pending purchase after a cancelled payment', async ({ context }) => {
+    const { client, vehicle } = await createOwner(context);
+    const first = await startPurchase(client, vehicle.id, 'history');
+
+    const second = await startPurchase(client, vehicle.id, 'history');
+
+    expect(second.referenceId).toBe(first.referenceId);
+  });
+
+  it('refuses EV range for a vehicle that cannot plug in', async ({ context }) => {
+    const { requestPurchase } = await createOwner(context);
+
+    expectError(await requestPurchase('evRange'), 409, 'check_not_applicable');
+  });
+
+  it('refuses a vehicle whose registration has moved', async ({ context }) => {
+    const { client, vehicle, requestPurchase } = await createOwner(context);
+    context.vehicleRegister.moveRecord('AB12CDE', 'A1');
+    await client.post(`/v1/vehicles/${vehicle.id}/sync`);
+
+    expectError(await requestPurchase('history'), 409, 'check_registration_outdated');
+  });
+
+  it('refuses a check that a Passport is still fetching', async ({ context }) => {
+    const { client, vehicle, requestPurchase } = await createOwner(context);
+    await sendPurchaseReceipt(client, await startPurchase(client, vehicle.id, 'passport'));
+
+    expectError(await requestPurchase('history'), 409, 'check_in_progress');
+  });
+
+  it('refuses a check that can be retried free', async ({ context }) => {
+    const { vehicle, requestPurchase } = await createOwner(context);
+    context.checkProvider.behaviours.set('AB12CDE', { failingCodes: ['history'] });
+    await buyCheck(context, vehicle, 'history');
+
+    expectError(await requestPurchase('history'), 409, 'free_retry_available');
+  });
+
+  it('refuses a second Passport', async ({ context }) => {
+    const { vehicle, requestPurchase } = await createOwner(context);
+    await buyCheck(context, vehicle, 'passport');
+
+    expectError(await requestPurchase('passport'), 409, 'passport_already_owned');
+  });
+});
+
+describe('POST /v1/purchases/receipts', () => {
+  it('fulfils the check after the payment', async ({ context }) => {
+    const { client, vehicle, getChecks } = await createOwner(context);
+
+    await sendPurchaseReceipt(client, await startPurchase(client, vehicle.id, 'history'));
+    await runJobs(context);
+
+    expect((await getChecks()).checks).toEqual([
+      {
+        code: 'history',
+        fetchedAt: '2027-01-08T12:00:00.000Z',
+        result: { writeOffs: [], thefts: [], financeAgreements: [], imports: [] },
+      },
+    ]);
+  });
+
+  it('makes one purchase from a receipt sent 20 times at once', async ({ context }) => {
+    const { client, vehicle, getChecks } = await createOwner(context);
+    const transaction = await startPurchase(client, vehicle.id, 'history');
+
+    const responses = await Promise.all(
+      Array.from({ length: 20 }, () => sendPurchaseReceipt(client, transaction)),
+    );
+
+    expect(responses.map((response) => response.statusCode)).toEqual(Array(20).fill(200));
+    expect((await getChecks()).purchases).toHaveLength(1);
+  });
+
+  it('does not fetch again for a replayed receipt', async ({ context }) => {
+    const { client, vehicle } = await createOwner(context);
+    const fetchCheck = vi.spyOn(context.checkProvider, 'fetchCheck');
+    const transaction = await startPurchase(client, vehicle.id, 'history');
+    await sendPurchaseReceipt(client, transaction);
+    await runJobs(context);
+    await startPurchase(client, vehicle.id, 'history');
+
+    await sendPurchaseReceipt(client, transaction);
+    await runJobs(context);
+
+    expect(fetchCheck).toHaveBeenCalledTimes(1);
+  });
+
+  it("refuses another user's receipt", async ({ context }) => {
+    const { client, vehicle } = await createOwner(context);
+    const transaction = await startPurchase(client, vehicle.id, 'history');
+
+    const response = await sendPurchaseReceipt(await createSignedInClient(context), transaction);
+
+    expectError(response, 409, 'receipt_owned_by_another_account');
+  });
+
+  it('refuses a receipt that the verifier rejects', async ({ context }) => {
+    const client = await createSignedInClient(context);
+    const receipt = { store: 'appStore', productId: 'tickover.check.history', token: 'forged' };
+
+    expectError(await client.post('/v1/purchases/receipts', receipt), 422, 'receipt_invalid');
+  });
+
+  it("refuses a cheaper product's receipt for a Passport", async ({ context }) => {
+    const { client, vehicle } = await createOwner(context);
+    const transaction = await startPurchase(client, vehicle.id, 'passport');
+
+    const response = await sendPurchaseReceipt(client, {
+      ...transaction,
+      productId: 'tickover.check.recall',
+    });
+
+    expectError(response, 422, 'receipt_invalid');
+  });
+
+  it.for([
+    { error: new PendingPaymentError('pending'), status: 409, code: 'payment_pending' },
+    { error: new Error('timeout'), status: 503, code: 'store_unreachable' },
+  ])('responds $code when verification cannot finish', async ({ error, status, code }, { context }) => {
+    const { client, vehicle } = await createOwner(context);
+    vi.spyOn(context.receiptVerifiers.googlePlay, 'verifyReceipt').mockRejectedValue(error);
+    const transaction = await startPurchase(client, vehicle.id, 'history');
+
+    expectError(await sendPurchaseReceipt(client, transaction, 'googlePlay'), status, code);
+  });
+
+  it('asks for the receipt again when the acknowledgement fails', async ({ context }) => {
+    const { client, vehicle } = await createOwner(context);
+    const transaction = await startPurchase(client, vehicle.id, 'history');
+    vi.spyOn(context.receiptVerifiers.googlePlay, 'verifyReceipt').mockResolvedValue({
+      ...transaction,
+      store: 'googlePlay',
+      acknowledgePurchase: () => Promise.reject(new Error('timeout')),
+    });
+
+    expectError(await sendPurchaseReceipt(client, transaction, 'googlePlay'), 503, 'store_unreachable');
+  });
+});
+
+describe('POST /v1/app-store/notifications', () => {
+  it('completes a purchase whose receipt the phone never sent', async ({ context }) => {
+    const { client, vehicle, getChecks } = await createOwner(context);
+
+    await sendAppStoreNotification(context, await startPurchase(client, vehicle.id, 'recall'));
+    await runJobs(context);
+
+    expect(listCodes((await getChecks()).checks)).toEqual(['recall']);
+  });
+});
+
+describe('GET /v1/vehicles/:id/checks', () => {
+  it('returns only the newer result of a check that was bought again', async ({ context }) => {
+    const { vehicle, getChecks } = await createOwner(context);
+    await buyCheck(context, vehicle, 'valuation');
+    context.clock.advanceMinutes(60);
+
+    await buyCheck(context, vehicle, 'valuation');
+
+    expect((await getChecks()).checks).toMatchObject([{ fetchedAt: '2027-01-08T13:00:00.000Z' }]);
+  });
+});
+
+describe('a Passport', () => {
+  it.for([
+    { registration: 'AB12CDE', codes: ['history', 'service', 'valuation', 'runningCost', 'recall', 'spec'] },
+    {
+      registration: 'PH69EVV',
+      codes: ['history', 'service', 'valuation', 'runningCost', 'evRange', 'recall', 'spec'],
+    },
+  ])('grants every check that applies to $registration', async ({ registration, codes }, { context }) => {
+    const { vehicle, getChecks } = await createOwner(context, registration);
+
+    await buyCheck(context, vehicle, 'passport');
+
+    expect(listCodes((await getChecks()).checks)).toEqual(codes);
+  });
+
+  it('fetches an owned check afresh', async ({ context }) => {
+    const { vehicle, getChecks } = await createOwner(context);
+    await buyCheck(context, vehicle, 'history');
+    context.clock.advanceMinutes(60);
+
+    await buyCheck(context, vehicle, 'passport');
+
+    expect((await getChecks()).checks[0]).toMatchObject({
+      code: 'history',
+      fetchedAt: '2027-01-08T13:00:00.000Z',
+    });
+  });
+
+  it('is no longer owned after a refund', async ({ context }) => {
+    const { vehicle } = await createOwner(context);
+    const purchase = await buyCheck(context, vehicle, 'passport');
+
+    await refundPurchase(context, purchase.id);
+
+    expect(await findPassportPurchase(context.database, vehicle.id)).toBeUndefined();
+  });
+});
+
+describe('ownership', () => {
+  it("responds 404 to another user's vehicle and purchase", async ({ context }) => {
+    const { vehicle } = await createOwner(context);
+    const purchase = await buyCheck(context, vehicle, 'history');
+    const otherClient = await createSignedInClient(context);
+
+    const responses = await Promise.all([
+      otherClient.get(`/v1/vehicles/${vehicle.id}/checks`),
+      otherClient.post(`/v1/vehicles/${vehicle.id}/purchases`, { code: 'history' }),
+      otherClient.post(`/v1/purchases/${purchase.id}/retry`),
+    ]);
+
+    for (const response of responses) expectError(response, 404, 'not_found');
+  });
+
+  it("exports only the user's own purchases and results", async ({ context }) => {
+    const { vehicle } = await createOwner(context);
+    await buyCheck(context, vehicle, 'recall');
+    await buyCheck(context, (await createOwner(context)).vehicle, 'history');
+
+    expect(await exportChecks(context, vehicle.userId)).toMatchObject({
+      checkPurchases: [{ code: 'recall' }],
+      checkResults: [{ code: 'recall', vehicleId: vehicle.id }],
+    });
+  });
+
+  it('deletes the purchases with the account', async ({ context }) => {
+    const { client, vehicle } = await createOwner(context);
+    const purchase = await buyCheck(context, vehicle, 'history');
+
+    await client.delete('/v1/account');
+    await runJobs(context);
+
+    expect(await findTablesContaining(context, purchase.id)).toEqual([]);
+  });
+});
