@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import { createTextSchema, idParamsSchema, isoDateSchema, mileageSchema, notesSchema } from '../common';
+import { storedFileSchema } from '../files';
 import { EXPENSE_CATEGORIES, RECORD_CATEGORIES } from './categories';
 import { WORK_ITEMS } from './workItems';
 
 export const RECORD_PAGE_SIZE = 50;
+export const MAX_RECEIPTS_PER_RECORD = 10;
 export const MAX_SEARCH_LENGTH = 100;
 const MAX_COST_GBP_PENCE = 100_000_00;
 const MAX_FIXED_ADVISORIES = 50;
@@ -63,7 +65,10 @@ export type RecordInput = z.infer<typeof recordInputSchema>;
 
 export const recordParamsSchema = idParamsSchema.extend({ recordId: z.uuid() });
 
-export const recordFilterSchema = z.object({
+export const receiptParamsSchema = recordParamsSchema.extend({ fileId: z.uuid() });
+export type ReceiptParams = z.infer<typeof receiptParamsSchema>;
+
+const recordFilterSchema = z.object({
   category: z.enum(RECORD_CATEGORIES).optional(),
   search: createTextSchema(MAX_SEARCH_LENGTH).optional(),
 });
@@ -73,13 +78,12 @@ export type RecordFilter = z.infer<typeof recordFilterSchema>;
 export const recordQuerySchema = recordFilterSchema.extend({ cursor: z.string().optional() });
 export type RecordQuery = z.infer<typeof recordQuerySchema>;
 
-export type RecordErrorCode = 'record_deleted'; // 410: a repeated POST of a record that has since been deleted
-
 /** `GET /v1/vehicles/:id/record-overview`: facts from all of the vehicle's records, which no single page holds. */
 export const recordOverviewSchema = z.object({
   /** From an MOT test, a fill, a record or the owner's edit. */
   newestReading: z.object({ date: isoDateSchema, mileage: z.int() }).nullable(),
   /** `recordId` and `date` are those of the record that marks the advisory as fixed. */
   fixedAdvisories: z.array(fixedAdvisorySchema.extend({ recordId: z.uuid(), date: isoDateSchema })),
+  receipts: z.array(storedFileSchema.extend({ recordId: z.uuid() })),
 });
 export type RecordOverview = z.infer<typeof recordOverviewSchema>;

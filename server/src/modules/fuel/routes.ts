@@ -4,7 +4,7 @@ import { recordParamsSchema, vehicleRecordSchema } from '@tickover/contracts/rec
 
 import type { ServerContext } from '../../context';
 import type { App } from '../../http/types';
-import { createRecord, replaceRecord } from '../records/service';
+import { createRecord, upsertRecord } from '../records/service';
 import { getFuelEconomy, toRecordRequest } from './service';
 
 /** A fuel entry is a record, so the record routes list, read and delete it. */
@@ -29,7 +29,7 @@ export function registerFuelRoutes(app: App, context: ServerContext): void {
         response: { 200: vehicleRecordSchema },
       },
     },
-    ({ userId, params, body }) => replaceRecord(context, userId, params, toRecordRequest(body)),
+    ({ userId, params, body }) => upsertRecord(context, userId, params, toRecordRequest(body)),
   );
 
   app.get(

@@ -5,7 +5,7 @@ import { and, arrayContains, desc, eq, getTableColumns, inArray, lte, sql } from
 import type { Queryable } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
 import { vehicles } from '../vehicles/tables';
-import { deletedRecords, records, type RecordRow } from './tables';
+import { records, type RecordRow } from './tables';
 
 export const NEWEST_FIRST = [desc(records.date), desc(records.sequenceNumber)];
 
@@ -24,15 +24,6 @@ export async function getRecord(
     .where(and(eq(records.id, recordId), eq(records.vehicleId, vehicleId)));
   if (!record) throw new ApiError(404, 'not_found', `Record not found: id=${recordId}`);
   return record;
-}
-
-export async function isRecordDeleted(
-  database: Queryable,
-  vehicleId: string,
-  recordId: string,
-): Promise<boolean> {
-  const isSameRecord = and(eq(deletedRecords.vehicleId, vehicleId), eq(deletedRecords.id, recordId));
-  return (await database.$count(deletedRecords, isSameRecord)) > 0;
 }
 
 /** Every record of the vehicle, or those in `categories`, newest first. */

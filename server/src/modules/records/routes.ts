@@ -1,5 +1,7 @@
 import { createPageSchema, idParamsSchema } from '@tickover/contracts/common';
+import { fileUploadQuerySchema, storedFileSchema } from '@tickover/contracts/files';
 import {
+  receiptParamsSchema,
   recordInputSchema,
   recordOverviewSchema,
   recordParamsSchema,
@@ -10,10 +12,14 @@ import {
 import type { ServerContext } from '../../context';
 import { noContentSchema } from '../../http/schemas';
 import type { App } from '../../http/types';
-import { createRecord, getRecordOverview, getVehicleRecord, removeRecord, replaceRecord } from './service';
+import { registerMultipart } from '../files/transfer';
+import { receiveReceipt } from './receipts';
+import { createRecord, getRecordOverview, getVehicleRecord, removeRecord, upsertRecord } from './service';
 import { listRecords } from './timeline';
 
-export function registerRecordRoutes(app: App, context: ServerContext): void {
+export async function registerRecordRoutes(app: App, context: ServerContext): Promise<void> {
+  await registerMultipart(app);
+
   app.get(
     '/v1/vehicles/:id/records',
     {
@@ -46,7 +52,7 @@ export function registerRecordRoutes(app: App, context: ServerContext): void {
     {
       schema: { params: recordParamsSchema, body: recordInputSchema, response: { 200: vehicleRecordSchema } },
     },
-    ({ userId, params, body }) => replaceRecord(context, userId, params, body),
+    ({ userId, params, body }) => upsertRecord(context, userId, params, body),
   );
 
   app.delete(
@@ -56,6 +62,18 @@ export function registerRecordRoutes(app: App, context: ServerContext): void {
       await removeRecord(context, userId, params);
       return reply.status(204).send();
     },
+  );
+
+  app.put(
+    '/v1/vehicles/:id/records/:recordId/receipts/:fileId',
+    {
+      schema: {
+        params: receiptParamsSchema,
+        querystring: fileUploadQuerySchema,
+        response: { 200: storedFileSchema },
+      },
+    },
+    (request) => receiveReceipt(context, request, request.params, request.query),
   );
 
   app.get(

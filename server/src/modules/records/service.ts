@@ -4,14 +4,16 @@ import type { RecordOverview, VehicleRecord } from '@tickover/contracts/records'
 
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../database/connection';
-import { ApiError } from '../../http/apiError';
 import { toUkDate } from '../../utils/ukTime';
+import { deleteFilesOfParents } from '../files/queries';
 import { refreshDeadlines } from '../schedule/refreshDeadlines';
+import { assertNotDeleted, insertTombstone } from '../tombstones/queries';
 import { getOwnedVehicle, listMotTests, lockOwnedVehicle } from '../vehicles/queries';
 import type { VehicleRow } from '../vehicles/tables';
 import { toRecordFields, toVehicleRecord, type RecordFields } from './mappers';
 import { findNewestReading } from './mileage';
-import { getRecord, isRecordDeleted, listFixedAdvisories, listUserRecords } from './queries';
+import { getRecord, listFixedAdvisories, listUserRecords } from './queries';
+import { listVehicleReceipts } from './receipts';
 import type { RecordValues } from './tables';
 import { clearCopiedMileage, copyRecordMileage } from './vehicleMileage';
 import {
@@ -45,33 +47,60 @@ async function dropUnknownAdvisories(
   return { ...fields, fixedAdvisories };
 }
 
-/** Idempotent for a given `id`: a repeat returns the stored record unchanged. */
-export async function createRecord(
+/** Inserts the record. If it already exists, `onConflict` decides whether `request` replaces it. */
+function writeRecord(
   { database, clock }: ServerContext,
   userId: string,
-  vehicleId: string,
-  { id = randomUUID(), updatesVehicleMileage = false, ...values }: RecordRequest,
+  { id: vehicleId, recordId }: RecordParams,
+  request: RecordRequest,
+  onConflict: 'ignore' | 'replace',
 ): Promise<VehicleRecord> {
-  const fields = toRecordFields(values);
-  const record = { id, vehicleId, ...fields };
-
-  // A record that affects no other row needs one statement and no transaction.
-  const isSelfContained = !updatesVehicleMileage && fields.fixedAdvisories.length === 0;
-  if (isSelfContained && (await insertRecordIfUnscheduled(database, userId, record))) return record;
-
   return database.transaction(async (transaction) => {
     const vehicle = await lockOwnedVehicle(transaction, userId, vehicleId);
-    if (await isRecordDeleted(transaction, vehicleId, id)) {
-      throw new ApiError(410, 'record_deleted', `Record was deleted: id=${id}`);
-    }
-    const checkedFields = await dropUnknownAdvisories(transaction, vehicleId, fields);
-    const row = await insertRecord(transaction, { id, vehicleId, ...checkedFields });
-    if (!row) return toVehicleRecord(await getRecord(transaction, vehicleId, id));
+    await assertNotDeleted(transaction, userId, recordId);
+    const fields = await dropUnknownAdvisories(transaction, vehicleId, toRecordFields(request));
 
-    const updatedVehicle = await copyRecordMileage(transaction, vehicle, row, updatesVehicleMileage);
+    let row = await insertRecord(transaction, { id: recordId, vehicleId, ...fields });
+    if (!row) {
+      const stored = await getRecord(transaction, vehicleId, recordId);
+      if (onConflict === 'ignore') return toVehicleRecord(stored);
+      row = await updateRecord(transaction, stored.id, fields);
+    }
+
+    const updatedVehicle = await copyRecordMileage(
+      transaction,
+      vehicle,
+      row,
+      request.updatesVehicleMileage ?? false,
+    );
     await refreshDeadlines(transaction, updatedVehicle, clock.now());
     return toVehicleRecord(row);
   });
+}
+
+/** Idempotent for a given `request.id`: a repeat returns the stored record unchanged. */
+export async function createRecord(
+  context: ServerContext,
+  userId: string,
+  vehicleId: string,
+  request: RecordRequest,
+): Promise<VehicleRecord> {
+  const record = { id: request.id ?? randomUUID(), vehicleId, ...toRecordFields(request) };
+
+  // A record that affects no other row needs one statement and no transaction.
+  const isSelfContained = !request.updatesVehicleMileage && record.fixedAdvisories.length === 0;
+  if (isSelfContained && (await insertRecordIfUnscheduled(context.database, userId, record))) return record;
+
+  return writeRecord(context, userId, { id: vehicleId, recordId: record.id }, request, 'ignore');
+}
+
+export function upsertRecord(
+  context: ServerContext,
+  userId: string,
+  params: RecordParams,
+  request: RecordRequest,
+): Promise<VehicleRecord> {
+  return writeRecord(context, userId, params, request, 'replace');
 }
 
 /** Returns the number of records added. The caller must have locked `vehicle` and validated `valuesList`. */
@@ -95,33 +124,18 @@ export async function getVehicleRecord(
   return toVehicleRecord(await getRecord(database, vehicle.id, params.recordId));
 }
 
-export function replaceRecord(
-  { database, clock }: ServerContext,
-  userId: string,
-  params: RecordParams,
-  { updatesVehicleMileage = false, ...values }: RecordRequest,
-): Promise<VehicleRecord> {
-  return database.transaction(async (transaction) => {
-    const vehicle = await lockOwnedVehicle(transaction, userId, params.id);
-    const stored = await getRecord(transaction, vehicle.id, params.recordId);
-    const fields = await dropUnknownAdvisories(transaction, vehicle.id, toRecordFields(values));
-    const row = await updateRecord(transaction, stored.id, fields);
-
-    const updatedVehicle = await copyRecordMileage(transaction, vehicle, row, updatesVehicleMileage);
-    await refreshDeadlines(transaction, updatedVehicle, clock.now());
-    return toVehicleRecord(row);
-  });
-}
-
 export async function removeRecord(
   { database, clock }: ServerContext,
   userId: string,
   params: RecordParams,
 ): Promise<void> {
+  // Outside the transaction, which rolls back when the record has not arrived yet.
+  await insertTombstone(database, userId, params.recordId);
   await database.transaction(async (transaction) => {
     const vehicle = await lockOwnedVehicle(transaction, userId, params.id);
     const stored = await getRecord(transaction, vehicle.id, params.recordId);
-    await deleteRecord(transaction, stored);
+    await deleteRecord(transaction, stored.id);
+    await deleteFilesOfParents(transaction, 'record', [stored.id]);
 
     const updatedVehicle = await clearCopiedMileage(transaction, vehicle, stored.id);
     await refreshDeadlines(transaction, updatedVehicle, clock.now());
@@ -134,11 +148,12 @@ export async function getRecordOverview(
   vehicleId: string,
 ): Promise<RecordOverview> {
   const vehicle = await getOwnedVehicle(database, userId, vehicleId);
-  const [newestReading = null, fixedAdvisories] = await Promise.all([
+  const [newestReading = null, fixedAdvisories, receipts] = await Promise.all([
     findNewestReading(database, vehicle.id, toUkDate(clock.now())),
     listFixedAdvisories(database, vehicle.id),
+    listVehicleReceipts(database, vehicle),
   ]);
-  return { newestReading, fixedAdvisories };
+  return { newestReading, fixedAdvisories, receipts };
 }
 
 export async function exportRecords({ database }: ServerContext, userId: string) {

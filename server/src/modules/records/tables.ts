@@ -11,7 +11,6 @@ import {
   jsonb,
   pgTable,
   pgView,
-  primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -58,18 +57,6 @@ export const records = pgTable(
     check('records_litres_check', sql`(category = 'fuel') = coalesce(litres > 0, false)`),
     check('records_kwh_check', sql`(category = 'charging') = coalesce(kwh > 0, false)`),
   ],
-);
-
-/** Stops a repeated POST from recreating a record that has since been deleted. */
-export const deletedRecords = pgTable(
-  'deleted_records',
-  {
-    vehicleId: uuid()
-      .notNull()
-      .references(() => vehicles.id, { onDelete: 'cascade' }),
-    id: uuid().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.vehicleId, table.id] })],
 );
 
 /** Every dated odometer reading: records and fills, MOT tests, and the owner's own figure. */

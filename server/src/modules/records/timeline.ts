@@ -6,11 +6,12 @@ import {
   type SearchTerm,
   type VehicleRecord,
 } from '@tickover/contracts/records';
-import { and, arrayOverlaps, eq, exists, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, exists, getTableColumns, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../database/connection';
+import { buildJsonObject } from '../../database/jsonObject';
 import { definePreparedQuery } from '../../database/preparedQuery';
 import { ApiError } from '../../http/apiError';
 import { getOwnedVehicle, isRequestedVehicle } from '../vehicles/queries';
@@ -52,7 +53,7 @@ function selectPage(database: Queryable, filter?: SQL) {
     < (${sql.placeholder('date')}, ${sql.placeholder('sequenceNumber')})`;
 
   return database
-    .select()
+    .select({ record: buildJsonObject<RecordRow>(getTableColumns(records)) })
     .from(records)
     .where(
       and(eq(records.vehicleId, sql.placeholder('vehicleId')), exists(ownedVehicle), isAfterCursor, filter),
@@ -83,7 +84,7 @@ export async function listRecords(
 
   const lastRow = rows.length > RECORD_PAGE_SIZE ? rows[RECORD_PAGE_SIZE - 1] : undefined;
   return {
-    items: rows.slice(0, RECORD_PAGE_SIZE).map(toVehicleRecord),
-    nextCursor: lastRow ? encodeCursor(lastRow) : null,
+    items: rows.slice(0, RECORD_PAGE_SIZE).map(({ record }) => toVehicleRecord(record)),
+    nextCursor: lastRow ? encodeCursor(lastRow.record) : null,
   };
 }

@@ -14,10 +14,11 @@ import {
 import type { Database, Transaction } from '../../database/connection';
 import { definePreparedQuery } from '../../database/preparedQuery';
 import { getOnlyRow } from '../../database/rows';
+import { tombstones } from '../tombstones/tables';
 import { isRequestedVehicle } from '../vehicles/queries';
 import { vehicles } from '../vehicles/tables';
 import { toRecordFields, type RecordFields } from './mappers';
-import { deletedRecords, records, type RecordRow, type RecordValues } from './tables';
+import { records, type RecordRow, type RecordValues } from './tables';
 
 type NewRecord = Omit<RecordRow, 'sequenceNumber'>;
 
@@ -30,15 +31,15 @@ function buildSelectList(getValue: (key: string, column: Column) => SQLWrapper):
 }
 
 const getUnscheduledInsertQuery = definePreparedQuery((database) => {
-  const deletedRecord = database
+  const tombstone = database
     .select()
-    .from(deletedRecords)
-    .where(and(eq(deletedRecords.vehicleId, vehicles.id), eq(deletedRecords.id, sql.placeholder('id'))));
+    .from(tombstones)
+    .where(and(eq(tombstones.userId, vehicles.userId), eq(tombstones.entityId, sql.placeholder('id'))));
 
   // The lock makes the insert wait for a concurrent first schedule item, and then see it.
   const selectValues = sql`
     select ${buildSelectList((key, column) => sql.param(sql.placeholder(key), column))} from ${vehicles}
-    where ${isRequestedVehicle} and ${vehicles.serviceDeadlines} = '[]' and ${notExists(deletedRecord)}
+    where ${isRequestedVehicle} and ${vehicles.serviceDeadlines} = '[]' and ${notExists(tombstone)}
     for share
   `;
   return database
@@ -103,7 +104,6 @@ export async function updateRecord(
   );
 }
 
-export async function deleteRecord(transaction: Transaction, { id, vehicleId }: RecordRow): Promise<void> {
-  await transaction.delete(records).where(eq(records.id, id));
-  await transaction.insert(deletedRecords).values({ id, vehicleId }).onConflictDoNothing();
+export async function deleteRecord(transaction: Transaction, recordId: string): Promise<void> {
+  await transaction.delete(records).where(eq(records.id, recordId));
 }
