@@ -36,9 +36,10 @@ export interface DevServer {
   stop(): Promise<void>;
 }
 
-/** A sign-in email has its code in the subject. */
+/** A sign-in email has its code in the subject, and a booking request has the garage's link in its text. */
 function printEmail(email: ReceivedEmail): void {
-  console.log(`Email to ${email.recipients.join(', ')}: ${email.subject}`);
+  const bookingLink = /\S+\/booking-requests\/\S+/.exec(email.text)?.[0] ?? '';
+  console.log(`Email to ${email.recipients.join(', ')}: ${email.subject} ${bookingLink}`.trim());
 }
 
 /** Runs the API, the worker and an SMTP inbox in this process, with a fake for each external service. */

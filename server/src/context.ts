@@ -11,7 +11,11 @@ import type { ReceiptVerifiers } from './services/receiptVerifier';
 import type { VehicleRegister } from './services/vehicleRegister';
 
 /** Runs inside the transaction that removes `vehicle`; throwing rolls the removal back. */
-export type VehicleRemovedListener = (transaction: Transaction, vehicle: VehicleRow) => Promise<void>;
+export type VehicleRemovedListener = (
+  transaction: Transaction,
+  vehicle: VehicleRow,
+  now: Date,
+) => Promise<void>;
 
 /** Returns one feature's part of the account export, keyed by entity name. */
 export type UserDataExporter = (context: ServerContext, userId: string) => Promise<Record<string, unknown>>;

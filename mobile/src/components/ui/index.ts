@@ -27,6 +27,7 @@ export * from './Row';
 export * from './Screen';
 export * from './SearchField';
 export * from './SegmentedControl';
+export * from './SelectField';
 export * from './Sheet';
 export * from './Stack';
 export * from './TabStrip';

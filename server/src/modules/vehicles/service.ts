@@ -177,7 +177,7 @@ export async function removeLockedVehicle(
 ): Promise<void> {
   const removedVehicle = await updateVehicle(transaction, vehicle.id, { status: 'removed' });
   for (const listener of context.vehicleRemovedListeners) {
-    await listener(transaction, removedVehicle);
+    await listener(transaction, removedVehicle, context.clock.now());
   }
 }
 
