@@ -1,0 +1,2 @@
+export * from './phoneNumbers';
+export * from './schemas';
