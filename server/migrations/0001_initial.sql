@@ -86,6 +86,15 @@ CREATE TABLE "obd_sessions" (
 	CONSTRAINT "obd_sessions_vehicle_id_id_pk" PRIMARY KEY("vehicle_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "emergency_contacts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"phone" text NOT NULL,
+	"relation" text NOT NULL,
+	"insertion_order" bigint GENERATED ALWAYS AS IDENTITY (sequence name "emergency_contacts_insertion_order_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1)
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid,
@@ -103,6 +112,52 @@ CREATE TABLE "orphaned_files" (
 	"storage_key" text PRIMARY KEY NOT NULL,
 	"user_id" uuid,
 	"retain_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "breakdown_covers" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"provider_name" text NOT NULL,
+	"phone" text NOT NULL,
+	"membership_no" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "incident_photos" (
+	"file_id" uuid PRIMARY KEY NOT NULL,
+	"subject" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "incidents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"vehicle_id" uuid,
+	"vehicle" json,
+	"kind" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"occurred_at" timestamp (3) with time zone NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"accuracy_metres" double precision,
+	"postcode" text,
+	"location_note" text DEFAULT '' NOT NULL,
+	"has_injuries" boolean,
+	"injury_details" text DEFAULT '' NOT NULL,
+	"driver_name" text DEFAULT '' NOT NULL,
+	"driver_phone" text DEFAULT '' NOT NULL,
+	"insurer_name" text DEFAULT '' NOT NULL,
+	"policy_no" text DEFAULT '' NOT NULL,
+	"other_registration" text,
+	"other_vehicle" json,
+	"next_lookup_at" timestamp (3) with time zone,
+	"other_driver_name" text DEFAULT '' NOT NULL,
+	"other_driver_phone" text DEFAULT '' NOT NULL,
+	"other_driver_address" text DEFAULT '' NOT NULL,
+	"other_insurer_name" text DEFAULT '' NOT NULL,
+	"other_policy_no" text DEFAULT '' NOT NULL,
+	"witnesses" json DEFAULT '[]'::json NOT NULL,
+	"police_reference" text DEFAULT '' NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"notified_at" timestamp (3) with time zone,
+	"composer_opened_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "postcodes" (
@@ -255,8 +310,13 @@ ALTER TABLE "trials" ADD CONSTRAINT "trials_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "check_fetches" ADD CONSTRAINT "check_fetches_purchase_id_check_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."check_purchases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_purchases" ADD CONSTRAINT "check_purchases_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "obd_sessions" ADD CONSTRAINT "obd_sessions_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "emergency_contacts" ADD CONSTRAINT "emergency_contacts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orphaned_files" ADD CONSTRAINT "orphaned_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "breakdown_covers" ADD CONSTRAINT "breakdown_covers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incident_photos" ADD CONSTRAINT "incident_photos_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -276,8 +336,12 @@ CREATE UNIQUE INDEX "check_purchases_payment_index" ON "check_purchases" USING b
 CREATE UNIQUE INDEX "check_purchases_pending_index" ON "check_purchases" USING btree ("vehicle_id","code") WHERE state = 'pending';--> statement-breakpoint
 CREATE INDEX "payments_refund_due_at_index" ON "payments" USING btree ("refund_due_at") WHERE "payments"."refund_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "obd_sessions_started_at_index" ON "obd_sessions" USING btree ("vehicle_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "emergency_contacts_user_id_index" ON "emergency_contacts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_user_id_index" ON "files" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_parent_id_index" ON "files" USING btree ("parent_id");--> statement-breakpoint
+CREATE INDEX "incidents_user_id_index" ON "incidents" USING btree ("user_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "incidents_vehicle_id_index" ON "incidents" USING btree ("vehicle_id");--> statement-breakpoint
+CREATE INDEX "incidents_next_lookup_at_index" ON "incidents" USING btree ("next_lookup_at") WHERE "incidents"."next_lookup_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "providers_identity_index" ON "providers" USING btree ("dataset","external_id");--> statement-breakpoint
 CREATE INDEX "providers_garage_position_index" ON "providers" USING gist ("position") WHERE is_listed and kind = 'garage';--> statement-breakpoint
 CREATE INDEX "providers_fuel_position_index" ON "providers" USING gist ("position") WHERE is_listed and kind = 'fuel';--> statement-breakpoint

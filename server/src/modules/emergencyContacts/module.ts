@@ -4,5 +4,7 @@ import { registerEmergencyContactRoutes } from './routes';
 
 export const emergencyContactsModule: ServerModule = {
   routes: registerEmergencyContactRoutes,
-  exportUserData: async ({ database }, userId) => ({ emergencyContacts: await selectContacts(database, userId) }),
+  exportUserData: async ({ database }, userId) => ({
+    emergencyContacts: await selectContacts(database, userId),
+  }),
 };

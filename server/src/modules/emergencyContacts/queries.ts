@@ -62,7 +62,11 @@ export async function updateOwnedContact(
   return requireContact(rows, contactId);
 }
 
-export async function deleteOwnedContact(database: Queryable, userId: string, contactId: string): Promise<void> {
+export async function deleteOwnedContact(
+  database: Queryable,
+  userId: string,
+  contactId: string,
+): Promise<void> {
   const rows = await database
     .delete(emergencyContacts)
     .where(matchOwnedContact(userId, contactId))

@@ -26,7 +26,11 @@ export function registerEmergencyContactRoutes(app: App, context: ServerContext)
   app.patch(
     '/v1/emergency-contacts/:id',
     {
-      schema: { params: idParamsSchema, body: emergencyContactPatchSchema, response: { 200: emergencyContactSchema } },
+      schema: {
+        params: idParamsSchema,
+        body: emergencyContactPatchSchema,
+        response: { 200: emergencyContactSchema },
+      },
     },
     ({ userId, params, body }) => patchContact(context, userId, params.id, body),
   );

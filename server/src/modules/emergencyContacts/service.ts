@@ -8,7 +8,13 @@ import {
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/apiError';
 import { lockUser } from '../account/queries';
-import { countContacts, deleteOwnedContact, insertContact, selectContacts, updateOwnedContact } from './queries';
+import {
+  countContacts,
+  deleteOwnedContact,
+  insertContact,
+  selectContacts,
+  updateOwnedContact,
+} from './queries';
 
 /** `MAX_EMERGENCY_CONTACTS` bounds the list, so it is always a single page. */
 export async function listContacts(context: ServerContext, userId: string): Promise<Page<EmergencyContact>> {

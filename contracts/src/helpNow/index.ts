@@ -1,0 +1,3 @@
+export * from './breakdownCover';
+export * from './incidents';
+export * from './timeOfDay';
