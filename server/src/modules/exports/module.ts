@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { registerExportRoutes } from './routes';
 
-export const exportsModule: ServerModule = {};
+export const exportsModule: ServerModule = { routes: registerExportRoutes };

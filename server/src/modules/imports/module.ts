@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { registerImportRoutes } from './routes';
 
-export const importsModule: ServerModule = {};
+export const importsModule: ServerModule = { routes: registerImportRoutes };

@@ -1,0 +1,188 @@
+import {
+  convertKilometresToMiles,
+  mileageSchema,
+  notesSchema,
+  type IsoDate,
+} from '@tickover/contracts/common';
+import { fuelQuantitySchema, LITRES_PER_UK_GALLON } from '@tickover/contracts/fuel';
+import type { ImportSettings } from '@tickover/contracts/imports';
+import {
+  CATEGORY_LABELS,
+  costSchema,
+  garageSchema,
+  isFuelCategory,
+  type FixedAdvisory,
+} from '@tickover/contracts/records';
+
+import { toRecordFields, type RecordFields } from '../records/mappers';
+import { parseDate } from './cells/parseDate';
+import { findCategory, parseWorkItems } from './cells/parseWords';
+import type { NumberField, RowReader } from './RowReader';
+
+const LITRES_PER_GALLON = { ukGallons: LITRES_PER_UK_GALLON, usGallons: 3.785411784 };
+/** A unit price with no symbol is in pence from this value, and in pounds below it. */
+const MIN_PRICES_PENCE = { litres: 20, ukGallons: 20, usGallons: 20, kwh: 2 };
+
+export interface RecordContext {
+  settings: ImportSettings;
+  today: IsoDate;
+  /** The app's own export is read back exactly, with no rule for hand-typed values. */
+  isOwnExport: boolean;
+  /** True when the file has a column for amounts of fuel and none that could describe another cost. */
+  isFuelLog: boolean;
+  /** False when the file marks its full fills, so that an unmarked one is partial. */
+  isFullByDefault: boolean;
+  advisoriesByLabel: Map<string, FixedAdvisory>;
+}
+
+interface Quantity {
+  amount: number;
+  unit: ImportSettings['quantityUnit'];
+}
+
+/** Rounds half up on the decimal value: 1.005 pounds is 101 pence, although 1.005 * 100 is below 100.5. */
+function convertPoundsToPence(pounds: number): number {
+  return Math.round(Number(`${pounds}e2`));
+}
+
+/** `toFixed` removes the product's floating-point error, which would round a half penny down. */
+function multiplyPrice(amount: number, unitPricePence: number): number {
+  return Math.round(Number((amount * unitPricePence).toFixed(6)));
+}
+
+function readDate(reader: RowReader, { settings, today, isOwnExport }: RecordContext): IsoDate | null {
+  const text = reader.readText('date');
+  if (text === '') return reader.reportProblem('missing', 'date');
+
+  const date = parseDate(text, settings.dateOrder);
+  if (date === null) return reader.reportProblem('invalidDate', 'date');
+  return date > today && !isOwnExport ? reader.reportProblem('futureDate', 'date') : date;
+}
+
+function readMileage(reader: RowReader, { settings, isOwnExport }: RecordContext): number | null {
+  // No odometer shows three decimals, so the separator of `47,671` or `47.671` groups thousands.
+  const reading = reader.readNumber('mileage', reader.readText('mileage').includes(',') ? 'point' : 'comma');
+  // Other apps write 0 for an unknown reading.
+  if (reading === null || (reading.value === 0 && !isOwnExport)) return null;
+
+  const isKilometres =
+    reading.unit === '' ? settings.distanceUnit === 'kilometres' : reading.unit.startsWith('km');
+  const miles = isKilometres ? convertKilometresToMiles(reading.value) : reading.value;
+  return reader.validateValue(Math.round(miles), mileageSchema, 'mileage');
+}
+
+/** For values below 1,000, in which the separator of `8,331` or `8.331` is the decimal one. */
+function readSmallNumber(reader: RowReader, field: NumberField) {
+  return reader.readNumber(field, reader.readText(field).includes(',') ? 'comma' : 'point');
+}
+
+function readCostPence(reader: RowReader, { decimalSeparator }: ImportSettings): number | null {
+  const cost = reader.readNumber('cost', decimalSeparator);
+  if (cost === null) return null;
+  const pence = cost.unit.startsWith('p') ? Math.round(cost.value) : convertPoundsToPence(cost.value);
+  return reader.validateValue(pence, costSchema, 'cost');
+}
+
+function readUnitPricePence(reader: RowReader, quantityUnit: Quantity['unit']): number | null {
+  const price = readSmallNumber(reader, 'unitPrice');
+  if (!price?.value) return null;
+  const isPence =
+    price.unit.startsWith('p') ||
+    (!price.unit.startsWith('£') && price.value >= MIN_PRICES_PENCE[quantityUnit]);
+  return isPence ? price.value : price.value * 100;
+}
+
+function readQuantity(reader: RowReader, unit: Quantity['unit'], costPence: number | null): Quantity | null {
+  const amount = readSmallNumber(reader, 'quantity')?.value;
+  if (amount) return { amount, unit };
+  const kwh = readSmallNumber(reader, 'kwh')?.value;
+  if (kwh) return { amount: kwh, unit: 'kwh' };
+
+  // Parts have unit prices too, so only a row that names no other cost is taken as a fill.
+  const label = reader.readText('category') || reader.readText('description');
+  if (label !== '' && findCategory(label) !== 'fuel') return null;
+  const unitPricePence = readUnitPricePence(reader, unit);
+  return costPence && unitPricePence
+    ? { amount: Number((costPence / unitPricePence).toFixed(2)), unit }
+    : null;
+}
+
+function readIsFullTank(reader: RowReader, { isFullByDefault }: RecordContext): boolean {
+  const text = reader.readText('isFullTank') || reader.readText('isPartialFill');
+  if (/^(full|part)/i.test(text)) return /^full/i.test(text);
+  return reader.readFlag('isFullTank') ?? (isFullByDefault && !reader.readFlag('isPartialFill'));
+}
+
+function readFill(
+  reader: RowReader,
+  context: RecordContext,
+  { amount, unit }: Quantity,
+  costPence: number | null,
+) {
+  const isGallons = unit === 'ukGallons' || unit === 'usGallons';
+  const quantity = isGallons ? Number((amount * LITRES_PER_GALLON[unit]).toFixed(3)) : amount;
+  reader.validateValue(quantity, fuelQuantitySchema, reader.readText('kwh') ? 'kwh' : 'quantity');
+
+  const unitPricePence = costPence === null ? readUnitPricePence(reader, unit) : null;
+  const derivedCostPence =
+    unitPricePence && reader.validateValue(multiplyPrice(amount, unitPricePence), costSchema, 'unitPrice');
+  return {
+    ...(unit === 'kwh'
+      ? { category: 'charging' as const, kwh: quantity }
+      : { category: 'fuel' as const, litres: quantity }),
+    costGbpPence: costPence ?? derivedCostPence,
+    isFullTank: readIsFullTank(reader, context),
+    hasMissedFill: reader.readFlag('hasMissedFill') ?? false,
+    noteLines: [reader.readText('description'), reader.readText('notes')],
+  };
+}
+
+/** Text that fits no field, such as the type "Parking", is kept in the notes. */
+function readExpense(reader: RowReader, context: RecordContext, costGbpPence: number | null) {
+  if (context.isFuelLog) reader.reportProblem('missing', 'quantity');
+
+  const typeText = reader.readText('category');
+  const description = reader.readText('description');
+  const namedCategory =
+    findCategory(typeText || description) ?? (typeText ? 'other' : context.settings.defaultCategory);
+  // The fuel log needs an amount, so fuel without one counts only as spending.
+  const category = isFuelCategory(namedCategory) ? 'other' : namedCategory;
+  const isTypeRedundant = typeText.toLowerCase() === CATEGORY_LABELS[category].toLowerCase();
+
+  const workText = reader.readText('workItems');
+  const workItems = parseWorkItems(workText);
+  const advisoryLabels = reader.readText('fixedAdvisories').split(/\r?\n/);
+  const unknownAdvisoryLabels = advisoryLabels.filter((label) => !context.advisoriesByLabel.has(label));
+
+  return {
+    category,
+    costGbpPence,
+    workItems: workItems ?? [],
+    fixedAdvisories: [...new Set(advisoryLabels)].flatMap(
+      (label) => context.advisoriesByLabel.get(label) ?? [],
+    ),
+    noteLines: [
+      description,
+      isTypeRedundant ? '' : typeText,
+      workItems ? '' : workText,
+      reader.readText('notes'),
+      ...unknownAdvisoryLabels,
+    ],
+  };
+}
+
+/** Returns null when the row has a problem, which `reader` then holds. */
+export function readRecord(reader: RowReader, context: RecordContext): RecordFields | null {
+  const date = readDate(reader, context);
+  const mileage = readMileage(reader, context);
+  const costPence = readCostPence(reader, context.settings);
+  const quantity = readQuantity(reader, context.settings.quantityUnit, costPence);
+  const { noteLines, ...details } = quantity
+    ? readFill(reader, context, quantity, costPence)
+    : readExpense(reader, context, costPence);
+  const garage = reader.validateValue(reader.readText('garage'), garageSchema, 'garage');
+  const notes = reader.validateValue(noteLines.filter(Boolean).join('\n'), notesSchema, 'notes');
+
+  if (date === null || reader.problem !== null) return null;
+  return toRecordFields({ ...details, date, mileage, garage, notes });
+}

@@ -1,0 +1,59 @@
+import type { ImportOptions, ImportPreview, ImportResult } from '@tickover/contracts/imports';
+
+import type { ServerContext } from '../../context';
+import { ApiError } from '../../http/apiError';
+import { toUkDate } from '../../utils/ukTime';
+import { listAllRecords } from '../records/queries';
+import { createRecords } from '../records/service';
+import { getOwnedVehicle, listMotTests, lockOwnedVehicle } from '../vehicles/queries';
+import { excludeDuplicates } from './excludeDuplicates';
+import { parseImport, type ParsedImport } from './parseImport';
+
+const SAMPLE_RECORD_COUNT = 3;
+
+export interface ImportRequest {
+  userId: string;
+  vehicleId: string;
+  content: Buffer;
+  options: ImportOptions;
+}
+
+async function parseRequest(
+  { database, clock }: ServerContext,
+  request: ImportRequest,
+): Promise<ParsedImport> {
+  const vehicle = await getOwnedVehicle(database, request.userId, request.vehicleId);
+  const motTests = await listMotTests(database, vehicle.id);
+  return parseImport(request.content, request.options, { today: toUkDate(clock.now()), motTests });
+}
+
+export async function previewImport(context: ServerContext, request: ImportRequest): Promise<ImportPreview> {
+  const { records, ...description } = await parseRequest(context, request);
+  const newRecords = excludeDuplicates(records, await listAllRecords(context.database, request.vehicleId));
+  const oldest = newRecords.at(0);
+  const newest = newRecords.at(-1);
+
+  return {
+    ...description,
+    newCount: newRecords.length,
+    duplicateCount: records.length - newRecords.length,
+    totalGbpPence: newRecords.reduce((total, { costGbpPence }) => total + (costGbpPence ?? 0), 0),
+    dateRange: oldest && newest ? { from: oldest.date, to: newest.date } : null,
+    sampleRecords: newRecords.slice(-SAMPLE_RECORD_COUNT).reverse(),
+  };
+}
+
+export async function importRecords(context: ServerContext, request: ImportRequest): Promise<ImportResult> {
+  const { records, questions } = await parseRequest(context, request);
+  const unansweredNames = questions.filter(({ needsAnswer }) => needsAnswer).map(({ name }) => name);
+  if (unansweredNames.length > 0) {
+    throw new ApiError(422, 'import_ambiguous', `File is ambiguous: set ${unansweredNames.join(', ')}`);
+  }
+
+  return context.database.transaction(async (transaction) => {
+    // The lock makes a concurrent import of the same file see these records.
+    const vehicle = await lockOwnedVehicle(transaction, request.userId, request.vehicleId);
+    const newRecords = excludeDuplicates(records, await listAllRecords(transaction, vehicle.id));
+    return { importedCount: await createRecords(transaction, vehicle, newRecords, context.clock.now()) };
+  });
+}

@@ -1,0 +1,61 @@
+import type { ImportField } from '@tickover/contracts/imports';
+
+const MAX_HEADER_LENGTH = 60;
+
+/**
+ * Matched against a normalized header. The first match gives its field; of several columns with one field, the
+ * earlier match is chosen.
+ */
+const HEADER_PATTERNS: [ImportField, RegExp][] = [
+  ['ignored', /\b(mpg|economy|trip|next|due|expiry|average|avg|cumulative|running|since|id|100 ?km)\b/],
+  ['ignored', /\bper (mile|mi|km|day|month)\b|^(miles|mi|km) per\b|^(fuel (type|grade)|date added|vat)$/],
+  ['date', /^date$/],
+  ['date', /\bdate\b/],
+  ['date', /^(data|datum|when|timestamp|datetime)$/],
+  ['mileage', /\b(odometer|odo)\b/],
+  ['mileage', /\b(mileage|milage)\b/],
+  ['mileage', /^(total )?(miles|km|kms|kilomet(re|er)s|reading)$/],
+  ['unitPrice', /\bper (l|lt|ltr|lit(re|er)|gal|gallon|kwh|unit)\b|\b(unit|volume) (price|cost)\b|\bppl\b/],
+  ['unitPrice', /^(fuel )?price (p|pence)$|^rate$/],
+  ['hasMissedFill', /\bmissed\b/],
+  ['isPartialFill', /\bpartial\b/],
+  ['isFullTank', /^(is )?(fill to |tank )?(full|filled|brimmed)( tank| up| fill)?( y per n)?$/],
+  ['kwh', /\bkwh\b/],
+  ['quantity', /\b(lit(re|er)s?|ltrs?|gallons?|gal|volume)\b|^fuel (amount|consumed|quantity|added|l\b)|^l$/],
+  ['cost', /\btotal\b/],
+  ['cost', /^costs?( £| gbp)?$/],
+  ['cost', /\b(costs?|amount|spend|spent)\b|^(price )?paid( £| gbp)?$/],
+  ['cost', /\bprice\b|^(fuel )?(£|gbp)$/],
+  ['quantity', /^fuel$/],
+  ['workItems', /^work items$/],
+  ['fixedAdvisories', /^advisories fixed$/],
+  ['vehicleName', /^((car|vehicle)( name| reg)?|reg|registration)$/],
+  ['category', /\b(category|type|kind)\b/],
+  [
+    'description',
+    /\b(description|details?|work|items?|title|what|job|summary|subtypes)\b|^(service|expense)$/,
+  ],
+  ['garage', /\b(garage|station|supplier|vendor|shop|workshop|dealer|provider|payee|where|location|brand)\b/],
+  ['notes', /\b(notes?|comments?|remarks?|memo)\b/],
+];
+
+/** `IsFillToFull` becomes `is fill to full`, and `Price (p/L)` becomes `price p per l`. */
+export function normalizeHeader(header: string): string {
+  return header
+    .replace(/kWh/g, 'kwh')
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .replaceAll('/', ' per ')
+    .replace(/[^\p{L}\d£]+/gu, ' ')
+    .trim();
+}
+
+/** A lower `rank` is a better match. */
+export function matchHeader(header: string): { field: ImportField; rank: number } | null {
+  if (header.length > MAX_HEADER_LENGTH) return null;
+  const name = normalizeHeader(header);
+  for (const [rank, [field, pattern]] of HEADER_PATTERNS.entries()) {
+    if (pattern.test(name)) return { field, rank };
+  }
+  return null;
+}

@@ -1,0 +1,32 @@
+import type { ImportField, ImportFormat } from '@tickover/contracts/imports';
+
+import type { Row } from './readRows';
+
+const MAX_QUOTED_LENGTH = 40;
+
+export interface Table {
+  format: ImportFormat;
+  /** Empty text for a column that has no header. */
+  headers: string[];
+  rows: Row[];
+}
+
+export interface MappedTable extends Table {
+  /** One for each column. */
+  fields: ImportField[];
+}
+
+/** Returns the non-empty cells of a column, or none when `columnIndex` is -1. */
+export function listCells({ rows }: Table, columnIndex: number): string[] {
+  return rows.map(({ cells }) => cells[columnIndex] ?? '').filter(Boolean);
+}
+
+export function listFieldCells(table: MappedTable, field: ImportField): string[] {
+  return listCells(table, table.fields.indexOf(field));
+}
+
+/** For quoting a cell in the preview. */
+export function shortenCell(text: string): string {
+  const line = text.slice(0, MAX_QUOTED_LENGTH).replace(/\s+/g, ' ');
+  return text.length > MAX_QUOTED_LENGTH ? `${line}…` : line;
+}
