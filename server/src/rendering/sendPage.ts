@@ -5,10 +5,15 @@ import { TEMPLATES_DIRECTORY } from '../paths';
 
 const pageRenderer = new Eta({ views: TEMPLATES_DIRECTORY, cache: true });
 
-/** Renders `templates/<templateName>.eta`. Pages are reached by secret links, so they are never cached. */
+/** Renders `templates/<templateName>.eta`. */
+export function renderPage(templateName: string, data: object): string {
+  return pageRenderer.render(templateName, data);
+}
+
+/** Pages are reached by secret links, so they are never cached. */
 export function sendPage(reply: FastifyReply, templateName: string, data: object = {}): FastifyReply {
   return reply
     .type('text/html; charset=utf-8')
     .header('cache-control', 'no-store')
-    .send(pageRenderer.render(templateName, data));
+    .send(renderPage(templateName, data));
 }
