@@ -1,0 +1,35 @@
+import type { OwnedCheck } from '@tickover/contracts/checks';
+import type { PassportRecord } from '@tickover/contracts/passports';
+
+import type { Database } from '../../database/connection';
+import { listOwnedChecks } from '../checks/queries';
+import { listMotTests } from '../vehicles/queries';
+import type { MotTestRow } from '../vehicles/tables';
+import { listMaintenanceRecords, type PassportVehicle } from './queries';
+
+const MAX_LISTED_RECORDS = 30;
+
+/** Everything that a Passport is compiled from. */
+export interface PassportSource {
+  vehicle: PassportVehicle;
+  checks: OwnedCheck[];
+  /** Newest first; the same for `records`. */
+  motTests: MotTestRow[];
+  records: PassportRecord[];
+  hasOlderRecords: boolean;
+}
+
+export async function loadSource(database: Database, vehicle: PassportVehicle): Promise<PassportSource> {
+  const [checks, motTests, records] = await Promise.all([
+    listOwnedChecks(database, vehicle.id),
+    listMotTests(database, vehicle.id),
+    listMaintenanceRecords(database, vehicle.id, MAX_LISTED_RECORDS + 1),
+  ]);
+  return {
+    vehicle,
+    checks,
+    motTests,
+    records: records.slice(0, MAX_LISTED_RECORDS),
+    hasOlderRecords: records.length > MAX_LISTED_RECORDS,
+  };
+}

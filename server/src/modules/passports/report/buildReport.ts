@@ -1,0 +1,87 @@
+import { findOwnedCheck, listServicesNewestFirst, NOT_RECORDED } from '@tickover/contracts/checks';
+import { formatDate, formatInteger, formatMiles } from '@tickover/contracts/common';
+import { buildVehicleSvg } from '@tickover/contracts/drawing';
+import {
+  formatRegistration,
+  getMotReadings,
+  getUlezStatus,
+  getVehicleName,
+  type FuelType,
+  type UlezStatus,
+} from '@tickover/contracts/vehicles';
+
+import type { PassportSource } from '../loadSource';
+import { buildCheckSection } from './checkSection';
+import { formatUkDate } from './format';
+import type { Figure, Report, Section } from './model';
+import { buildMileageSection, buildMotSection } from './motSections';
+import { buildRecordsSection } from './recordsSection';
+import { buildSummary } from './summary';
+
+const FUEL_LABELS: Record<FuelType, string> = {
+  petrol: 'Petrol',
+  diesel: 'Diesel',
+  electric: 'Electric',
+  hybrid: 'Hybrid',
+  other: 'Other',
+};
+
+const ULEZ_LABELS: Record<UlezStatus, string> = {
+  compliant: 'Compliant',
+  likelyCompliant: 'Likely compliant',
+  likelyNotCompliant: 'Likely charged',
+  notCompliant: 'Charged',
+  unknown: NOT_RECORDED,
+};
+
+function listKeyFigures({ vehicle, checks, motTests }: PassportSource): Figure[] {
+  const lastReading = getMotReadings(motTests).at(-1);
+  const serviceCheck = findOwnedCheck(checks, 'service');
+  const lastService = serviceCheck && listServicesNewestFirst(serviceCheck.result)[0];
+  const fuel = FUEL_LABELS[vehicle.fuelType];
+  return [
+    { label: 'At its last MOT', value: lastReading ? formatMiles(lastReading.mileage) : NOT_RECORDED },
+    { label: 'Last recorded service', value: lastService ? formatDate(lastService.date) : NOT_RECORDED },
+    {
+      label: 'Fuel',
+      value: vehicle.engineCapacityCc ? `${fuel}, ${formatInteger(vehicle.engineCapacityCc)} cc` : fuel,
+    },
+    { label: 'London ULEZ', value: ULEZ_LABELS[getUlezStatus(vehicle)] },
+  ];
+}
+
+function listSections({ vehicle, checks, motTests, records, hasOlderRecords }: PassportSource): Section[] {
+  const source = `Checked ${formatUkDate(vehicle.lastSyncedAt)}`;
+  return [
+    buildCheckSection(checks, 'history'),
+    buildCheckSection(checks, 'recall'),
+    { id: 'mileage', title: 'Mileage', source, ...buildMileageSection(vehicle, motTests) },
+    { id: 'mot', title: 'MOT history', source, ...buildMotSection(motTests) },
+    buildCheckSection(checks, 'service'),
+    {
+      id: 'records',
+      title: 'Owner’s records',
+      source: 'Supplied by the owner',
+      ...buildRecordsSection(records, hasOlderRecords),
+    },
+    buildCheckSection(checks, 'valuation'),
+    buildCheckSection(checks, 'runningCost'),
+    ...(vehicle.isPlugIn ? [buildCheckSection(checks, 'evRange')] : []),
+    buildCheckSection(checks, 'spec'),
+  ];
+}
+
+export function buildReport(source: PassportSource, now: Date): Report {
+  const { registration, registerMake, registerModel, registerColour, bodyStyle, year } = source.vehicle;
+  const trim = findOwnedCheck(source.checks, 'spec')?.result.trim;
+  return {
+    name: getVehicleName({ make: registerMake, model: registerModel }),
+    description: [year, registerColour, trim].filter(Boolean).join(' · '),
+    plate: formatRegistration(registration),
+    drawingSvg: buildVehicleSvg({ bodyStyle, colour: registerColour }),
+    figures: listKeyFigures(source),
+    summary: buildSummary(source),
+    sections: listSections(source),
+    compiledOn: formatUkDate(now),
+  };
+}

@@ -1,0 +1,52 @@
+import type { CheckCode } from '@tickover/contracts/billing';
+import {
+  CHECK_NAMES,
+  findOwnedCheck,
+  getCheckVerdict,
+  type OwnedCheck,
+  type Verdict,
+} from '@tickover/contracts/checks';
+
+import { buildEvRangeSection, buildRunningCostSection, buildValuationSection } from './estimateSections';
+import { formatUkDate } from './format';
+import type { Section, SectionContent } from './model';
+import {
+  buildHistorySection,
+  buildRecallSection,
+  buildServiceSection,
+  buildSpecSection,
+} from './registerSections';
+
+const UNFETCHED_VERDICT: Verdict = {
+  tone: 'neutral',
+  headline: 'Not available yet',
+  detail: 'We haven’t been able to fetch this check. The seller can run it again for free.',
+};
+
+function buildResultContent(check: OwnedCheck): SectionContent {
+  switch (check.code) {
+    case 'history':
+      return buildHistorySection(check.result);
+    case 'service':
+      return buildServiceSection(check.result);
+    case 'valuation':
+      return buildValuationSection(check.result);
+    case 'runningCost':
+      return buildRunningCostSection(check.result);
+    case 'evRange':
+      return buildEvRangeSection(check.result);
+    case 'recall':
+      return buildRecallSection(check.result);
+    case 'spec':
+      return buildSpecSection(check.result);
+  }
+}
+
+export function buildCheckSection(checks: OwnedCheck[], code: CheckCode): Section {
+  const title = CHECK_NAMES[code];
+  const check = findOwnedCheck(checks, code);
+  if (!check) return { id: code, title, source: 'Not checked', verdict: UNFETCHED_VERDICT };
+
+  const source = `Checked ${formatUkDate(check.fetchedAt)}`;
+  return { id: code, title, source, verdict: getCheckVerdict(check), ...buildResultContent(check) };
+}
