@@ -160,6 +160,13 @@ CREATE TABLE "incidents" (
 	"composer_opened_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "passport_shares" (
+	"vehicle_id" uuid PRIMARY KEY NOT NULL,
+	"purchase_id" uuid NOT NULL,
+	"share_token" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "postcodes" (
 	"postcode" text PRIMARY KEY NOT NULL,
 	"lat" double precision NOT NULL,
@@ -317,6 +324,8 @@ ALTER TABLE "breakdown_covers" ADD CONSTRAINT "breakdown_covers_user_id_users_id
 ALTER TABLE "incident_photos" ADD CONSTRAINT "incident_photos_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passport_shares" ADD CONSTRAINT "passport_shares_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passport_shares" ADD CONSTRAINT "passport_shares_purchase_id_check_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."check_purchases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -342,6 +351,8 @@ CREATE INDEX "files_parent_id_index" ON "files" USING btree ("parent_id");--> st
 CREATE INDEX "incidents_user_id_index" ON "incidents" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "incidents_vehicle_id_index" ON "incidents" USING btree ("vehicle_id");--> statement-breakpoint
 CREATE INDEX "incidents_next_lookup_at_index" ON "incidents" USING btree ("next_lookup_at") WHERE "incidents"."next_lookup_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "passport_shares_token_index" ON "passport_shares" USING btree ("share_token");--> statement-breakpoint
+CREATE UNIQUE INDEX "passport_shares_purchase_id_index" ON "passport_shares" USING btree ("purchase_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "providers_identity_index" ON "providers" USING btree ("dataset","external_id");--> statement-breakpoint
 CREATE INDEX "providers_garage_position_index" ON "providers" USING gist ("position") WHERE is_listed and kind = 'garage';--> statement-breakpoint
 CREATE INDEX "providers_fuel_position_index" ON "providers" USING gist ("position") WHERE is_listed and kind = 'fuel';--> statement-breakpoint
