@@ -33,6 +33,11 @@ export const commonStrings = {
   },
   plate: { country: 'UK', label: 'Registration {{registration}}', placeholder: 'YOUR REG' },
   datePlaceholder: 'DD/MM/YYYY',
+  calendar: {
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    weekdays: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
+  },
   links: {
     cannotOpen: "This phone couldn't open that.",
     cannotCall: "This phone couldn't start the call. Dial {{phoneNumber}}.",

@@ -2,6 +2,7 @@ import type { PurchaseState } from '@tickover/contracts/checks';
 
 import type { Transaction } from '../../database/connection';
 import type { VehicleRow } from '../vehicles/tables';
+import { deletePurchaseShare } from '../passports/queries';
 import { listFetchStates, updateFetchesInState } from './fetchQueries';
 import {
   lockPurchaseByPayment,
@@ -44,6 +45,7 @@ export async function recordRefund(transaction: Transaction, payment: PaymentKey
   if (purchase) {
     await updateFetchesInState(transaction, purchase.id, 'fetching', { state: 'failed' });
     await updatePurchase(transaction, purchase.id, { state: 'refunded' });
+    await deletePurchaseShare(transaction, purchase.id);
   }
   await setRefundDueAt(transaction, payment, null);
 }
