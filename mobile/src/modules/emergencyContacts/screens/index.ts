@@ -1,1 +1,7 @@
-export const emergencyContactScreens = {};
+import { EditEmergencyContactScreen } from './EditEmergencyContactScreen';
+import { EmergencyContactsScreen } from './EmergencyContactsScreen';
+
+export const emergencyContactScreens = {
+  EmergencyContacts: EmergencyContactsScreen,
+  EditEmergencyContact: EditEmergencyContactScreen,
+};

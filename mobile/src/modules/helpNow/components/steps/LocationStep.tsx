@@ -1,0 +1,67 @@
+import { formatNumericDate, parseUkDate, toIsoDate } from '@tickover/contracts/common';
+import { formatTime, parseTime } from '@tickover/contracts/helpNow';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, DateField, FieldRow, TextField } from '../../../../components/ui';
+import { useServices } from '../../../../services/ServicesContext';
+import { editIncident } from '../../services/incidentUploads';
+import { LocationPanel } from '../LocationPanel';
+import { IncidentTextField, type StepProps } from './IncidentTextField';
+
+/** Saves the date and time whenever both are valid. */
+function OccurredAtFields({ incident }: StepProps) {
+  const { t } = useTranslation(['helpNow', 'common']);
+  const { clock } = useServices();
+  const [texts, setTexts] = useState({
+    date: formatNumericDate(toIsoDate(new Date(incident.occurredAt))),
+    time: formatTime(incident.occurredAt),
+  });
+  const [errors, setErrors] = useState<Partial<typeof texts>>({});
+
+  function saveTexts(newTexts: typeof texts) {
+    setTexts(newTexts);
+    const date = parseUkDate(newTexts.date);
+    const time = parseTime(newTexts.time);
+    if (date === null) return setErrors({ date: t('common:validation.formats.date') });
+    if (time === null) return setErrors({ time: t('accident.time.invalidTime') });
+
+    const occurredAt = new Date(`${date}T${time}:00`);
+    if (occurredAt > clock.getNow()) return setErrors({ time: t('accident.time.future') });
+    setErrors({});
+    editIncident(incident, { occurredAt: occurredAt.toISOString() });
+  }
+
+  return (
+    <FieldRow>
+      <DateField
+        label={t('accident.time.date')}
+        value={texts.date}
+        error={errors.date}
+        onChangeText={(date) => saveTexts({ ...texts, date })}
+      />
+      <TextField
+        label={t('accident.time.time')}
+        icon="time-outline"
+        keyboardType="number-pad"
+        selectTextOnFocus
+        value={texts.time}
+        error={errors.time}
+        onChangeText={(time) => saveTexts({ ...texts, time })}
+      />
+    </FieldRow>
+  );
+}
+
+export function LocationStep({ incident }: StepProps) {
+  const { t } = useTranslation('helpNow');
+  return (
+    <>
+      <Card>
+        <OccurredAtFields incident={incident} />
+        <IncidentTextField incident={incident} name="locationNote" />
+      </Card>
+      <LocationPanel incident={incident} title={t('location.recordedTitle')} />
+    </>
+  );
+}

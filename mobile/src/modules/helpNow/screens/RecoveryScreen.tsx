@@ -1,0 +1,66 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, RowGroup, Screen, ScrollContent, SectionLabel } from '../../../components/ui';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { CallRow } from '../components/CallRow';
+import { DeleteIncidentButton } from '../components/DeleteIncidentButton';
+import { HelpNowHeader } from '../components/EmergencyBanner';
+import { LocationPanel } from '../components/LocationPanel';
+import { MissingIncidentScreen } from '../components/MissingIncidentScreen';
+import { NationwideRecoveryList } from '../components/NationwideRecoveryList';
+import { NearbyRecoveryList } from '../components/NearbyRecoveryList';
+import { NotifyContactsRow } from '../components/NotifyContactsRow';
+import { describeCover } from '../components/OwnNumberRows';
+import { VehicleLine } from '../components/VehicleLine';
+import { setActiveIncident } from '../helpNowStore';
+import { useBreakdownCover } from '../hooks/useBreakdownCover';
+import { useIncident } from '../hooks/useIncidents';
+
+export function RecoveryScreen({ route }: StaticScreenProps<{ incidentId: string }>) {
+  const { t } = useTranslation('helpNow');
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const { data: cover } = useBreakdownCover();
+  const incident = useIncident(route.params.incidentId);
+  if (!incident) return <MissingIncidentScreen />;
+
+  function finishBreakdown() {
+    setActiveIncident('breakdown', null);
+    navigation.goBack();
+    showSuccess(t('recovery.finished'));
+  }
+
+  return (
+    <Screen>
+      <HelpNowHeader title={t('recovery.title')} />
+      <ScrollContent>
+        <LocationPanel incident={incident} title={t('location.title')} shouldLocateOnMount>
+          {incident.vehicle && <VehicleLine vehicle={incident.vehicle} />}
+        </LocationPanel>
+        <RowGroup>
+          {cover && (
+            <CallRow
+              icon="card-outline"
+              name={cover.providerName}
+              detail={describeCover(cover)}
+              phoneNumber={cover.phone}
+            />
+          )}
+          <NotifyContactsRow incident={incident} />
+        </RowGroup>
+
+        <SectionLabel>{t('recovery.nearby')}</SectionLabel>
+        <NearbyRecoveryList incident={incident} />
+        <NationwideRecoveryList />
+
+        {incident.kind === 'breakdown' && (
+          <>
+            <Button label={t('recovery.finish')} variant="secondary" onPress={finishBreakdown} />
+            <DeleteIncidentButton incident={incident} />
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

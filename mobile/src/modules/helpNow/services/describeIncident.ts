@@ -1,0 +1,78 @@
+import { formatDateTime } from '@tickover/contracts/common';
+import type { Incident, IncidentKind, IncidentPhoto, IncidentVehicle } from '@tickover/contracts/helpNow';
+import type { Coordinates } from '@tickover/contracts/postcodes';
+import { formatRegistration, getVehicleName } from '@tickover/contracts/vehicles';
+
+import type { IconName } from '../../../components/ui';
+import { i18n } from '../../../i18n/i18n';
+
+/** Five decimal places of a degree are about a metre. */
+const DEGREE_DECIMAL_PLACES = 5;
+
+const t = i18n.getFixedT(null, 'helpNow');
+
+export const KIND_ICONS: Record<IncidentKind, IconName> = {
+  breakdown: 'construct-outline',
+  accident: 'camera-outline',
+};
+
+export function getCoordinates({ lat, lng }: Incident): Coordinates | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+/** The typed postcode, or `51.45510 north, 0.97220 west`: a minus sign is easily missed over the phone. */
+export function describeLocation(incident: Incident, separator = ', '): string | null {
+  const coordinates = getCoordinates(incident);
+  if (!coordinates) return incident.postcode;
+
+  const { lat, lng } = coordinates;
+  const formatDegrees = (degrees: number) => Math.abs(degrees).toFixed(DEGREE_DECIMAL_PLACES);
+  return [
+    t(lat < 0 ? 'location.south' : 'location.north', { degrees: formatDegrees(lat) }),
+    t(lng < 0 ? 'location.west' : 'location.east', { degrees: formatDegrees(lng) }),
+  ].join(separator);
+}
+
+/** `Red Ford Fiesta (2018)` */
+export function describeVehicle(vehicle: IncidentVehicle): string {
+  return `${vehicle.colour} ${getVehicleName(vehicle)} (${vehicle.year})`.trim();
+}
+
+export function describePhoto({ subject, takenAt, addedAt }: IncidentPhoto) {
+  return {
+    title: t(`accident.photos.subjects.${subject}.title`),
+    timestamp:
+      takenAt === null
+        ? t('report.addedAt', { time: formatDateTime(addedAt) })
+        : t('report.takenAt', { time: formatDateTime(takenAt) }),
+  };
+}
+
+/** Says that the message was sent only when the phone confirmed it. */
+export function describeNotification({ notifiedAt, composerOpenedAt }: Incident): string | null {
+  if (notifiedAt !== null) return t('notify.sent', { time: formatDateTime(notifiedAt) });
+  if (composerOpenedAt !== null) return t('notify.opened', { time: formatDateTime(composerOpenedAt) });
+  return null;
+}
+
+function buildMapUrl({ lat, lng }: Coordinates): string {
+  return `https://maps.google.com/?q=${lat.toFixed(DEGREE_DECIMAL_PLACES)},${lng.toFixed(DEGREE_DECIMAL_PLACES)}`;
+}
+
+export function buildContactMessage(incident: Incident): string {
+  const { kind, vehicle, locationNote, postcode } = incident;
+  const coordinates = getCoordinates(incident);
+  const location = [locationNote, coordinates ? buildMapUrl(coordinates) : postcode]
+    .filter(Boolean)
+    .join(', ');
+
+  const lines = [
+    t(`notify.message.${kind}`),
+    location && t('notify.message.location', { location }),
+    vehicle &&
+      t('notify.message.vehicle', {
+        vehicle: `${describeVehicle(vehicle)}, ${formatRegistration(vehicle.registration)}`,
+      }),
+  ];
+  return lines.filter(Boolean).join('\n');
+}
