@@ -1,1 +1,3 @@
-export const shopScreens = {};
+import { ShopScreen } from './ShopScreen';
+
+export const shopScreens = { Shop: ShopScreen };
