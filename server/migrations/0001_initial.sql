@@ -160,6 +160,77 @@ CREATE TABLE "incidents" (
 	"composer_opened_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "dealers" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"phone" text NOT NULL,
+	"address" text NOT NULL,
+	"postcode" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listing_enquiries" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"message" text NOT NULL,
+	"part_exchange_details" text,
+	"sent_at" timestamp (3) with time zone,
+	CONSTRAINT "listing_enquiries_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "listing_reports" (
+	"user_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"reason" text NOT NULL,
+	"details" text NOT NULL,
+	CONSTRAINT "listing_reports_user_id_listing_id_pk" PRIMARY KEY("user_id","listing_id")
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"vehicle_id" uuid,
+	"dealer_id" text,
+	"state" text NOT NULL,
+	"listed_at" timestamp (3) with time zone NOT NULL,
+	"taken_down_at" timestamp (3) with time zone,
+	"mode" text NOT NULL,
+	"price_gbp_pence" integer NOT NULL,
+	"registration" text NOT NULL,
+	"make" text NOT NULL,
+	"model" text NOT NULL,
+	"variant" text NOT NULL,
+	"colour" text NOT NULL,
+	"year" integer NOT NULL,
+	"mileage" integer NOT NULL,
+	"fuel_type" text NOT NULL,
+	"gearbox" text NOT NULL,
+	"body_style" text,
+	"engine_capacity_cc" integer,
+	"mot_due" date,
+	"description" text NOT NULL,
+	"photos" jsonb NOT NULL,
+	"is_passport_attached" boolean DEFAULT false NOT NULL,
+	"postcode_district" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"position" "cube" GENERATED ALWAYS AS (cube(array[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)])) STORED NOT NULL,
+	"dealer_name" text,
+	"search_text" text NOT NULL,
+	CONSTRAINT "listings_one_seller_check" CHECK ((vehicle_id is null) <> (dealer_id is null))
+);
+--> statement-breakpoint
+CREATE TABLE "saved_listings" (
+	"user_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "saved_listings_user_id_listing_id_pk" PRIMARY KEY("user_id","listing_id")
+);
+--> statement-breakpoint
 CREATE TABLE "passport_shares" (
 	"vehicle_id" uuid PRIMARY KEY NOT NULL,
 	"purchase_id" uuid NOT NULL,
@@ -324,6 +395,14 @@ ALTER TABLE "breakdown_covers" ADD CONSTRAINT "breakdown_covers_user_id_users_id
 ALTER TABLE "incident_photos" ADD CONSTRAINT "incident_photos_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listing_enquiries" ADD CONSTRAINT "listing_enquiries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listing_enquiries" ADD CONSTRAINT "listing_enquiries_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listing_reports" ADD CONSTRAINT "listing_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listing_reports" ADD CONSTRAINT "listing_reports_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_dealer_id_dealers_id_fk" FOREIGN KEY ("dealer_id") REFERENCES "public"."dealers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_listings" ADD CONSTRAINT "saved_listings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_listings" ADD CONSTRAINT "saved_listings_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passport_shares" ADD CONSTRAINT "passport_shares_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passport_shares" ADD CONSTRAINT "passport_shares_purchase_id_check_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."check_purchases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -351,6 +430,20 @@ CREATE INDEX "files_parent_id_index" ON "files" USING btree ("parent_id");--> st
 CREATE INDEX "incidents_user_id_index" ON "incidents" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "incidents_vehicle_id_index" ON "incidents" USING btree ("vehicle_id");--> statement-breakpoint
 CREATE INDEX "incidents_next_lookup_at_index" ON "incidents" USING btree ("next_lookup_at") WHERE "incidents"."next_lookup_at" is not null;--> statement-breakpoint
+CREATE INDEX "listing_enquiries_listing_id_index" ON "listing_enquiries" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "listing_reports_listing_id_index" ON "listing_reports" USING btree ("listing_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "listings_vehicle_id_index" ON "listings" USING btree ("vehicle_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "listings_dealer_stock_index" ON "listings" USING btree ("dealer_id","registration");--> statement-breakpoint
+CREATE UNIQUE INDEX "listings_private_registration_index" ON "listings" USING btree ("registration") WHERE state = 'live' and dealer_id is null;--> statement-breakpoint
+CREATE INDEX "listings_listed_at_index" ON "listings" USING btree ("listed_at","id") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_price_index" ON "listings" USING btree ("price_gbp_pence","id") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_mileage_index" ON "listings" USING btree ("mileage","id") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_year_index" ON "listings" USING btree ("year","id") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_make_index" ON "listings" USING btree ("make","listed_at","id") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_model_index" ON "listings" USING btree ("make","model","price_gbp_pence") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_position_index" ON "listings" USING gist ("position") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_search_text_index" ON "listings" USING gin ("search_text" gin_trgm_ops) WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "saved_listings_listing_id_index" ON "saved_listings" USING btree ("listing_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "passport_shares_token_index" ON "passport_shares" USING btree ("share_token");--> statement-breakpoint
 CREATE UNIQUE INDEX "passport_shares_purchase_id_index" ON "passport_shares" USING btree ("purchase_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "providers_identity_index" ON "providers" USING btree ("dataset","external_id");--> statement-breakpoint

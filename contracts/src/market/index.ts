@@ -1,0 +1,4 @@
+export * from './enquiries';
+export * from './listings';
+export * from './saleListings';
+export * from './search';

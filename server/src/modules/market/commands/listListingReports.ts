@@ -1,0 +1,6 @@
+import { runCommand } from '../../../runCommand';
+import { listOpenReports } from '../moderation';
+
+await runCommand(async (context) => {
+  console.log(JSON.stringify(await listOpenReports(context), null, 2));
+});

@@ -1,0 +1,46 @@
+import type { ListingCriteria } from '@tickover/contracts/market';
+import type { Coordinates } from '@tickover/contracts/postcodes';
+import { and, eq, gte, isNotNull, isNull, like, lte, type SQL } from 'drizzle-orm';
+
+import { buildRadiusCondition } from '../../database/position';
+import { ApiError } from '../../http/apiError';
+import { buildSearchPatterns, normalizeMake, normalizeModel } from './searchText';
+import { isLive, listings } from './tables';
+
+export function findOrigin({ lat, lng }: ListingCriteria): Coordinates | undefined {
+  return lat === undefined || lng === undefined ? undefined : { lat, lng };
+}
+
+export function requireOrigin(criteria: ListingCriteria): Coordinates {
+  const origin = findOrigin(criteria);
+  if (origin) return origin;
+  throw new ApiError(400, 'validation_failed', 'maxDistanceMiles and sort=nearest require lat and lng');
+}
+
+function buildIfSet<Value>(value: Value | undefined, buildCondition: (value: Value) => SQL): SQL | undefined {
+  return value === undefined ? undefined : buildCondition(value);
+}
+
+/** Matches the live listings that meet every one of `criteria`. */
+export function buildSearchCondition(criteria: ListingCriteria): SQL | undefined {
+  return and(
+    isLive,
+    ...buildSearchPatterns(criteria.text ?? '').map((pattern) => like(listings.searchText, pattern)),
+    buildIfSet(criteria.make, (make) => eq(listings.make, normalizeMake(make))),
+    buildIfSet(criteria.model, (model) => eq(listings.model, normalizeModel(model))),
+    buildIfSet(criteria.minPriceGbpPence, (price) => gte(listings.priceGbpPence, price)),
+    buildIfSet(criteria.maxPriceGbpPence, (price) => lte(listings.priceGbpPence, price)),
+    buildIfSet(criteria.minYear, (year) => gte(listings.year, year)),
+    buildIfSet(criteria.maxYear, (year) => lte(listings.year, year)),
+    buildIfSet(criteria.maxMileage, (mileage) => lte(listings.mileage, mileage)),
+    buildIfSet(criteria.fuelType, (fuelType) => eq(listings.fuelType, fuelType)),
+    buildIfSet(criteria.gearbox, (gearbox) => eq(listings.gearbox, gearbox)),
+    buildIfSet(criteria.bodyStyle, (bodyStyle) => eq(listings.bodyStyle, bodyStyle)),
+    buildIfSet(criteria.sellerType, (type) =>
+      type === 'dealer' ? isNotNull(listings.dealerId) : isNull(listings.dealerId),
+    ),
+    buildIfSet(criteria.maxDistanceMiles, (radiusMiles) =>
+      buildRadiusCondition(listings.position, requireOrigin(criteria), radiusMiles),
+    ),
+  );
+}
