@@ -1,6 +1,8 @@
 import { usePurchaseRecovery } from '../modules/billing/hooks/usePurchaseRecovery';
 import { useHelpNowPrefetch } from '../modules/helpNow/hooks/useHelpNowPrefetch';
 import { useUploadRunner } from '../modules/uploads/hooks/useUploadRunner';
+import { useIncidentDraftUploads } from '../modules/helpNow/hooks/useIncidentDraftUploads';
+import { useResumeIncidentFlow } from '../modules/helpNow/hooks/useIncidentFlow';
 import { useNotificationPrompt } from '../modules/reminders/hooks/useNotificationPrompt';
 import { useNotificationTaps } from '../modules/reminders/hooks/useNotificationTaps';
 import { useReminderNotifications } from '../modules/reminders/hooks/useReminderNotifications';
@@ -12,6 +14,8 @@ export function SignedInTasks() {
   useNotificationTaps();
   usePurchaseRecovery();
   useHelpNowPrefetch();
+  useIncidentDraftUploads();
+  useResumeIncidentFlow();
   useUploadRunner();
   return null;
 }
