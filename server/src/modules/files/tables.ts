@@ -11,7 +11,7 @@ export const files = pgTable(
     /** Null for a dealer's photo. */
     userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     /** Clients choose the IDs of parents, so `parentId` is unique only within one `parentType`. */
-    parentType: text({ enum: ['record', 'fuelEntry', 'incident', 'listing', 'dealerStock'] }).notNull(),
+    parentType: text({ enum: ['record', 'incident', 'listing', 'dealerStock'] }).notNull(),
     parentId: uuid().notNull(),
     contentType: text({ enum: FILE_CONTENT_TYPES }).notNull(),
     name: text().notNull(),

@@ -55,7 +55,7 @@ export class RowReader {
     if (isBlank(text)) return null;
     if (/^(free|foc)$/i.test(text)) return { value: 0, unit: '' };
 
-    const number = parseNumber(text, defaultSeparator);
+    const number = parseNumber(text.normalize('NFKC'), defaultSeparator);
     if (!number || !UNIT_PATTERNS[field].test(number.unit)) return this.reportProblem('invalidNumber', field);
     return number.value < 0 ? this.reportProblem('negative', field) : number;
   }

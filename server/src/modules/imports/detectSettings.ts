@@ -106,8 +106,17 @@ function detectDefaultCategory({ format, fields, rows }: MappedTable): Detection
   return { value, status: 'unused' };
 }
 
+/** Makes `ab12 cde` and `AB12CDE` equal. */
+export function normalizeVehicleName(name: string): string {
+  return name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s\p{P}]/gu, '');
+}
+
 export function listVehicleNames(table: MappedTable): string[] {
-  return [...new Set(listFieldCells(table, 'vehicleName'))];
+  const names = listFieldCells(table, 'vehicleName');
+  return [...new Map(names.map((name) => [normalizeVehicleName(name), name])).values()];
 }
 
 export function detectSettings(table: MappedTable, isCostOverridden: boolean): Detections {

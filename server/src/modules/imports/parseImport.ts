@@ -10,6 +10,7 @@ import type {
 import { formatAdvisory, type AdvisorySource } from '../exports/recordsCsv';
 import type { RecordFields } from '../records/mappers';
 import { parseFlag } from './cells/parseWords';
+import { normalizeVehicleName } from './detectSettings';
 import { readRecord, type RecordContext } from './readRecord';
 import { resolveSettings } from './resolveSettings';
 import { RowReader } from './RowReader';
@@ -77,7 +78,8 @@ export function parseImport(content: Buffer, options: ImportOptions, facts: Vehi
   const problems: ImportProblem[] = [];
   for (const row of table.rows) {
     const vehicleName = row.cells[fields.indexOf('vehicleName')];
-    if (vehicleName && vehicleName !== settings.vehicleName) continue;
+    if (vehicleName && normalizeVehicleName(vehicleName) !== normalizeVehicleName(settings.vehicleName))
+      continue;
 
     const reader = new RowReader(row, fields);
     const record = readRecord(reader, context);

@@ -1,6 +1,9 @@
 import type { ImportField } from '@tickover/contracts/imports';
 
 const MAX_HEADER_LENGTH = 60;
+/** The words that other apps join into headers such as `IsFillToFull`, which a change of case runs together. */
+const JOINED_WORD_PATTERN =
+  /is|filled|fill|total|to|full|fuel|tank|missed|last|up|consumed|amount|unit|price|cost/g;
 
 /**
  * Matched against a normalized header. The first match gives its field; of several columns with one field, the
@@ -39,12 +42,18 @@ const HEADER_PATTERNS: [ImportField, RegExp][] = [
   ['notes', /\b(notes?|comments?|remarks?|memo)\b/],
 ];
 
+function splitJoinedWords(text: string): string {
+  const words = text.match(JOINED_WORD_PATTERN) ?? [];
+  return words.join('') === text ? words.join(' ') : text;
+}
+
 /** `IsFillToFull` becomes `is fill to full`, and `Price (p/L)` becomes `price p per l`. */
 export function normalizeHeader(header: string): string {
   return header
     .replace(/kWh/g, 'kwh')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
+    .replace(/[a-z]+/g, splitJoinedWords)
     .replaceAll('/', ' per ')
     .replace(/[^\p{L}\d£]+/gu, ' ')
     .trim();

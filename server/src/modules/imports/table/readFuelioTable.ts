@@ -55,7 +55,7 @@ export function readFuelioTable(rows: Row[]): Table {
     .filter(({ values }) => values.istemplate !== '1' && values.isincome !== '1')
     .map(({ rowNumber, values }): SectionRow => ({
       rowNumber,
-      values: { ...values, type: categoryNames.get(values.costtypeid) ?? 'Other' },
+      values: { ...values, type: categoryNames.get(values.costtypeid) ?? values.costtitle },
     }));
 
   const headersByKey = {
