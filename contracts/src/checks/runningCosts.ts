@@ -25,7 +25,7 @@ export function summarizeForecast(result: CheckResult<'runningCost'>) {
   if (totalGbpPence === null) return null;
 
   return {
-    years,
+    years: years.map((year) => ({ ...year, totalGbpPence: sumRecorded(Object.values(year.costsGbpPence)) })),
     totalGbpPence,
     annualGbpPence: Math.round(totalGbpPence / years.length),
     /** False when some amount is not recorded, which makes every total a minimum. */

@@ -45,6 +45,13 @@ async function acknowledgePurchase({ logger }: ServerContext, transaction: Store
   }
 }
 
+/** The receipt has been stored for its owner by now, so that a payment is not lost when two accounts share a phone. */
+function assertOwner(ownerId: string | undefined, senderId: string): void {
+  if (ownerId !== senderId) {
+    throw new ApiError(409, 'receipt_owned_by_another_account', 'Another account made the purchase');
+  }
+}
+
 export async function submitSubscriptionReceipt(
   context: ServerContext,
   userId: string,
@@ -53,9 +60,7 @@ export async function submitSubscriptionReceipt(
   const transaction = await verifyReceipt(context, userId, receipt);
   const ownerId = await savePeriod(context, transaction, userId);
   await acknowledgePurchase(context, transaction);
-  if (ownerId !== userId) {
-    throw new ApiError(409, 'receipt_owned_by_another_account', 'Another account holds the subscription');
-  }
+  assertOwner(ownerId, userId);
   return getSubscription(context, userId);
 }
 
@@ -69,11 +74,12 @@ export async function submitPurchaseReceipt(
     throw new ApiError(422, 'receipt_invalid', `Not a one-time product: productId=${transaction.productId}`);
   }
 
-  const purchase = await redeemPayment(context, transaction, userId);
-  if (!purchase)
+  const redemption = await redeemPayment(context, transaction);
+  if (!redemption)
     throw new ApiError(410, 'receipt_orphaned', 'The receipt names no purchase of an existing account');
   await acknowledgePurchase(context, transaction);
-  return purchase;
+  assertOwner(redemption.ownerId, userId);
+  return redemption.purchase;
 }
 
 /** Every notification type carries the transaction's current state, so all are applied in the same way. */

@@ -36,18 +36,7 @@ async function lockPaymentTarget(
   return vehicle && purchase && { vehicle, purchase };
 }
 
-function assertPaymentMatches(
-  { vehicle, purchase }: PaymentTarget,
-  productId: string,
-  senderId?: string,
-): void {
-  if (senderId !== undefined && senderId !== vehicle.userId) {
-    throw new ApiError(
-      409,
-      'receipt_owned_by_another_account',
-      `Another account made the purchase: id=${purchase.id}`,
-    );
-  }
+function assertProductMatches(purchase: CheckPurchaseRow, productId: string): void {
   if (productId !== CATALOGUE[purchase.code].productId) {
     throw new ApiError(
       422,
@@ -82,25 +71,25 @@ async function grantChecks(
 }
 
 /**
- * Applies a verified one-time payment, once. `senderId` is absent when the store itself reported it.
+ * Applies a verified one-time payment, once, to the purchase that it names, whoever reported it.
  * Resolves to undefined when the payment belongs to no account, as after the buyer's was deleted.
  */
 export function redeemPayment(
   context: ServerContext,
   { store, transactionId, productId, referenceId, isRefunded }: StoreTransaction,
-  senderId?: string,
-): Promise<CheckPurchase | undefined> {
+): Promise<{ ownerId: string; purchase: CheckPurchase } | undefined> {
   const payment = { store, paymentId: transactionId };
 
   return context.database.transaction(async (transaction) => {
     const target = await lockPaymentTarget(transaction, referenceId);
-    if (target) assertPaymentMatches(target, productId, senderId);
+    if (target) assertProductMatches(target.purchase, productId);
 
     const isNewPayment = await insertPayment(transaction, payment);
     if (isNewPayment && target) await grantChecks(transaction, target, payment, context.clock.now());
     if (isNewPayment && !target) await scheduleRefund(transaction, payment);
     if (isRefunded) await recordRefund(transaction, payment);
 
-    return target && findPurchaseByPayment(transaction, payment);
+    const purchase = await findPurchaseByPayment(transaction, payment);
+    return target && purchase && { ownerId: target.vehicle.userId, purchase };
   });
 }
