@@ -3,6 +3,8 @@ import { createDeviceServices } from '@tickover/mobile/src/services/createDevice
 import { readAppConfig } from '@tickover/mobile/src/services/readAppConfig';
 import Constants from 'expo-constants';
 
+import { AppWithPaymentSheet } from './fakes/billing/AppWithPaymentSheet';
+import { createInteractiveBilling } from './fakes/billing/interactiveBilling';
 import { addSimulatedAdapters } from './fakes/obd/addSimulatedAdapters';
 
 /** A phone cannot reach the computer as `localhost`, so `apiUrl` takes the host that served the bundle. */
@@ -18,4 +20,11 @@ function applyMetroHost(apiUrl: string): string {
 const config = readAppConfig();
 const services = createDeviceServices({ ...config, apiUrl: applyMetroHost(config.apiUrl) });
 
-registerApp({ ...services, obdTransport: addSimulatedAdapters(services.obdTransport) });
+registerApp(
+  {
+    ...services,
+    billing: createInteractiveBilling(services.keyValueStore),
+    obdTransport: addSimulatedAdapters(services.obdTransport),
+  },
+  AppWithPaymentSheet,
+);

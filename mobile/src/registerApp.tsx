@@ -6,7 +6,7 @@ import { defineReminderRefreshTask } from './services/device/adapters/reminderRe
 import type { Services } from './services/services';
 
 /** Registers the background task and the root component. A native entry point calls it at module scope. */
-export function registerApp(services: Services): void {
+export function registerApp(services: Services, Root = App): void {
   defineReminderRefreshTask(() => refreshRemindersInBackground(services));
-  registerRootComponent(() => <App services={services} />);
+  registerRootComponent(() => <Root services={services} />);
 }

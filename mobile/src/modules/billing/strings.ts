@@ -1,11 +1,113 @@
+import type { BillingErrorCode } from '@tickover/contracts/billing';
+
 export const billingStrings = {
   title: 'Subscription',
   lockedPrice: 'With {{plan}}, {{price}} a month',
+  stores: { appStore: 'the App Store', googlePlay: 'Google Play' },
   plans: {
-    free: { name: 'Free' },
-    basic: { name: 'Basic' },
-    plus: { name: 'Plus' },
-    premium: { name: 'Premium' },
+    free: { name: 'Free', tagline: 'For as long as you own the car' },
+    basic: { name: 'Basic', tagline: 'Help at the roadside' },
+    plus: { name: 'Plus', tagline: 'Answers about your car' },
+    premium: { name: 'Premium', tagline: 'Everything in Tickover' },
   },
-  errors: { plan_required: "Your plan doesn't include this. See plans under More, then Subscription." },
+  features: {
+    reminders: {
+      name: 'Reminders',
+      hint: 'MOT and tax reminders, your records, local services and dealer stock',
+    },
+    helpNow: {
+      name: 'Help Now',
+      hint: 'Step-by-step help after a breakdown or accident. Free for your first 14 days.',
+    },
+    ask: { name: 'Ask', hint: "Plain-English answers from your car's own data" },
+    diagnostics: {
+      name: 'Diagnostics',
+      hint: 'Live readings and fault codes. The OBD-II adapter is sold separately.',
+    },
+  },
+  status: {
+    label: 'Your plan',
+    trialUnused: {
+      badge: 'Trial available',
+      message: 'Your 14-day Help Now trial starts the first time you use it.',
+    },
+    trial: {
+      badge_one: '1 day left',
+      badge_other: '{{count}} days left',
+      message: "Your Help Now trial ends on {{date}}. You won't be charged.",
+    },
+    trialEnded: {
+      badge: 'Trial ended',
+      message: 'Your Help Now trial ended on {{date}}. Any paid plan brings it back.',
+    },
+    expired: {
+      badge: 'Expired',
+      message: 'Your paid plan ended on {{date}}. Your cars, records and reminders stay free.',
+    },
+    onHold: { badge: 'On hold', message: 'Your {{plan}} plan is paused or unpaid. Resume it in {{store}}.' },
+    grace: {
+      badge: 'Payment failed',
+      message: 'Update your payment method in {{store}} by {{date}} to keep your plan.',
+    },
+    renewing: { badge: 'Active', message: 'Renews on {{date}}.' },
+    changing: { badge: 'Active', message: 'Changes to {{plan}} on {{date}}.' },
+    ending: { badge: 'Active', message: "Yours until {{date}}. It won't renew." },
+  },
+  plansTitle: 'Plans',
+  featuresTitle: 'What you get',
+  perMonth: 'a month',
+  currentPlan: 'Current',
+  planLabel: '{{plan}}, {{price}} a month, includes {{features}}',
+  currentPlanLabel: '{{plan}}, your current plan, {{price}} a month, includes {{features}}',
+  changes: {
+    subscribe: { action: 'Subscribe to {{plan}}', terms: '{{price}} a month. Renews until you cancel.' },
+    upgrade: { action: 'Upgrade to {{plan}}', terms: '{{price}} a month. Replaces your plan today.' },
+    downgrade: { action: 'Switch to {{plan}}', terms: '{{price}} a month, from your next renewal.' },
+  },
+  planStarted: "You're on {{plan}}",
+  planScheduled: '{{plan}} starts at your next renewal',
+  checksSeparate: 'Vehicle checks and the Car Passport are bought separately, on any plan.',
+  manage: 'Manage or cancel',
+  cancelInStore: 'Cancel in {{store}}',
+  restore: {
+    action: 'Restore purchases',
+    hint: 'On a new phone or a new account',
+    pending: 'Restoring…',
+    done: 'Your purchases are restored',
+    nothing: 'We found nothing to restore in {{store}}',
+  },
+  terms: 'Terms of use',
+  privacy: 'Privacy policy',
+  renewalTerms:
+    'Paid plans are charged through {{store}} and renew each month at the price shown, unless you cancel at least 24 hours before renewal. After cancelling, you keep your plan until the month you paid for ends.',
+  purchase: {
+    offline: "You're offline. Connect to buy.",
+    pending: "Your payment is waiting for approval. We'll finish your purchase when it goes through.",
+    refused: "The payment didn't go through, and you haven't been charged.",
+    undelivered:
+      "Your payment went through. We'll finish your purchase as soon as we can, and you won't pay again.",
+    heldElsewhere:
+      "Your plan is on another store account, or on hold. Change it there, so you don't pay twice.",
+    storeFailed: "We couldn't finish that in {{store}}. Please try again.",
+    recovered: 'Payment received for {{product}}',
+  },
+  unusedPayment: {
+    title: "You're due a refund",
+    appStore:
+      "A check was paid for twice, or for a car that's been removed. Only you can ask Apple for the refund.",
+    googlePlay:
+      "A check was paid for twice, or for a car that's been removed. Google Play will refund it automatically.",
+    actions: { appStore: 'Ask Apple for a refund', googlePlay: 'See order history' },
+  },
+  deleteAccountWarning:
+    "This doesn't cancel your subscription. Cancel it in {{store}} to stop being charged, or restore it on a new account.",
+  errors: {
+    plan_required: "Your plan doesn't include this. See plans under More, then Subscription.",
+    payment_pending: "Your payment is waiting for approval. We'll finish your purchase when it goes through.",
+    receipt_owned_by_another_account:
+      'That purchase belongs to another Tickover account. Sign in with that one to use it.',
+    receipt_orphaned: 'That purchase was made by an account that has been deleted.',
+    receipt_invalid: "The store couldn't confirm that purchase.",
+    store_unreachable: "We can't reach the store right now. Try again in a moment.",
+  } satisfies Record<BillingErrorCode, string>,
 };

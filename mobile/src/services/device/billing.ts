@@ -14,6 +14,7 @@ export interface StorePurchase {
 
 export interface PurchaseRequest {
   productId: string;
+  userId: string;
   /** A UUID that the store signs into the receipt: the pending purchase's ID, or the user's ID for a plan. */
   referenceId: string;
   /** The receipt of the subscription that a plan change replaces. */

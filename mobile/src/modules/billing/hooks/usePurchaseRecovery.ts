@@ -1,5 +1,42 @@
+import { useIsMutating, useQuery } from '@tanstack/react-query';
+import { CHECK_NAMES } from '@tickover/contracts/checks';
+import { useTranslation } from 'react-i18next';
+
+import { useFeedback } from '../../../hooks/useFeedback';
+import type { StorePurchase } from '../../../services/device/billing';
+import { hasErrorCode } from '../../../services/http/ApiError';
+import { TRANSIENT_QUERY } from '../../../services/http/queryCache';
+import { deliverReceipt } from '../services/deliverReceipt';
+import { purchaseMutationKey, usePurchaseContext } from './usePurchase';
 import { useSubscription } from './useSubscription';
 
+const RETRY_INTERVAL_MS = 30_000;
+const PERMANENT_ERROR_CODES = ['receipt_invalid', 'receipt_orphaned', 'receipt_owned_by_another_account'];
+
+/** Completes interrupted purchases at launch, on returning to the foreground and on reconnecting. */
 export function usePurchaseRecovery(): void {
+  const { t } = useTranslation('billing');
+  const context = usePurchaseContext();
+  const { showSuccess } = useFeedback();
+  const isPurchasing = useIsMutating({ mutationKey: purchaseMutationKey }) > 0;
+  // Keeps the plan cached for when there is no signal.
   useSubscription();
+
+  async function recoverPurchase(storePurchase: StorePurchase) {
+    const purchase = await deliverReceipt(context, storePurchase).catch((error: unknown) => {
+      if (PERMANENT_ERROR_CODES.some((code) => hasErrorCode(error, code))) return null;
+      throw error;
+    });
+    if (purchase?.state === 'paid')
+      showSuccess(t('purchase.recovered', { product: CHECK_NAMES[purchase.code] }));
+  }
+
+  useQuery({
+    ...TRANSIENT_QUERY,
+    queryKey: ['purchaseRecovery'],
+    queryFn: async () => Promise.all((await context.billing.getCurrentEntitlements()).map(recoverPurchase)),
+    enabled: !isPurchasing,
+    staleTime: 0,
+    refetchInterval: (query) => query.state.status === 'error' && RETRY_INTERVAL_MS,
+  });
 }

@@ -1,1 +1,4 @@
-export const checkScreens = {};
+import { CheckScreen } from './CheckScreen';
+import { PassportOfferScreen } from './PassportOfferScreen';
+
+export const checkScreens = { Check: CheckScreen, PassportOffer: PassportOfferScreen };

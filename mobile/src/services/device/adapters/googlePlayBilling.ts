@@ -89,17 +89,19 @@ export const googlePlayBilling: Billing = {
     return products.flat();
   },
 
-  async purchaseProduct({ productId, referenceId, replacedReceipt }) {
+  async purchaseProduct({ productId, userId, referenceId, replacedReceipt }) {
     const play = await connectToPlay();
-    const replacement = replacedReceipt && {
-      oldPurchaseToken: replacedReceipt.token,
-      replacementMode: getReplacementMode(replacedReceipt.productId, productId),
-    };
+    // Play refuses a plan change whose identifiers differ from the old purchase's, as they would after a restore.
+    const options = replacedReceipt
+      ? {
+          oldPurchaseToken: replacedReceipt.token,
+          replacementMode: getReplacementMode(replacedReceipt.productId, productId),
+        }
+      : { obfuscatedAccountId: userId, obfuscatedProfileId: referenceId };
     const { responseCode, purchases } = await play.launchBillingFlow({
       productId,
       productType: getProductType(productId),
-      obfuscatedId: referenceId,
-      ...replacement,
+      ...options,
     });
     return toPurchaseOutcome(responseCode, purchases);
   },

@@ -1,0 +1,115 @@
+import { onlineManager, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { Tone } from '../../../constants/theme';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useLinks } from '../../../hooks/useLinks';
+import { getErrorMessage } from '../../../i18n/getErrorMessage';
+import { ApiError } from '../../../services/http/ApiError';
+import { useApi, useServices } from '../../../services/ServicesContext';
+import { confirmAction } from '../../../store/dialogStore';
+import type { PurchaseContext } from '../services/deliverReceipt';
+import { restorePurchases, type PurchaseStatus } from '../services/purchaseFlows';
+import { STORE_LINKS } from '../storeLinks';
+
+export const purchaseMutationKey = ['purchase'];
+
+const NOTICE_TONES = {
+  offline: 'warning',
+  pending: 'info',
+  undelivered: 'info',
+  heldElsewhere: 'warning',
+  refused: 'error',
+} as const;
+
+export function usePurchaseContext(): PurchaseContext {
+  const { t } = useTranslation(['billing', 'common']);
+  const { billing } = useServices();
+  const { openUrl } = useLinks();
+
+  async function offerRefund() {
+    const isConfirmed = await confirmAction({
+      icon: 'receipt-outline',
+      title: t('unusedPayment.title'),
+      message: t(`unusedPayment.${billing.store}`),
+      confirmLabel: t(`unusedPayment.actions.${billing.store}`),
+      cancelLabel: t('common:actions.close'),
+    });
+    if (isConfirmed) openUrl(STORE_LINKS[billing.store].refunds);
+  }
+
+  return { api: useApi(), billing, queryClient: useQueryClient(), onUnusedPayment: () => void offerRefund() };
+}
+
+/** Anything other than an ApiError was thrown by the phone's store. */
+function usePurchaseErrorMessage() {
+  const { t } = useTranslation('billing');
+  const { billing } = useServices();
+  return (error: unknown) =>
+    error instanceof ApiError
+      ? getErrorMessage(error)
+      : t('purchase.storeFailed', { store: t(`stores.${billing.store}`) });
+}
+
+export interface Purchase {
+  startPurchase: () => void;
+  isPending: boolean;
+  /** Why the last attempt did not complete. */
+  notice: { tone: Tone; message: string } | null;
+}
+
+export function usePurchase(
+  runFlow: (context: PurchaseContext) => Promise<PurchaseStatus>,
+  onPurchased?: () => void,
+): Purchase {
+  const { t } = useTranslation('billing');
+  const { haptics } = useServices();
+  const context = usePurchaseContext();
+  const getPurchaseErrorMessage = usePurchaseErrorMessage();
+
+  const {
+    mutate,
+    isPending,
+    data: status,
+    error,
+  } = useMutation({
+    mutationKey: purchaseMutationKey,
+    mutationFn: async () => (onlineManager.isOnline() ? runFlow(context) : 'offline'),
+    onSuccess: (finalStatus) => {
+      if (finalStatus !== 'purchased') return;
+      haptics.playSuccess();
+      onPurchased?.();
+    },
+    onError: () => haptics.playError(),
+  });
+
+  function startPurchase() {
+    // Unlike `isPending`, this changes before the next render, so a double tap opens one payment sheet.
+    if (context.queryClient.isMutating({ mutationKey: purchaseMutationKey }) === 0) mutate();
+  }
+
+  function getNotice(): Purchase['notice'] {
+    if (error) return { tone: 'error', message: getPurchaseErrorMessage(error) };
+    if (status === undefined || status === 'purchased' || status === 'cancelled') return null;
+    return { tone: NOTICE_TONES[status], message: t(`purchase.${status}`) };
+  }
+
+  return { startPurchase, isPending, notice: getNotice() };
+}
+
+export function useRestorePurchases() {
+  const { t } = useTranslation('billing');
+  const context = usePurchaseContext();
+  const getPurchaseErrorMessage = usePurchaseErrorMessage();
+  const { showSuccess, showErrorMessage } = useFeedback();
+
+  return useMutation({
+    mutationKey: purchaseMutationKey,
+    mutationFn: () => restorePurchases(context),
+    onSuccess: (purchaseCount) => {
+      if (purchaseCount > 0) showSuccess(t('restore.done'));
+      else showErrorMessage(t('restore.nothing', { store: t(`stores.${context.billing.store}`) }));
+    },
+    onError: (error) => showErrorMessage(getPurchaseErrorMessage(error)),
+  });
+}

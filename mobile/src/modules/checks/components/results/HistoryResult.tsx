@@ -1,0 +1,39 @@
+import { listHistoryFindings, type CheckResult, type HistoryFinding } from '@tickover/contracts/checks';
+import { useTranslation } from 'react-i18next';
+
+import { Card, HStack, IconTile, Pill, Text, type IconName } from '../../../../components/ui';
+import { FactList } from './FactCard';
+
+const TOPIC_ICONS: Record<HistoryFinding['topic'], IconName> = {
+  writeOffs: 'car-outline',
+  thefts: 'lock-closed-outline',
+  financeAgreements: 'card-outline',
+  imports: 'boat-outline',
+};
+
+export function HistoryResult({ result }: { result: CheckResult<'history'> }) {
+  const { t } = useTranslation('checks');
+  // The findings are shared with the public Passport, so they omit these.
+  const agreementFacts = (result.financeAgreements ?? []).map(({ agreementNumber }) => ({
+    label: t('history.agreementNumber'),
+    value: agreementNumber,
+  }));
+
+  return listHistoryFindings(result).map(({ topic, label, tone, summary, explanation, facts }) => (
+    <Card key={topic}>
+      <HStack gap="md">
+        <IconTile name={TOPIC_ICONS[topic]} tone={tone} />
+        <HStack flex={1} gap="xs" justify="space-between" canWrap>
+          <Text role="heading" variant="cardTitle">
+            {label}
+          </Text>
+          <Pill tone={tone} label={summary} />
+        </HStack>
+      </HStack>
+      <Text color="textSecondary">{explanation}</Text>
+      {facts.length > 0 && (
+        <FactList facts={topic === 'financeAgreements' ? [...facts, ...agreementFacts] : facts} />
+      )}
+    </Card>
+  ));
+}

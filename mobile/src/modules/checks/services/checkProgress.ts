@@ -1,0 +1,25 @@
+import type { CheckCode } from '@tickover/contracts/billing';
+import { findLatestFetch, isRefundUnderway, type CheckPurchase } from '@tickover/contracts/checks';
+
+/** `none`: never bought, or fulfilled. `delayed`: an attempt has failed and another is due. */
+export type CheckProgress = 'none' | 'fetching' | 'delayed' | 'retryable' | 'refunding' | 'refunded';
+
+/** Describes the newest purchase of the check. An older result can exist whatever this returns. */
+export function getCheckProgress(purchases: CheckPurchase[], code: CheckCode): CheckProgress {
+  const latestFetch = findLatestFetch(purchases, code);
+  if (!latestFetch) return 'none';
+
+  const { state, failureCount, purchase } = latestFetch;
+  if (purchase.state === 'refunded') return 'refunded';
+  if (state === 'fetching') return failureCount > 0 ? 'delayed' : 'fetching';
+  if (state === 'failed') return isRefundUnderway(purchase) ? 'refunding' : 'retryable';
+  return 'none';
+}
+
+export function isBeingFetched(progress: CheckProgress): boolean {
+  return progress === 'fetching' || progress === 'delayed';
+}
+
+export function canBuyCheck(progress: CheckProgress): boolean {
+  return progress === 'none' || progress === 'refunded';
+}
