@@ -38,7 +38,7 @@ export interface DevServer {
 
 /** A sign-in email has its code in the subject, and a booking request has the garage's link in its text. */
 function printEmail(email: ReceivedEmail): void {
-  const bookingLink = /\S+\/booking-requests\/\S+/.exec(email.text)?.[0] ?? '';
+  const bookingLink = /\S+\/booking-requests\/\S+/.exec(email.text ?? '')?.[0] ?? '';
   console.log(`Email to ${email.recipients.join(', ')}: ${email.subject} ${bookingLink}`.trim());
 }
 
