@@ -1,6 +1,5 @@
 import type { IsoDate } from '../common';
 import type { FuelCategory } from '../records';
-import type { Vehicle } from '../vehicles';
 import type { EconomyInterval, EconomySummary } from './schemas';
 
 export const LITRES_PER_UK_GALLON = 4.54609;
@@ -31,14 +30,6 @@ interface EconomyOptions {
   category: FuelCategory;
   /** Its miles come from two sources, so either economy can be very high and vary widely. */
   isPlugInHybrid: boolean;
-}
-
-/** The first is the vehicle's main one. */
-export function listFuelCategories(
-  vehicle: Pick<Vehicle, 'fuelType' | 'isPlugIn'>,
-): [FuelCategory, ...FuelCategory[]] {
-  if (vehicle.fuelType === 'electric') return ['charging'];
-  return vehicle.isPlugIn ? ['fuel', 'charging'] : ['fuel'];
 }
 
 function roundToTenth(value: number): number {

@@ -1,1 +1,21 @@
-export const costStrings = {};
+export const costStrings = {
+  title: 'Running costs',
+  periodLabel: 'Period',
+  periods: { recent: '12 months', all: 'All time' },
+  headings: { recent: 'Spent in the last 12 months', all: 'Spent in total', year: 'Spent in {{year}}' },
+  perMonth: 'a month',
+  perMile: 'a mile',
+  distance: 'miles driven',
+  averagesPending: 'Averages appear after four weeks of records',
+  open: 'See running costs',
+  byMonth: 'By month',
+  byYear: 'By year',
+  highest: 'Highest: {{name}}, at {{amount}}',
+  byCategory: 'By category',
+  share: '{{percentage}}%',
+  recordCount_one: '1 record',
+  recordCount_other: '{{count}} records',
+  emptyTitle: 'No costs in this period',
+  emptyMessage: 'Add what you spend on fuel, servicing and insurance to see where the money goes.',
+  emptyAction: 'Add a record',
+};

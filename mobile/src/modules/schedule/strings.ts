@@ -1,1 +1,52 @@
-export const scheduleStrings = {};
+export const scheduleStrings = {
+  title: 'Service schedule',
+  emptyTitle: 'Never miss a service',
+  emptyMessage: "Choose what to track. We'll remind you by time or mileage, whichever comes first.",
+  addSection: 'Add a reminder',
+  otherTask: 'Something else',
+  otherTaskHint: 'Filters, spark plugs, tyres and more',
+  chooseTask: 'What needs doing?',
+  interval: 'Every {{interval}}',
+  eitherInterval: 'Every {{months}} or {{miles}}',
+  status: { overdue: 'Overdue', today: 'Today', upcoming: 'In {{duration}}' },
+  due: {
+    byDate: 'Due {{date}}',
+    byDateOrMileage: 'Due {{date}}, or at {{miles}}',
+    byMileage: 'Due at {{miles}}, about {{date}}',
+  },
+  lastDone: {
+    date: 'Last done {{date}}',
+    dateAndMileage: 'Last done {{date}} at {{miles}}',
+    never: 'No record of it yet, so counted from new',
+  },
+  actions: {
+    edit: 'Edit reminder: {{task}}',
+    markDone: 'Mark as done',
+    markDoneLabel: 'Mark as done: {{task}}',
+    book: 'Book',
+    bookLabel: 'Book: {{task}}',
+  },
+  next: { label: 'Servicing', unset: 'Set up', unsetHint: 'Get reminders' },
+  form: {
+    intervalSection: 'Repeat every',
+    intervalHint:
+      "Fill in one or both: whichever comes first counts. Your car's handbook has the right figures.",
+    intervalRequired: 'Enter months or miles',
+    months: 'Months',
+    miles: 'Miles',
+    baselineSection: 'Last done',
+    baselineHint: "Leave these blank if it's in your records, or has never been done.",
+    date: 'Date',
+    mileage: 'Mileage',
+    save: 'Save reminder',
+    saved: 'Reminder saved',
+    offline: 'Connect to change the schedule.',
+  },
+  remove: {
+    action: 'Remove this reminder',
+    title: 'Remove this reminder?',
+    message: 'Your records of the work are kept.',
+    confirm: 'Remove',
+    done: 'Reminder removed',
+  },
+};

@@ -25,6 +25,7 @@ export const vehicleStrings = {
     upToDate: 'Up to date',
     offRoad: 'Off the road',
     datesMissing: 'Dates not recorded',
+    shortcutLabel: '{{label}} ({{name}})',
   },
   deadlines: {
     mot: 'MOT',
@@ -85,9 +86,20 @@ export const vehicleStrings = {
       title: '{{name}} insurance due {{when}}',
       message: 'A good time to compare quotes',
     },
+    serviceOverdue: {
+      badge: '{{task}} overdue',
+      title: '{{name}} {{task}} overdue',
+      message: '{{duePoint}}',
+    },
+    serviceDueSoon: {
+      badge: '{{task}} due soon',
+      title: '{{name}} {{task}} due {{when}}',
+      message: '{{duePoint}}',
+    },
     actions: {
       book: 'Book',
       bookLabel: 'Book an MOT',
+      bookServiceLabel: 'Book a garage',
       tax: 'Tax it',
       taxLabel: 'Tax it on GOV.UK',
       renew: 'Yes',
@@ -183,6 +195,7 @@ export const vehicleStrings = {
     kilometres: '{{miles}} ({{kilometres}} km)',
     expiry: 'Valid to {{date}}',
     recurring: 'Noted at {{count}} MOTs',
+    fixed: 'You marked this fixed on {{date}}',
     noDefects: 'No defects or advisories recorded',
     noneYet: 'No MOT yet',
     firstDue: 'First MOT due {{date}}',

@@ -1,5 +1,6 @@
 import {
   calculateEconomy,
+  getFuelCategory,
   listFuelCategories,
   type FuelEconomy,
   type FuelEntryInput,
@@ -14,7 +15,7 @@ import type { VehicleRow } from '../vehicles/tables';
 import { listFills } from './queries';
 
 export function toRecordRequest(input: FuelEntryInput): RecordRequest {
-  return { ...input, category: input.kwh === null ? 'fuel' : 'charging' };
+  return { ...input, category: getFuelCategory(input) };
 }
 
 export async function loadFuelEconomy(database: Queryable, vehicle: VehicleRow): Promise<FuelEconomy> {

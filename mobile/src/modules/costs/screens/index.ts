@@ -1,1 +1,3 @@
-export const costScreens = {};
+import { CostsScreen } from './CostsScreen';
+
+export const costScreens = { Costs: CostsScreen };

@@ -1,1 +1,4 @@
-export const fuelScreens = {};
+import { FuelEconomyScreen } from './FuelEconomyScreen';
+import { FuelEntryFormScreen } from './FuelEntryFormScreen';
+
+export const fuelScreens = { FuelEconomy: FuelEconomyScreen, FuelEntryForm: FuelEntryFormScreen };

@@ -1,10 +1,15 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { upcomingRemindersKey } from '../../reminders/hooks/useUpcomingReminders';
 import { getVehicleKey, vehicleListKey } from '../../vehicles/services/vehicleCache';
 
 /** A record can change the vehicle's timeline, economy, costs, schedule, mileage and reminders. */
+export function listAffectedQueryKeys(vehicleId: string): QueryKey[] {
+  return [getVehicleKey(vehicleId), vehicleListKey, upcomingRemindersKey];
+}
+
 export async function invalidateRecords(queryClient: QueryClient, vehicleId: string): Promise<void> {
-  const queryKeys = [getVehicleKey(vehicleId), vehicleListKey, upcomingRemindersKey];
-  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  await Promise.all(
+    listAffectedQueryKeys(vehicleId).map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+  );
 }

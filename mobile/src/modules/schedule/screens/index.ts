@@ -1,1 +1,4 @@
-export const scheduleScreens = {};
+import { ScheduleItemFormScreen } from './ScheduleItemFormScreen';
+import { ScheduleScreen } from './ScheduleScreen';
+
+export const scheduleScreens = { Schedule: ScheduleScreen, ScheduleItemForm: ScheduleItemFormScreen };

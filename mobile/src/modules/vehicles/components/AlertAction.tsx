@@ -33,6 +33,8 @@ export function AlertAction({ alert }: { alert: VehicleAlert }) {
           accessibilityLabel: t('bookLabel'),
           onPress: () => openUrl(LINKS.gettingAnMot),
         };
+      case 'service':
+        return null;
       case 'tax':
         return {
           label: t('tax'),

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatMiles, toIsoDate, type IsoDate } from '@tickover/contracts/common';
+import { SCHEDULE_TASK_LABELS } from '@tickover/contracts/schedule';
 import { formatRegistration, getVehicleName, isSyncStale, type Vehicle } from '@tickover/contracts/vehicles';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
@@ -15,19 +16,24 @@ import {
   VehicleDrawing,
   VStack,
 } from '../../../components/ui';
-import { radii, spacing, type Tone } from '../../../constants/theme';
+import { radii, spacing, toneColors, type Tone } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { useNow } from '../../../hooks/useNow';
 import { i18n } from '../../../i18n/i18n';
+import { describeNextService } from '../../schedule/services/describeSchedule';
 import { describeInsurance, describeMot, describeTax } from '../services/describeDeadlines';
 import { ALERT_TYPES, listAlerts } from '../services/vehicleAlerts';
 import { DeadlineCountdown } from './DeadlineCountdown';
+import { VehicleShortcuts } from './VehicleShortcuts';
 
 const t = i18n.getFixedT(null, 'vehicles');
 
 function getBadge(vehicle: Vehicle, today: IsoDate): { label: string; tone: Tone } {
   const [alert] = listAlerts([vehicle], today);
-  if (alert) return { label: t(`alerts.${alert.type}.badge`), tone: ALERT_TYPES[alert.type].tone };
+  if (alert) {
+    const task = alert.serviceDeadline && SCHEDULE_TASK_LABELS[alert.serviceDeadline.task];
+    return { label: t(`alerts.${alert.type}.badge`, { task }), tone: ALERT_TYPES[alert.type].tone };
+  }
   if (vehicle.taxStatus === 'sorn') return { label: t('garage.offRoad'), tone: 'neutral' };
   if (vehicle.motDue === null || vehicle.taxStatus === 'unknown') {
     return { label: t('garage.datesMissing'), tone: 'neutral' };
@@ -60,20 +66,24 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }) {
     describeTax(vehicle, today),
     describeInsurance(vehicle, today),
   ];
+  const nextService = describeNextService(vehicle.serviceDeadlines, today);
   const accessibilityLabel = [
     name,
     formatRegistration(vehicle.registration),
     ...badges.map(({ label }) => label),
     ...deadlines.map(({ label, status }) => `${label}: ${status}`),
-  ].join(', ');
+    nextService?.label,
+  ]
+    .filter(Boolean)
+    .join(', ');
 
   return (
-    <Touchable
-      role="button"
-      aria-label={accessibilityLabel}
-      onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
-    >
-      <Card style={styles.card}>
+    <Card style={styles.card}>
+      <Touchable
+        role="button"
+        aria-label={accessibilityLabel}
+        onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
+      >
         <LinearGradient colors={[colors.backdrop, colors.tint]} style={styles.picture}>
           <HStack gap="xs" canWrap>
             {badges.map((badge) => (
@@ -102,9 +112,18 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }) {
               <DeadlineCountdown key={deadline.label} deadline={deadline} />
             ))}
           </HStack>
+          {nextService && (
+            <HStack gap="sm">
+              <Icon name="build-outline" size={16} color={toneColors[nextService.tone].foreground} />
+              <Text variant="captionStrong" color={toneColors[nextService.tone].foreground}>
+                {nextService.label}
+              </Text>
+            </HStack>
+          )}
         </VStack>
-      </Card>
-    </Touchable>
+      </Touchable>
+      <VehicleShortcuts vehicle={vehicle} />
+    </Card>
   );
 }
 

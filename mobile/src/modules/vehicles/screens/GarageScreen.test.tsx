@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildVehicle, VEHICLE_ID } from '../../../../test/builders';
+import { buildServiceDeadline } from '../../../../test/records';
 import {
   advanceTimers,
   createTestApp,
@@ -31,6 +32,11 @@ it.each([
   [{ taxDue: '2027-02-01' }, 'Tax due soon'],
   [{ taxStatus: 'untaxed' }, 'Tax due now'],
   [{ taxStatus: 'sorn', motDue: '2025-01-01' }, 'Off the road'],
+  [{ serviceDeadlines: [buildServiceDeadline({ dueDate: '2027-01-20' })] }, 'Service due soon'],
+  [
+    { serviceDeadlines: [buildServiceDeadline({ task: 'brakeFluid', dueDate: '2027-01-07' })] },
+    'Brake fluid overdue',
+  ],
   [{ lastSyncedAt: '2026-12-31T12:00:00.000Z' }, 'May be out of date'],
 ])('labels a vehicle with %j as "%s"', async (overrides, badge) => {
   await renderGarage(overrides);
@@ -47,6 +53,15 @@ it('leads with the most urgent alert across all vehicles', async () => {
   await renderApp(createTestApp({ vehicles }));
 
   expect(await screen.findByText('Niro tax due in 7 days')).toBeOnTheScreen();
+});
+
+it.each([
+  ['2027-09-27', 'Fiesta service overdue'],
+  ['2027-01-28', 'Fiesta MOT due in 20 days'],
+])('with an overdue service and the MOT due on %s, leads with "%s"', async (motDue, title) => {
+  await renderGarage({ motDue, serviceDeadlines: [buildServiceDeadline({ dueDate: '2026-11-01' })] });
+
+  expect(await screen.findByText(title)).toBeOnTheScreen();
 });
 
 it('names the earliest test date when a test today would lose the renewal date', async () => {

@@ -1,12 +1,14 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { formatDate } from '@tickover/contracts/common';
-import type { MotTest } from '@tickover/contracts/vehicles';
+import { stripManualReference, type MotTest } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
 
 import {
   Card,
   DividedList,
   Header,
+  HStack,
+  Icon,
   OfflineNotice,
   QueryState,
   Screen,
@@ -17,10 +19,33 @@ import {
   VStack,
 } from '../../../components/ui';
 import { toneColors } from '../../../constants/theme';
+import { useRecordOverview } from '../../records/hooks/useRecordOverview';
 import { MotTestRow } from '../components/MotTestRow';
 import { RecurringAdvisories } from '../components/RecurringAdvisories';
 import { useVehicleDetail } from '../hooks/useVehicles';
 import { groupDefects } from '../services/groupDefects';
+
+function Defect({ motTest, text }: { motTest: MotTest; text: string }) {
+  const { t } = useTranslation('vehicles', { keyPrefix: 'mot' });
+  const { data: overview } = useRecordOverview(motTest.vehicleId);
+  const fix = overview?.fixedAdvisories.find(
+    (advisory) => advisory.motTestId === motTest.id && stripManualReference(advisory.text) === text,
+  );
+
+  return (
+    <VStack>
+      <Text>{text}</Text>
+      {fix && (
+        <HStack gap="xs">
+          <Icon name="checkmark-circle" size={16} color="success" />
+          <Text variant="captionStrong" color="success">
+            {t('fixed', { date: formatDate(fix.date) })}
+          </Text>
+        </HStack>
+      )}
+    </VStack>
+  );
+}
 
 function MotTestCard({ motTest }: { motTest: MotTest }) {
   const { t } = useTranslation('vehicles', { keyPrefix: 'mot' });
@@ -35,7 +60,7 @@ function MotTestCard({ motTest }: { motTest: MotTest }) {
             {t(`severities.${severity}`)} · {t(`severityHints.${severity}`)}
           </Text>
           {texts.map((text, index) => (
-            <Text key={index}>{text}</Text>
+            <Defect key={index} motTest={motTest} text={text} />
           ))}
         </VStack>
       ))}

@@ -1,4 +1,5 @@
 import { getDueStatus, type IsoDate } from '@tickover/contracts/common';
+import type { ServiceDeadline } from '@tickover/contracts/schedule';
 import { getTaxDueStatus, type Vehicle } from '@tickover/contracts/vehicles';
 
 /** A lower priority number is more urgent. Alerts of one priority are ordered by due date. */
@@ -10,6 +11,9 @@ export const ALERT_TYPES = {
   motDueSoon: { subject: 'mot', tone: 'warning', priority: 4 },
   taxDueSoon: { subject: 'tax', tone: 'warning', priority: 4 },
   insuranceDueSoon: { subject: 'insurance', tone: 'warning', priority: 4 },
+  // Servicing is not a legal requirement and can stay overdue, so it never hides another alert.
+  serviceOverdue: { subject: 'service', tone: 'error', priority: 5 },
+  serviceDueSoon: { subject: 'service', tone: 'warning', priority: 6 },
 } as const;
 
 type AlertType = keyof typeof ALERT_TYPES;
@@ -18,6 +22,8 @@ export interface VehicleAlert {
   type: AlertType;
   vehicle: Vehicle;
   dueDate: IsoDate;
+  /** Set on a service alert. */
+  serviceDeadline?: ServiceDeadline;
 }
 
 function getMotAlertType(vehicle: Vehicle, today: IsoDate): AlertType | null {
@@ -40,19 +46,27 @@ function getInsuranceAlertType(vehicle: Vehicle, today: IsoDate): AlertType | nu
   return dueStatus === 'dueSoon' ? 'insuranceDueSoon' : null;
 }
 
+function getServiceAlertType(deadline: ServiceDeadline | undefined, today: IsoDate): AlertType | null {
+  const dueStatus = getDueStatus(deadline?.dueDate ?? null, today);
+  if (dueStatus === 'overdue') return 'serviceOverdue';
+  return dueStatus === 'dueSoon' ? 'serviceDueSoon' : null;
+}
+
 function compareAlerts(first: VehicleAlert, second: VehicleAlert): number {
   const priorityDifference = ALERT_TYPES[first.type].priority - ALERT_TYPES[second.type].priority;
   return priorityDifference || Date.parse(first.dueDate) - Date.parse(second.dueDate);
 }
 
 function listVehicleAlerts(vehicle: Vehicle, today: IsoDate): VehicleAlert[] {
+  const [serviceDeadline] = vehicle.serviceDeadlines;
   const candidates = [
     { type: getMotAlertType(vehicle, today), dueDate: vehicle.motDue },
     { type: getTaxAlertType(vehicle, today), dueDate: vehicle.taxDue },
     { type: getInsuranceAlertType(vehicle, today), dueDate: vehicle.insuranceRenewal },
+    { type: getServiceAlertType(serviceDeadline, today), dueDate: serviceDeadline?.dueDate, serviceDeadline },
   ];
-  return candidates.flatMap(({ type, dueDate }) =>
-    type ? [{ type, vehicle, dueDate: dueDate ?? today }] : [],
+  return candidates.flatMap(({ type, dueDate, ...details }) =>
+    type ? [{ ...details, type, vehicle, dueDate: dueDate ?? today }] : [],
   );
 }
 

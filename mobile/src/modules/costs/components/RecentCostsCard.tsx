@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatWholePounds } from '@tickover/contracts/common';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, Row, RowGroup, Touchable } from '../../../components/ui';
+import { useToday } from '../../../hooks/useNow';
+import { useCostSummary } from '../hooks/useCostSummary';
+import { getRecentPeriod } from '../services/costPeriods';
+import { CostSummaryCard } from './CostSummaryCard';
+
+/** The last twelve months' costs, as a link to the Costs screen. */
+export function RecentCostsCard({ vehicleId }: { vehicleId: string }) {
+  const { t } = useTranslation('costs');
+  const navigation = useNavigation();
+  const periodOption = getRecentPeriod(useToday());
+  const { data: summary } = useCostSummary(vehicleId, periodOption);
+  const openCosts = () => navigation.navigate('Costs', { vehicleId });
+
+  if (!summary) {
+    return (
+      <RowGroup>
+        <Row icon="stats-chart-outline" title={t('open')} onPress={openCosts} />
+      </RowGroup>
+    );
+  }
+
+  const accessibilityLabel = [t('open'), periodOption.heading, formatWholePounds(summary.totalGbpPence)].join(
+    ', ',
+  );
+  return (
+    <Touchable role="button" aria-label={accessibilityLabel} onPress={openCosts}>
+      <CostSummaryCard
+        heading={periodOption.heading}
+        summary={summary}
+        trailing={<Icon name="chevron-forward" color="onGradientSecondary" />}
+      />
+    </Touchable>
+  );
+}

@@ -1,0 +1,42 @@
+import type { FuelCategory } from '@tickover/contracts/records';
+import { useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FieldRow, FormTextField, Text, VStack } from '../../../components/ui';
+import { deriveAmount, type AmountName } from '../services/fuelAmounts';
+import type { FuelEntryFormValues } from '../services/fuelEntryForm';
+
+/** Three linked fields: the one that was edited least recently is derived from the other two. */
+export function AmountFields({ category }: { category: FuelCategory }) {
+  const { t } = useTranslation('fuel');
+  const { control, getValues, setValue, clearErrors } = useFormContext<FuelEntryFormValues>();
+  const [namesByEditOrder, setNamesByEditOrder] = useState<AmountName[]>(['unitPrice', 'cost', 'quantity']);
+
+  function handleChange(name: AmountName, text: string) {
+    const otherNames = namesByEditOrder.filter((otherName) => otherName !== name);
+    const [derivedName] = otherNames;
+    setNamesByEditOrder([...otherNames, name]);
+    setValue(name, text, { shouldDirty: true });
+    if (derivedName) setValue(derivedName, deriveAmount(derivedName, getValues(), category));
+    clearErrors(namesByEditOrder);
+  }
+
+  function getFieldProps(name: AmountName) {
+    const onChangeText = (text: string) => handleChange(name, text);
+    return { control, name, onChangeText, keyboardType: 'decimal-pad', selectTextOnFocus: true } as const;
+  }
+
+  return (
+    <VStack gap="xs">
+      <FieldRow>
+        <FormTextField {...getFieldProps('quantity')} label={t(`${category}.quantityLabel`)} />
+        <FormTextField {...getFieldProps('unitPrice')} label={t(`${category}.unitPrice`)} suffix="p" />
+        <FormTextField {...getFieldProps('cost')} label={t('form.total')} prefix="£" />
+      </FieldRow>
+      <Text variant="caption" color="textMuted">
+        {t('form.amountsHint')}
+      </Text>
+    </VStack>
+  );
+}

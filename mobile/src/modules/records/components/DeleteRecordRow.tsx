@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { StoredFile } from '@tickover/contracts/files';
+import type { VehicleRecord } from '@tickover/contracts/records';
+import { useTranslation } from 'react-i18next';
+
+import { Row, RowGroup } from '../../../components/ui';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { confirmAction } from '../../../store/dialogStore';
+import { useUploadQueue } from '../../uploads/hooks/useUploadQueue';
+import { buildUploadTarget } from '../services/recordUploads';
+
+export function DeleteRecordRow({ record, receipts }: { record: VehicleRecord; receipts: StoredFile[] }) {
+  const { t } = useTranslation('records', { keyPrefix: 'remove' });
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const { queueDelete } = useUploadQueue();
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      icon: 'trash-outline',
+      title: t('title'),
+      message: t('message'),
+      confirmLabel: t('confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+
+    navigation.goBack();
+    queueDelete({ ...buildUploadTarget(record), files: receipts });
+    showSuccess(t('done'));
+  }
+
+  return (
+    <RowGroup>
+      <Row icon="trash-outline" tone="error" title={t('action')} onPress={() => void confirmDeletion()} />
+    </RowGroup>
+  );
+}

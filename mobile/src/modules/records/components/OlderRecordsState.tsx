@@ -1,0 +1,26 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { Button, Notice } from '../../../components/ui';
+import { useColors } from '../../../hooks/useColors';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { getErrorMessage } from '../../../i18n/getErrorMessage';
+
+/** Drawn below the timeline while `query` has records that the phone does not. */
+export function OlderRecordsState({ query }: { query: UseInfiniteQueryResult }) {
+  const { t } = useTranslation(['records', 'common']);
+  const colors = useColors();
+  const isOnline = useIsOnline();
+  const loadNextPage = () => void query.fetchNextPage();
+
+  if (!isOnline)
+    return <Notice tone="neutral" icon="cloud-offline-outline" message={t('timeline.olderUnavailable')} />;
+  if (query.isFetching)
+    return <ActivityIndicator aria-label={t('common:states.loading')} color={colors.primary} />;
+  if (query.error) {
+    const action = { label: t('common:actions.retry'), onPress: loadNextPage };
+    return <Notice tone="error" message={getErrorMessage(query.error)} action={action} />;
+  }
+  return <Button variant="text" label={t('timeline.showOlder')} onPress={loadNextPage} />;
+}

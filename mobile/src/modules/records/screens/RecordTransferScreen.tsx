@@ -1,0 +1,35 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Header, MessageState, Row, RowGroup, Screen, ScrollContent, VStack } from '../../../components/ui';
+import { ExportRecordsRow } from '../../exports/components/ExportRecordsRow';
+import { MissingVehicleScreen } from '../../vehicles/components/MissingVehicleScreen';
+import { useVehicle } from '../../vehicles/hooks/useVehicles';
+
+export function RecordTransferScreen({ route }: StaticScreenProps<{ vehicleId: string }>) {
+  const { vehicleId } = route.params;
+  const { t } = useTranslation('records', { keyPrefix: 'transfer' });
+  const navigation = useNavigation();
+  const vehicle = useVehicle(vehicleId);
+  if (!vehicle) return <MissingVehicleScreen />;
+
+  return (
+    <Screen>
+      <Header title={t('title')} />
+      <ScrollContent>
+        <VStack>
+          <MessageState icon="swap-vertical" title={t('heading')} message={t('message')} />
+        </VStack>
+        <RowGroup>
+          <Row
+            icon="download-outline"
+            title={t('import')}
+            subtitle={t('importHint')}
+            onPress={() => navigation.navigate('ImportRecords', { vehicleId })}
+          />
+          <ExportRecordsRow vehicle={vehicle} />
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Header,
+  HeroCard,
+  Icon,
+  OfflineNotice,
+  QueryState,
+  Screen,
+  ScrollContent,
+  Text,
+  VStack,
+} from '../../../components/ui';
+import { MissingVehicleScreen } from '../../vehicles/components/MissingVehicleScreen';
+import { useVehicle } from '../../vehicles/hooks/useVehicles';
+import { AddScheduleItemRows } from '../components/AddScheduleItemRows';
+import { ScheduleItemCard } from '../components/ScheduleItemCard';
+import { useSchedule } from '../hooks/useSchedule';
+
+function EmptyScheduleCard() {
+  const { t } = useTranslation('schedule');
+  return (
+    <HeroCard>
+      <Icon name="alarm-outline" size={36} color="onGradientAccent" />
+      <VStack gap="xs">
+        <Text role="heading" variant="title" color="onGradient">
+          {t('emptyTitle')}
+        </Text>
+        <Text color="onGradientSecondary">{t('emptyMessage')}</Text>
+      </VStack>
+    </HeroCard>
+  );
+}
+
+export function ScheduleScreen({ route }: StaticScreenProps<{ vehicleId: string }>) {
+  const { vehicleId } = route.params;
+  const { t } = useTranslation('schedule');
+  const vehicle = useVehicle(vehicleId);
+  const scheduleQuery = useSchedule(vehicleId);
+  if (!vehicle) return <MissingVehicleScreen />;
+
+  const items = scheduleQuery.data;
+  return (
+    <Screen>
+      <Header title={t('title')} />
+      <ScrollContent onRefresh={scheduleQuery.refetch}>
+        {items ? (
+          <>
+            <OfflineNotice error={scheduleQuery.error} />
+            {items.length === 0 && <EmptyScheduleCard />}
+            {items.map((item) => (
+              <ScheduleItemCard key={item.task} vehicleId={vehicleId} item={item} />
+            ))}
+            <AddScheduleItemRows vehicle={vehicle} items={items} />
+          </>
+        ) : (
+          <QueryState query={scheduleQuery} />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
