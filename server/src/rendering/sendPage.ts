@@ -11,9 +11,10 @@ export function renderPage(templateName: string, data: object): string {
 }
 
 /** Pages are reached by secret links, so they are never cached. */
+export function sendHtml(reply: FastifyReply, html: string | Buffer): FastifyReply {
+  return reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(html);
+}
+
 export function sendPage(reply: FastifyReply, templateName: string, data: object = {}): FastifyReply {
-  return reply
-    .type('text/html; charset=utf-8')
-    .header('cache-control', 'no-store')
-    .send(renderPage(templateName, data));
+  return sendHtml(reply, renderPage(templateName, data));
 }

@@ -5,11 +5,9 @@ import type { Database } from '../../database/connection';
 import { listOwnedChecks } from '../checks/queries';
 import { listMotTests } from '../vehicles/queries';
 import type { MotTestRow } from '../vehicles/tables';
-import { listMaintenanceRecords, type PassportVehicle } from './queries';
+import { listMaintenanceRecords, MAX_LISTED_RECORDS, type PassportVehicle } from './queries';
 
-const MAX_LISTED_RECORDS = 30;
-
-/** Everything that a Passport is compiled from. */
+/** Everything that a Passport is compiled from. `contentVersion` in queries.ts must cover all of it. */
 export interface PassportSource {
   vehicle: PassportVehicle;
   checks: OwnedCheck[];
@@ -23,7 +21,7 @@ export async function loadSource(database: Database, vehicle: PassportVehicle): 
   const [checks, motTests, records] = await Promise.all([
     listOwnedChecks(database, vehicle.id),
     listMotTests(database, vehicle.id),
-    listMaintenanceRecords(database, vehicle.id, MAX_LISTED_RECORDS + 1),
+    listMaintenanceRecords(database, vehicle.id),
   ]);
   return {
     vehicle,

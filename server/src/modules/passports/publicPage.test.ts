@@ -3,9 +3,10 @@ import { EXPENSE_CATEGORIES } from '@tickover/contracts/records';
 import { describe, expect, vi } from 'vitest';
 
 import { it } from '../../../test';
-import { buyCheck } from '../../../test/billing';
+import { buyCheck, refundPurchase } from '../../../test/billing';
 import { createPassportOwner, getPublicPage } from '../../../test/passports';
 import { records } from '../records/tables';
+import { motTests } from '../vehicles/tables';
 
 const MARKER = 'ZqPrivate';
 
@@ -196,6 +197,37 @@ describe('sections', () => {
     expect(await getPageText(context, owner, 'records')).toContain(
       'Supplied by the owner Service · 5 Jan 2027 36,000 miles Brake fluid',
     );
+  });
+
+  it('adds a synced MOT test to a page that has been served', async ({ context }) => {
+    const owner = await createPassportOwner(context);
+    await context.database.delete(motTests);
+    expect(await getPageText(context, owner)).toContain('No MOT tests recorded');
+
+    await owner.client.post(`${owner.vehiclePath}/sync`);
+
+    expect(await getPageText(context, owner, 'mot')).toContain('Passed 2 tests');
+  });
+
+  it('removes a refunded check from a page that has been served', async ({ context }) => {
+    const owner = await createPassportOwner(context);
+    context.clock.setTime('2027-02-01T12:00:00Z');
+    const purchase = await buyCheck(context, owner.vehicle, 'history');
+    expect(await getPageText(context, owner, 'history')).toContain('Checked 1 Feb 2027');
+
+    await refundPurchase(context, purchase.id);
+
+    expect(await getPageText(context, owner, 'history')).toContain('Checked 8 Jan 2027');
+  });
+
+  it('removes a deleted record from a page that has been served', async ({ context }) => {
+    const owner = await createPassportOwner(context);
+    const record = await owner.createRecord({ workItems: ['clutch'] });
+    expect(await getPageText(context, owner)).toContain('Clutch');
+
+    await owner.client.delete(`${owner.vehiclePath}/records/${record.id}`);
+
+    expect(await getPageText(context, owner)).not.toContain('Clutch');
   });
 
   it('omits records that are not maintenance', async ({ context }) => {

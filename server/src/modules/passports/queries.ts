@@ -3,11 +3,15 @@ import { and, eq, ne, sql } from 'drizzle-orm';
 
 import type { Queryable, Transaction } from '../../database/connection';
 import { definePreparedQuery } from '../../database/preparedQuery';
-import { checkPurchases } from '../checks/tables';
+import { checkFetches, checkPurchases } from '../checks/tables';
 import { NEWEST_FIRST } from '../records/queries';
 import { records } from '../records/tables';
-import { vehicles, type VehicleRow } from '../vehicles/tables';
+import { motTests, vehicles, type VehicleRow } from '../vehicles/tables';
 import { passportShares, type PassportShareRow } from './tables';
+
+export const MAX_LISTED_RECORDS = 30;
+/** The extra row reveals whether older records exist. */
+const RECORD_QUERY_LIMIT = MAX_LISTED_RECORDS + 1;
 
 /** The register's values, not the owner's overrides, which are typed text. */
 const publicVehicleColumns = {
@@ -41,22 +45,45 @@ const isUnrefundedPurchase = and(
   ne(checkPurchases.state, 'refunded'),
 );
 
-const getSharedVehicleQuery = definePreparedQuery((database) =>
+/** Literals rather than parameters, so that the partial index applies. */
+const isMaintenance = sql`${records.category} in ('service', 'repair', 'tyres')`;
+
+/**
+ * Changes whenever a row that the page reads is added, changed or deleted. `xmin` is the system column
+ * that holds the ID of the transaction that last wrote the row. The limit is a literal because PostgreSQL
+ * would otherwise plan the statement again on each call.
+ */
+const contentVersion = sql<string>`md5(concat(
+  (${vehicles.id}, ${vehicles}.xmin),
+  array(
+    select (${checkPurchases}.xmin, ${checkFetches}.xmin) from ${checkPurchases}
+    join ${checkFetches} on ${checkFetches.purchaseId} = ${checkPurchases.id}
+    where ${checkPurchases.vehicleId} = ${vehicles.id}
+  ),
+  array(select xmin from ${motTests} where ${motTests.vehicleId} = ${vehicles.id}),
+  array(
+    select (${records.sequenceNumber}, xmin) from ${records}
+    where ${records.vehicleId} = ${vehicles.id} and ${isMaintenance}
+    order by ${sql.join(NEWEST_FIRST, sql`, `)} limit ${sql.raw(String(RECORD_QUERY_LIMIT))}
+  )
+))`;
+
+const getShareQuery = definePreparedQuery((database) =>
   database
-    .select(publicVehicleColumns)
+    .select({ vehicle: publicVehicleColumns, contentVersion })
     .from(passportShares)
     .innerJoin(checkPurchases, isUnrefundedPurchase)
     .innerJoin(vehicles, eq(vehicles.id, passportShares.vehicleId))
     .where(eq(passportShares.shareToken, sql.placeholder('shareToken')))
-    .prepare('find_shared_vehicle'),
+    .prepare('find_passport_share'),
 );
 
-export async function findSharedVehicle(
+export async function findShare(
   database: Queryable,
   shareToken: string,
-): Promise<PassportVehicle | undefined> {
-  const [vehicle] = await getSharedVehicleQuery(database).execute({ shareToken });
-  return vehicle;
+): Promise<{ vehicle: PassportVehicle; contentVersion: string } | undefined> {
+  const [share] = await getShareQuery(database).execute({ shareToken });
+  return share;
 }
 
 export async function findShareToken(database: Queryable, vehicleId: string): Promise<string | undefined> {
@@ -93,9 +120,6 @@ export function listUserShares(database: Queryable, userId: string) {
     .where(eq(vehicles.userId, userId));
 }
 
-/** Literals rather than parameters, so that the partial index applies. */
-const isMaintenance = sql`${records.category} in ('service', 'repair', 'tyres')`;
-
 const getMaintenanceRecordsQuery = definePreparedQuery((database) =>
   database
     .select({
@@ -107,15 +131,11 @@ const getMaintenanceRecordsQuery = definePreparedQuery((database) =>
     .from(records)
     .where(and(eq(records.vehicleId, sql.placeholder('vehicleId')), isMaintenance))
     .orderBy(...NEWEST_FIRST)
-    .limit(sql.placeholder('limit'))
+    .limit(RECORD_QUERY_LIMIT)
     .prepare('list_maintenance_records'),
 );
 
 /** The public columns of the newest services, repairs and tyre records. */
-export function listMaintenanceRecords(
-  database: Queryable,
-  vehicleId: string,
-  limit: number,
-): Promise<PassportRecord[]> {
-  return getMaintenanceRecordsQuery(database).execute({ vehicleId, limit });
+export function listMaintenanceRecords(database: Queryable, vehicleId: string): Promise<PassportRecord[]> {
+  return getMaintenanceRecordsQuery(database).execute({ vehicleId });
 }

@@ -1,18 +1,16 @@
-import type { Passport } from '@tickover/contracts/passports';
+import type { Passport, PassportDocument } from '@tickover/contracts/passports';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
 import { generateToken } from '../../utils/tokens';
+import { toUkDate } from '../../utils/ukTime';
 import { findPassportPurchase } from '../checks/queries';
 import { getOwnedVehicle, lockOwnedVehicle } from '../vehicles/queries';
 import { loadSource } from './loadSource';
-import { deleteShare, findSharedVehicle, findShareToken, saveShare } from './queries';
-import { buildReport } from './report/buildReport';
-import type { Report } from './report/model';
+import { renderPassport } from './publicPage';
+import { deleteShare, findShareToken, saveShare } from './queries';
 import { buildSummary } from './report/summary';
-
-const SHARE_TOKEN_PATTERN = /^[\w-]+$/;
 
 async function getOwnedPassport(database: Database, userId: string, vehicleId: string) {
   const vehicle = await getOwnedVehicle(database, userId, vehicleId);
@@ -79,22 +77,11 @@ export async function revokePassport(
   return getPassport(context, userId, vehicleId);
 }
 
-export async function getOwnedReport(
+export async function getPassportDocument(
   { database, clock }: ServerContext,
   userId: string,
   vehicleId: string,
-): Promise<Report> {
+): Promise<PassportDocument> {
   const { vehicle } = await getOwnedPassport(database, userId, vehicleId);
-  return buildReport(await loadSource(database, vehicle), clock.now());
-}
-
-/** Reads PostgreSQL on every call, so a revoke takes effect at once in every process. */
-export async function findSharedReport(
-  { database, clock }: ServerContext,
-  shareToken: string,
-): Promise<Report | undefined> {
-  if (!SHARE_TOKEN_PATTERN.test(shareToken)) return undefined;
-
-  const vehicle = await findSharedVehicle(database, shareToken);
-  return vehicle && buildReport(await loadSource(database, vehicle), clock.now());
+  return { html: await renderPassport(database, vehicle, toUkDate(clock.now())) };
 }

@@ -1,5 +1,5 @@
 import { findOwnedCheck, listServicesNewestFirst, NOT_RECORDED } from '@tickover/contracts/checks';
-import { formatDate, formatInteger, formatMiles } from '@tickover/contracts/common';
+import { formatDate, formatInteger, formatMiles, type IsoDate } from '@tickover/contracts/common';
 import { buildVehicleSvg } from '@tickover/contracts/drawing';
 import {
   formatRegistration,
@@ -71,7 +71,7 @@ function listSections({ vehicle, checks, motTests, records, hasOlderRecords }: P
   ];
 }
 
-export function buildReport(source: PassportSource, now: Date): Report {
+export function buildReport(source: PassportSource, today: IsoDate): Report {
   const { registration, registerMake, registerModel, registerColour, bodyStyle, year } = source.vehicle;
   const trim = findOwnedCheck(source.checks, 'spec')?.result.trim;
   return {
@@ -82,6 +82,6 @@ export function buildReport(source: PassportSource, now: Date): Report {
     figures: listKeyFigures(source),
     summary: buildSummary(source),
     sections: listSections(source),
-    compiledOn: formatUkDate(now),
+    compiledOn: formatDate(today),
   };
 }
