@@ -40,9 +40,14 @@ const obdStatisticsSchema = z.object({
 });
 export type ObdStatistics = z.infer<typeof obdStatisticsSchema>;
 
+const startInstantSchema = instantSchema.refine(
+  (instant) => Date.parse(instant) >= 0,
+  'Instant must not be before the Unix epoch',
+);
+
 const recordedFields = {
   id: z.uuid(),
-  startedAt: instantSchema,
+  startedAt: startInstantSchema,
   endedAt: instantSchema,
   readings: z.array(obdReadingSchema).max(MAX_READINGS_PER_SESSION),
   /** False when no read succeeded, in which case an empty `faultCodes` says nothing about the vehicle. */
@@ -58,8 +63,8 @@ export const newObdSessionSchema = z
   .object(recordedFields)
   .partial({ id: true })
   .refine(
-    ({ startedAt, endedAt }) => Date.parse(startedAt) >= 0 && Date.parse(startedAt) <= Date.parse(endedAt),
-    'startedAt must be between the Unix epoch and endedAt',
+    ({ startedAt, endedAt }) => Date.parse(startedAt) <= Date.parse(endedAt),
+    'endedAt must not be before startedAt',
   );
 export type NewObdSession = z.infer<typeof newObdSessionSchema>;
 
@@ -75,7 +80,12 @@ export type ObdSessionSummary = z.infer<typeof obdSessionSummarySchema>;
 
 export const obdSessionParamsSchema = idParamsSchema.extend({ sessionId: z.uuid() });
 
-/** Query of `GET /v1/vehicles/:id/obd-sessions`, which lists newest first. */
-export const obdSessionQuerySchema = z.object({ cursor: z.uuid().optional() });
+/** `<startedAt>_<id>` of the last session of the previous page. */
+const cursorSchema = z
+  .string()
+  .transform((cursor) => cursor.split('_'))
+  .pipe(z.tuple([startInstantSchema, z.uuid()]));
+export type ObdSessionCursor = z.infer<typeof cursorSchema>;
 
-export type DiagnosticsErrorCode = 'obd_session_deleted'; // 410: a repeated POST of a deleted session
+/** Query of `GET /v1/vehicles/:id/obd-sessions`, which lists newest first. */
+export const obdSessionQuerySchema = z.object({ cursor: cursorSchema.optional() });

@@ -1,7 +1,8 @@
-import { calculateStatistics } from '@tickover/contracts/diagnostics';
-import { and, desc, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
+import type { ObdSessionCursor } from '@tickover/contracts/diagnostics';
+import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../../database/connection';
+import { getOnlyRow } from '../../database/rows';
 import { vehicles } from '../vehicles/tables';
 import { obdSessions, type NewObdSessionRow, type ObdSessionRow, type ObdSessionSummaryRow } from './tables';
 
@@ -15,24 +16,20 @@ function selectNewestFirst(database: Queryable, vehicleId: string, condition?: S
   return database
     .select(summaryColumns)
     .from(obdSessions)
-    .where(and(eq(obdSessions.vehicleId, vehicleId), not(obdSessions.isDeleted), condition))
+    .where(and(eq(obdSessions.vehicleId, vehicleId), condition))
     .orderBy(desc(obdSessions.startedAt), desc(obdSessions.id));
 }
 
-/** `cursor` is the ID of the last session of the previous page. */
 export function listSessionSummaries(
   database: Queryable,
   vehicleId: string,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: { cursor?: ObdSessionCursor; limit: number },
 ): Promise<ObdSessionSummaryRow[]> {
   if (cursor === undefined) return selectNewestFirst(database, vehicleId).limit(limit);
 
-  const { startedAt, id } = obdSessions;
-  const cursorKey = database
-    .select({ startedAt, id })
-    .from(obdSessions)
-    .where(matchSession(vehicleId, cursor));
-  return selectNewestFirst(database, vehicleId, sql`(${startedAt}, ${id}) < ${cursorKey}`).limit(limit);
+  const [startedAt, id] = cursor;
+  const isAfterCursor = sql`(${obdSessions.startedAt}, ${obdSessions.id}) < (${new Date(startedAt)}, ${id})`;
+  return selectNewestFirst(database, vehicleId, isAfterCursor).limit(limit);
 }
 
 export async function findLatestFaultRead(
@@ -52,42 +49,23 @@ export async function findSession(
   vehicleId: string,
   sessionId: string,
 ): Promise<ObdSessionRow | undefined> {
-  const [session] = await database
-    .select()
-    .from(obdSessions)
-    .where(and(matchSession(vehicleId, sessionId), not(obdSessions.isDeleted)));
+  const [session] = await database.select().from(obdSessions).where(matchSession(vehicleId, sessionId));
   return session;
 }
 
-/** Returns undefined when the vehicle already has a session with this ID. */
 export async function insertSession(
   database: Queryable,
   values: NewObdSessionRow,
-): Promise<ObdSessionSummaryRow | undefined> {
-  const [session] = await database
-    .insert(obdSessions)
-    .values(values)
-    .onConflictDoNothing()
-    .returning(summaryColumns);
-  return session;
+): Promise<ObdSessionSummaryRow> {
+  return getOnlyRow(await database.insert(obdSessions).values(values).returning(summaryColumns));
 }
 
-export async function markSessionDeleted(
+export async function deleteSession(
   database: Queryable,
   vehicleId: string,
   sessionId: string,
 ): Promise<void> {
-  await database
-    .update(obdSessions)
-    .set({
-      isDeleted: true,
-      readings: [],
-      statistics: calculateStatistics([]),
-      faultCodes: [],
-      clearedFaultCodes: [],
-      freezeFrame: null,
-    })
-    .where(matchSession(vehicleId, sessionId));
+  await database.delete(obdSessions).where(matchSession(vehicleId, sessionId));
 }
 
 export function listUserSessions(database: Queryable, userId: string): Promise<ObdSessionRow[]> {
@@ -95,6 +73,6 @@ export function listUserSessions(database: Queryable, userId: string): Promise<O
     .select({ ...summaryColumns, readings })
     .from(obdSessions)
     .innerJoin(vehicles, eq(vehicles.id, obdSessions.vehicleId))
-    .where(and(eq(vehicles.userId, userId), not(obdSessions.isDeleted)))
+    .where(eq(vehicles.userId, userId))
     .orderBy(obdSessions.startedAt);
 }

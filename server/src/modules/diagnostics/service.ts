@@ -6,6 +6,7 @@ import {
   sortByUrgency,
   type NewObdSession,
   type ObdSession,
+  type ObdSessionCursor,
   type ObdSessionSummary,
 } from '@tickover/contracts/diagnostics';
 
@@ -14,15 +15,16 @@ import type { Queryable } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
 import { requireEntitlement } from '../billing/entitlements';
 import { enforceRateLimit, type RateLimit } from '../rateLimits/service';
-import { getOwnedVehicle } from '../vehicles/queries';
+import { assertNotDeleted, insertTombstone } from '../tombstones/queries';
+import { getOwnedVehicle, lockOwnedVehicle } from '../vehicles/queries';
 import { toObdSession, toObdSessionSummary } from './mappers';
 import {
+  deleteSession,
   findLatestFaultRead,
   findSession,
   insertSession,
   listSessionSummaries,
   listUserSessions,
-  markSessionDeleted,
 } from './queries';
 
 const PAGE_SIZE = 30;
@@ -50,29 +52,36 @@ export async function createObdSession(
   await requireEntitlement(context, userId, 'diagnostics', startedAt);
   await enforceRateLimit(context, UPLOADS_PER_USER_LIMIT, userId);
 
-  const insertedSession = await insertSession(database, {
-    ...newSession,
-    id,
-    vehicleId,
-    startedAt,
-    endedAt: new Date(newSession.endedAt),
-    statistics: calculateStatistics(newSession.readings),
+  return database.transaction(async (transaction) => {
+    await lockOwnedVehicle(transaction, userId, vehicleId);
+    await assertNotDeleted(transaction, userId, id);
+    const storedSession = await findSession(transaction, vehicleId, id);
+    if (storedSession) return toObdSessionSummary(storedSession);
+
+    const session = await insertSession(transaction, {
+      ...newSession,
+      id,
+      vehicleId,
+      startedAt,
+      endedAt: new Date(newSession.endedAt),
+      statistics: calculateStatistics(newSession.readings),
+    });
+    return toObdSessionSummary(session);
   });
-  const session = insertedSession ?? (await findSession(database, vehicleId, id));
-  if (!session) throw new ApiError(410, 'obd_session_deleted', `OBD session was deleted: id=${id}`);
-  return toObdSessionSummary(session);
 }
 
 export async function listObdSessions(
   { database }: ServerContext,
   userId: string,
   vehicleId: string,
-  cursor?: string,
+  cursor?: ObdSessionCursor,
 ): Promise<Page<ObdSessionSummary>> {
   await getOwnedVehicle(database, userId, vehicleId);
   const rows = await listSessionSummaries(database, vehicleId, { cursor, limit: PAGE_SIZE + 1 });
   const items = rows.slice(0, PAGE_SIZE).map(toObdSessionSummary);
-  return { items, nextCursor: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
+  const lastItem = items.at(-1);
+  const hasNextPage = lastItem !== undefined && rows.length > PAGE_SIZE;
+  return { items, nextCursor: hasNextPage ? `${lastItem.startedAt}_${lastItem.id}` : null };
 }
 
 export async function getObdSession(
@@ -93,8 +102,11 @@ export async function deleteObdSession(
   vehicleId: string,
   sessionId: string,
 ): Promise<void> {
-  await getOwnedVehicle(database, userId, vehicleId);
-  await markSessionDeleted(database, vehicleId, sessionId);
+  await database.transaction(async (transaction) => {
+    await lockOwnedVehicle(transaction, userId, vehicleId);
+    await insertTombstone(transaction, userId, sessionId);
+    await deleteSession(transaction, vehicleId, sessionId);
+  });
 }
 
 /** Returns null when no session has read the codes. The caller checks who owns the vehicle. */

@@ -20,8 +20,6 @@ export const obdSessions = pgTable(
     /** Derived from `readings`, so that a list never loads them. */
     statistics: jsonb().$type<ObdStatistics>().notNull(),
     readings: jsonb().$type<ObdReading[]>().notNull(),
-    /** A deleted session leaves an emptied row, so that a retried upload cannot recreate it. */
-    isDeleted: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.vehicleId, table.id] }),
