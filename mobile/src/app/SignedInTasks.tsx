@@ -1,4 +1,5 @@
 import { usePurchaseRecovery } from '../modules/billing/hooks/usePurchaseRecovery';
+import { useCheckpointRecovery } from '../modules/diagnostics/hooks/useCheckpointRecovery';
 import { useHelpNowPrefetch } from '../modules/helpNow/hooks/useHelpNowPrefetch';
 import { useUploadRunner } from '../modules/uploads/hooks/useUploadRunner';
 import { useIncidentDraftUploads } from '../modules/helpNow/hooks/useIncidentDraftUploads';
@@ -17,5 +18,6 @@ export function SignedInTasks() {
   useIncidentDraftUploads();
   useResumeIncidentFlow();
   useUploadRunner();
+  useCheckpointRecovery();
   return null;
 }

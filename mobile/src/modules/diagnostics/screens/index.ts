@@ -1,1 +1,9 @@
-export const diagnosticsScreens = {};
+import { FaultCodeScreen } from './FaultCodeScreen';
+import { ObdSessionScreen } from './ObdSessionScreen';
+import { ObdSessionsScreen } from './ObdSessionsScreen';
+
+export const diagnosticsScreens = {
+  FaultCode: FaultCodeScreen,
+  ObdSession: ObdSessionScreen,
+  ObdSessions: ObdSessionsScreen,
+};

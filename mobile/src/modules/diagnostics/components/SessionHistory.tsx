@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Row, RowGroup } from '../../../components/ui';
+import { useObdSessions } from '../hooks/useObdSessions';
+import { formatSessionDate } from '../services/formatSession';
+import { SavedFaultsCard } from './SavedFaultsCard';
+import { TrendsCard } from './TrendsCard';
+
+interface SessionHistoryProps {
+  vehicleId: string;
+  showsFaultCodes?: boolean;
+}
+
+/** What earlier recordings found. A list that failed to load still gets its row, whose screen reports why. */
+export function SessionHistory({ vehicleId, showsFaultCodes = true }: SessionHistoryProps) {
+  const { t } = useTranslation('diagnostics');
+  const navigation = useNavigation();
+  const { sessions, query } = useObdSessions(vehicleId);
+  const [latestSession] = sessions;
+  const latestFaultRead = sessions.find(({ hasReadFaultCodes }) => hasReadFaultCodes);
+
+  if (!latestSession && !query.isLoadingError) return null;
+  return (
+    <>
+      {showsFaultCodes && latestFaultRead && (
+        <SavedFaultsCard
+          session={latestFaultRead}
+          caption={t('faults.lastRead', { date: formatSessionDate(latestFaultRead) })}
+        />
+      )}
+      {latestSession && <TrendsCard sessions={sessions} />}
+      <RowGroup>
+        <Row
+          icon="pulse-outline"
+          title={t('recordings.title')}
+          subtitle={latestSession && t('recordings.latest', { date: formatSessionDate(latestSession) })}
+          onPress={() => navigation.navigate('ObdSessions', { vehicleId })}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { formatDateTime } from '@tickover/contracts/common';
+import type { ObdSessionSummary } from '@tickover/contracts/diagnostics';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+
+import {
+  Header,
+  MessageState,
+  OfflineNotice,
+  QueryState,
+  Row,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  useContentPadding,
+  VStack,
+} from '../../../components/ui';
+import { spacing } from '../../../constants/theme';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import { UploadsNotice } from '../../uploads/components/UploadsNotice';
+import { useObdSessions } from '../hooks/useObdSessions';
+import { formatFaultCount, formatSessionLength } from '../services/formatSession';
+
+function SessionRow({ session }: { session: ObdSessionSummary }) {
+  const { t } = useTranslation('diagnostics');
+  const navigation = useNavigation();
+  const hasFaults = session.faultCodes.length > 0;
+  const faultSummary = session.hasReadFaultCodes
+    ? formatFaultCount(session.faultCodes.length)
+    : t('faults.notRead');
+
+  return (
+    <View style={styles.item}>
+      <RowGroup>
+        <Row
+          icon={hasFaults ? 'warning-outline' : 'pulse-outline'}
+          tone={hasFaults ? 'warning' : 'info'}
+          title={formatDateTime(session.startedAt)}
+          subtitle={`${formatSessionLength(session)} · ${faultSummary}`}
+          onPress={() => navigation.navigate('ObdSession', { session })}
+        />
+      </RowGroup>
+    </View>
+  );
+}
+
+export function ObdSessionsScreen({ route }: StaticScreenProps<{ vehicleId: string }>) {
+  const { vehicleId } = route.params;
+  const { t } = useTranslation('diagnostics', { keyPrefix: 'recordings' });
+  const navigation = useNavigation();
+  const contentPadding = useContentPadding();
+  const { sessions, query } = useObdSessions(vehicleId);
+  const refreshProps = usePullToRefresh(query.refetch);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return (
+    <Screen>
+      <Header title={t('title')} />
+      {sessions.length > 0 ? (
+        <FlashList
+          data={sessions}
+          keyExtractor={(session) => session.id}
+          renderItem={({ item }) => <SessionRow session={item} />}
+          ListHeaderComponent={
+            <VStack gap="md">
+              <OfflineNotice error={query.error} />
+              <UploadsNotice entityId={vehicleId} />
+              {/* Adds the gap below the header only when the header has content. */}
+              <View />
+            </VStack>
+          }
+          onEndReached={loadNextPage}
+          refreshControl={<RefreshControl {...refreshProps} />}
+          contentContainerStyle={contentPadding}
+        />
+      ) : (
+        <ScrollContent onRefresh={query.refetch}>
+          {query.data ? (
+            <MessageState
+              icon="pulse-outline"
+              title={t('emptyTitle')}
+              message={t('emptyMessage')}
+              action={{ label: t('emptyAction'), onPress: () => navigation.goBack() }}
+            />
+          ) : (
+            <QueryState query={query} />
+          )}
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingBottom: spacing.md },
+});
