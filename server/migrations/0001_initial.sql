@@ -82,7 +82,6 @@ CREATE TABLE "obd_sessions" (
 	"freeze_frame" jsonb,
 	"statistics" jsonb NOT NULL,
 	"readings" jsonb NOT NULL,
-	"is_deleted" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "obd_sessions_vehicle_id_id_pk" PRIMARY KEY("vehicle_id","id")
 );
 --> statement-breakpoint

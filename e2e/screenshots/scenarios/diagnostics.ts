@@ -1,0 +1,118 @@
+import type { Page } from 'playwright-core';
+
+import type { Plan } from '@tickover/contracts/billing';
+import type { PreviewServices } from '@tickover/dev/preview/createPreviewServices';
+
+import { pressButton, waitForText } from '../../support/actions';
+import { setPlan } from '../../support/billing';
+import { openDiagnostics, pairAdapter } from '../../support/diagnostics';
+import { configureFakes } from '../../support/phone';
+import { addVehicle } from '../../support/vehicles';
+import type { Scenario } from '../scenario';
+
+const FIND_BUTTON = 'Find my adapter';
+const PAIRING_BUTTONS = [FIND_BUTTON, /^OBDII Link/];
+
+interface TabScenarioOptions {
+  /** Uses the sample recordings of owner@example.com, in place of a new user. */
+  isOwner?: boolean;
+  plan?: Plan;
+  plateText?: string;
+  configure?: (services: PreviewServices) => void;
+  buttons?: (string | RegExp)[];
+}
+
+function buildScenario(name: string, expectedText: string, options: TabScenarioOptions = {}): Scenario {
+  const { isOwner, plan = 'premium', plateText = 'AB18 CDE', configure, buttons = [] } = options;
+  return {
+    name,
+    login: isOwner ? 'owner@example.com' : 'newUser',
+    arrange: async ({ api, page }) => {
+      if (configure) await configureFakes(page, configure);
+      if (isOwner) return;
+      await addVehicle(api, plateText);
+      await setPlan(api, plan);
+    },
+    steps: async ({ page }) => {
+      await openDiagnostics(page, plateText);
+      for (const button of buttons) await pressButton(page, button);
+      await waitForText(page, expectedText);
+    },
+  };
+}
+
+function buildInterruptedScenario(
+  name: string,
+  expectedText: string,
+  interruptSession: (page: Page) => Promise<unknown>,
+): Scenario {
+  return {
+    ...buildScenario(name, expectedText),
+    steps: async ({ page }) => {
+      await openDiagnostics(page);
+      await pairAdapter(page);
+      await waitForText(page, '2 fault codes');
+      await interruptSession(page);
+      await waitForText(page, expectedText);
+    },
+  };
+}
+
+export const scenarios: Scenario[] = [
+  buildScenario('locked', 'Adapter sold separately', { plan: 'plus' }),
+  buildScenario('locked-electric', 'May not work with this car', { plan: 'plus', plateText: 'EV22 TKO' }),
+  buildScenario('first-use', 'Pair your adapter'),
+  buildScenario('scanning', 'Likely adapters', { buttons: [FIND_BUTTON] }),
+  buildScenario('nothing-found', 'No adapter found', {
+    configure: ({ obdTransport }) => (obdTransport.adapter.isInRange = false),
+    buttons: [FIND_BUTTON],
+  }),
+  buildScenario('bluetooth-off', 'Bluetooth is off', {
+    configure: ({ obdTransport }) => (obdTransport.bluetoothStatus = 'off'),
+    buttons: [FIND_BUTTON],
+  }),
+  buildScenario('bluetooth-denied', 'Open settings', {
+    configure: ({ obdTransport }) => (obdTransport.bluetoothStatus = 'denied'),
+    buttons: [FIND_BUTTON],
+  }),
+  buildScenario('confirm-vehicle', 'Is it plugged into this car?', {
+    isOwner: true,
+    buttons: PAIRING_BUTTONS,
+  }),
+  buildScenario('connecting', 'Keep the ignition on', {
+    configure: ({ obdTransport }) => obdTransport.adapter.scriptedResponses.set('0100', null),
+    buttons: PAIRING_BUTTONS,
+  }),
+  buildScenario('ignition-off', "the car isn't answering", {
+    configure: ({ obdTransport }) => (obdTransport.adapter.vehicle.isIgnitionOn = false),
+    buttons: PAIRING_BUTTONS,
+  }),
+  buildScenario('live', '2 fault codes', { isOwner: true, buttons: [...PAIRING_BUTTONS, 'Yes, connect'] }),
+  buildScenario('more-readings', '62%', { buttons: [...PAIRING_BUTTONS, /^More readings/] }),
+  buildScenario('monitors', 'Fuel vapour system', { buttons: [...PAIRING_BUTTONS, /^Emissions self-tests/] }),
+  buildScenario('fault-code', 'What it means', { buttons: [...PAIRING_BUTTONS, /^P0301/] }),
+  buildScenario('clear-codes', 'Clear fault codes?', { buttons: [...PAIRING_BUTTONS, 'Clear fault codes'] }),
+  buildScenario('codes-cleared', 'No fault codes', {
+    buttons: [...PAIRING_BUTTONS, 'Clear fault codes', 'Clear codes'],
+  }),
+  buildScenario('read-failed', "We couldn't read the codes", {
+    configure: ({ obdTransport }) => obdTransport.adapter.scriptedResponses.set('03', 'BUFFER FULL'),
+    buttons: PAIRING_BUTTONS,
+  }),
+  buildInterruptedScenario('stale', 'not updating', (page) =>
+    page.evaluate(() => (window.previewServices.obdTransport.adapter.vehicle.isIgnitionOn = false)),
+  ),
+  buildInterruptedScenario('connection-lost', 'Connection lost', (page) =>
+    page.evaluate(() => {
+      const { adapter } = window.previewServices.obdTransport;
+      adapter.isInRange = false;
+      adapter.dropLink();
+    }),
+  ),
+  buildScenario('saved', 'Ready when you are', {
+    buttons: [...PAIRING_BUTTONS, 'Read again', 'Stop and save'],
+  }),
+  buildScenario('trends', 'Battery at rest', { isOwner: true }),
+  buildScenario('recordings', '12 min', { isOwner: true, buttons: [/^Recordings/] }),
+  buildScenario('recording', 'Engine speed, rpm', { isOwner: true, buttons: [/^Recordings/, /, 6 min/] }),
+];
