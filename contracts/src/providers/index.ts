@@ -1,3 +1,4 @@
 export * from './fuelPrices';
 export * from './nationwideRecovery';
+export * from './openingHours';
 export * from './schemas';

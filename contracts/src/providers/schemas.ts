@@ -17,6 +17,17 @@ export const SERVICE_TYPES = [
 ] as const;
 export type ServiceType = (typeof SERVICE_TYPES)[number];
 
+/** Shared by the app and the booking emails. */
+export const SERVICE_TYPE_LABELS: Record<ServiceType, string> = {
+  mot: 'MOT',
+  service: 'Service',
+  diagnostics: 'Diagnostic check',
+  repair: 'Repair',
+  brakes: 'Brakes',
+  tyres: 'Tyres',
+  airConditioning: 'Air conditioning',
+};
+
 export const FUEL_GRADES = ['e10', 'e5', 'diesel', 'premiumDiesel'] as const;
 export type FuelGrade = (typeof FUEL_GRADES)[number];
 
@@ -105,6 +116,7 @@ export const providerSearchSchema = coordinatesQuerySchema
     radiusMiles: z.coerce.number().positive().max(50).optional(),
     limit: z.coerce.number().int().min(1).max(100).optional(),
     serviceType: z.enum(SERVICE_TYPES).optional(),
+    isBookable: z.stringbool().optional(),
     fuelGrade: z.enum(FUEL_GRADES).optional(),
     connectorType: z.enum(CONNECTOR_TYPES).optional(),
     minPowerKw: z.coerce.number().int().min(1).max(1000).optional(),

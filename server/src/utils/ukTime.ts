@@ -1,24 +1,17 @@
 import { TZDate } from '@date-fns/tz';
 import { addDaysToDate, toIsoDate, type IsoDate } from '@tickover/contracts/common';
-import { format } from 'date-fns/format';
 
 const UK_TIME_ZONE = 'Europe/London';
+const ukTimeFormat = new Intl.DateTimeFormat('en-GB', { timeZone: UK_TIME_ZONE, timeStyle: 'short' });
 
 export function toUkDate(instant: Date): IsoDate {
   return toIsoDate(new TZDate(instant, UK_TIME_ZONE));
 }
 
-/** The instant at which UK clocks show `hour`:`minute` on `date`. */
-export function toUkInstant(date: IsoDate, hour: number, minute = 0): Date {
+/** The instant at which UK clocks show `hour`:00 on `date`. */
+export function toUkInstant(date: IsoDate, hour: number): Date {
   const day = new Date(date);
-  const ukTime = new TZDate(
-    day.getUTCFullYear(),
-    day.getUTCMonth(),
-    day.getUTCDate(),
-    hour,
-    minute,
-    UK_TIME_ZONE,
-  );
+  const ukTime = new TZDate(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), hour, UK_TIME_ZONE);
   return new Date(ukTime.getTime());
 }
 
@@ -31,5 +24,5 @@ export function getNextUkInstant(now: Date, hour: number): Date {
 
 /** `HH:mm`, as UK clocks show it at `instant`. */
 export function toUkTime(instant: Date): string {
-  return format(new TZDate(instant, UK_TIME_ZONE), 'HH:mm');
+  return ukTimeFormat.format(instant);
 }

@@ -1,7 +1,11 @@
-import type { Provider } from '@tickover/contracts/providers';
+import { getWeekdayIndex, isOpenAt, type Provider, type WeekTime } from '@tickover/contracts/providers';
 
-import { isOpenAt, type WeekTime } from './openingHours';
+import { toUkDate, toUkTime } from '../../utils/ukTime';
 import type { ProviderRow } from './tables';
+
+export function toWeekTime(instant: Date): WeekTime {
+  return { weekdayIndex: getWeekdayIndex(toUkDate(instant)), time: toUkTime(instant) };
+}
 
 export function toProvider(row: ProviderRow, now: WeekTime): Provider {
   return {

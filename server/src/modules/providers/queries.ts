@@ -1,6 +1,6 @@
 import type { Coordinates } from '@tickover/contracts/postcodes';
 import type { FuelGrade, ProviderKind, ProviderSearch } from '@tickover/contracts/providers';
-import { and, eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type Column } from 'drizzle-orm';
 
 import type { Database, Queryable } from '../../database/connection';
 import { buildDistanceOrder, buildRadiusCondition } from '../../database/position';
@@ -11,17 +11,16 @@ import { buildListedCondition, providers, type ProviderRow } from './tables';
 const { dataset, externalId, position, ...providerColumns } = getTableColumns(providers);
 const origin = { lat: sql.placeholder('lat'), lng: sql.placeholder('lng') };
 
-/** True when the placeholder is null, or is a JSON path that matches `column`. */
-function buildJsonFilter(column: Column, placeholderName: string): SQL {
-  return sql`coalesce(${column} @? ${sql.placeholder(placeholderName)}::jsonpath, true)`;
-}
-
 function defineNearestQuery(kind: ProviderKind, filteredColumn: Column) {
+  // Each of these holds for every row when its placeholder is null.
+  const matchesPath = sql`coalesce(${filteredColumn} @? ${sql.placeholder('filterPath')}::jsonpath, true)`;
+  const matchesBookable = sql`coalesce((${providers.bookingEmail} is not null) = ${sql.placeholder('isBookable')}, true)`;
+
   return definePreparedQuery((database) =>
     database
       .select(providerColumns)
       .from(providers)
-      .where(and(buildListedCondition(kind), buildJsonFilter(filteredColumn, 'filterPath')))
+      .where(and(buildListedCondition(kind), matchesPath, matchesBookable))
       .orderBy(buildDistanceOrder(position, origin))
       .limit(sql.placeholder('limit'))
       .prepare(`list_nearest_${kind}_providers`),
@@ -56,8 +55,9 @@ export function listNearestProviders(
   search: ProviderSearch,
   limit: number,
 ): Promise<ProviderRow[]> {
+  const { lat, lng, isBookable = null } = search;
   const query = NEAREST_QUERIES[search.kind](database);
-  return query.execute({ lat: search.lat, lng: search.lng, filterPath: buildFilterPath(search), limit });
+  return query.execute({ lat, lng, isBookable, filterPath: buildFilterPath(search), limit });
 }
 
 const getCheapestForecourtsQuery = definePreparedQuery((database) =>

@@ -9,8 +9,7 @@ import {
 } from '@tickover/contracts/providers';
 
 import type { ServerContext } from '../../context';
-import { toProvider } from './mappers';
-import { toWeekTime } from './openingHours';
+import { toProvider, toWeekTime } from './mappers';
 import { getListedProvider, listCheapestForecourts, listNearestProviders } from './queries';
 import type { ProviderRow } from './tables';
 

@@ -40,6 +40,8 @@ export const providers = pgTable(
     address: text().notNull(),
     phone: text(),
     bookingEmail: text(),
+    /** Set on a partner garage, which then replaces that station of DVSA's list. */
+    motSiteNumber: text(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     position: position(),
@@ -66,3 +68,4 @@ export const datasetImports = pgTable('dataset_imports', {
 });
 
 export type ProviderRow = Omit<typeof providers.$inferSelect, 'dataset' | 'externalId' | 'position'>;
+export type ProviderValues = Omit<typeof providers.$inferInsert, 'id' | 'dataset' | 'isListed'>;

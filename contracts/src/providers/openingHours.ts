@@ -1,23 +1,16 @@
-import type { IsoDate } from '@tickover/contracts/common';
-import type { OpeningHours } from '@tickover/contracts/providers';
-
-import { toUkDate, toUkTime } from '../../utils/ukTime';
+import type { IsoDate } from '../common';
+import type { OpeningHours } from './schemas';
 
 /** A moment of the week on UK clocks. */
 export interface WeekTime {
-  /** 0 is Monday. */
   weekdayIndex: number;
   /** `HH:mm` */
   time: string;
 }
 
-/** The index of `date` in OpeningHours. */
+/** The index of `date` in OpeningHours: 0 for a Monday. */
 export function getWeekdayIndex(date: IsoDate): number {
   return (new Date(date).getUTCDay() + 6) % 7;
-}
-
-export function toWeekTime(instant: Date): WeekTime {
-  return { weekdayIndex: getWeekdayIndex(toUkDate(instant)), time: toUkTime(instant) };
 }
 
 export function isOpenAt(openingHours: OpeningHours, { weekdayIndex, time }: WeekTime): boolean {

@@ -1,0 +1,3 @@
+export * from './format';
+export * from './rules';
+export * from './schemas';

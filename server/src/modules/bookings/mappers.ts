@@ -1,0 +1,26 @@
+import type { Booking } from '@tickover/contracts/bookings';
+
+import { toUkTime } from '../../utils/ukTime';
+import type { JoinedBookingRow } from './queries';
+
+export function toBooking(row: JoinedBookingRow): Booking {
+  return {
+    id: row.id,
+    vehicleId: row.vehicleId,
+    providerId: row.providerId,
+    serviceType: row.serviceType,
+    slot: row.slot.toISOString(),
+    date: row.date,
+    time: toUkTime(row.slot),
+    state: row.state,
+    cancelledBy: row.cancelledBy,
+    priceGbpPence: row.priceGbpPence,
+    contactName: row.contactName,
+    contactPhone: row.contactPhone,
+    notes: row.notes,
+    responseDueAt: row.responseDueAt.toISOString(),
+    hasRecord: row.hasRecord,
+    vehicle: row.vehicle,
+    provider: row.provider,
+  };
+}
