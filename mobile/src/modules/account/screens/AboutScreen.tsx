@@ -14,6 +14,7 @@ import {
 } from '../../../components/ui';
 import { useLinks } from '../../../hooks/useLinks';
 import { useServices } from '../../../services/ServicesContext';
+import { DataCreditsCard } from '../../providers/components/DataCreditsCard';
 
 export function AboutScreen() {
   const { t } = useTranslation('account', { keyPrefix: 'about' });
@@ -52,6 +53,7 @@ export function AboutScreen() {
           <Text color="textSecondary">{t('affiliation')}</Text>
           <Text color="textSecondary">{t('coverage')}</Text>
         </Card>
+        <DataCreditsCard />
       </ScrollContent>
     </Screen>
   );

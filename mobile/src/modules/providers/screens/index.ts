@@ -1,1 +1,4 @@
-export const providerScreens = {};
+import { FindGarageScreen } from './FindGarageScreen';
+import { ProviderDetailScreen } from './ProviderDetailScreen';
+
+export const providerScreens = { FindGarage: FindGarageScreen, ProviderDetail: ProviderDetailScreen };

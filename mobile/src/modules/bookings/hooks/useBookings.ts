@@ -1,0 +1,64 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import type { Booking, BookingRequest } from '@tickover/contracts/bookings';
+
+import { TRANSIENT_QUERY } from '../../../services/http/queryCache';
+import { useApi } from '../../../services/ServicesContext';
+import { cancelBooking, fetchBookings, fetchSlots, requestBooking } from '../services/bookingService';
+
+const bookingListKey = ['bookings'];
+const slotsKey = ['bookingSlots'];
+
+function cacheBooking(queryClient: QueryClient, booking: Booking): void {
+  queryClient.setQueryData<Booking[]>(bookingListKey, (bookings = []) => [
+    booking,
+    ...bookings.filter(({ id }) => id !== booking.id),
+  ]);
+}
+
+export function useBookings() {
+  const api = useApi();
+  // The garage can answer at any time, so a screen refreshes the list whenever it gains focus.
+  const isFocused = useIsFocused();
+  return useQuery({
+    queryKey: bookingListKey,
+    queryFn: () => fetchBookings(api),
+    staleTime: 0,
+    enabled: isFocused,
+  });
+}
+
+/** The contact details of a cached booking, to fill in the next one. */
+export function usePreviousContact() {
+  const booking = useQueryClient().getQueryData<Booking[]>(bookingListKey)?.[0];
+  return { contactName: booking?.contactName ?? '', contactPhone: booking?.contactPhone ?? '' };
+}
+
+export function useSlots(providerId: string) {
+  const api = useApi();
+  return useQuery({
+    ...TRANSIENT_QUERY,
+    queryKey: [...slotsKey, providerId],
+    queryFn: () => fetchSlots(api, providerId),
+    staleTime: 0,
+  });
+}
+
+export function useRequestBooking() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (request: BookingRequest) => requestBooking(api, request),
+    onSuccess: (booking) => cacheBooking(queryClient, booking),
+    onError: () => void queryClient.invalidateQueries({ queryKey: slotsKey }),
+  });
+}
+
+export function useCancelBooking(bookingId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => cancelBooking(api, bookingId),
+    onSuccess: (booking) => cacheBooking(queryClient, booking),
+  });
+}
