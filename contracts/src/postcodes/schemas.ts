@@ -8,6 +8,9 @@ export interface Coordinates {
 
 /** `rg11aa` → `RG1 1AA`, and `rg1` → `RG1`. Returns null for text that is neither a postcode nor a district. */
 export function normalizePostcode(text: string): string | null {
+  // Without its space, the unfinished postcode `RG1 2` would become RG12, a different town.
+  if (/\d\s+\d\s*$/.test(text)) return null;
+
   const compactText = text.replace(/\s/g, '').toUpperCase();
   return validOutcode(compactText) ? compactText : toNormalised(compactText);
 }

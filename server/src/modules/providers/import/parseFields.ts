@@ -1,0 +1,85 @@
+import { normalizePostcode } from '@tickover/contracts/postcodes';
+import type { OpeningPeriod } from '@tickover/contracts/providers';
+import { findPhoneNumbersInText, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { fix } from 'postcode';
+
+import { SkippedRowError } from './fileReport';
+
+export const ALL_DAY: OpeningPeriod = { opens: '00:00', closes: '24:00' };
+
+export const WEEKDAYS = [
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+  'sunday',
+] as const;
+
+const TIME_PATTERN = /^([01]?\d|2[0-4])[:.]([0-5]\d)(?::\d\d)?$/;
+const INITIALISMS = new Set(['MOT', 'UK', 'ATS', 'EG', 'AA', 'RAC', 'EV']);
+const ABBREVIATIONS = new Set(['LTD', 'RD', 'ST', 'LN']);
+const MINOR_WORDS = new Set(['AND', 'OF', 'ON', 'IN', 'UPON']);
+
+export function requireText<Column extends string>(values: Record<Column, string>, column: Column): string {
+  if (values[column] === '') throw new SkippedRowError(`${column} is empty`);
+  return values[column];
+}
+
+/** Empty text is false. Returns null for text that is neither a yes nor a no. */
+export function parseFlag(text: string): boolean | null {
+  if (/^(y|yes|true|1)$/i.test(text)) return true;
+  return /^(n|no|false|0|)$/i.test(text) ? false : null;
+}
+
+/** For values below 1,000, where a comma can only be a decimal mark. A leading `'` is a spreadsheet's text prefix. */
+export function parseDecimal(text: string): number | null {
+  const numberText = text.replace(/^'/, '').replace(',', '.').replace('\u2212', '-');
+  return /^[+-]?\d*\.?\d+(e[+-]?\d+)?$/i.test(numberText) ? Number(numberText) : null;
+}
+
+/** Corrects a letter O typed for a zero, and a padded district such as CF05. Returns empty text for no postcode. */
+export function repairPostcode(text: string): string {
+  const repairedText = fix(text.replace(/\s/g, '')).replace(/^([A-Z]+)0(\d )/, '$1$2');
+  return normalizePostcode(repairedText) ?? '';
+}
+
+/** Returns the first number in `text`, in national format. */
+export function parsePhoneNumber(text: string): string | null {
+  const phoneNumber = parsePhoneNumberFromString(text, 'GB');
+  if (phoneNumber?.isPossible()) return phoneNumber.formatNational();
+  return findPhoneNumbersInText(text, 'GB')[0]?.number.formatNational() ?? null;
+}
+
+function parseTime(text: string): string | null {
+  const [, hour, minute] = TIME_PATTERN.exec(text) ?? [];
+  return hour ? `${hour.padStart(2, '0')}:${minute}` : null;
+}
+
+/** Returns null when either time is invalid or the two are equal. */
+export function parseOpeningPeriod(opensText: string, closesText: string): OpeningPeriod | null {
+  const opens = parseTime(opensText);
+  const closes = parseTime(closesText);
+  if (opens === null || closes === null || opens === closes) return null;
+  return { opens, closes: closes === '00:00' || closes >= '23:59' ? ALL_DAY.closes : closes };
+}
+
+function formatWord(word: string, offset: number): string {
+  if (offset > 0 && MINOR_WORDS.has(word)) return word.toLowerCase();
+
+  const isInitialism = INITIALISMS.has(word) || (!/[AEIOUY]/.test(word) && !ABBREVIATIONS.has(word));
+  return isInitialism || /\d/.test(word) ? word : word.charAt(0) + word.slice(1).toLowerCase();
+}
+
+/** `JB MOT CENTRE LTD` → `JB MOT Centre Ltd`. Text that already has lower case keeps it. */
+export function formatName(text: string): string {
+  const name = text.trim().replace(/\s+/g, ' ');
+  return name === name.toUpperCase() ? name.replace(/[\p{L}\d'’]+/gu, formatWord) : name;
+}
+
+/** Joins `lines` without the parts that they repeat, and ends with `postcode`. */
+export function formatAddress(lines: string[], postcode: string): string {
+  const parts = lines.flatMap((line) => line.split(/[,\n]/)).map(formatName);
+  return [...new Set(parts.filter((part) => part !== postcode)), postcode].filter(Boolean).join(', ');
+}
