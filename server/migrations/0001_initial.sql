@@ -43,6 +43,24 @@ CREATE TABLE "trials" (
 	"started_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"provider_id" uuid NOT NULL,
+	"service_type" text NOT NULL,
+	"slot" timestamp (3) with time zone NOT NULL,
+	"date" date GENERATED ALWAYS AS ((slot at time zone 'Europe/London')::date) STORED NOT NULL,
+	"state" text DEFAULT 'requested' NOT NULL,
+	"cancelled_by" text,
+	"price_gbp_pence" integer,
+	"contact_name" text NOT NULL,
+	"contact_phone" text,
+	"notes" text NOT NULL,
+	"garage_email" text NOT NULL,
+	"token_hash" text NOT NULL,
+	"response_due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "check_fetches" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"purchase_id" uuid NOT NULL,
@@ -259,6 +277,7 @@ CREATE TABLE "providers" (
 	"address" text NOT NULL,
 	"phone" text,
 	"booking_email" text,
+	"mot_site_number" text,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
 	"position" "cube" GENERATED ALWAYS AS (cube(array[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)])) STORED NOT NULL,
@@ -384,6 +403,8 @@ CREATE TABLE "vehicles" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscription_periods" ADD CONSTRAINT "subscription_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trials" ADD CONSTRAINT "trials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_provider_id_providers_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."providers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_fetches" ADD CONSTRAINT "check_fetches_purchase_id_check_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."check_purchases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_purchases" ADD CONSTRAINT "check_purchases_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "obd_sessions" ADD CONSTRAINT "obd_sessions_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -416,6 +437,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "subscription_periods_user_id_index" ON "subscription_periods" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscription_periods_subscription_id_index" ON "subscription_periods" USING btree ("subscription_id");--> statement-breakpoint
 CREATE INDEX "subscription_periods_next_refresh_at_index" ON "subscription_periods" USING btree ("next_refresh_at") WHERE "subscription_periods"."next_refresh_at" is not null;--> statement-breakpoint
+CREATE INDEX "bookings_vehicle_id_index" ON "bookings" USING btree ("vehicle_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_token_hash_index" ON "bookings" USING btree ("token_hash");--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_reserved_slot_index" ON "bookings" USING btree ("provider_id","slot") WHERE state <> 'cancelled';--> statement-breakpoint
 CREATE UNIQUE INDEX "check_fetches_purchase_code_index" ON "check_fetches" USING btree ("purchase_id","code");--> statement-breakpoint
 CREATE INDEX "check_fetches_next_attempt_at_index" ON "check_fetches" USING btree ("next_attempt_at") WHERE state = 'fetching';--> statement-breakpoint
 CREATE INDEX "check_purchases_vehicle_id_index" ON "check_purchases" USING btree ("vehicle_id");--> statement-breakpoint

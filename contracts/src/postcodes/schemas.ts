@@ -38,8 +38,14 @@ export const postcodeLocationSchema = z.object({
 });
 export type PostcodeLocation = z.infer<typeof postcodeLocationSchema>;
 
+/** Rounds to about a centimetre, because a value such as 1e-320 underflows in PostgreSQL's trigonometry. */
 function createDegreesQuerySchema(maxDegrees: number) {
-  return z.string().trim().min(1).pipe(z.coerce.number<string>().min(-maxDegrees).max(maxDegrees));
+  const degreesSchema = z.coerce.number<string>().min(-maxDegrees).max(maxDegrees);
+  return z
+    .string()
+    .trim()
+    .min(1)
+    .pipe(degreesSchema.overwrite((degrees) => Number(degrees.toFixed(7))));
 }
 
 /** `lat` and `lng` as query parameters. */

@@ -113,7 +113,7 @@ export const providerSearchSchema = coordinatesQuerySchema
   .extend({
     kind: z.enum(PROVIDER_KINDS),
     sort: z.enum(PROVIDER_SORTS).optional(),
-    radiusMiles: z.coerce.number().positive().max(50).optional(),
+    radiusMiles: z.coerce.number().min(0.1).max(50).optional(),
     limit: z.coerce.number().int().min(1).max(100).optional(),
     serviceType: z.enum(SERVICE_TYPES).optional(),
     isBookable: z.stringbool().optional(),

@@ -73,6 +73,7 @@ describe('nearest first', () => {
     'kind=garage',
     'kind=garage&lat=&lng=',
     'kind=garage&lat=91&lng=0',
+    'kind=garage&lat=north&lng=0',
     'kind=pub&lat=51&lng=0',
     'kind=fuel&lat=51&lng=0&sort=cheapest',
     'kind=garage&lat=51&lng=0&limit=101',
