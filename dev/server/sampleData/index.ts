@@ -7,13 +7,13 @@ import { createSampleObdSessions } from './diagnostics';
 import { createSampleIncidents } from './helpNow';
 import { createSampleListings } from './market';
 import { createSamplePassports } from './passports';
-import { createSampleProviders } from './providers';
+import { createSampleProviders, saveSampleProviders } from './providers';
 import { createSampleRecords } from './records';
 import { createSampleVehicles } from './vehicles';
 
-/** Loads each feature's sample data through its own service, unless the database already has a user. */
+/** Loads each feature's sample data once. On later starts it only renews the dates of the fuel prices. */
 export async function loadSampleData(context: ServerContext): Promise<void> {
-  if ((await context.database.$count(users)) > 0) return;
+  if ((await context.database.$count(users)) > 0) return saveSampleProviders(context, 'fuel');
 
   const sampleUsers = await createSampleUsers(context);
   await createSampleVehicles(context, sampleUsers);
