@@ -37,7 +37,11 @@ export const passportStrings = {
     confirm: 'Revoke',
     done: 'Link revoked',
   },
-  checks: { title: 'Checks' },
+  checks: {
+    title: 'Checks',
+    fetchingTitle: 'Fetching your checks',
+    fetchingMessage: "Each one is added as it arrives. You don't need to wait here.",
+  },
   records: {
     title: 'Your records',
     manage: 'Manage',

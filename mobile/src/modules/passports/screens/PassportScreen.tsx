@@ -20,10 +20,10 @@ import { MotSummaryCard } from '../../vehicles/components/MotSummaryCard';
 import { useVehicle, useVehicleDetail } from '../../vehicles/hooks/useVehicles';
 import { getVehicleKey } from '../../vehicles/services/vehicleCache';
 import { OwnerRecordsCard } from '../components/OwnerRecordsCard';
+import { PassportChecks } from '../components/PassportChecks';
 import { PassportCover } from '../components/PassportCover';
 import { ShareButton } from '../components/ShareButton';
 import { SharingRows } from '../components/SharingRows';
-import { SummaryCard } from '../components/SummaryCard';
 import { usePassport } from '../hooks/usePassport';
 
 function NotOwnedState({ vehicleId }: { vehicleId: string }) {
@@ -49,7 +49,7 @@ function PassportContent({ passport, vehicle }: { passport: Passport; vehicle: V
     <>
       <PassportCover vehicle={vehicle} isShared={passport.shared} />
       <SharingRows passport={passport} />
-      <SummaryCard summary={passport.summary} />
+      <PassportChecks passport={passport} vehicle={vehicle} />
       {vehicleDetail && <MileageCard motTests={vehicleDetail.motTests} />}
       {vehicleDetail && <MotSummaryCard vehicle={vehicleDetail} />}
       <OwnerRecordsCard passport={passport} />
