@@ -1,6 +1,5 @@
 export const LINKS = {
   vehicleTax: 'https://www.gov.uk/vehicle-tax',
-  gettingAnMot: 'https://www.gov.uk/getting-an-mot',
   ulezCheck: 'https://tfl.gov.uk/modes/driving/check-your-vehicle/',
   soldVehicle: 'https://www.gov.uk/sold-bought-vehicle',
 };

@@ -46,7 +46,7 @@ export const fuelStrings = {
   categoryLabel: 'Fuel or charging',
   form: {
     total: 'Total',
-    amountsHint: "Enter any two and we'll work out the third.",
+    amountsHint: "Enter any two amounts and we'll work out the third.",
     hasMissedHint: 'Keeps this one out of your average',
   },
   economy: {

@@ -5,7 +5,8 @@ export const recordStrings = {
     clearSearch: 'Clear search',
     allCategories: 'All',
     motResults: { pass: 'MOT passed', fail: 'MOT failed' },
-    moreWorkItems: '{{first}} and {{count}} more',
+    moreWorkItems_one: '{{first}} and {{second}}',
+    moreWorkItems_other: '{{first}} and {{count}} more',
     hasReceipt: 'Has a receipt',
     emptyTitle: "Start this car's history",
     emptyMessage:

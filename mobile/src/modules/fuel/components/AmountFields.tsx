@@ -1,5 +1,5 @@
 import type { FuelCategory } from '@tickover/contracts/records';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,10 +7,16 @@ import { FieldRow, FormTextField, Text, VStack } from '../../../components/ui';
 import { deriveAmount, type AmountName } from '../services/fuelAmounts';
 import type { FuelEntryFormValues } from '../services/fuelEntryForm';
 
+interface AmountFieldsProps {
+  category: FuelCategory;
+  /** A field for the fourth cell of the grid. */
+  children: ReactNode;
+}
+
 /** Three linked fields: the one that was edited least recently is derived from the other two. */
-export function AmountFields({ category }: { category: FuelCategory }) {
+export function AmountFields({ category, children }: AmountFieldsProps) {
   const { t } = useTranslation('fuel');
-  const { control, getValues, setValue, clearErrors } = useFormContext<FuelEntryFormValues>();
+  const { control, getValues, setValue, setFocus, clearErrors } = useFormContext<FuelEntryFormValues>();
   const [namesByEditOrder, setNamesByEditOrder] = useState<AmountName[]>(['unitPrice', 'cost', 'quantity']);
 
   function handleChange(name: AmountName, text: string) {
@@ -28,15 +34,26 @@ export function AmountFields({ category }: { category: FuelCategory }) {
   }
 
   return (
-    <VStack gap="xs">
+    <>
       <FieldRow>
-        <FormTextField {...getFieldProps('quantity')} label={t(`${category}.quantityLabel`)} />
-        <FormTextField {...getFieldProps('unitPrice')} label={t(`${category}.unitPrice`)} suffix="p" />
+        <FormTextField
+          {...getFieldProps('quantity')}
+          label={t(`${category}.quantityLabel`)}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('cost')}
+        />
         <FormTextField {...getFieldProps('cost')} label={t('form.total')} prefix="£" />
       </FieldRow>
-      <Text variant="caption" color="textMuted">
-        {t('form.amountsHint')}
-      </Text>
-    </VStack>
+      <VStack gap="xs">
+        <FieldRow>
+          <FormTextField {...getFieldProps('unitPrice')} label={t(`${category}.unitPrice`)} suffix="p" />
+          {children}
+        </FieldRow>
+        <Text variant="caption" color="textMuted">
+          {t('form.amountsHint')}
+        </Text>
+      </VStack>
+    </>
   );
 }

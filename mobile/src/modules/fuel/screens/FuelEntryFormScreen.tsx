@@ -54,7 +54,16 @@ function FuelEntryForm({ vehicle, initialCategory, record }: FuelEntryFormProps)
             submitBehavior="submit"
             onSubmitEditing={() => setFocus('quantity')}
           />
-          <AmountFields category={category} />
+          <AmountFields category={category}>
+            <FormTextField
+              control={control}
+              name="date"
+              label={t('records:fields.date')}
+              isDate
+              selectTextOnFocus
+            />
+          </AmountFields>
+          <VehicleMileageSwitch vehicle={vehicle} />
         </Card>
         <Card>
           <DividedList>
@@ -71,16 +80,6 @@ function FuelEntryForm({ vehicle, initialCategory, record }: FuelEntryFormProps)
               subtitle={t('form.hasMissedHint')}
             />
           </DividedList>
-        </Card>
-        <Card>
-          <FormTextField
-            control={control}
-            name="date"
-            label={t('records:fields.date')}
-            isDate
-            selectTextOnFocus
-          />
-          <VehicleMileageSwitch vehicle={vehicle} />
         </Card>
       </RecordFormLayout>
     </FormProvider>

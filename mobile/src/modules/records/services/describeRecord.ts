@@ -50,5 +50,6 @@ export function getRecordTitle({ category, litres, kwh, workItems, notes }: Vehi
 
   const [first, ...others] = workItems.map((workItem) => WORK_ITEM_LABELS[workItem]);
   if (first === undefined) return notes.split('\n')[0] || CATEGORY_LABELS[category];
-  return others.length === 0 ? first : t('timeline.moreWorkItems', { first, count: others.length });
+  if (others.length === 0) return first;
+  return t('timeline.moreWorkItems', { first, second: others[0]?.toLowerCase(), count: others.length });
 }

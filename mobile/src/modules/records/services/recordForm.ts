@@ -33,7 +33,11 @@ export function createCommonFormSchema(today: IsoDate) {
 
 export type CommonFormValues = z.input<ReturnType<typeof createCommonFormSchema>>;
 
-export function toCommonFormValues(record: Partial<VehicleRecord>, today: IsoDate): CommonFormValues {
+/** `updatesVehicleMileage` is set only on a record that is still in the upload queue. */
+export function toCommonFormValues(
+  record: Partial<VehicleRecord & Pick<RecordInput, 'updatesVehicleMileage'>>,
+  today: IsoDate,
+): CommonFormValues {
   const { date = today, mileage, costGbpPence = null, garage = '', notes = '' } = record;
   return {
     date: formatNumericDate(date),
@@ -41,7 +45,7 @@ export function toCommonFormValues(record: Partial<VehicleRecord>, today: IsoDat
     cost: costGbpPence === null ? '' : (costGbpPence / 100).toFixed(2),
     garage,
     notes,
-    updatesVehicleMileage: false,
+    updatesVehicleMileage: record.updatesVehicleMileage ?? false,
   };
 }
 

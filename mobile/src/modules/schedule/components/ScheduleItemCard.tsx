@@ -18,6 +18,7 @@ import { toneColors } from '../../../constants/theme';
 import { useToday } from '../../../hooks/useNow';
 import type { RecordPrefill } from '../../records/services/recordForm';
 import { SUGGESTED_WORK_ITEMS } from '../../records/services/suggestedWorkItems';
+import { useBookTask } from '../hooks/useBookTask';
 import {
   describeDuePoint,
   describeDueStatus,
@@ -36,6 +37,7 @@ export function ScheduleItemCard({ vehicleId, item }: { vehicleId: string; item:
   const { t } = useTranslation('schedule', { keyPrefix: 'actions' });
   const navigation = useNavigation();
   const today = useToday();
+  const bookTask = useBookTask(vehicleId);
   const { task, dueDate, lastDoneDate } = item;
   const taskLabel = SCHEDULE_TASK_LABELS[task];
   const { label: status, tone } = describeDueStatus(item, today);
@@ -83,6 +85,16 @@ export function ScheduleItemCard({ vehicleId, item }: { vehicleId: string; item:
             onPress={() => navigation.navigate('RecordForm', { vehicleId, prefill: getRecordPrefill(task) })}
           />
         </View>
+        {tone !== 'success' && (
+          <View style={styles.action}>
+            <Button
+              size="small"
+              label={t('book')}
+              accessibilityLabel={t('bookLabel', { task: taskLabel })}
+              onPress={() => bookTask(task)}
+            />
+          </View>
+        )}
       </HStack>
     </Card>
   );

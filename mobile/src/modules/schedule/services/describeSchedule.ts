@@ -16,7 +16,7 @@ const t = i18n.getFixedT(null, 'schedule');
 
 const TASK_ICONS: Partial<Record<ScheduleTask, IconName>> = {
   service: 'build-outline',
-  brakeFluid: 'beaker-outline',
+  brakeFluid: 'flask-outline',
   timingBelt: 'sync-outline',
 };
 
@@ -59,8 +59,15 @@ export function describeDuePoint({ dueDate, dueMileage, isDueByMileage }: Servic
   });
 }
 
+/** `12 months`, `18 months` or `2 years` */
+function formatMonthCount(monthCount: number): string {
+  const yearCount = monthCount / 12;
+  if (Number.isInteger(yearCount) && yearCount > 1) return i18n.t('duration.years', { count: yearCount });
+  return i18n.t('duration.months', { count: monthCount });
+}
+
 export function describeInterval({ intervalMonths, intervalMiles }: SchedulePreset): string {
-  const months = intervalMonths === null ? null : i18n.t('duration.months', { count: intervalMonths });
+  const months = intervalMonths === null ? null : formatMonthCount(intervalMonths);
   const miles = intervalMiles === null ? null : formatMiles(intervalMiles);
   return months && miles
     ? t('eitherInterval', { months, miles })

@@ -5,6 +5,8 @@ import { Button, type Action } from '../../../components/ui';
 import { LINKS } from '../../../constants/links';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useLinks } from '../../../hooks/useLinks';
+import { useStartBooking } from '../../bookings/hooks/useStartBooking';
+import { useBookTask } from '../../schedule/hooks/useBookTask';
 import { usePatchVehicle } from '../hooks/useVehicleMutations';
 import { ALERT_TYPES, type VehicleAlert } from '../services/vehicleAlerts';
 
@@ -12,6 +14,8 @@ export function AlertAction({ alert }: { alert: VehicleAlert }) {
   const { t } = useTranslation('vehicles', { keyPrefix: 'alerts.actions' });
   const { openUrl } = useLinks();
   const { showSuccess, showError } = useFeedback();
+  const startBooking = useStartBooking();
+  const bookTask = useBookTask(alert.vehicle.id);
   const patchVehicle = usePatchVehicle(alert.vehicle.id);
 
   function renewInsurance() {
@@ -31,10 +35,14 @@ export function AlertAction({ alert }: { alert: VehicleAlert }) {
         return {
           label: t('book'),
           accessibilityLabel: t('bookLabel'),
-          onPress: () => openUrl(LINKS.gettingAnMot),
+          onPress: () => startBooking(alert.vehicle.id, 'mot'),
         };
       case 'service':
-        return null;
+        return {
+          label: t('book'),
+          accessibilityLabel: t('bookServiceLabel'),
+          onPress: () => bookTask(alert.serviceDeadline?.task ?? 'service'),
+        };
       case 'tax':
         return {
           label: t('tax'),

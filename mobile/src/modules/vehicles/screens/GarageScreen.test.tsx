@@ -64,6 +64,17 @@ it.each([
   expect(await screen.findByText(title)).toBeOnTheScreen();
 });
 
+it.each([
+  ['Book an MOT', { motDue: '2027-01-28' }],
+  ['Book a garage', { serviceDeadlines: [buildServiceDeadline({ dueDate: '2027-01-20' })] }],
+])('starts a booking from "%s"', async (buttonName, overrides) => {
+  await renderGarage(overrides);
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByRole('heading', { name: 'Choose a garage' })).toBeOnTheScreen();
+});
+
 it('names the earliest test date when a test today would lose the renewal date', async () => {
   const app = createTestApp({ vehicles: [buildVehicle({ motDue: '2027-03-15' })] });
   app.services.clock.setNow('2027-02-13T12:00:00.000Z');

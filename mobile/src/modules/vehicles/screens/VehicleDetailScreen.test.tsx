@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildMotTest, buildVehicle, VEHICLE_ID } from '../../../../test/builders';
+import { respondWithRecords } from '../../../../test/records';
 import {
   createTestApp,
   fillField,
@@ -69,7 +70,8 @@ it('groups the defects of a test by severity, most severe first', async () => {
     { severity: 'advisory', text: 'Tyre worn' },
     { severity: 'dangerous', text: 'Brake pipe leaking' },
   ];
-  await renderDetail({ motTests: [buildMotTest({ result: 'fail', defects })] });
+  const { api } = await renderDetail({ motTests: [buildMotTest({ result: 'fail', defects })] });
+  respondWithRecords(api);
 
   await pressButton('See details');
 
