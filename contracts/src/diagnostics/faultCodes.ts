@@ -16,7 +16,7 @@ export interface FaultCodeDescription {
 const URGENCY_LABELS: Record<FaultCodeDescription['urgency'], string> = {
   stop: 'Stop driving and get help',
   urgent: 'Book a garage this week',
-  soon: 'Get it checked in the next few weeks',
+  soon: 'Get it checked this month',
   low: 'Mention it at your next service',
   unknown: 'Ask a garage how urgent it is',
 };

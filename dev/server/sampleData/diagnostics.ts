@@ -19,19 +19,21 @@ const MISFIRE_FREEZE_FRAME = {
 
 /** A battery that weakens over five months. */
 const SAMPLE_SESSIONS = [
-  { ageDays: 152, sampleCount: 240, restingVoltage: 12.68 },
-  { ageDays: 122, sampleCount: 330, restingVoltage: 12.66 },
+  { ageDays: 152, drift: -3, sampleCount: 240, restingVoltage: 12.68 },
+  { ageDays: 122, drift: -2, sampleCount: 330, restingVoltage: 12.66 },
   {
     ageDays: 91,
+    drift: 0,
     sampleCount: 150,
     restingVoltage: 12.59,
     faultCodes: ['P0456'],
     clearedFaultCodes: ['P0456'],
   },
-  { ageDays: 60, sampleCount: 360, restingVoltage: 12.57 },
-  { ageDays: 31, sampleCount: 270, restingVoltage: 12.48 },
+  { ageDays: 60, drift: -1, sampleCount: 360, restingVoltage: 12.57 },
+  { ageDays: 31, drift: 2, sampleCount: 270, restingVoltage: 12.48 },
   {
     ageDays: 2,
+    drift: 3,
     sampleCount: 180,
     restingVoltage: 12.42,
     faultCodes: ['P0301'],
@@ -42,9 +44,9 @@ const SAMPLE_SESSIONS = [
 export async function createSampleObdSessions(context: ServerContext, { owner }: SampleUsers): Promise<void> {
   const vehicle = getOnlyRow(await listVehiclesByRegistration(context.database, owner.id, 'AB18CDE'));
 
-  for (const { ageDays, sampleCount, restingVoltage, ...faults } of SAMPLE_SESSIONS) {
+  for (const { ageDays, sampleCount, restingVoltage, drift, ...faults } of SAMPLE_SESSIONS) {
     const startedAt = new Date(context.clock.now().getTime() - ageDays * MS_PER_DAY);
-    const session = buildSampleSession({ startedAt, sampleCount, restingVoltage });
+    const session = buildSampleSession({ startedAt, sampleCount, restingVoltage, drift });
     await createObdSession(context, owner.id, vehicle.id, { ...session, ...faults });
   }
 }

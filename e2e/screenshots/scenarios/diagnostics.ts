@@ -99,7 +99,7 @@ export const scenarios: Scenario[] = [
     configure: ({ obdTransport }) => obdTransport.adapter.scriptedResponses.set('03', 'BUFFER FULL'),
     buttons: PAIRING_BUTTONS,
   }),
-  buildInterruptedScenario('stale', 'not updating', (page) =>
+  buildInterruptedScenario('stale', 'Coolant · stale', (page) =>
     page.evaluate(() => (window.previewServices.obdTransport.adapter.vehicle.isIgnitionOn = false)),
   ),
   buildInterruptedScenario('connection-lost', 'Connection lost', (page) =>

@@ -12,6 +12,7 @@ import {
   restartApp,
   setOnline,
 } from '../../../test/renderApp';
+import { VEHICLE_TABS } from '../../navigation/vehicleTabs';
 import { systemClock } from '../../services/device/clock';
 import { Dial } from './components/Dial';
 
@@ -185,7 +186,7 @@ describe('gauges', () => {
     adapter.vehicle.hasVoltagePid = false;
     await advanceTimers(6_000);
 
-    expect(screen.getByText('Battery · not updating')).toBeOnTheScreen();
+    expect(screen.getByText('Battery · stale')).toBeOnTheScreen();
   });
 
   it('holds the wake lock only while connected', async () => {
@@ -205,6 +206,21 @@ describe('fault codes', () => {
     await pressButton(/^P0301/);
 
     expect(await screen.findByText('2,310 rpm')).toBeOnTheScreen();
+  });
+
+  it('passes a question about the code to the Ask tab', async () => {
+    const AskTab = jest
+      .spyOn(
+        VEHICLE_TABS.find(({ name }) => name === 'ask'),
+        'Content',
+      )
+      .mockReturnValue(null);
+    await renderConnected();
+
+    await pressButton(/^P0301/);
+    await pressButton('Ask about this code');
+
+    expect(AskTab.mock.lastCall[0].question).toBe('What does fault code P0301 mean?');
   });
 
   it('does not show a failed read as no faults', async () => {

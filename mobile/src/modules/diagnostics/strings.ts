@@ -1,12 +1,16 @@
 export const diagnosticsStrings = {
   locked: {
     title: 'See what your engine sees',
-    gauges: 'Live revs, speed, coolant and battery voltage',
-    faults: 'Fault codes in plain English, with what to do next',
-    trends: 'Trends that show a battery fading before it fails',
     adapterTitle: 'Adapter sold separately',
-    adapterMessage:
-      "You'll need a Bluetooth LE OBD-II adapter. Wi-Fi and older Bluetooth adapters won't work.",
+    adapterMessage: "You'll need a Bluetooth LE OBD-II adapter. Wi-Fi and older Bluetooth ones won't work.",
+  },
+  benefits: {
+    title: "What you'll see",
+    items: [
+      'Live revs, speed, coolant and battery',
+      'Fault codes explained in plain English',
+      'Trends that spot a fading battery early',
+    ],
   },
   electric: {
     title: 'May not work with this car',
@@ -19,7 +23,7 @@ export const diagnosticsStrings = {
     permission: 'Allow Bluetooth when your phone asks',
     find: 'Find my adapter',
     pairedTitle: 'Ready when you are',
-    pairedMessage: 'Plug in {{name}} and switch the ignition on.',
+    pairedMessage: 'Plug in your adapter, {{name}}, and switch the ignition on.',
     connect: 'Connect',
     change: 'Use a different adapter',
   },
@@ -44,13 +48,13 @@ export const diagnosticsStrings = {
   },
   connecting: {
     title: 'Connecting',
-    message: 'Keep the ignition on. This can take up to 30 seconds.',
+    message: 'Keep the ignition on. It can take 30 seconds.',
   },
   failures: {
     denied: {
       title: 'Allow Bluetooth',
-      message:
-        'Tickover uses Bluetooth only to talk to your adapter. On Android the permission is called Nearby devices, or Location on older phones.',
+      message: 'Tickover uses Bluetooth only to talk to your adapter. Allow it in settings, then try again.',
+      androidHint: 'The permission is called Nearby devices, or Location on older phones.',
     },
     off: { title: 'Bluetooth is off', message: 'Switch Bluetooth on, then try again.' },
     unsupported: {
@@ -81,7 +85,7 @@ export const diagnosticsStrings = {
     stop: 'Stop and save',
     saved: 'Recording saved',
     safety: "Don't use this screen while driving.",
-    stale: 'not updating',
+    stale: 'stale',
     unsupported: 'not reported',
     noValue: '–',
     otherReadings: 'More readings',
@@ -197,26 +201,27 @@ export const diagnosticsStrings = {
     },
   },
   trends: {
+    selector: 'Trend to show',
     summary: '{{title}}, across {{count}} recordings, from {{firstValue}} to {{lastValue}}',
     empty: 'A trend appears once two recordings have this reading.',
     restingVoltage: {
-      chip: 'At rest',
+      option: 'At rest',
       title: 'Battery at rest, volts',
       hint: 'Connect before you start the engine to add a point. A steady fall suggests a tired battery.',
     },
     chargingVoltage: {
-      chip: 'Charging',
+      option: 'Charging',
       title: 'Battery charging, volts',
       hint: 'Usually 13.5 to 14.8. Cars with smart charging vary more.',
     },
     maxCoolantTemperatureC: {
-      chip: 'Coolant',
+      option: 'Coolant',
       title: 'Highest coolant, °C',
       hint: 'A steady rise can mean low coolant or a failing fan.',
     },
     warmIdleRpm: {
-      chip: 'Tickover',
-      title: 'Warm tickover, rpm',
+      option: 'Idle',
+      title: 'Warm idle, rpm',
       hint: 'A drifting idle can mean an air leak or a dirty throttle.',
     },
   },

@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { Vehicle } from '@tickover/contracts/vehicles';
 import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ScrollContent } from '../../../components/ui';
+import { BulletList, Card, CardHeader, ScrollContent } from '../../../components/ui';
 import { useObdConnection } from '../hooks/useObdConnection';
 import { AdapterScan } from './AdapterScan';
 import { ConnectCard } from './ConnectCard';
@@ -10,6 +11,16 @@ import { ConnectingState, ConnectionFailureState } from './ConnectionStates';
 import { ElectricVehicleNotice } from './ElectricVehicleNotice';
 import { LiveDashboard } from './LiveDashboard';
 import { SessionHistory } from './SessionHistory';
+
+function BenefitsCard() {
+  const { t } = useTranslation('diagnostics');
+  return (
+    <Card>
+      <CardHeader icon="speedometer-outline" title={t('benefits.title')} />
+      <BulletList items={t('benefits.items', { returnObjects: true })} />
+    </Card>
+  );
+}
 
 export function ConnectionFlow({ vehicle, startsWithScan }: { vehicle: Vehicle; startsWithScan: boolean }) {
   const { state, attemptCount, startScan, selectAdapter, retryAttempt, disconnectAdapter } =
@@ -28,9 +39,9 @@ export function ConnectionFlow({ vehicle, startsWithScan }: { vehicle: Vehicle; 
     <ScrollContent key={state.step}>
       {state.step === 'idle' && (
         <>
-          <ConnectCard onScan={startScan} onConnect={selectAdapter} />
+          <ConnectCard vehicle={vehicle} onScan={startScan} onConnect={selectAdapter} />
           <ElectricVehicleNotice vehicle={vehicle} />
-          <SessionHistory vehicleId={vehicle.id} />
+          <SessionHistory vehicleId={vehicle.id} emptyState={<BenefitsCard />} />
         </>
       )}
       {(state.step === 'requestingAccess' || state.step === 'connecting') && (

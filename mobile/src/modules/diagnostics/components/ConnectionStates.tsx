@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, Platform } from 'react-native';
 
-import { Button, HStack, MessageState, PermissionDeniedState, type IconName } from '../../../components/ui';
+import {
+  Button,
+  HStack,
+  MessageState,
+  Notice,
+  PermissionDeniedState,
+  type IconName,
+} from '../../../components/ui';
 import { useColors } from '../../../hooks/useColors';
 import type { ConnectionFailure } from '../hooks/useObdConnection';
 
@@ -48,7 +55,9 @@ export function ConnectionFailureState({ failure, onRetry, onClose, children }: 
   return (
     <>
       {failure === 'denied' ? (
-        <PermissionDeniedState {...content} />
+        <PermissionDeniedState {...content}>
+          {Platform.OS === 'android' && <Notice tone="info" message={t('failures.denied.androidHint')} />}
+        </PermissionDeniedState>
       ) : (
         <MessageState
           {...content}

@@ -2,7 +2,7 @@ import { GAUGE_PIDS, type ObdReading } from '@tickover/contracts/diagnostics';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CardHeader, Text, TrendChart, type IconName } from '../../../components/ui';
-import { formatDisplayValue, toDisplayValue } from '../services/formatReading';
+import { formatAxisValue, formatDisplayValue, toDisplayValue } from '../services/formatReading';
 import { formatElapsedTime } from '../services/formatSession';
 import type { GaugeName } from '../services/gauges';
 import { reducePoints } from '../services/reducePoints';
@@ -61,7 +61,7 @@ export function ReadingChart({ name, startedAt, readings }: ReadingChartProps) {
         <TrendChart
           points={reducePoints(points, MAX_POINT_COUNT)}
           summary={t('recording.chartSummary', { title, range })}
-          formatValue={formatValue}
+          formatValue={formatAxisValue}
         />
       )}
     </Card>

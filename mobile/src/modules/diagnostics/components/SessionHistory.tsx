@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup } from '../../../components/ui';
@@ -10,17 +11,19 @@ import { TrendsCard } from './TrendsCard';
 interface SessionHistoryProps {
   vehicleId: string;
   showsFaultCodes?: boolean;
+  /** Drawn when the vehicle has no recordings. */
+  emptyState?: ReactNode;
 }
 
 /** What earlier recordings found. A list that failed to load still gets its row, whose screen reports why. */
-export function SessionHistory({ vehicleId, showsFaultCodes = true }: SessionHistoryProps) {
+export function SessionHistory({ vehicleId, showsFaultCodes = true, emptyState }: SessionHistoryProps) {
   const { t } = useTranslation('diagnostics');
   const navigation = useNavigation();
   const { sessions, query } = useObdSessions(vehicleId);
   const [latestSession] = sessions;
   const latestFaultRead = sessions.find(({ hasReadFaultCodes }) => hasReadFaultCodes);
 
-  if (!latestSession && !query.isLoadingError) return null;
+  if (!latestSession && !query.isLoadingError) return emptyState;
   return (
     <>
       {showsFaultCodes && latestFaultRead && (

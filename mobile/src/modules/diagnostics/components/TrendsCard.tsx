@@ -5,34 +5,36 @@ import { useTranslation } from 'react-i18next';
 import {
   Card,
   CardHeader,
-  Chip,
-  ChipStrip,
+  SegmentedControl,
   Text,
   TrendChart,
   type IconName,
   type TrendPoint,
 } from '../../../components/ui';
 import type { Pid } from '../obd/pids';
-import { formatReadingNumber } from '../services/formatReading';
+import { formatAxisValue, formatReadingNumber } from '../services/formatReading';
 import { formatSessionDate } from '../services/formatSession';
 
 const MAX_POINT_COUNT = 30;
 
-interface Trend {
-  statistic: keyof ObdStatistics;
-  pid: Pid;
-  icon: IconName;
-}
+type Statistic = keyof ObdStatistics;
 
-const TRENDS: [Trend, ...Trend[]] = [
-  { statistic: 'restingVoltage', pid: GAUGE_PIDS.voltage, icon: 'battery-half-outline' },
-  { statistic: 'chargingVoltage', pid: GAUGE_PIDS.voltage, icon: 'battery-charging-outline' },
-  { statistic: 'maxCoolantTemperatureC', pid: GAUGE_PIDS.coolant, icon: 'thermometer-outline' },
-  { statistic: 'warmIdleRpm', pid: GAUGE_PIDS.rpm, icon: 'speedometer-outline' },
+const STATISTICS: Statistic[] = [
+  'restingVoltage',
+  'chargingVoltage',
+  'maxCoolantTemperatureC',
+  'warmIdleRpm',
 ];
 
+const TRENDS: Record<Statistic, { pid: Pid; icon: IconName }> = {
+  restingVoltage: { pid: GAUGE_PIDS.voltage, icon: 'battery-half-outline' },
+  chargingVoltage: { pid: GAUGE_PIDS.voltage, icon: 'battery-charging-outline' },
+  maxCoolantTemperatureC: { pid: GAUGE_PIDS.coolant, icon: 'thermometer-outline' },
+  warmIdleRpm: { pid: GAUGE_PIDS.rpm, icon: 'speedometer-outline' },
+};
+
 /** `sessions` are newest first, and the points oldest first. */
-function listPoints(sessions: ObdSessionSummary[], { statistic }: Trend): TrendPoint[] {
+function listPoints(sessions: ObdSessionSummary[], statistic: Statistic): TrendPoint[] {
   return sessions
     .flatMap((session) => {
       const value = session.statistics[statistic];
@@ -45,18 +47,18 @@ function listPoints(sessions: ObdSessionSummary[], { statistic }: Trend): TrendP
 
 export function TrendsCard({ sessions }: { sessions: ObdSessionSummary[] }) {
   const { t } = useTranslation('diagnostics', { keyPrefix: 'trends' });
-  const [selectedTrend, setSelectedTrend] = useState<Trend>();
-  const trend =
-    selectedTrend ?? TRENDS.find((candidate) => listPoints(sessions, candidate).length > 1) ?? TRENDS[0];
+  const [selectedStatistic, setSelectedStatistic] = useState<Statistic>();
+  const firstChartedStatistic = STATISTICS.find((candidate) => listPoints(sessions, candidate).length > 1);
+  const statistic = selectedStatistic ?? firstChartedStatistic ?? 'restingVoltage';
 
-  const title = t(`${trend.statistic}.title`);
-  const points = listPoints(sessions, trend);
-  const formatValue = (value: number) => formatReadingNumber(trend.pid, value);
-  const values = points.map(({ value }) => formatValue(value));
+  const { pid, icon } = TRENDS[statistic];
+  const title = t(`${statistic}.title`);
+  const points = listPoints(sessions, statistic);
+  const values = points.map(({ value }) => formatReadingNumber(pid, value));
 
   return (
     <Card>
-      <CardHeader icon={trend.icon} title={title} />
+      <CardHeader icon={icon} title={title} />
       {points.length > 1 ? (
         <TrendChart
           points={points}
@@ -66,25 +68,20 @@ export function TrendsCard({ sessions }: { sessions: ObdSessionSummary[] }) {
             firstValue: values[0],
             lastValue: values.at(-1),
           })}
-          formatValue={formatValue}
+          formatValue={formatAxisValue}
         />
       ) : (
         <Text color="textSecondary">{t('empty')}</Text>
       )}
       <Text variant="caption" color="textMuted">
-        {t(`${trend.statistic}.hint`)}
+        {t(`${statistic}.hint`)}
       </Text>
-      <ChipStrip>
-        {TRENDS.map((option) => (
-          <Chip
-            key={option.statistic}
-            role="radio"
-            label={t(`${option.statistic}.chip`)}
-            isSelected={option === trend}
-            onPress={() => setSelectedTrend(option)}
-          />
-        ))}
-      </ChipStrip>
+      <SegmentedControl
+        accessibilityLabel={t('selector')}
+        options={STATISTICS.map((value) => ({ value, label: t(`${value}.option`) }))}
+        value={statistic}
+        onChange={setSelectedStatistic}
+      />
     </Card>
   );
 }

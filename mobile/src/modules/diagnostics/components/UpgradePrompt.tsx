@@ -6,15 +6,20 @@ import { LockedFeature } from '../../billing/components/LockedFeature';
 import { ElectricVehicleNotice } from './ElectricVehicleNotice';
 
 export function UpgradePrompt({ vehicle }: { vehicle: Vehicle }) {
-  const { t } = useTranslation('diagnostics', { keyPrefix: 'locked' });
+  const { t } = useTranslation('diagnostics');
   return (
     <LockedFeature
       feature="diagnostics"
       icon="speedometer-outline"
-      title={t('title')}
-      benefits={[t('gauges'), t('faults'), t('trends')]}
+      title={t('locked.title')}
+      benefits={t('benefits.items', { returnObjects: true })}
     >
-      <Notice tone="info" icon="bluetooth" title={t('adapterTitle')} message={t('adapterMessage')} />
+      <Notice
+        tone="info"
+        icon="bluetooth"
+        title={t('locked.adapterTitle')}
+        message={t('locked.adapterMessage')}
+      />
       <ElectricVehicleNotice vehicle={vehicle} />
     </LockedFeature>
   );

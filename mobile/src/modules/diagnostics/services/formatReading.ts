@@ -55,3 +55,8 @@ export function toDisplayValue(pid: Pid, value: number): number {
 export function formatDisplayValue(pid: Pid, displayValue: number): string {
   return DISPLAY_UNITS[pid].hasDecimal ? displayValue.toFixed(1) : formatInteger(displayValue);
 }
+
+/** Keeps a gridline's decimals, because rounding gives two lines of a narrow range the same label. */
+export function formatAxisValue(value: number): string {
+  return Number.isInteger(value) ? formatInteger(value) : String(Number(value.toFixed(2)));
+}
