@@ -208,6 +208,15 @@ describe('fault codes', () => {
     expect(await screen.findByText('2,310 rpm')).toBeOnTheScreen();
   });
 
+  it('leads from a code to the garage search', async () => {
+    await renderConnected();
+
+    await pressButton(/^P0301/);
+    await pressButton('Find a garage');
+
+    expect(await screen.findByRole('heading', { name: 'Choose a garage' })).toBeOnTheScreen();
+  });
+
   it('passes a question about the code to the Ask tab', async () => {
     const AskTab = jest
       .spyOn(

@@ -19,6 +19,7 @@ import {
   Text,
   VStack,
 } from '../../../components/ui';
+import { useStartBooking } from '../../bookings/hooks/useStartBooking';
 import { URGENCY_APPEARANCES, type FaultCodeParams } from '../components/FaultCodeRow';
 import { isKnownPid, PID_DEFINITIONS } from '../obd/pids';
 import { formatReading } from '../services/formatReading';
@@ -49,15 +50,12 @@ export function FaultCodeScreen({ route }: StaticScreenProps<FaultCodeParams>) {
   const { vehicleId, code, statuses, freezeFrame } = route.params;
   const { t } = useTranslation('diagnostics');
   const navigation = useNavigation();
+  const startBooking = useStartBooking();
   const fault = describeFaultCode(code);
 
   function openAsk() {
     const question = t('faultCode.question', { code });
     navigation.navigate('VehicleDetail', { vehicleId, tab: 'ask', question }, { pop: true });
-  }
-
-  function openGarages() {
-    navigation.navigate('MainTabs', { screen: 'Services' }, { pop: true });
   }
 
   return (
@@ -99,7 +97,7 @@ export function FaultCodeScreen({ route }: StaticScreenProps<FaultCodeParams>) {
         {freezeFrame?.faultCode === code && <FreezeFrameCard freezeFrame={freezeFrame} />}
       </ScrollContent>
       <ActionBar>
-        <Button label={t('faultCode.findGarage')} onPress={openGarages} />
+        <Button label={t('faultCode.findGarage')} onPress={() => startBooking(vehicleId, 'diagnostics')} />
       </ActionBar>
     </Screen>
   );
