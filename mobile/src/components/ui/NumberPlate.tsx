@@ -32,7 +32,7 @@ export function NumberPlate({ registration }: { registration: string }) {
 
 interface PlateInputProps extends Pick<
   TextInputProps,
-  'autoFocus' | 'editable' | 'onSubmitEditing' | 'onBlur'
+  'autoFocus' | 'editable' | 'onSubmitEditing' | 'onBlur' | 'placeholder'
 > {
   accessibilityLabel: string;
   value: string;

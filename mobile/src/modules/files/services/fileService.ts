@@ -7,7 +7,7 @@ import type { Services } from '../../../services/services';
 import { useSessionStore } from '../../../store/sessionStore';
 import { getLocalPath, type FileReference } from './localFiles';
 
-const PRINTED_PHOTO_DIMENSION_PX = 1200;
+const PRINTED_PHOTO_DIMENSION_PX = 1024;
 
 /** The axios options of a request whose body is FormData. The platform adds the boundary. */
 export const MULTIPART_REQUEST = { headers: { 'Content-Type': 'multipart/form-data' }, timeout: 180_000 };
