@@ -20,19 +20,18 @@ function FindingTile({ finding: { tone, label, value } }: { finding: Finding }) 
   const { fontScale } = useWindowDimensions();
   const { foreground, fill } = toneColors[tone];
   return (
-    <HStack
+    <VStack
       accessible
-      gap="sm"
       style={[styles.finding, { minWidth: MIN_FINDING_WIDTH * fontScale, backgroundColor: colors[fill] }]}
     >
-      <Icon name={TONE_ICONS[tone]} color={foreground} />
-      <VStack flex={1}>
+      <HStack gap="xs">
+        <Icon name={TONE_ICONS[tone]} size={16} color={foreground} />
         <Text variant="caption">{label}</Text>
-        <Text variant="label" color={foreground}>
-          {value}
-        </Text>
-      </VStack>
-    </HStack>
+      </HStack>
+      <Text variant="label" color={foreground}>
+        {value}
+      </Text>
+    </VStack>
   );
 }
 
@@ -60,5 +59,11 @@ export function SummaryCard({ summary: { verdict, findings } }: { summary: Passp
 }
 
 const styles = StyleSheet.create({
-  finding: { flexGrow: 1, flexBasis: '40%', padding: spacing.sm, borderRadius: radii.control },
+  finding: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
 });
