@@ -35,17 +35,24 @@ describe('readStockFile', () => {
     [{ fuel: 'Petrol Plug-in Hybrid' }, { fuelType: 'hybrid' }],
     [{ gearbox: 'Semi-Auto' }, { gearbox: 'automatic' }],
     [{ 'MOT due': '1/2/2027' }, { motDue: '2027-02-01' }],
+    [{ 'MOT due': '1 Jun 2027' }, { motDue: '2027-06-01' }],
+    [{ 'MOT due': '46539' }, { motDue: '2027-06-01' }],
     [{ photos: 'a.jpg | b.jpg' }, { photoNames: ['a.jpg', 'b.jpg'] }],
   ])('reads %j', async ([cells, expectedFields]) => {
     expect((await readCells(cells)).vehicles).toMatchObject([expectedFields]);
   });
 
   it.for([
-    [{ price: 'POA' }, 'Row 2: price="POA": Expected pounds, such as 7995 or £7,995'],
+    [{ price: 'POA' }, 'Row 2: price="POA": Expected a price in pounds, such as £7,995'],
+    [{ make: '' }, 'Row 2: make is empty'],
     [{ mileage: '45.000' }, 'Row 2: mileage="45.000": Expected a whole number, such as 45200'],
     [{ mileage: '45000 km' }, 'Row 2: mileage="45000 km": Expected a whole number, such as 45200'],
   ])('reports %j with its row and column', async ([cells, expectedProblem]) => {
     expect(await readCells(cells)).toMatchObject({ vehicles: [], problems: [expectedProblem] });
+  });
+
+  it('refuses a file with a month-first date', async () => {
+    await expect(readCells({ 'MOT due': '11/23/2027' })).rejects.toThrow('is month first');
   });
 });
 

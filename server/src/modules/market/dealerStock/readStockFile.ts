@@ -1,6 +1,7 @@
 import { normalizeRegistration } from '@tickover/contracts/vehicles';
 
 import { readCsvRows } from '../../../utils/readCsvRows';
+import { parseDate } from '../../imports/cells/parseDate';
 import { STOCK_FORMAT, stockRowSchema, type StockVehicle } from './stockRow';
 
 const MAX_ROW_COUNT = 20_000;
@@ -13,6 +14,13 @@ export interface Stock {
   problems: string[];
 }
 
+/** One month-first date means that the file's other dates, such as 03/04/2027, would be misread. */
+function assertDayFirst(text: string, rowNumber: number): void {
+  if (parseDate(text, 'dayFirst') === null && parseDate(text, 'monthFirst') !== null) {
+    throw new Error(`Row ${rowNumber}: motDue="${text}" is month first; write every date as DD/MM/YYYY`);
+  }
+}
+
 export async function readStockFile(path: string): Promise<Stock> {
   const stock: Stock = { vehicles: [], skippedRegistrations: [], problems: [] };
   const rowNumberByRegistration = new Map<string, number>();
@@ -22,12 +30,14 @@ export async function readStockFile(path: string): Promise<Stock> {
     if (stock.vehicles.length + stock.problems.length >= MAX_ROW_COUNT) {
       throw new Error(`The stock file has too many rows: maxRowCount=${MAX_ROW_COUNT}`);
     }
+    assertDayFirst(values.motDue ?? '', rowNumber);
 
     const { data: vehicle, error } = stockRowSchema.safeParse(values);
     if (error) {
       const reasons = error.issues.map((issue) => {
         const column = String(issue.path[0]);
-        return `${column}=${JSON.stringify(values[column])}: ${issue.message}`;
+        const text = values[column];
+        return text ? `${column}=${JSON.stringify(text)}: ${issue.message}` : `${column} is empty`;
       });
       reportRow(rowNumber, reasons.join('; '));
       stock.skippedRegistrations.push(normalizeRegistration(values.registration ?? ''));

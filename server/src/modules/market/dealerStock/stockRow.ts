@@ -1,12 +1,4 @@
-import {
-  createTextSchema,
-  isoDateSchema,
-  mileageSchema,
-  notesSchema,
-  parsePoundsToPence,
-  parseUkDate,
-  parseUkNumber,
-} from '@tickover/contracts/common';
+import { createTextSchema, mileageSchema, notesSchema } from '@tickover/contracts/common';
 import { listingPriceSchema, saleListingRequestSchema, type Gearbox } from '@tickover/contracts/market';
 import {
   editableVehicleSchema,
@@ -15,6 +7,9 @@ import {
   type FuelType,
 } from '@tickover/contracts/vehicles';
 import { z } from 'zod';
+
+import { parseDate } from '../../imports/cells/parseDate';
+import { isAmbiguousNumber, parseNumber } from '../../imports/cells/parseNumber';
 
 export const STOCK_FORMAT = {
   requiredColumns: ['registration', 'make', 'model', 'year', 'mileage', 'price', 'fuel', 'gearbox'],
@@ -41,8 +36,18 @@ const BODY_PATTERNS: [BodyStyle, RegExp][] = [
   ['van', /\bvan\b/i],
 ];
 
-/** `45.000` is 45 in the UK and 45,000 in much of Europe. */
-const AMBIGUOUS_NUMBER_PATTERN = /^\D*\d{1,3}\.\d{3}\D*$/;
+function parseQuantity(text: string, units: string[]): number | null {
+  // `45.000` is 45 in the UK and 45,000 in much of Europe.
+  if (text.includes('.') && isAmbiguousNumber(text)) return null;
+
+  const quantity = parseNumber(text, 'point');
+  return quantity && ['', ...units].includes(quantity.unit) ? quantity.value : null;
+}
+
+function parsePrice(text: string): number | null {
+  const pounds = parseQuantity(text, ['£', 'gbp']);
+  return pounds === null ? null : (listingPriceSchema.safeParse(Math.round(pounds * 100)).data ?? null);
+}
 
 function findChoice<Choice>(patterns: [Choice, RegExp][], text: string): Choice | null {
   return patterns.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
@@ -50,7 +55,7 @@ function findChoice<Choice>(patterns: [Choice, RegExp][], text: string): Choice 
 
 function createCellSchema<Value>(parseText: (text: string) => Value | null, expectation: string) {
   return z.string().transform((text, context) => {
-    const value = AMBIGUOUS_NUMBER_PATTERN.test(text) ? null : parseText(text.replace(/\s+/g, ' '));
+    const value = parseText(text);
     if (value !== null) return value;
 
     context.issues.push({ code: 'custom', input: text, message: `Expected ${expectation}` });
@@ -63,20 +68,23 @@ function allowEmpty<Value>(schema: z.ZodType<Value, string>) {
 }
 
 const integerCell = createCellSchema(
-  (text) => parseUkNumber(text.replace(/(miles|mi|cc)$/i, '')),
+  (text) => parseQuantity(text, ['miles', 'mi', 'cc']),
   'a whole number, such as 45200',
 );
 
 export const stockRowSchema = z
   .object({
-    registration: registrationSchema,
+    registration: createCellSchema(
+      (text) => registrationSchema.safeParse(text).data ?? null,
+      '2 to 8 letters or digits',
+    ),
     make: editableVehicleSchema.shape.make,
     model: editableVehicleSchema.shape.model,
     variant: saleListingRequestSchema.shape.variant,
     colour: createTextSchema(30),
     year: integerCell.pipe(z.int().min(1900).max(2099)),
     mileage: integerCell.pipe(mileageSchema),
-    price: createCellSchema(parsePoundsToPence, 'pounds, such as 7995 or £7,995').pipe(listingPriceSchema),
+    price: createCellSchema(parsePrice, 'a price in pounds, such as £7,995'),
     fuel: createCellSchema(
       (text) => findChoice(FUEL_PATTERNS, text),
       'petrol, diesel, hybrid, electric or other',
@@ -84,12 +92,7 @@ export const stockRowSchema = z
     gearbox: createCellSchema((text) => findChoice(GEARBOX_PATTERNS, text), 'manual or automatic'),
     body: z.string().transform((text) => findChoice(BODY_PATTERNS, text)),
     engineCc: allowEmpty(integerCell.pipe(z.int().min(0).max(20_000))),
-    motDue: allowEmpty(
-      createCellSchema(
-        (text) => isoDateSchema.safeParse(text).data ?? parseUkDate(text),
-        'a date, such as 28/01/2027',
-      ),
-    ),
+    motDue: allowEmpty(createCellSchema((text) => parseDate(text, 'dayFirst'), 'a date, such as 28/01/2027')),
     description: notesSchema,
     photos: z.string(),
   })
