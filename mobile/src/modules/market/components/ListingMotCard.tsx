@@ -1,0 +1,50 @@
+import { formatDate, formatMiles } from '@tickover/contracts/common';
+import { findHigherMotReading, type ListingDetail } from '@tickover/contracts/market';
+import { useTranslation } from 'react-i18next';
+
+import { Card, CardHeader, DividedList, Notice, Row } from '../../../components/ui';
+import { useToday } from '../../../hooks/useNow';
+import { MotTestRow } from '../../vehicles/components/MotTestRow';
+
+function MotDueRow({ listing: { motDue, motTests } }: { listing: ListingDetail }) {
+  const { t } = useTranslation('market', { keyPrefix: 'listing' });
+  const today = useToday();
+  const subtitle = motTests.length === 0 ? t('motAskSeller') : undefined;
+  if (motDue === null)
+    return <Row icon="help-outline" tone="neutral" title={t('motUnknown')} subtitle={subtitle} />;
+
+  const isExpired = motDue < today;
+  return (
+    <Row
+      icon="calendar-outline"
+      tone={isExpired ? 'error' : 'info'}
+      title={t(isExpired ? 'motOverdue' : 'motValid', { date: formatDate(motDue) })}
+      subtitle={subtitle}
+    />
+  );
+}
+
+export function ListingMotCard({ listing }: { listing: ListingDetail }) {
+  const { t } = useTranslation('market', { keyPrefix: 'listing' });
+  const higherReading = findHigherMotReading(listing.mileage, listing.motTests);
+  return (
+    <Card>
+      <CardHeader icon="document-text-outline" title={t('mot')} />
+      {higherReading && (
+        <Notice
+          tone="warning"
+          message={t('mileageBelowMot', {
+            miles: formatMiles(higherReading.mileage),
+            date: formatDate(higherReading.date),
+          })}
+        />
+      )}
+      <DividedList>
+        <MotDueRow listing={listing} />
+        {listing.motTests.map((motTest) => (
+          <MotTestRow key={motTest.id} motTest={motTest} />
+        ))}
+      </DividedList>
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ListingCriteria, ListingSort } from '@tickover/contracts/market';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
+
+import { Notice, QueryState, ScrollContent } from '../../../components/ui';
+import { spacing } from '../../../constants/theme';
+import { useColors } from '../../../hooks/useColors';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import { useListingSearch } from '../hooks/useListings';
+import { ListingCard } from './ListingCard';
+import { OfflineListHeader } from './OfflineListHeader';
+
+interface SearchResultsProps {
+  criteria: ListingCriteria;
+  sort: ListingSort;
+  emptyState: ReactNode;
+}
+
+export function SearchResults({ criteria, sort, emptyState }: SearchResultsProps) {
+  const { t } = useTranslation(['market', 'common']);
+  const colors = useColors();
+  const searchQuery = useListingSearch(criteria, sort);
+  const refreshProps = usePullToRefresh(searchQuery.refetch);
+  const { data: listings, hasNextPage, isFetchingNextPage, isFetchNextPageError } = searchQuery;
+
+  if (!listings?.length) {
+    return (
+      <ScrollContent onRefresh={searchQuery.refetch}>
+        {listings ? emptyState : <QueryState query={searchQuery} layout="cards" />}
+      </ScrollContent>
+    );
+  }
+
+  function loadNextPage() {
+    if (hasNextPage && !isFetchingNextPage) void searchQuery.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      // A new search starts at the top, even when its results are cached.
+      key={JSON.stringify([criteria, sort])}
+      data={listings}
+      keyExtractor={(listing) => listing.id}
+      renderItem={({ item }) => <ListingCard listing={item} />}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={2}
+      ListHeaderComponent={<OfflineListHeader error={searchQuery.error} />}
+      ListFooterComponent={
+        <>
+          {isFetchingNextPage && (
+            <ActivityIndicator aria-label={t('browse.loadingMore')} color={colors.primary} />
+          )}
+          {isFetchNextPageError && !isFetchingNextPage && (
+            <Notice
+              tone="error"
+              message={t('browse.loadMoreFailed')}
+              action={{ label: t('common:actions.retry'), onPress: loadNextPage }}
+            />
+          )}
+        </>
+      }
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<RefreshControl {...refreshProps} />}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { padding: spacing.lg } });
