@@ -51,12 +51,12 @@ function drawBuilding(height: number, index: number): string {
 }
 
 function drawShowroom(appearance: Appearance): string {
-  return `${drawBand(0, 320, '#B9D8F7', '#F1F7FD')}
-    ${drawCloud(70, 140, 0.9)}${drawCloud(540, 120, 0.7)}
+  return `${drawBand(0, 320, '#9CC7F2', '#F1F7FD')}
+    ${drawCloud(36, 160, 0.9)}${drawCloud(460, 140, 0.7)}
     <path d="M0 280Q120 230 260 270T520 255T720 265V320H0Z" fill="#C3DCCB"/>
     <path d="M4 0V320M146 0V320M288 0V320M432 0V320M574 0V320M716 0V320M0 316H720" stroke="#F8FAFC" stroke-width="9"/>
-    <rect width="720" height="72" fill="#E6EBF3"/><rect y="68" width="720" height="6" fill="#1E3A8A"/>
-    <path d="M70 52h100M310 52h100M550 52h100" stroke="#FFF" stroke-width="7" stroke-linecap="round"/>
+    <rect width="720" height="84" fill="#33415C"/><rect y="80" width="720" height="6" fill="#1E293B"/>
+    <path d="M70 62h100M310 62h100M550 62h100" stroke="#FFF" stroke-width="7" stroke-linecap="round"/>
     ${drawBand(320, 480, '#C9D2E0', '#F1F4F9')}
     <ellipse cx="360" cy="394" rx="338" ry="46" fill="#B3BFD2"/>
     <ellipse cx="360" cy="388" rx="338" ry="44" fill="#F8FAFC"/>

@@ -35,6 +35,8 @@ export function useListingSearch(criteria: ListingCriteria, sort: ListingSort) {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
+    // A refetch requests every loaded page in turn, and can move the cards under the reader.
+    refetchOnWindowFocus: false,
   });
 }
 
