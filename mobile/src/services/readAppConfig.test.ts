@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
-import { readAppConfig } from './readAppConfig';
+import { hasGoogleMapsKey, readAppConfig } from './readAppConfig';
 
 jest.mock('expo-constants', () => ({ expoConfig: null }));
 
@@ -26,4 +27,10 @@ it.each([
   Constants.expoConfig = { version: '1.2.0', extra: { ...EXTRA, [extraKey]: value } };
 
   expect(readAppConfig).toThrow(`${variableName} is missing or invalid`);
+});
+
+it('has a Google Maps key only on the platform that was given one', () => {
+  Constants.expoConfig = { extra: { hasIosMapsKey: true, hasAndroidMapsKey: false } };
+
+  expect(hasGoogleMapsKey()).toBe(Platform.OS === 'ios');
 });

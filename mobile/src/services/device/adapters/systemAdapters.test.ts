@@ -1,0 +1,106 @@
+import { setStringAsync } from 'expo-clipboard';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import * as Location from 'expo-location';
+import { isAvailableAsync, sendSMSAsync } from 'expo-sms';
+
+import { createDeviceClipboard } from './deviceClipboard';
+import { createDeviceIdGenerator } from './deviceIdGenerator';
+import { createDeviceLocator } from './deviceLocator';
+import { createDeviceSmsComposer } from './deviceSmsComposer';
+import { createDeviceWakeLock } from './deviceWakeLock';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'native-uuid' }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  getCurrentPositionAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-sms', () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
+
+describe('Locator', () => {
+  beforeEach(() => {
+    Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  });
+
+  it('returns the position with its accuracy', async () => {
+    Location.getCurrentPositionAsync.mockResolvedValue({
+      coords: { latitude: 51.4, longitude: -0.9, accuracy: 8 },
+    });
+
+    expect(await createDeviceLocator().getPosition(5_000)).toEqual({
+      status: 'found',
+      position: { lat: 51.4, lng: -0.9, accuracyMetres: 8 },
+    });
+  });
+
+  it('reports a denied permission', async () => {
+    Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+
+    expect(await createDeviceLocator().getPosition(5_000)).toEqual({ status: 'denied' });
+  });
+
+  it('reports a timeout after timeoutMs', async () => {
+    Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+
+    const result = createDeviceLocator().getPosition(5_000);
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(await result).toEqual({ status: 'timeout' });
+  });
+
+  it('reports switched-off location services as unavailable', async () => {
+    Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
+
+    expect(await createDeviceLocator().getPosition(5_000)).toEqual({ status: 'unavailable' });
+  });
+});
+
+describe('SmsComposer', () => {
+  const composeMessage = () => createDeviceSmsComposer().composeMessage(['07700900123'], 'I am safe');
+
+  it.each(['sent', 'cancelled', 'unknown'])('returns the result %s', async (result) => {
+    isAvailableAsync.mockResolvedValue(true);
+    sendSMSAsync.mockResolvedValue({ result });
+
+    expect(await composeMessage()).toBe(result);
+  });
+
+  it('reports a device that cannot send messages', async () => {
+    isAvailableAsync.mockResolvedValue(false);
+
+    expect(await composeMessage()).toBe('unavailable');
+  });
+
+  it('reports a composer that fails to open', async () => {
+    isAvailableAsync.mockResolvedValue(true);
+    sendSMSAsync.mockRejectedValue(new Error('No messaging application available'));
+
+    expect(await composeMessage()).toBe('unavailable');
+  });
+});
+
+it('releases one wake lock without releasing another', () => {
+  const wakeLock = createDeviceWakeLock();
+  const releaseFirstLock = wakeLock.acquireLock();
+  wakeLock.acquireLock();
+
+  releaseFirstLock();
+
+  expect(activateKeepAwakeAsync.mock.calls).toEqual([['wakeLock-1'], ['wakeLock-2']]);
+  expect(deactivateKeepAwake.mock.calls).toEqual([['wakeLock-1']]);
+});
+
+it('copies text to the clipboard', async () => {
+  await createDeviceClipboard().copyText('https://tickover.example/p/1');
+
+  expect(setStringAsync).toHaveBeenCalledWith('https://tickover.example/p/1');
+});
+
+it("generates IDs with the system's random source", () => {
+  expect(createDeviceIdGenerator().generateId()).toBe('native-uuid');
+});
