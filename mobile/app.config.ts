@@ -77,6 +77,8 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
         backgroundImage: getAssetPath('adaptive-icon-background.png'),
         monochromeImage: getAssetPath('adaptive-icon-monochrome.png'),
       },
+      // The Play Billing Library adds it during the Gradle build; listing it makes it visible to a prebuild.
+      permissions: ['com.android.vending.BILLING'],
       // Declared by Expo's template or a library, and unused by the app.
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',

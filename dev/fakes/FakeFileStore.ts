@@ -1,6 +1,6 @@
 import type { DeviceFile, FileStore } from '@tickover/mobile/src/services/device/fileStore';
 
-import { encodeDataUri, getBase64Content } from './dataUri';
+import { encodeDataUri } from './dataUri';
 
 export class FakeFileStore implements FileStore {
   readonly downloads: { url: string; headers: Record<string, string> }[] = [];
@@ -22,18 +22,10 @@ export class FakeFileStore implements FileStore {
     this.files[path] = sourceUri;
   }
 
-  async readBase64(path: string): Promise<string> {
-    return getBase64Content(this.getUri(path));
-  }
-
-  async writeText(path: string, text: string): Promise<void> {
-    this.files[path] = encodeDataUri(text, 'text/plain');
-  }
-
   async downloadFile(url: string, path: string, headers: Record<string, string>): Promise<void> {
     if (!this.canDownload) throw new Error(`Download failed: url=${url}`);
     this.downloads.push({ url, headers });
-    await this.writeText(path, url);
+    this.files[path] = encodeDataUri(url, 'text/plain');
   }
 
   deleteFile(path: string): void {

@@ -15,6 +15,7 @@ export const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.RECEIVE_BOOT_COMPLETED', // Rescheduling reminders after a restart
   'android.permission.VIBRATE', // Haptics
   'android.permission.WRITE_EXTERNAL_STORAGE', // The system camera, up to Android 9
+  'com.android.vending.BILLING', // Checks and subscriptions
 ];
 
 export const EXPECTED_IOS_USAGE_DESCRIPTIONS = [

@@ -98,7 +98,8 @@ export const importPreviewSchema = z.object({
   newCount: z.int(),
   totalGbpPence: z.int(),
   dateRange: z.object({ from: isoDateSchema, to: isoDateSchema }).nullable(),
-  sampleRecords: z.array(vehicleRecordSchema.omit({ id: true, vehicleId: true })),
+  /** The newest few. Their IDs are not kept. */
+  sampleRecords: z.array(vehicleRecordSchema),
   /** Rows that the vehicle already has. */
   duplicateCount: z.int(),
   /** One for each row that is skipped. */
@@ -112,7 +113,7 @@ export type ImportResult = z.infer<typeof importResultSchema>;
 
 export type ImportErrorCode =
   | 'import_not_csv' // 415
-  | 'import_malformed' // 422: a quoted cell is never closed
+  | 'import_malformed' // 422: a quoted cell is never closed, or a row is over 100 kB
   | 'import_no_records' // 422
   | 'import_too_many_rows' // 413
   | 'import_ambiguous'; // 422: a question needs an answer

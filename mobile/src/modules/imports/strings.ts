@@ -86,7 +86,7 @@ export const importStrings = {
       extraCells: '“{{value}}” has no heading above it. Look for a stray comma.',
     } satisfies Record<ImportProblem['reason'], string>,
   },
-  samples: { section: 'How they will look', litres: '{{quantity}} litres', kwh: '{{quantity}} kWh' },
+  samples: { section: 'How they will look' },
   columns: {
     section: 'Columns',
     unnamed: 'Column {{position}}',
@@ -124,8 +124,7 @@ export const importStrings = {
   },
   errors: {
     import_not_csv: "That isn't a CSV file. In your spreadsheet app, choose Save As or Export, then CSV.",
-    import_malformed:
-      'That file is damaged: it has a quotation mark that never closes. Save it as CSV again.',
+    import_malformed: 'That file looks damaged: one of its cells never ends. Save it as CSV again.',
     import_no_records: "We couldn't find any dated rows in that file. Check that it's the right one.",
     import_too_many_rows: 'That file has over 20,000 rows. Split it into smaller files and import each one.',
     import_ambiguous: 'Answer the questions about this file first.',

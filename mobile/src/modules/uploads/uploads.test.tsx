@@ -112,7 +112,8 @@ describe('after a rejected token', () => {
 });
 
 it("deletes the phone's files when the user signs out despite a waiting upload", async () => {
-  const { services } = await renderWithUpload();
+  const { api, services } = await renderWithUpload();
+  api.respond('DELETE /v1/auth/tokens/current');
   await services.fileStore.importFile('data:,photo', 'account/1.jpg');
 
   await pressButton(/^Settings/);

@@ -11,8 +11,6 @@ export interface FileStore {
   hasFile(path: string): boolean;
   /** Moves a picker's or camera's temporary file to `path`. */
   importFile(sourceUri: string, path: string): Promise<void>;
-  readBase64(path: string): Promise<string>;
-  writeText(path: string, text: string): Promise<void>;
   /** Rejects on a status other than 2xx, and leaves no partial file. */
   downloadFile(url: string, path: string, headers: Record<string, string>): Promise<void>;
   /** Does nothing when the file does not exist. */

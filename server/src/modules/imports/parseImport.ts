@@ -73,13 +73,13 @@ export function parseImport(content: Buffer, options: ImportOptions, facts: Vehi
   const fields = proposedFields.map((field) => (field === 'cost' ? settings.priceField : field));
   const table = { ...unmappedTable, fields };
   const context = buildRecordContext(table, settings, facts);
+  const selectedVehicleName = normalizeVehicleName(settings.vehicleName);
 
   const records: RecordFields[] = [];
   const problems: ImportProblem[] = [];
   for (const row of table.rows) {
     const vehicleName = row.cells[fields.indexOf('vehicleName')];
-    if (vehicleName && normalizeVehicleName(vehicleName) !== normalizeVehicleName(settings.vehicleName))
-      continue;
+    if (vehicleName && normalizeVehicleName(vehicleName) !== selectedVehicleName) continue;
 
     const reader = new RowReader(row, fields);
     const record = readRecord(reader, context);

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { ImportOptions, ImportPreview, ImportResult } from '@tickover/contracts/imports';
 
 import type { ServerContext } from '../../context';
@@ -39,7 +41,10 @@ export async function previewImport(context: ServerContext, request: ImportReque
     duplicateCount: records.length - newRecords.length,
     totalGbpPence: newRecords.reduce((total, { costGbpPence }) => total + (costGbpPence ?? 0), 0),
     dateRange: oldest && newest ? { from: oldest.date, to: newest.date } : null,
-    sampleRecords: newRecords.slice(-SAMPLE_RECORD_COUNT).reverse(),
+    sampleRecords: newRecords
+      .slice(-SAMPLE_RECORD_COUNT)
+      .reverse()
+      .map((record) => ({ ...record, id: randomUUID(), vehicleId: request.vehicleId })),
   };
 }
 

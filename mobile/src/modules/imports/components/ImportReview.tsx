@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ImportOptions } from '@tickover/contracts/imports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,6 +40,10 @@ export function ImportReview({ vehicleId, document, onChooseFile }: ImportReview
   const { data: preview, error } = previewQuery;
   const chooseFileAction = { label: t('chooseAnotherFile'), onPress: onChooseFile };
 
+  function returnToRecords() {
+    navigation.dispatch(StackActions.popTo('VehicleDetail', { vehicleId }, { merge: true }));
+  }
+
   if (importRecords.isSuccess) {
     return (
       <ScrollContent>
@@ -48,7 +52,7 @@ export function ImportReview({ vehicleId, document, onChooseFile }: ImportReview
           tone="success"
           title={t('done.title', getCountOptions(importRecords.data.importedCount))}
           message={t('done.message')}
-          action={{ label: t('done.action'), onPress: () => navigation.goBack() }}
+          action={{ label: t('done.action'), onPress: returnToRecords }}
         />
       </ScrollContent>
     );

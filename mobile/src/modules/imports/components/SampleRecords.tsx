@@ -1,9 +1,9 @@
 import { formatDate, formatMiles, formatPounds } from '@tickover/contracts/common';
 import type { ImportPreview } from '@tickover/contracts/imports';
-import { CATEGORY_LABELS } from '@tickover/contracts/records';
 import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, SectionLabel, Text } from '../../../components/ui';
+import { CATEGORY_APPEARANCES, getRecordTitle } from '../../records/services/describeRecord';
 
 export function SampleRecords({ records }: { records: ImportPreview['sampleRecords'] }) {
   const { t } = useTranslation('imports', { keyPrefix: 'samples' });
@@ -12,15 +12,20 @@ export function SampleRecords({ records }: { records: ImportPreview['sampleRecor
     <>
       <SectionLabel>{t('section')}</SectionLabel>
       <RowGroup>
-        {records.map((record, index) => (
+        {records.map((record) => (
           <Row
-            key={index}
-            title={CATEGORY_LABELS[record.category]}
+            key={record.id}
+            {...CATEGORY_APPEARANCES[record.category]}
+            title={getRecordTitle(record)}
             subtitle={[formatDate(record.date), record.mileage && formatMiles(record.mileage)]
               .filter(Boolean)
               .join(' · ')}
             trailing={
-              record.costGbpPence !== null && <Text variant="value">{formatPounds(record.costGbpPence)}</Text>
+              record.costGbpPence !== null && (
+                <Text variant="value" color="heading">
+                  {formatPounds(record.costGbpPence)}
+                </Text>
+              )
             }
           />
         ))}

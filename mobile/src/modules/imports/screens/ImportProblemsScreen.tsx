@@ -4,25 +4,28 @@ import type { ImportProblem } from '@tickover/contracts/imports';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Header, Notice, Screen, useContentPadding } from '../../../components/ui';
+import { Header, Notice, Screen, useContentPadding } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
+import { CardSegment } from '../../records/components/CardSegment';
 import { ProblemRow } from '../components/ProblemList';
 
 export function ImportProblemsScreen({ route }: StaticScreenProps<{ problems: ImportProblem[] }>) {
   const { t } = useTranslation('imports', { keyPrefix: 'problems' });
+  const { problems } = route.params;
   const contentPadding = useContentPadding();
   return (
     <Screen>
       <Header title={t('screenTitle')} />
       <FlashList
-        data={route.params.problems}
+        data={problems}
         keyExtractor={({ rowNumber }) => String(rowNumber)}
         contentContainerStyle={contentPadding}
         ListHeaderComponent={<Notice tone="info" message={t('advice')} />}
-        renderItem={({ item }) => (
-          <Card style={styles.problem}>
+        ListHeaderComponentStyle={styles.header}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === problems.length - 1}>
             <ProblemRow problem={item} />
-          </Card>
+          </CardSegment>
         )}
       />
     </Screen>
@@ -30,5 +33,5 @@ export function ImportProblemsScreen({ route }: StaticScreenProps<{ problems: Im
 }
 
 const styles = StyleSheet.create({
-  problem: { marginTop: spacing.sm, paddingVertical: 0 },
+  header: { paddingBottom: spacing.md },
 });

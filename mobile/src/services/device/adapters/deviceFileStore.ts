@@ -13,14 +13,10 @@ function getFile(path: string): File {
   return new File(Paths.document, path);
 }
 
-function prepareDestination(path: string): File {
-  const file = getFile(path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  return file;
-}
-
 async function importFile(sourceUri: string, path: string): Promise<void> {
-  await new File(sourceUri).move(prepareDestination(path), { overwrite: true });
+  const destination = getFile(path);
+  destination.parentDirectory.create({ intermediates: true, idempotent: true });
+  await new File(sourceUri).move(destination, { overwrite: true });
 }
 
 /** Downloads into the cache first, because Android leaves a partial file when a download fails. */
@@ -45,8 +41,6 @@ export function createDeviceFileStore(): FileStore {
     getUri: (path) => getFile(path).uri,
     hasFile: (path) => getFile(path).exists,
     importFile,
-    readBase64: (path) => getFile(path).base64(),
-    writeText: async (path, text) => prepareDestination(path).write(text),
     downloadFile,
     deleteFile: (path) => deleteEntry(getFile(path)),
     deleteDirectory: (path) => deleteEntry(new Directory(Paths.document, path)),

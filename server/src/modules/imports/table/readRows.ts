@@ -14,6 +14,7 @@ export const LEADING_ROW_COUNT = 30;
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
 const MAX_COLUMNS = 100;
+const MAX_ROW_BYTES = 100_000;
 /** Bounds the parsing work while allowing an empty row between every two rows. */
 const MAX_PARSED_ROWS = 2 * MAX_IMPORT_ROWS + 1_000;
 const BINARY_PATTERN = /^%PDF-|\0/;
@@ -46,6 +47,7 @@ function parseCells(text: string, delimiter: string, options: Options): string[]
     relax_column_count: true,
     relax_quotes: true,
     ignore_last_delimiters: MAX_COLUMNS,
+    max_record_size: MAX_ROW_BYTES,
     ...options,
   });
   return rows.map((cells) => cells.map((cell) => cell.trim()));
