@@ -1,7 +1,7 @@
 import { CHECK_CODES, PURCHASE_CODES, STORES } from '@tickover/contracts/billing';
 import { FETCH_STATES, PURCHASE_STATES, type CheckData } from '@tickover/contracts/checks';
 import { isNotNull, sql } from 'drizzle-orm';
-import { index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, json, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../../database/columns';
 import { vehicles } from '../vehicles/tables';
@@ -59,7 +59,8 @@ export const checkFetches = pgTable(
     state: text({ enum: FETCH_STATES }).notNull(),
     failureCount: integer().notNull().default(0),
     nextAttemptAt: instant().notNull(),
-    resultJson: jsonb().$type<CheckData>(),
+    /** Not `jsonb`, which refuses some valid JSON, such as a lone surrogate in the provider's text. */
+    resultJson: json().$type<CheckData>(),
     fetchedAt: instant(),
   },
   (table) => [
