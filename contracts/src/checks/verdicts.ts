@@ -171,13 +171,11 @@ function getSpecVerdict(result: CheckResult<'spec'>): Verdict {
     return buildMissingVerdict('The manufacturer holds no technical details for this car.');
   }
 
-  const headline = result.trim ?? 'Trim not recorded';
-  const detail = 'This is the car as it left the factory.';
-  if (missingCount === 0) return { tone: 'info', headline, detail };
+  const gapSentence = missingCount > 0 ? ` The record lacks ${formatCount(missingCount, 'detail')}.` : '';
   return {
-    tone: 'neutral',
-    headline,
-    detail: `${detail} The record lacks ${formatCount(missingCount, 'detail')}.`,
+    tone: result.trim === null ? 'neutral' : 'info',
+    headline: result.trim ?? 'Trim not recorded',
+    detail: `This is the car as it left the factory.${gapSentence}`,
   };
 }
 

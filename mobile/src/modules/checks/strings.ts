@@ -32,11 +32,11 @@ export const checkStrings = {
     },
     valuation: {
       hint: 'Private, trade and dealer prices',
-      pitch: "Find out what it's worth today",
+      pitch: "Find out what it's worth",
       includes: [
         'Trade-in, private sale and dealer prices',
         'How its price has moved in a year',
-        'How many are for sale, and how fast they sell',
+        'How fast similar cars are selling',
       ],
     },
     runningCost: {
@@ -86,7 +86,7 @@ export const checkStrings = {
     },
     get: 'Get Passport',
     open: 'Open Passport',
-    offerTitle: 'Give buyers the whole story',
+    offerTitle: 'Sell with the full story',
     checksTitle: '{{count}} checks, fetched afresh',
     ownedHint: 'Fetched {{date}}. It will be fetched again.',
     extrasTitle: 'Also included',
@@ -107,7 +107,7 @@ export const checkStrings = {
   },
   failed: {
     badge: 'Failed',
-    retryHint: 'Try again free',
+    retryHint: 'You can try again free',
     refundHint: 'Your refund is on its way',
     title: "{{names}} didn't arrive",
     retryMessage: 'Trying again is free.',

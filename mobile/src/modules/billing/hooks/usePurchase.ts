@@ -13,6 +13,7 @@ import { restorePurchases, type PurchaseStatus } from '../services/purchaseFlows
 import { STORE_LINKS } from '../storeLinks';
 
 export const purchaseMutationKey = ['purchase'];
+export const purchaseRecoveryKey = ['purchaseRecovery'];
 
 const NOTICE_TONES = {
   offline: 'warning',
@@ -76,6 +77,9 @@ export function usePurchase(
     mutationKey: purchaseMutationKey,
     mutationFn: async () => (onlineManager.isOnline() ? runFlow(context) : 'offline'),
     onSuccess: (finalStatus) => {
+      if (finalStatus === 'undelivered') {
+        void context.queryClient.invalidateQueries({ queryKey: purchaseRecoveryKey });
+      }
       if (finalStatus !== 'purchased') return;
       haptics.playSuccess();
       onPurchased?.();

@@ -7,7 +7,7 @@ import type { StorePurchase } from '../../../services/device/billing';
 import { hasErrorCode } from '../../../services/http/ApiError';
 import { TRANSIENT_QUERY } from '../../../services/http/queryCache';
 import { deliverReceipt } from '../services/deliverReceipt';
-import { purchaseMutationKey, usePurchaseContext } from './usePurchase';
+import { purchaseMutationKey, purchaseRecoveryKey, usePurchaseContext } from './usePurchase';
 import { useSubscription } from './useSubscription';
 
 const RETRY_INTERVAL_MS = 30_000;
@@ -33,7 +33,7 @@ export function usePurchaseRecovery(): void {
 
   useQuery({
     ...TRANSIENT_QUERY,
-    queryKey: ['purchaseRecovery'],
+    queryKey: purchaseRecoveryKey,
     queryFn: async () => Promise.all((await context.billing.getCurrentEntitlements()).map(recoverPurchase)),
     enabled: !isPurchasing,
     staleTime: 0,

@@ -55,6 +55,8 @@ export async function purchasePlan(context: PurchaseContext, plan: PaidPlan): Pr
   if (currentPurchase) await deliverReceipt(context, currentPurchase);
 
   const { userId, plan: currentPlan, renewalPlan } = await fetchSubscription(context.api);
+  if (currentPurchase && currentPlan === plan) return 'purchased';
+
   const isAlreadyPaidFor = renewalPlan !== null || comparePlans(plan, currentPlan) <= 0;
   if (!currentPurchase && isAlreadyPaidFor) return 'heldElsewhere';
 

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { CheckCode } from '@tickover/contracts/billing';
-import { CHECK_NAMES, findLatestFetch, findOwnedCheck } from '@tickover/contracts/checks';
+import { CHECK_NAMES, findLatestFetch, findOwnedCheck, type VehicleChecks } from '@tickover/contracts/checks';
 import type { Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
 
@@ -24,28 +25,24 @@ import { useCheckPurchase } from '../hooks/useCheckPurchase';
 import { useStoreChecks } from '../hooks/useVehicleChecks';
 import { canBuyCheck, getCheckProgress, isBeingFetched } from '../services/checkProgress';
 
-function CheckContent({ vehicle, code }: { vehicle: Vehicle; code: CheckCode }) {
+interface CheckContentProps {
+  vehicle: Vehicle;
+  code: CheckCode;
+  vehicleChecks: VehicleChecks;
+  checksQuery: UseQueryResult;
+}
+
+function CheckContent({ vehicle, code, vehicleChecks, checksQuery }: CheckContentProps) {
   const { t } = useTranslation('checks');
-  const { checksQuery, vehicleChecks } = useStoreChecks(vehicle.id);
   const purchase = useCheckPurchase(vehicle, code);
   const price = usePrices().getPrice(code);
-
-  if (!vehicleChecks) {
-    return (
-      <ScrollContent>
-        <QueryState query={checksQuery} layout="cards" />
-      </ScrollContent>
-    );
-  }
-
   const check = findOwnedCheck(vehicleChecks.checks, code);
   const latestFetch = findLatestFetch(vehicleChecks.purchases, code);
   const progress = getCheckProgress(vehicleChecks.purchases, code);
 
   return (
     <>
-      {/* The key scrolls back to the top, where a new purchase's progress is shown. */}
-      <ScrollContent key={latestFetch?.purchase.id} onRefresh={checksQuery.refetch}>
+      <ScrollContent onRefresh={checksQuery.refetch}>
         <OfflineNotice error={checksQuery.error} />
         {latestFetch?.state === 'failed' && <FailedPurchaseNotices purchases={[latestFetch.purchase]} />}
         {progress === 'refunded' && (
@@ -85,12 +82,26 @@ function CheckContent({ vehicle, code }: { vehicle: Vehicle; code: CheckCode }) 
 export function CheckScreen({ route }: StaticScreenProps<{ vehicleId: string; code: CheckCode }>) {
   const { vehicleId, code } = route.params;
   const vehicle = useVehicle(vehicleId);
+  const { checksQuery, vehicleChecks } = useStoreChecks(vehicleId);
   if (!vehicle) return <MissingVehicleScreen />;
 
   return (
     <Screen>
       <Header title={CHECK_NAMES[code]} />
-      <CheckContent vehicle={vehicle} code={code} />
+      {vehicleChecks ? (
+        <CheckContent
+          // A new purchase scrolls back to the top and clears the last attempt's notice.
+          key={findLatestFetch(vehicleChecks.purchases, code)?.purchase.id}
+          vehicle={vehicle}
+          code={code}
+          vehicleChecks={vehicleChecks}
+          checksQuery={checksQuery}
+        />
+      ) : (
+        <ScrollContent>
+          <QueryState query={checksQuery} layout="cards" />
+        </ScrollContent>
+      )}
     </Screen>
   );
 }
