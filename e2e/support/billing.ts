@@ -6,7 +6,7 @@ import type { Plan, PurchaseCode, Store } from '@tickover/contracts/billing';
 import type { CheckPurchase } from '@tickover/contracts/checks';
 import type { Vehicle } from '@tickover/contracts/vehicles';
 
-import { pressButton } from './actions';
+import { openVehicle, pressButton, selectTab, waitForText } from './actions';
 
 /** Sets the plan of the account that `api` is signed in to. Call it before the app starts. */
 export async function setPlan(api: AxiosInstance, plan: Plan, trialStartedAt?: string): Promise<void> {
@@ -30,4 +30,11 @@ export async function buyCheck(
 ): Promise<CheckPurchase> {
   const response = await api.post<CheckPurchase>('/dev/purchases', { vehicle, code, store });
   return response.data;
+}
+
+/** Opens a vehicle's Checks tab from the Garage. */
+export async function openChecksStore(page: Page, plateText: string): Promise<void> {
+  await openVehicle(page, plateText);
+  await selectTab(page, 'Checks');
+  await waitForText(page, 'Single checks');
 }
