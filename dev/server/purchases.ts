@@ -8,6 +8,12 @@ import { findPaidPurchase } from '@tickover/server/modules/checks/queries';
 import { redeemPayment } from '@tickover/server/modules/checks/redeemPayment';
 import { createPurchase } from '@tickover/server/modules/checks/service';
 import { recordRefund } from '@tickover/server/modules/checks/settlement';
+import type { StoreTransaction } from '@tickover/server/services/receiptVerifier';
+
+interface OwnedVehicle {
+  id: string;
+  userId: string;
+}
 
 /** Runs the purchase's fetches and their retries with no delay, until it is fulfilled or has failed. */
 async function completeFetches(context: ServerContext, purchaseId: string): Promise<CheckPurchase> {
@@ -24,23 +30,34 @@ async function completeFetches(context: ServerContext, purchaseId: string): Prom
   }
 }
 
-/** Buys a check or a Passport with no receipt, and waits for the outcome. */
-export async function buyCheck(
+/** Creates the pending purchase, and returns the transaction that `store` confirms once it is paid. */
+export async function createPaidTransaction(
   context: ServerContext,
-  vehicle: { id: string; userId: string },
+  vehicle: OwnedVehicle,
   code: PurchaseCode,
-  store: Store = 'appStore',
-): Promise<CheckPurchase> {
-  const { id } = await createPurchase(context, vehicle.userId, vehicle.id, code);
-  await redeemPayment(context, {
+  store: Store,
+): Promise<StoreTransaction & { referenceId: string }> {
+  const purchase = await createPurchase(context, vehicle.userId, vehicle.id, code);
+  return {
     store,
     transactionId: randomUUID(),
     productId: CATALOGUE[code].productId,
-    referenceId: id,
+    referenceId: purchase.id,
     signedAt: context.clock.now(),
     isRefunded: false,
-  });
-  return completeFetches(context, id);
+  };
+}
+
+/** Buys a check or a Passport with no receipt, and waits for the outcome. */
+export async function buyCheck(
+  context: ServerContext,
+  vehicle: OwnedVehicle,
+  code: PurchaseCode,
+  store: Store = 'appStore',
+): Promise<CheckPurchase> {
+  const transaction = await createPaidTransaction(context, vehicle, code, store);
+  await redeemPayment(context, transaction);
+  return completeFetches(context, transaction.referenceId);
 }
 
 /** Simulates a refund that the customer obtained from the store. */

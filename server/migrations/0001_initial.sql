@@ -68,7 +68,7 @@ CREATE TABLE "check_fetches" (
 	"state" text NOT NULL,
 	"failure_count" integer DEFAULT 0 NOT NULL,
 	"next_attempt_at" timestamp (3) with time zone NOT NULL,
-	"result_json" jsonb,
+	"result_json" json,
 	"fetched_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
