@@ -1,6 +1,6 @@
 /* Marks the phone's sensor housing and home indicator, to reveal content that they would cover. */
-html::before,
-html::after {
+html:has(#root)::before,
+html:has(#root)::after {
   content: '';
   position: fixed;
   left: 50%;
@@ -9,14 +9,14 @@ html::after {
   transform: translateX(-50%);
 }
 
-html::before {
+html:has(#root)::before {
   top: 10px;
   width: 108px;
   height: 30px;
   background: #000;
 }
 
-html::after {
+html:has(#root)::after {
   bottom: 8px;
   width: 134px;
   height: 5px;

@@ -35,6 +35,8 @@ export async function createPhone(browser: Browser, { previewUrl, session, ...di
     viewport: PHONE_VIEWPORT,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
+    // Chromium does not treat a page that `restartApp` serves as loopback, and would block its API calls.
+    permissions: ['local-network-access'],
     reducedMotion: 'reduce',
     storageState: { cookies: [], origins: [{ origin: new URL(previewUrl).origin, localStorage }] },
     ...display,
