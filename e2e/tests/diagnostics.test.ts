@@ -2,7 +2,7 @@ import { pressButton, waitForText } from '../support/actions';
 import { buyPlan, setPlan } from '../support/billing';
 import { openDiagnostics, pairAdapter } from '../support/diagnostics';
 import { expect, test } from '../support/fixtures';
-import { getVisibleText, restartApp, setOffline, waitForStoredText } from '../support/phone';
+import { getVisibleText, setOffline, waitForStoredText } from '../support/phone';
 import { addVehicle } from '../support/vehicles';
 
 test('acceptance 8: a Plus user sees the upgrade prompt, and pairing starts after buying Premium', async ({
@@ -34,8 +34,8 @@ test('uploads codes that were cleared offline, after a restart', async ({ api, p
   await waitForText(page, 'No fault codes');
   await waitForStoredText(page, 'P0301');
 
-  await restartApp(page);
   await setOffline(page, false);
+  await page.reload();
 
   await expect(async () => {
     const response = await api.get(`/v1/vehicles/${vehicle.id}/obd-sessions`);
