@@ -4,11 +4,14 @@ import { describe, expect, vi } from 'vitest';
 
 import { it } from '../../../test';
 import { buyCheck, refundPurchase } from '../../../test/billing';
+import { PDF_CONTENT, uploadFile } from '../../../test/files';
+import { buildNewIncident } from '../../../test/incidents';
 import { createPassportOwner, getPublicPage } from '../../../test/passports';
 import { records } from '../records/tables';
 import { motTests } from '../vehicles/tables';
 
 const MARKER = 'ZqPrivate';
+const RECEIPT_ID = '00000000-0000-4000-8000-000000000001';
 
 async function getPageHtml(context, owner) {
   const response = await getPublicPage(context, await owner.sharePassport());
@@ -30,6 +33,21 @@ function stubCheckResults(context, results) {
 }
 
 describe('privacy', () => {
+  async function createIncidentAndReceipt(context, { client, vehicle, vehiclePath, createRecord }) {
+    const incident = buildNewIncident({
+      vehicleId: vehicle.id,
+      locationNote: MARKER,
+      driverName: MARKER,
+      notes: MARKER,
+    });
+    const receiptPath = `${vehiclePath}/records/${(await createRecord()).id}/receipts/${RECEIPT_ID}`;
+    const responses = [
+      await client.post('/v1/incidents', incident),
+      await uploadFile(context, client, receiptPath, { content: PDF_CONTENT, name: `${MARKER}.pdf` }),
+    ];
+    for (const { statusCode, body } of responses) expect(statusCode, body).toBeLessThan(300);
+  }
+
   async function createOwnerWithPrivateData(context) {
     stubCheckResults(context, {
       history: { financeAgreements: [{ lender: 'Kennet Motor Finance', agreementNumber: MARKER }] },
@@ -54,6 +72,7 @@ describe('privacy', () => {
     await context.database.update(records).set({
       fixedAdvisories: [{ motTestId: owner.vehicle.motTests[0].id, text: MARKER }],
     });
+    await createIncidentAndReceipt(context, owner);
     return owner;
   }
 
@@ -68,6 +87,7 @@ describe('privacy', () => {
     const { client, vehicle, purchase } = owner;
     const privateValues = [
       MARKER,
+      RECEIPT_ID,
       client.email,
       client.userId,
       vehicle.id,

@@ -88,6 +88,7 @@
   footer {
     break-inside: avoid;
   }
+  #history,
   #mot,
   #service,
   #records {

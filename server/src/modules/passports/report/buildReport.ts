@@ -40,7 +40,7 @@ function listKeyFigures({ vehicle, checks, motTests }: PassportSource): Figure[]
   const lastService = serviceCheck && listServicesNewestFirst(serviceCheck.result)[0];
   const fuel = FUEL_LABELS[vehicle.fuelType];
   return [
-    { label: 'At its last MOT', value: lastReading ? formatMiles(lastReading.mileage) : NOT_RECORDED },
+    { label: 'Last MOT reading', value: lastReading ? formatMiles(lastReading.mileage) : NOT_RECORDED },
     { label: 'Last recorded service', value: lastService ? formatDate(lastService.date) : NOT_RECORDED },
     {
       label: 'Fuel',
