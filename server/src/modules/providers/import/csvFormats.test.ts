@@ -80,6 +80,7 @@ describe('Fuel Finder', () => {
   const FORECOURT = {
     'forecourts.node_id': 'a1',
     'forecourts.trading_name': 'MILL LANE FUELS',
+    'forecourts.location.city': 'READING',
     'forecourts.location.postcode': 'RG1 1AA',
     'forecourts.location.latitude': '51.4500000',
     'forecourts.location.longitude': '-0.9500000',
@@ -128,6 +129,24 @@ describe('Fuel Finder', () => {
     });
 
     expect(forecourt).toMatchObject({ lat: expect.closeTo(51.46, 1), isPositionApproximate: true });
+  });
+
+  it('keeps a position that agrees with the town, although the postcode is far away', async ({ context }) => {
+    const forecourt = await importForecourt(context, { 'forecourts.location.postcode': 'NG1 1AA' });
+
+    expect(forecourt).toMatchObject({ lat: 51.45, lng: -0.95 });
+  });
+
+  it('skips a forecourt whose position, postcode and town all disagree', async ({ context }) => {
+    const forecourt = {
+      'forecourts.node_id': 'a2',
+      'forecourts.location.postcode': 'NG1 1AA',
+      'forecourts.location.city': 'LEEDS',
+    };
+
+    const output = await importSeedFiles(context, { [FILE_NAME]: buildCsv(FORECOURT, {}, forecourt) });
+
+    expect(output).toContain('1 skipped: the position is far from the postcode');
   });
 
   it('skips a forecourt that is temporarily closed', async ({ context }) => {

@@ -1,5 +1,6 @@
 import { getDistanceMiles, type Coordinates, type PostcodeLocation } from '@tickover/contracts/postcodes';
 
+import { getNearestDistrictCentre } from '../../postcodes/districts';
 import { SkippedRowError } from './fileReport';
 import { parseDecimal } from './parseFields';
 import type { LocatedRow } from './seedFile';
@@ -21,25 +22,38 @@ export function isWithinUk({ lat, lng }: Coordinates): boolean {
   return lat >= 49 && lat <= 61 && lng >= -9 && lng <= 2;
 }
 
-function isPlausiblePosition(coordinates: Coordinates, location: PostcodeLocation | undefined): boolean {
-  if (!location) return isWithinUk(coordinates);
-
+function isNearPostcode(coordinates: Coordinates, location: PostcodeLocation): boolean {
   const isRemote = REMOTE_AREA_PATTERN.test(location.district);
   const maxMiles = isRemote ? MAX_MILES_FROM_REMOTE_POSTCODE : MAX_MILES_FROM_POSTCODE;
   return getDistanceMiles(coordinates, location) <= maxMiles;
 }
 
-/** The row's own position where it agrees with the postcode, or else the postcode's. Skips a row with neither. */
+/** When a position and a postcode disagree, either can be the mistake, so the town in `address` decides. */
+function isPositionTrusted(
+  coordinates: Coordinates,
+  location: PostcodeLocation | undefined,
+  address: string,
+): boolean {
+  if (!isWithinUk(coordinates)) return false;
+  if (!location || isNearPostcode(coordinates, location)) return true;
+
+  const isNamedInAddress = ({ town }: { town: string }) => address.toLowerCase().includes(town.toLowerCase());
+  if (isNamedInAddress(location)) return false;
+  if (isNamedInAddress(getNearestDistrictCentre(coordinates))) return true;
+  throw new SkippedRowError('the position is far from the postcode');
+}
+
+/** The row's own position where it can be trusted, or else the postcode's. Skips a row that has neither. */
 export function resolvePosition(
   { location, addCorrection }: Omit<LocatedRow<string>, 'values'>,
-  latText = '',
-  lngText = '',
+  { lat = '', lng = '', address = '' } = {},
 ) {
-  const coordinates = parseCoordinates(latText, lngText);
-  if (coordinates && isPlausiblePosition(coordinates, location))
+  const coordinates = parseCoordinates(lat, lng);
+  if (coordinates && isPositionTrusted(coordinates, location, address)) {
     return { ...coordinates, isPositionApproximate: false };
+  }
   if (!location) throw new SkippedRowError('unknown postcode and no valid position');
 
-  if (latText !== '' || lngText !== '') addCorrection("impossible position replaced by the postcode's");
+  if (lat !== '' || lng !== '') addCorrection("impossible position replaced by the postcode's");
   return { lat: location.lat, lng: location.lng, isPositionApproximate: location.isApproximate };
 }

@@ -120,7 +120,11 @@ function parseForecourt(row: LocatedRow<Column>, now: Date): ProviderValues {
     externalId: requireText(values, 'forecourts.node_id'),
     kind: 'fuel',
     name: formatName(requireText(values, 'forecourts.trading_name')),
-    ...resolvePosition(row, values['forecourts.location.latitude'], values['forecourts.location.longitude']),
+    ...resolvePosition(row, {
+      lat: values['forecourts.location.latitude'],
+      lng: values['forecourts.location.longitude'],
+      address: addressLines.join(),
+    }),
     brand: formatName(values['forecourts.brand_name']) || null,
     address: formatAddress(addressLines, location?.postcode ?? ''),
     phone: parsePhoneNumber(values['forecourts.public_phone_number']),

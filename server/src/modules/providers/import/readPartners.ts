@@ -91,7 +91,7 @@ function parsePartner(row: LocatedRow<Column>): ProviderValues {
     externalId: requireText(values, 'id').toUpperCase(),
     kind,
     name: requireText(values, 'name').replace(/\s+/g, ' '),
-    ...resolvePosition(row, values.lat, values.lng),
+    ...resolvePosition(row, values),
     address: formatAddress([values.address], location?.postcode ?? ''),
     phone,
     bookingEmail,
