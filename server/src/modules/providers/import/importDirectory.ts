@@ -12,7 +12,7 @@ import type { SeedFile } from './seedFile';
 /** A file modified more recently than this may still be being written. */
 const MIN_FILE_AGE_MS = 15_000;
 
-type ImportDependencies = Pick<ServerContext, 'database' | 'clock'> & { config: { dataDirectory: string } };
+type ImportDependencies = Pick<ServerContext, 'config' | 'database' | 'clock'>;
 
 interface FileState {
   /** Relative to the data directory. */

@@ -35,7 +35,13 @@ export function parseFlag(text: string): boolean | null {
 
 /** For values below 1,000, where a comma can only be a decimal mark. A leading `'` is a spreadsheet's text prefix. */
 export function parseDecimal(text: string): number | null {
-  const numberText = text.replace(/^'/, '').replace(',', '.').replace('\u2212', '-');
+  // Accounting formats write a negative number as (1.5) or 1.5-.
+  const numberText = text
+    .normalize('NFKC')
+    .replace(/^'/, '')
+    .replace(/^\((.+)\)$|^(.+)-$/, '-$1$2')
+    .replace(',', '.')
+    .replace('\u2212', '-');
   return /^[+-]?\d*\.?\d+(e[+-]?\d+)?$/i.test(numberText) ? Number(numberText) : null;
 }
 

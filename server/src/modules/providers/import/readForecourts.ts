@@ -66,7 +66,7 @@ function getHoursColumns(weekday: (typeof WEEKDAYS)[number]) {
 
 /** Accepts pence or, as some forecourts report, pounds. Returns null for an impossible price. */
 function parsePencePerLitre(text: string): number | null {
-  const amount = parseDecimal(text) ?? 0;
+  const amount = parseDecimal(text.replace(/^£\s*|\s*(p|ppl|pence)$/i, '')) ?? 0;
   const pence = [amount, amount * 100].find(
     (candidate) => candidate >= MIN_PENCE_PER_LITRE && candidate <= MAX_PENCE_PER_LITRE,
   );

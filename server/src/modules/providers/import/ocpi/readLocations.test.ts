@@ -72,6 +72,7 @@ describe('locations', () => {
   it.for([
     [{}, 22],
     [{ max_voltage: 400 }, 22],
+    [{ max_voltage: '230', max_amperage: '16' }, 11],
     [{ power_type: 'AC_1_PHASE' }, 7],
     [{ power_type: 'DC', max_voltage: 400, max_amperage: 125 }, 50],
     [{ power_type: 'DC', max_voltage: 920, max_amperage: 500, max_electric_power: 150_000 }, 150],

@@ -117,6 +117,11 @@ export async function* readLocations(
 ): AsyncGenerator<ParsedProvider> {
   for await (const { rowNumber, value } of readOcpiObjects(path)) {
     const provider = parseOrSkipRow(report, rowNumber, () => parseLocation(value, tariffByKey));
-    if (provider) yield { rowNumber, provider };
+    if (!provider) continue;
+
+    if (provider.connectors?.some(({ pencePerKwh }) => pencePerKwh === null)) {
+      report.addCorrection(rowNumber, 'no price for a connector, because none of its tariffs was loaded');
+    }
+    yield { rowNumber, provider };
   }
 }

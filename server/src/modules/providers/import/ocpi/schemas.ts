@@ -1,16 +1,20 @@
 import { createTextSchema } from '@tickover/contracts/common';
 import { z } from 'zod';
 
+import { parseDecimal } from '../parseFields';
+
+/** Some feeds quote their numbers. */
+const numberSchema = z.union([z.number(), z.string().transform(parseDecimal).pipe(z.number())]);
 const textSchema = createTextSchema(255);
 const identitySchema = z.object({ country_code: textSchema, party_id: textSchema, id: textSchema.min(1) });
 
 const connectorSchema = z.object({
   standard: z.string(),
   power_type: z.string(),
-  max_voltage: z.number().nullish(),
-  max_amperage: z.number().nullish(),
+  max_voltage: numberSchema.nullish(),
+  max_amperage: numberSchema.nullish(),
   /** In watts. */
-  max_electric_power: z.number().nullish(),
+  max_electric_power: numberSchema.nullish(),
   tariff_ids: z.array(z.string()).nullish(),
 });
 export type OcpiConnector = z.infer<typeof connectorSchema>;
@@ -36,7 +40,7 @@ export const locationSchema = identitySchema.extend({
 export type OcpiLocation = z.infer<typeof locationSchema>;
 
 /** `price` excludes VAT, and `vat` is a percentage. */
-const priceComponentSchema = z.object({ type: z.string(), price: z.number(), vat: z.number().nullish() });
+const priceComponentSchema = z.object({ type: z.string(), price: numberSchema, vat: numberSchema.nullish() });
 
 export const tariffSchema = identitySchema.extend({
   currency: z.string(),
