@@ -133,11 +133,11 @@ function buildGarage(sampler: Sampler, { district }: DistrictCentre): KindValues
   };
 }
 
-function buildForecourt(sampler: Sampler, street: string, now: Date): KindValues {
+function buildForecourt(sampler: Sampler, namePrefix: string, now: Date): KindValues {
   const wholePence = 132 + sampler.pickInteger(14);
   const updatedAt = new Date(now.getTime() - sampler.pickItem(PRICE_AGES_HOURS) * MS_PER_HOUR).toISOString();
   return {
-    name: `${street} ${sampler.pickItem(FORECOURT_SUFFIXES)}`,
+    name: `${namePrefix} ${sampler.pickItem(FORECOURT_SUFFIXES)}`,
     brand: sampler.pickItem(FUEL_BRANDS),
     phone: pickPhoneNumber(sampler, '01632 960'),
     fuelPrices: EXTRA_PENCE_BY_GRADE.map(([grade, extraPence]) => ({
@@ -158,7 +158,8 @@ function buildProvider(
   const street = sampler.pickItem(STREETS);
   const valueBuilders: Record<ProviderKind, () => KindValues> = {
     garage: () => buildGarage(sampler, centre),
-    fuel: () => buildForecourt(sampler, street, now),
+    fuel: () =>
+      buildForecourt(sampler, sampler.pickItem([street, centre.town, sampler.pickItem(SURNAMES)]), now),
     charging: () => ({
       name: `${street} ${sampler.pickItem(CHARGING_SITES)}`,
       brand: sampler.pickItem(CHARGING_NETWORKS),

@@ -77,7 +77,7 @@ export const providerStrings = {
     connectorCount_one: '1 connector',
     connectorCount_other: '{{count}} connectors',
     noPrice: 'No price listed',
-    connectorsNote: "Prices include VAT. Other fees may apply, and we can't see which chargers are free.",
+    connectorsNote: "Prices include VAT. Other fees may apply, and we can't see which chargers are in use.",
     hours: 'Opening hours',
     closedDay: 'Closed',
     allDay: '24 hours',

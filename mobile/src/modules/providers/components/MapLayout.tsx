@@ -8,12 +8,13 @@ import { radii, shadows, spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import type { MapViewProps } from '../../../services/device/mapView';
 import { useServices } from '../../../services/ServicesContext';
+import { removeOverlappingPins } from '../services/removeOverlappingPins';
 
-/** The map's height relative to the panel's. */
-const MAP_FLEX = { regular: 0.75, enlarged: 2.4 };
+/** `flex` is the map's height relative to the panel's. */
+const MAP_SIZES = { regular: { flex: 0.8, maxPinCount: 8 }, enlarged: { flex: 2.2, maxPinCount: 20 } };
 
 /** A map above a panel of `children`. The panel fills the screen when the map is hidden, unavailable or broken. */
-export function MapLayout({ children, ...mapProps }: MapViewProps & { children: ReactNode }) {
+export function MapLayout({ children, pins, ...mapProps }: MapViewProps & { children: ReactNode }) {
   const { t } = useTranslation('providers', { keyPrefix: 'map' });
   const { MapView } = useServices();
   const colors = useColors();
@@ -24,11 +25,17 @@ export function MapLayout({ children, ...mapProps }: MapViewProps & { children: 
   return (
     <>
       {isMapVisible && (
-        <View style={{ flex: MAP_FLEX[mapState] }}>
-          <ErrorBoundary fallback={null} onError={() => setMapState('failed')}>
-            <MapView {...mapProps} bottomInset={radii.sheet} />
-          </ErrorBoundary>
-          <HStack style={[styles.controls, { backgroundColor: colors.card }]}>
+        <>
+          <View style={{ flex: MAP_SIZES[mapState].flex }}>
+            <ErrorBoundary fallback={null} onError={() => setMapState('failed')}>
+              <MapView
+                {...mapProps}
+                pins={removeOverlappingPins(pins.slice(0, MAP_SIZES[mapState].maxPinCount), mapProps.centre)}
+                bottomInset={radii.sheet}
+              />
+            </ErrorBoundary>
+          </View>
+          <HStack style={[styles.controls, { backgroundColor: colors.card, borderColor: colors.divider }]}>
             <IconButton
               icon={isEnlarged ? 'contract-outline' : 'expand-outline'}
               accessibilityLabel={t(isEnlarged ? 'shrink' : 'enlarge')}
@@ -40,7 +47,7 @@ export function MapLayout({ children, ...mapProps }: MapViewProps & { children: 
               onPress={() => setMapState('hidden')}
             />
           </HStack>
-        </View>
+        </>
       )}
       <View style={[styles.panel, isMapVisible && styles.overlappingPanel, { backgroundColor: colors.card }]}>
         {children}
@@ -61,11 +68,16 @@ export function MapLayout({ children, ...mapProps }: MapViewProps & { children: 
 }
 
 const styles = StyleSheet.create({
+  // On the panel's top edge, where the framed map has no pins.
   controls: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
-    borderRadius: radii.control,
+    alignSelf: 'flex-end',
+    zIndex: 1,
+    marginTop: -radii.sheet - 30,
+    marginBottom: spacing.sm,
+    marginRight: spacing.lg,
+    paddingHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radii.round,
     boxShadow: shadows.card,
   },
   panel: { flex: 1 },

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, CardHeader, DividedList, Row, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { formatTimeAgo } from '../../../utils/formatDuration';
-import { formatServicePrice, PROVIDER_ICONS } from '../services/describeResults';
+import { formatEnergyPrice, formatServicePrice, PROVIDER_ICONS } from '../services/describeResults';
 import { Price } from './Price';
 
 function Note({ children }: { children: string }) {
@@ -93,7 +93,7 @@ function ConnectorsCard({ connectors }: { connectors: Connector[] }) {
               pencePerKwh === null ? (
                 <Note>{t('detail.noPrice')}</Note>
               ) : (
-                <Price amount={formatPence(pencePerKwh)} caption={t('results.perKwh')} />
+                <Price amount={formatEnergyPrice(pencePerKwh)} caption={t('results.perKwh')} />
               )
             }
           />

@@ -22,9 +22,6 @@ import { MapLayout } from './MapLayout';
 import { NoResults } from './NoResults';
 import { ProviderRow } from './ProviderRow';
 
-/** More price pins than this cover each other on a phone. */
-const MAX_PIN_COUNT = 10;
-
 function toPin({ provider, price }: ProviderResult): MapPin {
   // A pin has no room to say that its price is old.
   const label = price?.status === 'stale' ? undefined : price?.amount;
@@ -74,12 +71,7 @@ export function ProviderResults({ location, onOpenProvider, ...filterProps }: Pr
   }
 
   return (
-    <MapLayout
-      centre={location}
-      pins={results.slice(0, MAX_PIN_COUNT).map(toPin)}
-      selectedPinId={selectedId}
-      onPinPress={selectPin}
-    >
+    <MapLayout centre={location} pins={results.map(toPin)} selectedPinId={selectedId} onPinPress={selectPin}>
       <VStack gap="sm" style={styles.toolbar}>
         <FilterBar {...filterProps} />
         <OfflineNotice error={query.error} />
@@ -110,5 +102,5 @@ export function ProviderResults({ location, onOpenProvider, ...filterProps }: Pr
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  toolbar: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
 });

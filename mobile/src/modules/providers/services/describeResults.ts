@@ -52,6 +52,11 @@ export function formatServicePrice(priceGbpPence: number): string {
   return priceGbpPence % 100 === 0 ? formatWholePounds(priceGbpPence) : formatPounds(priceGbpPence);
 }
 
+/** `56p` or `56.5p` */
+export function formatEnergyPrice(pencePerKwh: number): string {
+  return `${pencePerKwh}p`;
+}
+
 function describeGarage(garage: NearbyProvider, { serviceType = 'mot' }: ProviderFilters): Offer {
   const priceGbpPence = garage.services.find(({ type }) => type === serviceType)?.priceGbpPence ?? null;
   const detail = t(garage.isBookable ? 'bookable' : 'callToBook');
@@ -70,7 +75,8 @@ function describeChargePoint({ connectors }: NearbyProvider, { connectorType }: 
   const { powerKw = null, pencePerKwh = null } = connector ?? {};
   return {
     detail: powerKw === null ? undefined : t('maxPower', { powerKw }),
-    price: pencePerKwh === null ? undefined : { amount: formatPence(pencePerKwh), caption: t('perKwh') },
+    price:
+      pencePerKwh === null ? undefined : { amount: formatEnergyPrice(pencePerKwh), caption: t('perKwh') },
   };
 }
 
