@@ -63,7 +63,9 @@ const importQuestionSchema = z.object({
   choices: z.array(z.string()),
   /** The choice that the preview used. */
   value: z.string(),
-  /** True when neither the file nor the options decide it. The import is refused until it is answered. */
+  /** True when the file does not decide it. */
+  isAmbiguous: z.boolean(),
+  /** True when the options do not decide it either. The import is refused until it is answered. */
   needsAnswer: z.boolean(),
   /** A cell that the answer affects. */
   example: z.string(),

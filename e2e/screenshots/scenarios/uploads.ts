@@ -25,7 +25,7 @@ function buildScenario(
       await pressButton(page, 'Add record (Fiesta)');
       await pressButton(page, 'Choose from library');
       await pressButton(page, 'Attach a PDF');
-      await waitForText(page, 'Invoice.pdf');
+      await waitForText(page, 'Invoice');
       await performSteps(page);
       await waitForText(page, expectedText);
     },
@@ -43,6 +43,7 @@ async function saveOffline(page: Page): Promise<void> {
   await setOffline(page, true);
   await pressButton(page, /^Save/);
   await selectTab(page, 'More');
+  await page.getByRole('status').waitFor({ state: 'hidden' });
 }
 
 async function openWaitingUploads(page: Page): Promise<void> {
@@ -68,7 +69,7 @@ async function startSignOut(page: Page): Promise<void> {
 }
 
 export const scenarios: Scenario[] = [
-  buildScenario('attachments', async () => {}, 'Invoice.pdf'),
+  buildScenario('attachments', async () => {}, 'Invoice'),
   buildScenario('camera-denied', denyCamera, 'Camera access is off'),
   buildScenario('photo-viewer', (page) => pressButton(page, 'Open photo 1'), 'Photo 1 of 1'),
   buildScenario('notice', saveOffline, 'waiting to upload'),

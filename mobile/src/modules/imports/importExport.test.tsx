@@ -44,6 +44,7 @@ function respondWithDateQuestion(api) {
       name: 'dateOrder',
       choices: ['dayFirst', 'monthFirst'],
       value: 'dayFirst',
+      isAmbiguous: true,
       example: '01/02/2024',
     };
     return buildPreview({ questions: [{ ...question, needsAnswer: !params.dateOrder }] });

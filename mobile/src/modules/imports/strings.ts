@@ -17,7 +17,7 @@ export const importStrings = {
     title: 'Bring your history with you',
     message: "Add years of services and fill-ups in one go. You'll see a preview before anything is saved.",
     section: 'What you can import',
-    spreadsheet: { title: 'Your own spreadsheet', hint: 'Excel, Numbers or Google Sheets, saved as CSV' },
+    spreadsheet: { title: 'Your own spreadsheet', hint: 'Excel, Numbers or Sheets, saved as CSV' },
     apps: { title: 'Fuelly, Fuelio or LubeLogger', hint: "Use the app's CSV export, just as it is" },
     tickover: { title: 'A Tickover export', hint: "Your own, or one from the car's last owner" },
     limits: 'Up to 20,000 rows or 10 MB. Importing the same file twice adds nothing.',
@@ -40,7 +40,8 @@ export const importStrings = {
     currency: 'Amounts are read as pounds. Nothing is saved yet.',
   },
   questions: {
-    section: 'How to read this file',
+    ambiguousSection: "What the file doesn't say",
+    detectedSection: 'How we read this file',
     needsAnswer: 'Choose one',
     example: 'For example, “{{example}}”',
     titles: {
@@ -68,9 +69,9 @@ export const importStrings = {
     },
   },
   problems: {
-    title_one: '1 row will be skipped',
-    title_other: '{{formattedCount}} rows will be skipped',
-    screenTitle: 'Skipped rows',
+    count_one: '1 row will be skipped',
+    count_other: '{{formattedCount}} rows will be skipped',
+    title: 'Skipped rows',
     advice: 'Correct these in the file and import it again. Only the missing rows are added.',
     seeAll: 'See all',
     row: 'Row {{rowNumber}}',

@@ -17,7 +17,7 @@ function listChoices(table: MappedTable, name: ImportSettingName): string[] {
   return importSettingsSchema.shape[name].options;
 }
 
-/** Applies the user's `options` over what the file shows. Ambiguous questions come first. */
+/** Applies the user's `options` over what the file shows. */
 export function resolveSettings(
   table: MappedTable,
   options: ImportOptions,
@@ -27,14 +27,17 @@ export function resolveSettings(
     Object.fromEntries(SETTING_NAMES.map((name) => [name, options[name] ?? detections[name].value])),
   );
 
-  const ambiguousNames = SETTING_NAMES.filter((name) => detections[name].status === 'ambiguous');
-  const detectedNames = SETTING_NAMES.filter((name) => detections[name].status === 'detected');
-  const questions = [...ambiguousNames, ...detectedNames].map((name) => ({
-    name,
-    choices: listChoices(table, name),
-    value: settings[name],
-    needsAnswer: ambiguousNames.includes(name) && options[name] === undefined,
-    example: shortenCell(detections[name].example ?? ''),
-  }));
+  const questions = SETTING_NAMES.filter((name) => detections[name].status !== 'unused').map((name) => {
+    const { status, example = '' } = detections[name];
+    const isAmbiguous = status === 'ambiguous';
+    return {
+      name,
+      choices: listChoices(table, name),
+      value: settings[name],
+      isAmbiguous,
+      needsAnswer: isAmbiguous && options[name] === undefined,
+      example: shortenCell(example),
+    };
+  });
   return { settings, questions };
 }

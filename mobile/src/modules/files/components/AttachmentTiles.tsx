@@ -9,6 +9,9 @@ import type { FileSource } from '../hooks/useFilePicker';
 import { FileImage } from './FileImage';
 
 const TILE_SIZE = 75;
+/** Extends the remove button to a full touch target that still leaves the centre of its tile free. */
+const REMOVE_HIT_SLOP = 10;
+const REMOVE_SIZE = sizes.touchTarget - 2 * REMOVE_HIT_SLOP;
 
 const SOURCE_ICONS: Record<FileSource, IconName> = {
   camera: 'camera-outline',
@@ -81,14 +84,22 @@ export function FileTile({ file, label, isOpening, onOpen, onRemove }: FileTileP
         {file.contentType === 'image/jpeg' ? (
           <FileImage fileId={file.id} style={StyleSheet.absoluteFill} />
         ) : (
-          <TileContent icon="document-text-outline" label={file.name} isBusy={isOpening} />
+          <TileContent
+            icon="document-text-outline"
+            label={file.name.replace(/\.pdf$/i, '')}
+            isBusy={isOpening}
+          />
         )}
       </Touchable>
       {onRemove && (
-        <Touchable role="button" aria-label={t('remove', { label })} onPress={onRemove} style={styles.remove}>
-          <View style={[styles.removeBadge, { backgroundColor: colors.text, borderColor: colors.card }]}>
-            <Icon name="close" size={14} color="card" />
-          </View>
+        <Touchable
+          role="button"
+          aria-label={t('remove', { label })}
+          hitSlop={REMOVE_HIT_SLOP}
+          onPress={onRemove}
+          style={[styles.remove, { backgroundColor: colors.text, borderColor: colors.card }]}
+        >
+          <Icon name="close" size={14} color="card" />
         </Touchable>
       )}
     </View>
@@ -112,13 +123,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: -6,
     right: -6,
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'flex-end',
-  },
-  removeBadge: {
-    width: 24,
-    height: 24,
+    width: REMOVE_SIZE,
+    height: REMOVE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,

@@ -83,9 +83,20 @@ export function ImportReview({ vehicleId, document, onChooseFile }: ImportReview
       <ScrollContent>
         <OfflineNotice message={t('offline')} />
         <ImportSummary fileName={document.name} preview={preview} />
-        <QuestionList questions={preview.questions} options={options} onChange={setOptions} />
+        <QuestionList
+          title={t('questions.ambiguousSection')}
+          questions={preview.questions.filter(({ isAmbiguous }) => isAmbiguous)}
+          options={options}
+          onChange={setOptions}
+        />
         <ProblemList problems={preview.problems} />
         <SampleRecords records={preview.sampleRecords} />
+        <QuestionList
+          title={t('questions.detectedSection')}
+          questions={preview.questions.filter(({ isAmbiguous }) => !isAmbiguous)}
+          options={options}
+          onChange={setOptions}
+        />
         <ColumnMapping columns={preview.columns} options={options} onChange={setOptions} />
         {!hasNothingToImport && <Button {...chooseFileAction} variant="text" />}
       </ScrollContent>

@@ -2,12 +2,12 @@ import { formatDate, formatPounds } from '@tickover/contracts/common';
 import type { ImportPreview } from '@tickover/contracts/imports';
 import { useTranslation } from 'react-i18next';
 
-import { HeroCard, HStack, Icon, Notice, Text, VStack } from '../../../components/ui';
+import { HeroCard, HStack, Icon, Notice, Pill, Text, VStack } from '../../../components/ui';
 import { getCountOptions } from '../services/getCountOptions';
 
 export function ImportSummary({ fileName, preview }: { fileName: string; preview: ImportPreview }) {
   const { t } = useTranslation('imports');
-  const { format, newCount, totalGbpPence, dateRange, duplicateCount } = preview;
+  const { format, newCount, totalGbpPence, dateRange, duplicateCount, problems } = preview;
 
   return (
     <>
@@ -38,6 +38,11 @@ export function ImportSummary({ fileName, preview }: { fileName: string; preview
             </>
           )}
         </VStack>
+        {problems.length > 0 && (
+          <HStack>
+            <Pill tone="warning" label={t('problems.count', getCountOptions(problems.length))} />
+          </HStack>
+        )}
         {newCount > 0 && (
           <Text variant="caption" color="onGradientSecondary">
             {t('summary.currency')}

@@ -3,7 +3,6 @@ import type { ImportProblem } from '@tickover/contracts/imports';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CardHeader, DividedList, Row, Text } from '../../../components/ui';
-import { getCountOptions } from '../services/getCountOptions';
 
 const MAX_INLINE_PROBLEMS = 3;
 
@@ -33,7 +32,7 @@ export function ProblemList({ problems }: { problems: ImportProblem[] }) {
     <Card>
       <CardHeader
         icon="remove-circle-outline"
-        title={t('title', getCountOptions(problems.length))}
+        title={t('title')}
         action={problems.length > MAX_INLINE_PROBLEMS ? seeAllAction : undefined}
       />
       <DividedList>

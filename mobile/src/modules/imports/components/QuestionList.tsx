@@ -7,6 +7,7 @@ import { Chip, ChipGroup, HStack, Pill, RowGroup, SectionLabel, Text, VStack } f
 import { spacing } from '../../../constants/theme';
 
 interface QuestionListProps {
+  title: string;
   questions: ImportQuestion[];
   options: ImportOptions;
   onChange: (options: ImportOptions) => void;
@@ -16,7 +17,7 @@ function Question({
   question,
   options,
   onChange,
-}: Omit<QuestionListProps, 'questions'> & { question: ImportQuestion }) {
+}: Pick<QuestionListProps, 'options' | 'onChange'> & { question: ImportQuestion }) {
   const { t } = useTranslation('imports', { keyPrefix: 'questions' });
   const { name, choices, example } = question;
   const selectedChoice = options[name] ?? (question.needsAnswer ? null : question.value);
@@ -48,12 +49,11 @@ function Question({
   );
 }
 
-export function QuestionList({ questions, ...questionProps }: QuestionListProps) {
-  const { t } = useTranslation('imports', { keyPrefix: 'questions' });
+export function QuestionList({ title, questions, ...questionProps }: QuestionListProps) {
   if (questions.length === 0) return null;
   return (
     <>
-      <SectionLabel>{t('section')}</SectionLabel>
+      <SectionLabel>{title}</SectionLabel>
       <RowGroup>
         {questions.map((question) => (
           <Question key={question.name} question={question} {...questionProps} />

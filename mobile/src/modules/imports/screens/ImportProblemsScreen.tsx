@@ -15,7 +15,7 @@ export function ImportProblemsScreen({ route }: StaticScreenProps<{ problems: Im
   const contentPadding = useContentPadding();
   return (
     <Screen>
-      <Header title={t('screenTitle')} />
+      <Header title={t('title')} />
       <FlashList
         data={problems}
         keyExtractor={({ rowNumber }) => String(rowNumber)}
