@@ -89,22 +89,24 @@ export const EMPTY_INCIDENT_DETAILS: IncidentDetails = {
   composerOpenedAt: null,
 };
 
-/** Body of `PATCH /v1/incidents/:id`. */
-export const incidentPatchSchema = incidentDetailsSchema
-  .extend({ occurredAt: incidentInstantSchema })
-  .partial();
-export type IncidentPatch = z.infer<typeof incidentPatchSchema>;
-
-const requiredFields = {
-  id: z.uuid(),
-  kind: z.enum(INCIDENT_KINDS),
+const amendableRequiredFields = {
   /** Null when the garage held no vehicle; the same for `vehicle`. */
   vehicleId: z.uuid().nullable(),
   vehicle: incidentVehicleSchema.nullable(),
-  /** When the user opened the flow. The plan is checked at this instant. */
-  startedAt: incidentInstantSchema,
   occurredAt: incidentInstantSchema,
 };
+
+const requiredFields = {
+  ...amendableRequiredFields,
+  id: z.uuid(),
+  kind: z.enum(INCIDENT_KINDS),
+  /** When the user opened the flow. The plan is checked at this instant. */
+  startedAt: incidentInstantSchema,
+};
+
+/** Body of `PATCH /v1/incidents/:id`. */
+export const incidentPatchSchema = incidentDetailsSchema.extend(amendableRequiredFields).partial();
+export type IncidentPatch = z.infer<typeof incidentPatchSchema>;
 
 /** Body of `POST /v1/incidents`. */
 export const newIncidentSchema = incidentPatchSchema.extend(requiredFields).partial({ id: true });

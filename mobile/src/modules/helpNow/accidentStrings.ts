@@ -18,7 +18,7 @@ export const accidentStrings = {
     },
     photos: {
       title: 'Photos',
-      question: 'Take photos',
+      question: 'Photograph the scene',
       hint: "Only where it's safe. Never stand in the road.",
     },
     otherVehicle: {
@@ -118,6 +118,7 @@ export const accidentStrings = {
   },
   otherVehicle: {
     label: 'Their registration',
+    placeholder: 'THEIR REG',
     lookUp: 'Look it up',
     checkMatch: "If that's not the vehicle in front of you, check the plate and photograph it.",
     deferredTitle: 'Registration saved',

@@ -1,6 +1,6 @@
 /** Restates the Highway Code and section 170 of the Road Traffic Act 1988. */
 export const safetyStrings = {
-  titles: { breakdown: 'Get safe first', accident: 'After an accident' },
+  titles: { breakdown: 'Get safe', accident: 'After an accident' },
   roadType: 'Where have you stopped?',
   roadTypes: { motorway: 'Motorway', otherRoad: 'Other road' },
   continue: { breakdown: "I'm safe, find recovery", accident: "I'm safe, record it" },
@@ -49,7 +49,7 @@ export const safetyStrings = {
       {
         title: 'If someone is injured',
         detail:
-          "Show your insurance certificate too. If you can't, report the accident within 24 hours and take it to the police within 7 days.",
+          "Show your insurance certificate too. If you can't, report the accident within 24 hours and show the police your certificate within 7 days.",
       },
     ],
   },

@@ -9,6 +9,7 @@ export const helpNowStrings = {
     call: 'Call 999',
   },
   call: 'Call {{name}}',
+  wrongVehicle: 'Wrong car?',
   kinds: { breakdown: 'Breakdown', accident: 'Accident' },
   home: {
     title: "What's happened?",
@@ -42,13 +43,13 @@ export const helpNowStrings = {
   },
   insurer: {
     title: 'Your insurer',
-    policy: 'Policy {{policyNo}}',
+    policy: 'Insurance policy {{policyNo}}',
     addPhone: 'Add their phone number',
   },
   cover: {
     title: 'Breakdown cover',
     own: 'Your breakdown cover',
-    add: 'Add your provider and membership number',
+    add: 'Add your membership details',
     membership: 'Membership {{membershipNo}}',
     edit: 'Edit breakdown cover',
     intro: "We'll show this first when you break down, with or without signal.",
@@ -78,7 +79,7 @@ export const helpNowStrings = {
     changeLabel: 'Change location',
   },
   recovery: {
-    title: 'Call recovery',
+    title: 'Recovery',
     nearby: 'Mobile recovery nearby',
     nationwide: 'Nationwide',
     nationwideHint: "If you're not a member, ask the price before you agree.",

@@ -153,6 +153,13 @@ describe('PATCH /v1/incidents/:id', () => {
     expectError(await client.patch(incidentUrl, patch), 400, 'validation_failed');
   });
 
+  it("returns 404 for a change to another user's vehicle", async ({ context }) => {
+    const vehicle = await createVehicle(await createSignedInClient(context));
+    const { client, incidentUrl } = await createClientWithIncident(context);
+
+    expectError(await client.patch(incidentUrl, { vehicleId: vehicle.id }), 404, 'not_found');
+  });
+
   it('amends a report after the trial has ended', async ({ context }) => {
     const { client, incidentUrl } = await createClientWithIncident(context);
     context.clock.setTime('2027-01-30T12:00:00Z');

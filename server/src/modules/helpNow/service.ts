@@ -78,13 +78,13 @@ export async function createIncident(
   userId: string,
   newIncident: NewIncident,
 ): Promise<Incident> {
-  const { id = randomUUID(), kind, vehicleId, vehicle, startedAt, ...details } = newIncident;
+  const { id = randomUUID(), kind, startedAt, ...details } = newIncident;
   await requireEntitlement(context, userId, 'helpNow', new Date(startedAt));
 
   const row = await context.database.transaction(async (transaction) => {
     await lockUser(transaction, userId);
     await assertNotDeleted(transaction, userId, id);
-    if (vehicleId !== null) await assertVehicleWasOwned(transaction, userId, vehicleId);
+    if (details.vehicleId) await assertVehicleWasOwned(transaction, userId, details.vehicleId);
 
     await insertIncident(transaction, {
       ...toIncidentColumns(details),
@@ -92,8 +92,6 @@ export async function createIncident(
       id,
       userId,
       kind,
-      vehicleId,
-      vehicle,
       startedAt: new Date(startedAt),
       occurredAt: new Date(details.occurredAt),
     });
@@ -113,6 +111,7 @@ export async function patchIncident(
     await assertNotDeleted(transaction, userId, incidentId);
     const storedRow = await lockOwnedIncident(transaction, userId, incidentId);
     if (Object.keys(patch).length === 0) return storedRow;
+    if (patch.vehicleId) await assertVehicleWasOwned(transaction, userId, patch.vehicleId);
 
     const { otherRegistration = storedRow.otherRegistration } = patch;
     const hasNewRegistration = otherRegistration !== storedRow.otherRegistration;

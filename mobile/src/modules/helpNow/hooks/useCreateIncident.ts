@@ -1,10 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { incidentVehicleSchema, type Incident, type IncidentKind } from '@tickover/contracts/helpNow';
+import type { Incident, IncidentKind } from '@tickover/contracts/helpNow';
 import { useState } from 'react';
 
 import { useServices } from '../../../services/ServicesContext';
 import { useSelectedVehicle } from '../../vehicles/hooks/useVehicles';
 import { setActiveIncident } from '../helpNowStore';
+import { copyVehicleFields } from '../services/copyVehicleFields';
 import { queueNewIncident } from '../services/incidentUploads';
 import { FLOW_SCREENS } from './useIncidentFlow';
 
@@ -17,16 +18,7 @@ export function useCreateIncident(kind: IncidentKind) {
   const [id] = useState(() => idGenerator.generateId());
 
   return function createIncident({ startedAt, occurredAt }: Pick<Incident, 'startedAt' | 'occurredAt'>) {
-    queueNewIncident({
-      id,
-      kind,
-      startedAt,
-      occurredAt,
-      vehicleId: vehicle?.id ?? null,
-      vehicle: vehicle ? incidentVehicleSchema.parse(vehicle) : null,
-      insurerName: vehicle?.insurerName ?? '',
-      policyNo: vehicle?.insurancePolicyNo ?? '',
-    });
+    queueNewIncident({ id, kind, startedAt, occurredAt, ...copyVehicleFields(vehicle) });
     setActiveIncident(kind, id);
     navigation.dispatch(StackActions.replace(FLOW_SCREENS[kind], { incidentId: id }));
   };

@@ -75,6 +75,7 @@ function AccidentChecklist({ incident }: { incident: Incident }) {
             onPress={() => navigation.navigate('Recovery', { incidentId: incident.id })}
           />
         </RowGroup>
+        <Button label={t('finish')} variant="secondary" onPress={finishAccident} />
         <DeleteIncidentButton incident={incident} />
       </ScrollContent>
       <ActionBar>
@@ -82,7 +83,6 @@ function AccidentChecklist({ incident }: { incident: Incident }) {
           label={t('continue', { title: t(`steps.${nextStep}.title`) })}
           onPress={() => openStep(nextStep)}
         />
-        <Button label={t('finish')} variant="text" size="small" onPress={finishAccident} />
       </ActionBar>
     </Screen>
   );

@@ -12,15 +12,18 @@ import {
   DetailRow,
   DividedList,
   HeroCard,
+  RowGroup,
   Screen,
   ScrollContent,
   Text,
   VStack,
 } from '../../../components/ui';
 import { UploadsNotice } from '../../uploads/components/UploadsNotice';
+import { useVehicles } from '../../vehicles/hooks/useVehicles';
 import { DeleteIncidentButton } from '../components/DeleteIncidentButton';
 import { HelpNowHeader } from '../components/EmergencyBanner';
 import { MissingIncidentScreen } from '../components/MissingIncidentScreen';
+import { InsurerRow } from '../components/OwnNumberRows';
 import { PhotoGrid } from '../components/PhotoGrid';
 import { VehicleLine } from '../components/VehicleLine';
 import { useIncident } from '../hooks/useIncidents';
@@ -66,6 +69,7 @@ function IncidentReport({ storedIncident }: { storedIncident: Incident }) {
   // This screen stays mounted under the editor, where it would look up each partly typed registration.
   const { vehicle: otherVehicle } = useOtherVehicle(storedIncident, useIsFocused());
   const incident = { ...storedIncident, otherVehicle };
+  const garageVehicle = useVehicles().data?.find(({ id }) => id === incident.vehicleId);
   const notRecordedText = <Text color="textMuted">{t('common:notRecorded')}</Text>;
 
   return (
@@ -82,6 +86,11 @@ function IncidentReport({ storedIncident }: { storedIncident: Incident }) {
           {incident.vehicle && <VehicleLine vehicle={incident.vehicle} />}
         </HeroCard>
         <UploadsNotice entityId={incident.id} />
+        {incident.kind === 'accident' && garageVehicle && (
+          <RowGroup>
+            <InsurerRow vehicle={garageVehicle} />
+          </RowGroup>
+        )}
 
         {incident.kind === 'accident' && (
           <SectionCard incidentId={incident.id} name="photos">

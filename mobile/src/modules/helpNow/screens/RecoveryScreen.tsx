@@ -6,6 +6,7 @@ import { useFeedback } from '../../../hooks/useFeedback';
 import { CallRow } from '../components/CallRow';
 import { DeleteIncidentButton } from '../components/DeleteIncidentButton';
 import { HelpNowHeader } from '../components/EmergencyBanner';
+import { IncidentVehiclePicker } from '../components/IncidentVehiclePicker';
 import { LocationPanel } from '../components/LocationPanel';
 import { MissingIncidentScreen } from '../components/MissingIncidentScreen';
 import { NationwideRecoveryList } from '../components/NationwideRecoveryList';
@@ -56,6 +57,7 @@ export function RecoveryScreen({ route }: StaticScreenProps<{ incidentId: string
 
         {incident.kind === 'breakdown' && (
           <>
+            <IncidentVehiclePicker incident={incident} />
             <Button label={t('recovery.finish')} variant="secondary" onPress={finishBreakdown} />
             <DeleteIncidentButton incident={incident} />
           </>

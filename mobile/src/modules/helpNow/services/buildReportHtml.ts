@@ -22,13 +22,12 @@ const REPORT_STYLES = `
   th, td { padding: 2.5pt 0; border-top: 0.5pt solid ${lightColors.divider}; text-align: left; vertical-align: top; }
   th { width: 28%; font-weight: normal; color: ${lightColors.textSecondary}; }
   td, .notes { white-space: pre-wrap; overflow-wrap: break-word; }
-  figure { display: inline-block; width: 48.5%; margin: 6pt 0; vertical-align: top; }
-  figure:nth-of-type(odd) { margin-right: 3%; }
+  figure { display: inline-block; width: 48%; margin: 6pt 0; vertical-align: top; }
+  figure:nth-of-type(odd) { margin-right: 3.5%; }
   figure, .details, footer { page-break-inside: avoid; }
   footer { margin-top: 12pt; font-size: 8pt; }
   .brand { float: right; margin-top: 8pt; font-size: 13pt; color: ${lightColors.primary}; }
   .muted { color: ${lightColors.textMuted}; }
-  .photos { page-break-before: always; }
   .photo {
     display: block; box-sizing: border-box; width: 100%; height: 186pt; margin-bottom: 3pt;
     border: 0.5pt solid ${lightColors.divider}; object-fit: contain;
@@ -63,7 +62,7 @@ function renderPhoto(photo: PrintedPhoto, index: number): string {
 
 function renderPhotos(photos: PrintedPhoto[]): string {
   if (photos.length === 0) return '';
-  return `<section class="photos"><h2>${t('sections.photos')}</h2>${photos.map(renderPhoto).join('')}</section>`;
+  return `<section><h2>${t('sections.photos')}</h2>${photos.map(renderPhoto).join('')}</section>`;
 }
 
 export function buildReportHtml(incident: Incident, photos: PrintedPhoto[], now: Date): string {

@@ -30,6 +30,7 @@ export function OtherVehicleStep({ incident }: StepProps) {
     <>
       <PlateInput
         accessibilityLabel={t('label')}
+        placeholder={t('placeholder')}
         value={text}
         onChangeText={saveRegistration}
         onSubmitEditing={requestLookup}

@@ -5,7 +5,7 @@ import {
   type IncidentPhoto,
   type PhotoSubject,
 } from '@tickover/contracts/helpNow';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Notice, Pill, Row, RowGroup } from '../../../../components/ui';
@@ -17,7 +17,8 @@ import { useIncidentPhotos } from '../../hooks/useIncidentPhotos';
 import { PhotoGrid } from '../PhotoGrid';
 import type { StepProps } from './IncidentTextField';
 
-function PhotoSources({ incident }: StepProps) {
+/** `children` are drawn between the buttons and the list of subjects. */
+function PhotoSources({ incident, children }: StepProps & { children: ReactNode }) {
   const { t } = useTranslation('helpNow', { keyPrefix: 'accident.photos' });
   const navigation = useNavigation();
   const { camera } = useServices();
@@ -40,6 +41,11 @@ function PhotoSources({ incident }: StepProps) {
     setIsCameraDenied(!isGranted);
     if (isGranted) navigation.navigate('AccidentCamera', { incidentId: incident.id, subject });
     else if (isCameraDenied) await addFromLibrary(subject);
+  }
+
+  function openCameraSettings() {
+    setIsCameraDenied(false);
+    openSettings();
   }
 
   function renderSubject(subject: PhotoSubject) {
@@ -66,7 +72,7 @@ function PhotoSources({ incident }: StepProps) {
           icon="camera-outline"
           title={t('deniedTitle')}
           message={t('deniedMessage')}
-          action={{ label: t('allowCamera'), onPress: openSettings }}
+          action={{ label: t('allowCamera'), onPress: openCameraSettings }}
         />
       ) : (
         <Button
@@ -83,6 +89,7 @@ function PhotoSources({ incident }: StepProps) {
         isLoading={activeSource !== null}
         onPress={() => void addFromLibrary('other')}
       />
+      {children}
       <RowGroup>{PHOTO_SUBJECTS.map(renderSubject)}</RowGroup>
     </>
   );
@@ -103,18 +110,17 @@ export function PhotosStep({ incident }: StepProps) {
     if (isConfirmed) removePhoto(photo);
   }
 
+  const photoCard = incident.photos.length > 0 && (
+    <Card>
+      <PhotoGrid photos={incident.photos} onRemove={(photo) => void confirmRemoval(photo)} />
+    </Card>
+  );
+
+  if (remainingCount > 0) return <PhotoSources incident={incident}>{photoCard}</PhotoSources>;
   return (
     <>
-      {remainingCount > 0 ? (
-        <PhotoSources incident={incident} />
-      ) : (
-        <Notice tone="info" message={t('limit', { count: MAX_INCIDENT_PHOTOS })} />
-      )}
-      {incident.photos.length > 0 && (
-        <Card>
-          <PhotoGrid photos={incident.photos} onRemove={(photo) => void confirmRemoval(photo)} />
-        </Card>
-      )}
+      <Notice tone="info" message={t('limit', { count: MAX_INCIDENT_PHOTOS })} />
+      {photoCard}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { MAX_NOTES_LENGTH } from '@tickover/contracts/common';
 import { useTranslation } from 'react-i18next';
 
 import { Card, HeroCard, Notice } from '../../../../components/ui';
+import { IncidentVehiclePicker } from '../IncidentVehiclePicker';
 import { VehicleLine } from '../VehicleLine';
 import { IncidentTextField, type StepProps } from './IncidentTextField';
 
@@ -25,7 +26,9 @@ export function OwnDetailsStep({ incident }: StepProps) {
           <VehicleLine vehicle={incident.vehicle} />
         </HeroCard>
       )}
-      <Card>
+      <IncidentVehiclePicker incident={incident} />
+      {/* The key reloads the insurer's fields after a change of vehicle. */}
+      <Card key={incident.vehicleId}>
         <IncidentTextField incident={incident} name="driverName" autoCapitalize="words" autoComplete="name" />
         <IncidentTextField
           incident={incident}
