@@ -1,0 +1,224 @@
+import { screen } from '@testing-library/react-native';
+
+import { respondWithSubscription } from '../../../test/billing';
+import { buildPage, buildVehicle, NOW } from '../../../test/builders';
+import { buildContact, buildIncident, buildIncidentPhoto, INCIDENT_ID } from '../../../test/helpNow';
+import { createHelpNowApp, openHelpNow, startFlow } from '../../../test/incidentFlows';
+import {
+  advanceTimers,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+  respondWithVehicles,
+  restartApp,
+  setOnline,
+} from '../../../test/renderApp';
+
+/** Longer than the delay before a draft is queued. */
+const UPLOAD_DELAY_MS = 2_000;
+
+async function openChecklist(app = createHelpNowApp()) {
+  await openHelpNow(app);
+  await startFlow('Accident');
+  return app;
+}
+
+async function openReport(app) {
+  await openHelpNow(app);
+  await pressButton(/^Incident reports/);
+  await pressButton(/^Accident, \d/);
+  return app;
+}
+
+describe('recording an accident', () => {
+  it('uploads an offline accident whole and once after the app is killed', async () => {
+    const app = createHelpNowApp();
+    await openHelpNow(app);
+    await setOnline(app, false);
+    await startFlow('Accident');
+    await pressButton('Photos');
+    await pressButton('Take photos');
+    await pressButton('Take photo');
+    await pressButton('Done');
+    await pressButton('Next');
+    await fillField('Their registration', 'ab12 cde');
+
+    screen.unmount();
+    await renderApp(app);
+    await setOnline(app, true);
+    await advanceTimers(UPLOAD_DELAY_MS);
+
+    expect(app.api.getRequests('POST /v1/incidents')).toHaveLength(1);
+    expect([...app.serverIncidents.values()]).toMatchObject([
+      {
+        lat: 51.4551,
+        policyNo: 'PX-4471902',
+        otherRegistration: 'AB12CDE',
+        photos: [{ subject: 'scene', takenAt: NOW }],
+      },
+    ]);
+  });
+
+  it('resumes at the same step after a restart', async () => {
+    const app = await openChecklist();
+    await pressButton('Other driver');
+    await fillField('Their name', 'Alex Mor');
+
+    await restartApp(app);
+    await pressButton('Next: Other driver');
+
+    expect(await screen.findByLabelText('Their name')).toHaveDisplayValue('Alex Mor');
+  });
+
+  it('starts a new accident a day after an unfinished one', async () => {
+    const app = await openChecklist();
+    app.services.clock.setNow('2027-01-09T12:00:00.000Z');
+    await restartApp(app);
+
+    await pressControl('tab', 'Help Now');
+    await startFlow('Accident');
+
+    expect(app.serverIncidents.size).toBe(2);
+  });
+
+  it('keeps a trailing space while the typed text is uploaded', async () => {
+    await openChecklist();
+    await pressButton('Other driver');
+
+    await fillField('Their name', 'Alex ');
+    await advanceTimers(UPLOAD_DELAY_MS);
+
+    expect(screen.getByLabelText('Their name').props.value).toBe('Alex ');
+  });
+
+  it('adds library photos with their own capture times when the camera is denied', async () => {
+    const app = await openChecklist();
+    app.services.camera.promptResult = 'denied';
+    app.services.photoPicker.libraryCaptureTimes = ['2027-01-08T11:40:00.000Z', null];
+    await pressButton('Photos');
+    await pressButton('Take photos');
+    await screen.findByText('Camera access is off');
+
+    await pressButton('Choose from library');
+    await advanceTimers(UPLOAD_DELAY_MS);
+
+    expect([...app.serverIncidents.values()]).toMatchObject([
+      { photos: [{ takenAt: '2027-01-08T11:40:00.000Z' }, { takenAt: null }] },
+    ]);
+  });
+
+  it('fills in the other vehicle when the connection returns', async () => {
+    const app = await openChecklist();
+    app.api.respond('GET /v1/vehicle-lookups/AB12CDE', buildVehicle({ make: 'Kia', model: 'Niro' }));
+    await setOnline(app, false);
+    await pressButton('Other vehicle');
+    await fillField('Their registration', 'AB12CDE');
+    await pressButton('Look it up');
+    await screen.findByText('Registration saved');
+
+    await setOnline(app, true);
+
+    expect(await screen.findByText('Red Kia Niro (2018)')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['sent', { notifiedAt: NOW, composerOpenedAt: null }],
+    ['unknown', { notifiedAt: null, composerOpenedAt: NOW }],
+    ['cancelled', { notifiedAt: null, composerOpenedAt: null }],
+    ['unavailable', { notifiedAt: null, composerOpenedAt: null }],
+  ])('records the composer result "%s" as %j', async (result, expectedFields) => {
+    const app = await openChecklist();
+    app.services.smsComposer.result = result;
+
+    await pressButton(/^Notify contacts/);
+    await pressButton('Open message');
+    await advanceTimers(UPLOAD_DELAY_MS);
+
+    expect([...app.serverIncidents.values()]).toMatchObject([expectedFields]);
+  });
+
+  it('addresses the message to the saved contacts, with the position', async () => {
+    const app = createHelpNowApp();
+    app.api.respond('GET /v1/emergency-contacts', buildPage([buildContact()]));
+    await openChecklist(app);
+
+    await pressButton(/^Notify contacts/);
+    await pressButton('Open message');
+
+    expect(app.services.smsComposer.messages).toEqual([
+      { phoneNumbers: ['+447700900123'], text: expect.stringContaining('?q=51.45510,-0.97220') },
+    ]);
+  });
+});
+
+describe('a report', () => {
+  it('is amended after the trial has ended and the vehicle has been removed', async () => {
+    const app = createHelpNowApp(buildIncident());
+    respondWithVehicles(app.api, []);
+    respondWithSubscription(app.api, { state: 'expired', trialEndsAt: NOW });
+    await openReport(app);
+
+    await pressButton('Edit Police');
+    await fillField('Police reference', 'URN 412');
+    await advanceTimers(UPLOAD_DELAY_MS);
+
+    expect(app.api.getRequests(`PATCH /v1/incidents/${INCIDENT_ID}`).map(({ body }) => body)).toEqual([
+      { policeReference: 'URN 412' },
+    ]);
+  });
+
+  it('shows a corrected date and time', async () => {
+    await openReport(createHelpNowApp(buildIncident()));
+
+    await pressButton('Edit When and where');
+    await fillField('Date', '06/01/2027');
+    await fillField('Time (24-hour)', '0930');
+    await pressButton('Done');
+
+    expect(await screen.findAllByText('6 Jan 2027, 09:30')).toHaveLength(2);
+  });
+
+  it("takes the new vehicle's policy number when its vehicle is corrected", async () => {
+    const app = createHelpNowApp(buildIncident());
+    respondWithVehicles(app.api, [
+      buildVehicle(),
+      buildVehicle({ id: 'vehicle-2', make: 'Kia', insurancePolicyNo: 'NG-208' }),
+    ]);
+    await openReport(app);
+
+    await pressButton('Edit My car and details');
+    await pressButton(/Ford Fiesta/);
+    await pressControl('radio', /^Kia/);
+
+    expect(screen.getByLabelText('Your policy number')).toHaveDisplayValue('NG-208');
+  });
+
+  it('is shared as a PDF offline', async () => {
+    const app = await openReport(createHelpNowApp(buildIncident()));
+    await setOnline(app, false);
+
+    await pressButton('Share as PDF');
+
+    expect(app.services.shareSheet.sharedFiles).toMatchObject([{ name: 'Accident report 8 Jan 2027.pdf' }]);
+  });
+
+  it('asks before it is shared without a photo that cannot be downloaded', async () => {
+    const app = await openReport(createHelpNowApp(buildIncident({ photos: [buildIncidentPhoto()] })));
+    app.services.fileStore.canDownload = false;
+
+    await pressButton('Share as PDF');
+
+    expect(await screen.findByText("1 photo isn't on this phone")).toBeOnTheScreen();
+  });
+
+  it('is deleted after a confirmation', async () => {
+    const app = await openReport(createHelpNowApp(buildIncident()));
+
+    await pressButton('Delete report');
+    await pressButton('Delete');
+
+    await screen.findByText('No reports');
+    expect(app.serverIncidents.size).toBe(0);
+  });
+});
