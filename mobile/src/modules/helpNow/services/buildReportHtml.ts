@@ -18,6 +18,7 @@ const REPORT_STYLES = `
   h1 { margin: 0; font-size: 22pt; color: ${lightColors.heading}; }
   h2 { margin: 12pt 0 3pt; font-size: 11.5pt; color: ${lightColors.heading}; page-break-after: avoid; }
   p { margin: 0; }
+  section { orphans: 1; widows: 1; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   th, td { padding: 2.5pt 0; border-top: 0.5pt solid ${lightColors.divider}; text-align: left; vertical-align: top; }
   th { width: 28%; font-weight: normal; color: ${lightColors.textSecondary}; }
