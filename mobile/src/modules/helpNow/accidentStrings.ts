@@ -1,5 +1,5 @@
 export const accidentStrings = {
-  title: 'Record the accident',
+  title: 'Accident record',
   progress: '{{doneCount}} of {{stepCount}} steps recorded',
   intro: 'Skip anything you like. It all saves on this phone as you go.',
   stepTitle: 'Step {{position}} of {{stepCount}}',

@@ -43,7 +43,7 @@ export const helpNowStrings = {
   },
   insurer: {
     title: 'Your insurer',
-    policy: 'Insurance policy {{policyNo}}',
+    policy: 'Policy {{policyNo}}',
     addPhone: 'Add their phone number',
   },
   cover: {
@@ -75,8 +75,7 @@ export const helpNowStrings = {
     east: '{{degrees}} east',
     west: '{{degrees}} west',
     accuracy: 'Accurate to about {{metres}} metres',
-    change: 'Change',
-    changeLabel: 'Change location',
+    change: 'Change location',
   },
   recovery: {
     title: 'Recovery',

@@ -14,6 +14,7 @@ const MAX_BANNER_FONT_SCALE = 1.3;
 export function EmergencyBanner() {
   const { t } = useTranslation('helpNow', { keyPrefix: 'emergency' });
   const { callNumber } = useLinks();
+  const isCompact = useIsCompactLayout();
 
   return (
     <HeaderBackground gradient="emergency">
@@ -24,7 +25,7 @@ export function EmergencyBanner() {
             variant="title"
             color="onGradient"
             maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
-            style={styles.bannerTitle}
+            style={isCompact ? styles.compactBannerTitle : styles.bannerTitle}
           >
             {t('title')}
           </Text>
@@ -69,7 +70,7 @@ export function HelpNowHeader({ title }: { title: string }) {
         <Button
           label={isCompact ? EMERGENCY_NUMBER : t('call')}
           accessibilityLabel={t('call')}
-          icon="call"
+          icon={isCompact ? undefined : 'call'}
           variant="emergency"
           size="small"
           onPress={() => callNumber(EMERGENCY_NUMBER)}
@@ -82,5 +83,6 @@ export function HelpNowHeader({ title }: { title: string }) {
 const styles = StyleSheet.create({
   banner: { padding: spacing.lg, paddingHorizontal: 20 },
   bannerTitle: { fontSize: 22 },
+  compactBannerTitle: { fontSize: 19 },
   bar: { paddingVertical: spacing.sm, paddingLeft: spacing.xs, paddingRight: spacing.lg },
 });

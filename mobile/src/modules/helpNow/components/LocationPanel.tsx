@@ -4,7 +4,17 @@ import { postcodeRequestSchema } from '@tickover/contracts/postcodes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, FormTextField, HeroCard, HStack, Icon, Text, VStack } from '../../../components/ui';
+import {
+  Button,
+  Card,
+  FormTextField,
+  HeroCard,
+  HStack,
+  Icon,
+  IconButton,
+  Text,
+  VStack,
+} from '../../../components/ui';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { LocationFailureNotice } from '../../postcodes/components/LocationFailureNotice';
 import { useIncidentLocator } from '../hooks/useIncidentLocator';
@@ -92,15 +102,14 @@ export function LocationPanel({
             {title}
           </Text>
         </HStack>
-        <HStack gap="sm" justify="space-between" canWrap>
+        <HStack gap="sm" justify="space-between">
           <Text variant="title" color="onGradient" selectable>
             {locationText}
           </Text>
-          <Button
-            label={t('location.change')}
-            accessibilityLabel={t('location.changeLabel')}
-            variant="inverse"
-            size="small"
+          <IconButton
+            icon="create-outline"
+            variant="headerMain"
+            accessibilityLabel={t('location.change')}
             onPress={() => setIsEditing(true)}
           />
         </HStack>
