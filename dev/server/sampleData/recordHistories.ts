@@ -51,7 +51,7 @@ export const SAMPLE_HISTORIES: Record<string, SampleHistory> = {
   AB18CDE: {
     expenses: [
       {
-        ...buildExpense(9, 'repair', 38_50, LOCAL_GARAGE, ['wipers', 'bulbs']),
+        ...buildExpense(2, 'repair', 38_50, LOCAL_GARAGE, ['wipers', 'bulbs']),
         notes: 'Nearside dipped beam and both front blades.',
       },
       buildExpense(58, 'repair', 129_00, LOCAL_GARAGE, ['battery']),

@@ -32,7 +32,7 @@ async function buildFuelEntries(
 ): Promise<RecordValues[]> {
   const today = toUkDate(clock.now());
   const entries: RecordValues[] = [];
-  let date = addDaysToDate(today, -log.intervalDays + 3);
+  let date = addDaysToDate(today, -4);
   let mileage = await estimateMileageOn(database, vehicle, date);
 
   while (date > addDaysToDate(today, -HISTORY_DAYS)) {
@@ -81,10 +81,15 @@ async function createExpense(
   const date = addDaysToDate(toUkDate(context.clock.now()), -daysAgo);
   const [motTest] = await listMotTests(context.database, vehicle.id);
   const hasMileage = CATEGORIES_WITH_MILEAGE.includes(values.category);
+  // The vehicle's own estimate is rounded, and no reading should exceed it.
+  const mileage = Math.min(
+    await estimateMileageOn(context.database, vehicle, date),
+    vehicle.mileage ?? Infinity,
+  );
   const record = await createRecord(context, vehicle.userId, vehicle.id, {
     ...values,
     date,
-    mileage: hasMileage ? await estimateMileageOn(context.database, vehicle, date) : null,
+    mileage: hasMileage ? mileage : null,
     fixedAdvisories: fixedAdvisory && motTest ? [{ motTestId: motTest.id, text: fixedAdvisory }] : [],
   });
   if (hasReceipt) await attachReceipt(context, vehicle.userId, record.id);
@@ -95,13 +100,13 @@ export async function createSampleRecords(context: ServerContext, { owner }: Sam
     const history = SAMPLE_HISTORIES[vehicle.registration];
     if (!history) continue;
 
+    for (const expense of history.expenses) await createExpense(context, vehicle, expense);
     const fuelEntries = await buildFuelEntries(context, vehicle, history.fuelLog);
     await context.database.transaction(async (transaction) => {
       const lockedVehicle = await lockOwnedVehicle(transaction, owner.id, vehicle.id);
       await createRecords(transaction, lockedVehicle, fuelEntries, context.clock.now());
     });
 
-    for (const expense of history.expenses) await createExpense(context, vehicle, expense);
     for (const { task, ...intervals } of history.schedule) {
       const input = { ...intervals, baselineDate: null, baselineMileage: null };
       await saveScheduleItem(context, owner.id, { id: vehicle.id, task }, input);

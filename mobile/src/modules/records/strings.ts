@@ -8,6 +8,7 @@ export const recordStrings = {
     moreWorkItems_one: '{{first}} and {{second}}',
     moreWorkItems_other: '{{first}} and {{count}} more',
     hasReceipt: 'Has a receipt',
+    isUnsent: 'Not uploaded yet',
     emptyTitle: "Start this car's history",
     emptyMessage:
       'Log fuel, servicing and receipts to see what it really costs. It all works without signal.',

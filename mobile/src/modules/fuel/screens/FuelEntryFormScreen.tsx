@@ -60,6 +60,7 @@ function FuelEntryForm({ vehicle, initialCategory, record }: FuelEntryFormProps)
               name="date"
               label={t('records:fields.date')}
               isDate
+              icon={undefined}
               selectTextOnFocus
             />
           </AmountFields>

@@ -20,7 +20,6 @@ import { spacing } from '../../../constants/theme';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useEconomyByRecordId } from '../../fuel/hooks/useFuelEconomy';
-import { UploadsNotice } from '../../uploads/components/UploadsNotice';
 import { useVehicleDetail } from '../../vehicles/hooks/useVehicles';
 import { useAddActions } from '../hooks/useAddActions';
 import { useRecordOverview } from '../hooks/useRecordOverview';
@@ -30,6 +29,7 @@ import { invalidateRecords } from '../services/recordCache';
 import { CardSegment } from './CardSegment';
 import { OlderRecordsState } from './OlderRecordsState';
 import { RecordsSummary } from './RecordsSummary';
+import { RejectedUploadsNotice } from './RejectedUploadsNotice';
 import { TimelineFilters } from './TimelineFilters';
 import { MotResultRow, RecordRow } from './TimelineRows';
 
@@ -133,7 +133,7 @@ export function RecordsTab({ vehicle }: { vehicle: Vehicle }) {
               onCategoryChange={setCategory}
             />
             {hasLoaded && <OfflineNotice error={query.error} />}
-            <UploadsNotice />
+            <RejectedUploadsNotice />
             {hasLoaded && !isFiltered && <RecordsSummary vehicle={vehicle} isEmpty={records.length === 0} />}
           </VStack>
         }

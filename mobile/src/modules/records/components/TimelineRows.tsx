@@ -9,6 +9,7 @@ import { HStack, Icon, IconTile, Row, Text, Touchable, VStack } from '../../../c
 import { spacing } from '../../../constants/theme';
 import { formatEconomy } from '../../fuel/services/formatFuel';
 import { UploadPill } from '../../uploads/components/UploadPill';
+import { useUnsentUploads } from '../../uploads/hooks/usePendingChanges';
 import { CATEGORY_APPEARANCES, formatDayAndMonth, getRecordTitle } from '../services/describeRecord';
 
 function formatSubtitle(date: string, mileage: number | null, garage = ''): string {
@@ -28,6 +29,7 @@ export function RecordRow({ record, economy, hasReceipt }: RecordRowProps) {
   const navigation = useNavigation();
   const { id: recordId, vehicleId, category, date, costGbpPence } = record;
   const { icon, tone } = CATEGORY_APPEARANCES[category];
+  const isUnsent = useUnsentUploads(recordId).length > 0;
   const title = getRecordTitle(record);
   const cost = costGbpPence === null ? null : formatPounds(costGbpPence);
 
@@ -38,7 +40,14 @@ export function RecordRow({ record, economy, hasReceipt }: RecordRowProps) {
   }
 
   const fuelCaption = getFuelCaption();
-  const labelParts = [title, formatDate(date), cost, fuelCaption, hasReceipt && t('timeline.hasReceipt')];
+  const labelParts = [
+    title,
+    formatDate(date),
+    cost,
+    fuelCaption,
+    hasReceipt && t('timeline.hasReceipt'),
+    isUnsent && t('timeline.isUnsent'),
+  ];
   return (
     <Touchable
       role="button"

@@ -54,7 +54,14 @@ function RecordForm({ vehicle, record, prefill = {} }: RecordFormProps) {
               prefix="£"
               keyboardType="decimal-pad"
             />
-            <FormTextField control={control} name="date" label={t('fields.date')} isDate selectTextOnFocus />
+            <FormTextField
+              control={control}
+              name="date"
+              label={t('fields.date')}
+              isDate
+              icon={undefined}
+              selectTextOnFocus
+            />
           </FieldRow>
           <MileageField vehicle={vehicle} />
           <VehicleMileageSwitch vehicle={vehicle} />

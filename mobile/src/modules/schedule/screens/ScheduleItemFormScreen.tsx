@@ -82,12 +82,18 @@ function ScheduleItemForm({ vehicle, task }: { vehicle: Vehicle; task: ScheduleT
         <Card>
           <CardHeader icon="checkmark-done" title={t('form.baselineSection')} />
           <FieldRow>
-            <FormTextField control={control} name="baselineDate" label={t('form.date')} isDate />
+            <FormTextField
+              control={control}
+              name="baselineDate"
+              label={t('form.date')}
+              isDate
+              icon={undefined}
+            />
             <FormTextField
               control={control}
               name="baselineMileage"
               label={t('form.mileage')}
-              icon="speedometer-outline"
+
               keyboardType="number-pad"
             />
           </FieldRow>

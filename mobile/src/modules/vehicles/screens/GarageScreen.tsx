@@ -17,7 +17,7 @@ import {
 import { spacing } from '../../../constants/theme';
 import { useToday } from '../../../hooks/useNow';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
-import { UploadsNotice } from '../../uploads/components/UploadsNotice';
+import { RejectedUploadsNotice } from '../../records/components/RejectedUploadsNotice';
 import { AlertCard } from '../components/AlertCard';
 import { VehicleCard } from '../components/VehicleCard';
 import { useVehicles } from '../hooks/useVehicles';
@@ -67,7 +67,7 @@ export function GarageScreen() {
           ListHeaderComponent={
             <VStack gap="md">
               <OfflineNotice error={vehiclesQuery.error} />
-              <UploadsNotice />
+              <RejectedUploadsNotice />
               {alerts[0] && <AlertCard alert={alerts[0]} />}
               {/* Adds the gap below the header only when the header has content. */}
               <View />

@@ -1,0 +1,82 @@
+import type { Page } from 'playwright-core';
+
+import { fillField, pressButton, waitForText } from '../../support/actions';
+import { setOffline } from '../../support/phone';
+import { enterFuelEntry, openRecordsTab } from '../../support/records';
+import { addVehicle } from '../../support/vehicles';
+import type { Scenario } from '../scenario';
+
+const FIESTA = { login: 'owner@example.com', plateText: 'AB18 CDE' } as const;
+const NIRO = { login: 'owner@example.com', plateText: 'EV22 TKO' } as const;
+/** A plug-in hybrid with no records. */
+const OUTLANDER = { login: 'newUser', plateText: 'PH69 EVV' } as const;
+const FUEL_ENTRY = { mileage: '54310', litres: '36.4', total: '49.83' };
+
+/** A button's name, or any other action. */
+type Step = string | RegExp | ((page: Page) => Promise<unknown>);
+
+function buildScenario(
+  name: string,
+  { login, plateText }: { login: Scenario['login']; plateText: string },
+  steps: Step[],
+  expectedText: string,
+): Scenario {
+  return {
+    name,
+    login,
+    arrange: login === 'newUser' ? ({ api }) => addVehicle(api, plateText) : undefined,
+    steps: async ({ page }) => {
+      await openRecordsTab(page, plateText);
+      for (const step of steps) await (typeof step === 'function' ? step(page) : pressButton(page, step));
+      await waitForText(page, expectedText);
+    },
+  };
+}
+
+function buildSearchStep(text: string): Step {
+  return (page) => fillField(page, 'Search records', text);
+}
+
+async function saveFuelEntryOffline(page: Page) {
+  await waitForText(page, 'a mile');
+  await setOffline(page, true);
+  await enterFuelEntry(page, FUEL_ENTRY);
+  await pressButton(page, 'Save');
+}
+
+export const scenarios: Scenario[] = [
+  buildScenario('timeline', FIESTA, [], 'a mile'),
+  buildScenario('timeline-electric', NIRO, [], 'a mile'),
+  buildScenario('timeline-empty', OUTLANDER, [], 'MOT passed'),
+  buildScenario('timeline-search', FIESTA, [buildSearchStep('brake')], '£364.00'),
+  buildScenario('timeline-no-match', FIESTA, [buildSearchStep('turbo')], 'Nothing matches'),
+  buildScenario('timeline-waiting', FIESTA, [saveFuelEntryOffline], '36.4 litres'),
+  {
+    ...buildScenario('timeline-error', FIESTA, [], "That didn't load"),
+    arrange: ({ page }) => page.route('**/records', (route) => route.fulfill({ status: 500 })),
+  },
+  buildScenario('detail', FIESTA, [buildSearchStep('stamped'), /^Service, .*£189/], 'Receipts'),
+  buildScenario(
+    'detail-fuel',
+    FIESTA,
+    [
+      (page) =>
+        page
+          .getByRole('button', { name: /litres/ })
+          .first()
+          .click(),
+    ],
+    'Price a litre',
+  ),
+  buildScenario('form', FIESTA, ['Add record'], 'MOT advisories fixed'),
+  buildScenario('form-fuel', FIESTA, [(page) => enterFuelEntry(page, FUEL_ENTRY)], 'Last reading'),
+  buildScenario('form-fuel-invalid', OUTLANDER, ['Add fuel', 'Save'], 'Fill this in'),
+  buildScenario('economy', FIESTA, [/^Economy/], 'Recent tanks'),
+  buildScenario('economy-electric', NIRO, [/^Economy/], 'Recent charges'),
+  buildScenario('economy-empty', OUTLANDER, [/^Economy/], 'Two full tanks to go'),
+  buildScenario('costs', FIESTA, [/^See running costs,/], 'By category'),
+  buildScenario('schedule', FIESTA, [/^Brake fluid,/], 'Timing belt'),
+  buildScenario('schedule-empty', OUTLANDER, [/^Servicing/], 'Never miss a service'),
+  buildScenario('schedule-form', FIESTA, [/^Brake fluid,/, 'Edit reminder: Service'], 'Repeat every'),
+  buildScenario('import-and-export', FIESTA, ['Import and export'], 'Export records'),
+];

@@ -1,0 +1,20 @@
+import type { Page } from 'playwright-core';
+
+import { fillField, openVehicle, pressButton, selectTab } from './actions';
+
+/** `plateText` is spaced as on the plate: `AB18 CDE`. */
+export async function openRecordsTab(page: Page, plateText: string): Promise<void> {
+  await openVehicle(page, plateText);
+  await selectTab(page, 'Records');
+}
+
+/** Opens the fuel entry form from the Records tab and fills it in, without saving. */
+export async function enterFuelEntry(
+  page: Page,
+  entry: { mileage: string; litres: string; total: string },
+): Promise<void> {
+  await pressButton(page, 'Add fuel');
+  await fillField(page, 'Mileage', entry.mileage);
+  await fillField(page, 'Litres', entry.litres);
+  await fillField(page, 'Total', entry.total);
+}
