@@ -1,4 +1,3 @@
-import { instantSchema } from '@tickover/contracts/common';
 import type { ListingSearch } from '@tickover/contracts/market';
 import { asc, desc, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
@@ -8,8 +7,14 @@ import { ApiError } from '../../http/apiError';
 import { requireOrigin } from './searchConditions';
 import { listings } from './tables';
 
+/** An instant as PostgreSQL writes it in JSON, from the year 2000 on. */
+const instantKeySchema = z.iso
+  .datetime({ offset: true })
+  .startsWith('2')
+  .transform((text) => new Date(text));
+
 const COLUMN_ORDERS = {
-  latest: { key: listings.listedAt, isDescending: true, keySchema: instantSchema.startsWith('2') },
+  latest: { key: listings.listedAt, isDescending: true, keySchema: instantKeySchema },
   priceLow: { key: listings.priceGbpPence, isDescending: false, keySchema: z.int32() },
   priceHigh: { key: listings.priceGbpPence, isDescending: true, keySchema: z.int32() },
   mileageLow: { key: listings.mileage, isDescending: false, keySchema: z.int32() },
@@ -47,5 +52,9 @@ export function buildSearchOrder(search: ListingSearch) {
     const [lastKey, lastId] = decodeCursor(search.cursor, keySchema);
     cursorCondition = sql`(${key}, ${listings.id}) ${sql.raw(isDescending ? '<' : '>')} (${lastKey}, ${lastId})`;
   }
-  return { sortKey: key, orderBy: [applyDirection(key), applyDirection(listings.id)], cursorCondition };
+  return {
+    sortKey: key,
+    orderBy: sql`${applyDirection(key)}, ${applyDirection(listings.id)}`,
+    cursorCondition,
+  };
 }

@@ -86,7 +86,20 @@ export const listings = pgTable(
     index('listings_mileage_index').on(table.mileage, table.id).where(isLive),
     index('listings_year_index').on(table.year, table.id).where(isLive),
     index('listings_make_index').on(table.make, table.listedAt, table.id).where(isLive),
-    index('listings_model_index').on(table.make, table.model, table.priceGbpPence).where(isLive),
+    // Covers every filter but text and distance, so that the live count reads no table rows.
+    index('listings_filters_index')
+      .on(
+        table.make,
+        table.model,
+        table.priceGbpPence,
+        table.year,
+        table.mileage,
+        table.fuelType,
+        table.gearbox,
+        table.bodyStyle,
+        table.dealerId,
+      )
+      .where(isLive),
     index('listings_position_index').using('gist', table.position).where(isLive),
     index('listings_search_text_index').using('gin', table.searchText.op('gin_trgm_ops')).where(isLive),
   ],

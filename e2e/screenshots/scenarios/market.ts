@@ -1,0 +1,129 @@
+import type { Page } from 'playwright-core';
+
+import { fillField, pressButton, selectTab, waitForText } from '../../support/actions';
+import {
+  addVehicleToSell,
+  fillListingForm,
+  openSellTab,
+  searchMarket,
+  selectOption,
+} from '../../support/market';
+import { getVisibleText, setOffline } from '../../support/phone';
+import type { Scenario } from '../scenario';
+
+const BUYER = 'buyer@example.com';
+const OWNER = 'owner@example.com';
+
+/** The name of a button to press, or an action. */
+type Step = string | RegExp | ((page: Page) => Promise<unknown>);
+
+function buildScenario(
+  name: string,
+  login: Scenario['login'],
+  steps: Step[],
+  expectedText: string | RegExp,
+): Scenario {
+  return {
+    name,
+    login,
+    arrange: async ({ api }) => login === 'newUser' && addVehicleToSell(api, 'Seat', 'Leon'),
+    steps: async ({ page }) => {
+      for (const step of steps) await (typeof step === 'function' ? step(page) : pressButton(page, step));
+      await getVisibleText(page, expectedText).first().scrollIntoViewIfNeeded();
+    },
+  };
+}
+
+const openMarket = (page: Page) => selectTab(page, 'Market');
+const buildOptionStep = (name: string) => (page: Page) => selectOption(page, name);
+const buildSearchStep = (text: string) => (page: Page) => searchMarket(page, text);
+const buildSellTabStep = (vehicleName: string) => (page: Page) => openSellTab(page, vehicleName);
+
+async function openDealerListing(page: Page) {
+  await searchMarket(page, 'tiguan');
+  await waitForText(page, /^\d\d? cars$/);
+  await page
+    .getByRole('button', { name: /Tiguan, £/ })
+    .first()
+    .click();
+}
+
+const FILTER_STEPS = [
+  openMarket,
+  'Filters',
+  /^Change location/,
+  'Use my location',
+  'Distance: Any',
+  buildOptionStep('Within 100 miles'),
+  'Make: Any',
+  buildOptionStep('Ford'),
+  'Max price: Any',
+  buildOptionStep('£15,000'),
+];
+const PRIVATE_LISTING_STEPS = [openMarket, 'Saved cars', /Kia Niro, £/];
+const NEW_LISTING_STEPS = [buildSellTabStep('SEAT Leon'), 'List my car', 'Choose from library'];
+
+export const scenarios: Scenario[] = [
+  buildScenario('browse', BUYER, [openMarket], '2022 Kia Niro'),
+  buildScenario('filters', BUYER, FILTER_STEPS, /^Show \d\d? cars/),
+  buildScenario('filtered', BUYER, [...FILTER_STEPS, /^Show \d\d? cars/], /^\d{4} Ford/),
+  buildScenario('no-match', BUYER, [buildSearchStep('tractor')], 'No cars match'),
+  buildScenario(
+    'offline',
+    BUYER,
+    [(page) => waitForText(page, 'Add your first car'), (page) => setOffline(page, true), openMarket],
+    'Check your signal',
+  ),
+  buildScenario('saved', BUYER, [openMarket, 'Saved cars'], 'Outlander'),
+  buildScenario('saved-empty', OWNER, [openMarket, 'Saved cars'], 'No saved cars'),
+  buildScenario('listing-dealer', BUYER, [openDealerListing], '2.0L Diesel'),
+  buildScenario('listing-dealer-seller', BUYER, [openDealerListing], 'Report this listing'),
+  buildScenario('listing-private-seller', BUYER, PRIVATE_LISTING_STEPS, 'Next due'),
+  buildScenario('report', BUYER, [...PRIVATE_LISTING_STEPS, 'Report this listing'], 'Send report'),
+  buildScenario('enquiry', BUYER, [...PRIVATE_LISTING_STEPS, 'Message seller'], 'Your name'),
+  buildScenario(
+    'enquiry-part-exchange',
+    OWNER,
+    [openDealerListing, 'Message seller', buildOptionStep('2022 Kia Niro')],
+    'The dealer gets',
+  ),
+  buildScenario(
+    'enquiry-sent',
+    'newUser',
+    [openDealerListing, 'Message seller', (page) => fillField(page, 'Your name', 'Sam'), 'Send message'],
+    'Message sent',
+  ),
+  buildScenario('choose-car', OWNER, [openMarket, 'List my car'], 'Not listed'),
+  buildScenario('choose-car-empty', BUYER, [openMarket, 'List my car'], 'Add your car first'),
+  buildScenario('sell-unlisted', OWNER, [buildSellTabStep('Ford Fiesta')], 'Sell your Fiesta'),
+  buildScenario('sell-live', OWNER, [buildSellTabStep('Kia Niro')], 'Times saved'),
+  buildScenario('form', OWNER, [buildSellTabStep('Kia Niro'), 'Edit listing'], 'Cover photo'),
+  buildScenario('form-valuation', OWNER, [buildSellTabStep('Kia Niro'), 'Edit listing'], 'Use this price'),
+  buildScenario('form-errors', 'newUser', [...NEW_LISTING_STEPS, 'Save and preview'], 'Choose one'),
+  buildScenario(
+    'form-low-mileage',
+    'newUser',
+    [...NEW_LISTING_STEPS, (page) => fillListingForm(page, { mileage: '6100' }), 'Save and preview'],
+    'Is that mileage right?',
+  ),
+  buildScenario(
+    'preview',
+    'newUser',
+    [...NEW_LISTING_STEPS, fillListingForm, 'Save and preview'],
+    'Publish listing',
+  ),
+  buildScenario(
+    'sell-draft',
+    'newUser',
+    [
+      ...NEW_LISTING_STEPS,
+      fillListingForm,
+      'Save and preview',
+      (page) => waitForText(page, 'Publish listing'),
+      'Back',
+    ],
+    'Preview and publish',
+  ),
+  buildScenario('sold', OWNER, [buildSellTabStep('Kia Niro'), /^I've sold this car/], 'PDF'),
+  buildScenario('shop', BUYER, [(page) => selectTab(page, 'More'), /^Shop/], 'What to look for'),
+];
