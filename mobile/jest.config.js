@@ -27,6 +27,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves one core idle, which on two cores doubles the duration.
+  maxWorkers: '100%',
   // With an empty transform cache, the first test of a run also compiles the libraries that it renders.
   testTimeout: 120_000,
 };

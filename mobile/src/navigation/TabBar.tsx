@@ -11,7 +11,7 @@ interface TabAppearance {
   icon: IconName;
   selectedIcon: IconName;
   /** Used whether or not the tab is selected. */
-  color?: ColorName;
+  colorName?: ColorName;
 }
 
 const TAB_APPEARANCES: Record<string, TabAppearance> = {
@@ -21,7 +21,7 @@ const TAB_APPEARANCES: Record<string, TabAppearance> = {
     label: i18n.t('tabs.helpNow'),
     icon: 'warning-outline',
     selectedIcon: 'warning',
-    color: 'error',
+    colorName: 'error',
   },
   Market: { label: i18n.t('tabs.market'), icon: 'pricetags-outline', selectedIcon: 'pricetags' },
   More: { label: i18n.t('tabs.more'), icon: 'menu-outline', selectedIcon: 'menu' },
@@ -35,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     if (!tab) throw new Error(`TAB_APPEARANCES has no entry for route.name=${route.name}`);
 
     const isSelected = index === state.index;
-    const color = tab.color ?? (isSelected ? 'primary' : 'textMuted');
+    const color = tab.colorName ?? (isSelected ? 'primary' : 'textMuted');
     function selectTab() {
       navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
       if (!isSelected) navigation.navigate(route.name);
