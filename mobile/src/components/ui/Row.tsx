@@ -78,6 +78,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       {...rowProps}
       trailing={
         <Switch
+          accessible
           aria-label={rowProps.title}
           value={value}
           onValueChange={onChange}
