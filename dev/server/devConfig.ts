@@ -14,5 +14,7 @@ export function createDevConfig(databaseUrl: string): ServerConfig {
     // Every local caller has the same loopback address.
     signInClientLimit: 100_000,
     vehicleSyncConcurrency: 4,
+    stores: ['appStore', 'googlePlay'],
+    hasCheckProvider: true,
   };
 }

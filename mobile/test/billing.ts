@@ -28,6 +28,7 @@ export function buildSubscription(overrides: Partial<Subscription> = {}): Subscr
 export function respondWithSubscription(api: FakeApi, overrides: Partial<Subscription>): void {
   const subscription = buildSubscription(overrides);
   api.respond('GET /v1/subscription', subscription);
+  api.respond('GET /v1/products/availability');
   api.respond('POST /v1/subscription/trial', ({ body }) => {
     subscription.trialEndsAt ??= getTrialEnd(new Date(trialRequestSchema.parse(body).startedAt));
     return subscription;

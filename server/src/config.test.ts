@@ -5,16 +5,40 @@ import { parseEnv } from 'node:util';
 
 import { expect, it } from 'vitest';
 
-import { parseEnvironment } from './config';
+import { parseEnvironment, VARIABLE_NAMES } from './config';
 
 const PRIVATE_KEY = generateKeyPairSync('ed25519').privateKey.export({ type: 'pkcs8', format: 'pem' });
 
+const EXAMPLE_FILE = readFileSync(new URL('../../.env.example', import.meta.url), 'utf8');
+const SETTINGS_PAGE = readFileSync(new URL('../../docs/configuration.md', import.meta.url), 'utf8');
+
+const REQUIRED_VARIABLES = { ...parseEnv(EXAMPLE_FILE), SIGN_IN_CODE_SECRET: 'x'.repeat(32) };
 const VARIABLES = {
-  ...parseEnv(readFileSync(new URL('../../.env.example', import.meta.url), 'utf8')),
-  SIGN_IN_CODE_SECRET: 'x'.repeat(32),
+  ...REQUIRED_VARIABLES,
+  CHECK_PROVIDER_URL: 'https://checks.example.com',
+  CHECK_PROVIDER_API_KEY: 'key',
+  APP_STORE_BUNDLE_ID: 'uk.co.tickover.app',
   APP_STORE_ROOT_CERTIFICATE: rootCertificates[0].replace(/-----.+-----/g, ''),
+  GOOGLE_PLAY_PACKAGE_NAME: 'uk.co.tickover.app',
+  GOOGLE_PLAY_CLIENT_EMAIL: 'billing@example.com',
   GOOGLE_PLAY_PRIVATE_KEY: PRIVATE_KEY,
 };
+
+it('lists exactly the variables that it reads in .env.example', () => {
+  expect(EXAMPLE_FILE.match(/(?<=^(# )?)[A-Z_]+(?==)/gm).toSorted()).toEqual(VARIABLE_NAMES.toSorted());
+});
+
+it('describes every variable in docs/configuration.md', () => {
+  expect(VARIABLE_NAMES.filter((name) => !SETTINGS_PAGE.includes(`\`${name}\``))).toEqual([]);
+});
+
+it('needs no store and no check provider', () => {
+  expect(parseEnvironment(REQUIRED_VARIABLES)).toMatchObject({
+    checkProvider: undefined,
+    appStore: undefined,
+    googlePlay: undefined,
+  });
+});
 
 it.each([
   'DATABASE_URL',
@@ -23,7 +47,6 @@ it.each([
   'SMTP_URL',
   'MAIL_FROM',
   'VEHICLE_REGISTER_URL',
-  'DATA_DIRECTORY',
   'FILE_DIRECTORY',
   'CHECK_PROVIDER_URL',
   'APP_STORE_ROOT_CERTIFICATE',
@@ -54,5 +77,5 @@ it.each(['APP_STORE_ROOT_CERTIFICATE', 'GOOGLE_PLAY_PRIVATE_KEY'])(
 it('accepts a private key with escaped line breaks', () => {
   const variables = { ...VARIABLES, GOOGLE_PLAY_PRIVATE_KEY: PRIVATE_KEY.replaceAll('\n', '\\n') };
 
-  expect(parseEnvironment(variables).GOOGLE_PLAY_PRIVATE_KEY.type).toBe('private');
+  expect(parseEnvironment(variables).googlePlay.GOOGLE_PLAY_PRIVATE_KEY.type).toBe('private');
 });

@@ -1,5 +1,6 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 
+import type { Store } from '@tickover/contracts/billing';
 import { z } from 'zod';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
@@ -26,10 +27,10 @@ const privateKeySchema = createParsedSchema('a PEM private key', (text) =>
   createPrivateKey(text.replaceAll('\\n', '\n')),
 );
 
-const environmentSchema = z.object({
+const coreSchema = z.object({
   DATABASE_URL: z.string(),
   DATABASE_POOL_SIZE: positiveIntegerSchema.min(4).default(10),
-  DATA_DIRECTORY: z.string(),
+  DATA_DIRECTORY: z.string().default('/var/lib/tickover/data'),
   FILE_DIRECTORY: z.string(),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
@@ -43,17 +44,37 @@ const environmentSchema = z.object({
   VEHICLE_REGISTER_URL: httpUrlSchema,
   VEHICLE_REGISTER_API_KEY: z.string().optional(),
   VEHICLE_SYNC_CONCURRENCY: positiveIntegerSchema.default(20),
+});
+
+const checkProviderSchema = z.object({
   CHECK_PROVIDER_URL: httpUrlSchema,
   CHECK_PROVIDER_API_KEY: z.string().optional(),
+});
+
+const appStoreSchema = z.object({
   APP_STORE_BUNDLE_ID: z.string(),
   APP_STORE_ROOT_CERTIFICATE: certificateSchema,
   APP_STORE_ACCEPT_SANDBOX: z.stringbool().default(false),
+});
+
+const googlePlaySchema = z.object({
   GOOGLE_PLAY_PACKAGE_NAME: z.string(),
   GOOGLE_PLAY_CLIENT_EMAIL: z.email(),
   GOOGLE_PLAY_PRIVATE_KEY: privateKeySchema,
 });
 
+const environmentSchema = coreSchema.extend({
+  checkProvider: checkProviderSchema.optional(),
+  appStore: appStoreSchema.optional(),
+  googlePlay: googlePlaySchema.optional(),
+});
+
+export const VARIABLE_NAMES = [coreSchema, checkProviderSchema, appStoreSchema, googlePlaySchema].flatMap(
+  (schema) => Object.keys(schema.shape),
+);
+
 export type Environment = z.infer<typeof environmentSchema>;
+type Variables = Record<string, string | undefined>;
 
 /** The settings that feature code reads. An adapter's own settings go to its factory instead. */
 export interface ServerConfig {
@@ -69,16 +90,31 @@ export interface ServerConfig {
   /** Sign-in requests allowed per client IP address per hour. */
   signInClientLimit: number;
   vehicleSyncConcurrency: number;
+  /** The stores whose receipts can be verified. Nothing is sold in any other. */
+  stores: Store[];
+  /** Without a check provider, no check or Passport is sold. */
+  hasCheckProvider: boolean;
+}
+
+/** An optional group is absent when none of its variables is set. Setting one makes its required ones required. */
+function selectGroup(groupSchema: z.ZodObject, variables: Variables): Variables | undefined {
+  return Object.keys(groupSchema.shape).some((name) => name in variables) ? variables : undefined;
 }
 
 /** Throws an error that names every missing or invalid variable. An empty value counts as missing. */
-export function parseEnvironment(variables: Record<string, string | undefined>): Environment {
-  const nonEmptyVariables = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
-  const result = environmentSchema.safeParse(nonEmptyVariables, {
-    error: (issue) => (issue.input === undefined ? 'required but not set' : undefined),
-  });
+export function parseEnvironment(allVariables: Variables): Environment {
+  const variables = Object.fromEntries(Object.entries(allVariables).filter(([, value]) => value));
+  const result = environmentSchema.safeParse(
+    {
+      ...variables,
+      checkProvider: selectGroup(checkProviderSchema, variables),
+      appStore: selectGroup(appStoreSchema, variables),
+      googlePlay: selectGroup(googlePlaySchema, variables),
+    },
+    { error: (issue) => (issue.input === undefined ? 'required but not set' : undefined) },
+  );
   if (result.success) return result.data;
 
-  const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+  const lines = result.error.issues.map((issue) => `  ${String(issue.path.at(-1))}: ${issue.message}`);
   throw new Error(`Invalid configuration:\n${lines.join('\n')}`);
 }

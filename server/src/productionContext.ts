@@ -1,3 +1,5 @@
+import { STORES } from '@tickover/contracts/billing';
+
 import type { Environment } from './config';
 import type { ServerContext } from './context';
 import { createContext } from './createContext';
@@ -10,6 +12,39 @@ import { createSmtpMailer } from './services/smtpMailer';
 import { createAppStoreVerifier } from './services/stores/appStoreVerifier';
 import { GOOGLE_ENDPOINTS } from './services/stores/googlePlayClient';
 import { createGooglePlayVerifier } from './services/stores/googlePlayVerifier';
+import {
+  unconfiguredAppStoreVerifier,
+  unconfiguredCheckProvider,
+  unconfiguredGooglePlayVerifier,
+} from './services/unconfiguredAdapters';
+
+function createCheckProvider({ checkProvider }: Environment) {
+  if (!checkProvider) return unconfiguredCheckProvider;
+  return createHttpCheckProvider({
+    baseUrl: checkProvider.CHECK_PROVIDER_URL,
+    apiKey: checkProvider.CHECK_PROVIDER_API_KEY,
+  });
+}
+
+function createAppStoreAdapter({ appStore }: Environment) {
+  if (!appStore) return unconfiguredAppStoreVerifier;
+  return createAppStoreVerifier({
+    rootCertificate: appStore.APP_STORE_ROOT_CERTIFICATE,
+    bundleId: appStore.APP_STORE_BUNDLE_ID,
+    acceptsSandbox: appStore.APP_STORE_ACCEPT_SANDBOX,
+  });
+}
+
+function createGooglePlayAdapter({ googlePlay }: Environment) {
+  if (!googlePlay) return unconfiguredGooglePlayVerifier;
+  return createGooglePlayVerifier({
+    ...GOOGLE_ENDPOINTS,
+    packageName: googlePlay.GOOGLE_PLAY_PACKAGE_NAME,
+    clientEmail: googlePlay.GOOGLE_PLAY_CLIENT_EMAIL,
+    privateKey: googlePlay.GOOGLE_PLAY_PRIVATE_KEY,
+    clock: systemClock,
+  });
+}
 
 export function createProductionContext(environment: Environment): ServerContext {
   return createContext({
@@ -22,28 +57,17 @@ export function createProductionContext(environment: Environment): ServerContext
       signInCodeSecret: environment.SIGN_IN_CODE_SECRET,
       signInClientLimit: environment.SIGN_IN_CLIENT_LIMIT,
       vehicleSyncConcurrency: environment.VEHICLE_SYNC_CONCURRENCY,
+      stores: STORES.filter((store) => environment[store] !== undefined),
+      hasCheckProvider: environment.checkProvider !== undefined,
     },
     logger: createLogger(environment.LOG_LEVEL),
     clock: systemClock,
-    checkProvider: createHttpCheckProvider({
-      baseUrl: environment.CHECK_PROVIDER_URL,
-      apiKey: environment.CHECK_PROVIDER_API_KEY,
-    }),
+    checkProvider: createCheckProvider(environment),
     fileStorage: createDiskFileStorage(environment.FILE_DIRECTORY),
     mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
     receiptVerifiers: {
-      appStore: createAppStoreVerifier({
-        rootCertificate: environment.APP_STORE_ROOT_CERTIFICATE,
-        bundleId: environment.APP_STORE_BUNDLE_ID,
-        acceptsSandbox: environment.APP_STORE_ACCEPT_SANDBOX,
-      }),
-      googlePlay: createGooglePlayVerifier({
-        ...GOOGLE_ENDPOINTS,
-        packageName: environment.GOOGLE_PLAY_PACKAGE_NAME,
-        clientEmail: environment.GOOGLE_PLAY_CLIENT_EMAIL,
-        privateKey: environment.GOOGLE_PLAY_PRIVATE_KEY,
-        clock: systemClock,
-      }),
+      appStore: createAppStoreAdapter(environment),
+      googlePlay: createGooglePlayAdapter(environment),
     },
     vehicleRegister: createHttpVehicleRegister({
       baseUrl: environment.VEHICLE_REGISTER_URL,

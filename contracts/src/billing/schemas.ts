@@ -47,8 +47,12 @@ export const receiptSchema = z.object({
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
+/** Query of `GET /v1/products/availability`. */
+export const availabilityQuerySchema = receiptSchema.pick({ store: true, productId: true });
+
 export type BillingErrorCode =
   | 'plan_required' // 403
+  | 'not_on_sale' // 409: the operator has not configured the store or the check provider
   | 'payment_pending' // 409: the store has not taken the payment yet
   | 'receipt_owned_by_another_account' // 409
   | 'receipt_orphaned' // 410: the account that made the purchase has been deleted

@@ -103,6 +103,7 @@ export const billingStrings = {
     "This doesn't cancel your subscription. Cancel it in {{store}} to stop being charged, or restore it on a new account.",
   errors: {
     plan_required: "Your plan doesn't include this. See plans under More, then Subscription.",
+    not_on_sale: "This isn't on sale yet. You haven't been charged.",
     payment_pending: "Your payment is waiting for approval. We'll finish your purchase when it goes through.",
     receipt_owned_by_another_account:
       'That purchase belongs to another Tickover account. Sign in with that one to use it.',

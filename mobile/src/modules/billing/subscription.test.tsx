@@ -51,6 +51,17 @@ it('shows the new plan after subscribing', async () => {
   expect(await screen.findByRole('radio', { name: /^Premium, your current plan/ })).toBeOnTheScreen();
 });
 
+it('opens no payment sheet for a plan that the server does not sell', async () => {
+  const app = await renderApp(createApp());
+  app.api.respondWithError('GET /v1/products/availability', 409, 'not_on_sale');
+  await openSubscription();
+
+  await buyPlan(app.api, 'premium');
+
+  await screen.findByText("This isn't on sale yet. You haven't been charged.");
+  expect(app.services.billing.purchaseRequests).toEqual([]);
+});
+
 it("replaces the store's subscription on a plan change", async () => {
   const app = createApp(RENEWING_PLUS);
   app.api.respond(RECEIPTS_ROUTE, buildSubscription(RENEWING_PLUS));

@@ -1,4 +1,5 @@
 import {
+  availabilityQuerySchema,
   CATALOGUE,
   PRODUCT_CODES,
   productSchema,
@@ -13,6 +14,7 @@ import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import { noContentSchema } from '../../http/schemas';
 import type { App } from '../../http/types';
+import { assertOnSale } from './availability';
 import { getSubscription, startTrial } from './entitlements';
 import { applyAppStoreNotification, submitPurchaseReceipt, submitSubscriptionReceipt } from './receipts';
 
@@ -21,6 +23,15 @@ export function registerBillingRoutes(app: App, context: ServerContext): void {
     items: PRODUCT_CODES.map((code) => ({ code, ...CATALOGUE[code] })),
     nextCursor: null,
   }));
+
+  app.get(
+    '/v1/products/availability',
+    { schema: { querystring: availabilityQuerySchema, response: { 204: noContentSchema } } },
+    ({ query }, reply) => {
+      assertOnSale(context.config, query.productId, query.store);
+      return reply.status(204).send();
+    },
+  );
 
   app.get('/v1/subscription', { schema: { response: { 200: subscriptionSchema } } }, ({ userId }) =>
     getSubscription(context, userId),

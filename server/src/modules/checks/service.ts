@@ -1,4 +1,4 @@
-import type { PurchaseCode } from '@tickover/contracts/billing';
+import { CATALOGUE, type PurchaseCode } from '@tickover/contracts/billing';
 import {
   canRetryPurchase,
   findLatestFetch,
@@ -13,6 +13,7 @@ import type { ServerContext } from '../../context';
 import type { Queryable } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
 import { enqueueJob } from '../../jobs/job';
+import { assertOnSale } from '../billing/availability';
 import { enforceRateLimit, type RateLimit } from '../rateLimits/service';
 import { getOwnedVehicle } from '../vehicles/queries';
 import type { VehicleRow } from '../vehicles/tables';
@@ -55,12 +56,13 @@ function findPurchaseConflict(
 
 /** Returns the pending purchase whose ID the phone gives to the store's payment sheet. */
 export async function createPurchase(
-  { database }: ServerContext,
+  { config, database }: ServerContext,
   userId: string,
   vehicleId: string,
   code: PurchaseCode,
 ): Promise<CheckPurchase> {
   const vehicle = await getOwnedVehicle(database, userId, vehicleId);
+  assertOnSale(config, CATALOGUE[code].productId);
   const conflict = findPurchaseConflict(vehicle, await listPaidPurchases(database, vehicleId), code);
   if (conflict)
     throw new ApiError(

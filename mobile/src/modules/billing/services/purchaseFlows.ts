@@ -11,12 +11,13 @@ import type { PurchaseOutcome, PurchaseRequest } from '../../../services/device/
 import { hasErrorCode } from '../../../services/http/ApiError';
 import { createPurchase } from '../../checks/services/checkService';
 import { deliverReceipt, type PurchaseContext } from './deliverReceipt';
-import { fetchSubscription } from './subscriptionService';
+import { assertOnSale, fetchSubscription } from './subscriptionService';
 
 /** `undelivered`: paid, but the server has not stored the receipt. `heldElsewhere`: it would be a second plan. */
 export type PurchaseStatus = PurchaseOutcome['status'] | 'undelivered' | 'heldElsewhere' | 'offline';
 
 async function payForProduct(context: PurchaseContext, request: PurchaseRequest): Promise<PurchaseStatus> {
+  await assertOnSale(context.api, context.billing.store, request.productId);
   const outcome = await context.billing.purchaseProduct(request);
   if (outcome.status !== 'purchased') return outcome.status;
 
