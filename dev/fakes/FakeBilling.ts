@@ -64,6 +64,7 @@ export class FakeBilling implements Billing {
   readonly displayPrices = new Map(
     Object.values(CATALOGUE).map(({ productId, priceGbpPence }) => [productId, formatPounds(priceGbpPence)]),
   );
+  private readonly purchaseListeners = new Set<() => void>();
 
   constructor(
     private readonly storage: KeyValueStore = new FakeKeyValueStore(),
@@ -106,8 +107,14 @@ export class FakeBilling implements Billing {
       .map(({ transaction }) => this.toStorePurchase(transaction));
   }
 
-  approvePendingPayments(): Promise<void> {
-    return this.setState('unfinished', (entry) => entry.state === 'pending');
+  addPurchaseListener(listener: () => void) {
+    this.purchaseListeners.add(listener);
+    return { remove: () => void this.purchaseListeners.delete(listener) };
+  }
+
+  async approvePendingPayments(): Promise<void> {
+    await this.setState('unfinished', (entry) => entry.state === 'pending');
+    for (const listener of this.purchaseListeners) listener();
   }
 
   private toStorePurchase(transaction: FakeTransaction): StorePurchase {

@@ -37,7 +37,7 @@ export async function createPaidTransaction(
   code: PurchaseCode,
   store: Store,
 ): Promise<StoreTransaction & { referenceId: string }> {
-  const purchase = await createPurchase(context, vehicle.userId, vehicle.id, code);
+  const purchase = await createPurchase(context, vehicle.userId, vehicle.id, { code, isRefresh: true });
   return {
     store,
     transactionId: randomUUID(),

@@ -86,6 +86,7 @@ CREATE TABLE "payments" (
 	"store" text NOT NULL,
 	"payment_id" text NOT NULL,
 	"refund_due_at" timestamp (3) with time zone,
+	"refund_reversed_at" timestamp (3) with time zone,
 	CONSTRAINT "payments_store_payment_id_pk" PRIMARY KEY("store","payment_id")
 );
 --> statement-breakpoint

@@ -19,7 +19,8 @@ export async function createOwner(context: TestContext, registration?: string) {
     client,
     vehicle,
     getChecks: async () => (await client.get(`/v1/vehicles/${vehicle.id}/checks`)).json(),
-    requestPurchase: (code: PurchaseCode) => client.post(`/v1/vehicles/${vehicle.id}/purchases`, { code }),
+    requestPurchase: (code: PurchaseCode, { isRefresh = false } = {}) =>
+      client.post(`/v1/vehicles/${vehicle.id}/purchases`, { code, isRefresh }),
   };
 }
 

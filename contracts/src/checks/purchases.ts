@@ -20,11 +20,19 @@ export function findOwnedCheck<Code extends CheckCode>(checks: OwnedCheck[], cod
   return checks.find((check): check is Extract<OwnedCheck, { code: Code }> => check.code === code);
 }
 
-/** The newest purchase that granted the check, and how its fetch went. `purchases` is newest first. */
-export function findLatestFetch(purchases: CheckPurchase[], code: CheckCode) {
-  return purchases
+/**
+ * The fetch that decides whether the check can be bought: one that is running, otherwise one that can be
+ * retried free, otherwise the newest. `purchases` is newest first.
+ */
+export function findCurrentFetch(purchases: CheckPurchase[], code: CheckCode) {
+  const fetches = purchases
     .flatMap((purchase) => purchase.fetches.map((checkFetch) => ({ ...checkFetch, purchase })))
-    .find((checkFetch) => checkFetch.code === code);
+    .filter((checkFetch) => checkFetch.code === code);
+  return (
+    fetches.find(({ state }) => state === 'fetching') ??
+    fetches.find(({ state, purchase }) => state === 'failed' && canRetryPurchase(purchase)) ??
+    fetches[0]
+  );
 }
 
 export function findOwnedPassport(purchases: CheckPurchase[]): CheckPurchase | undefined {
@@ -35,6 +43,11 @@ export function findOwnedPassport(purchases: CheckPurchase[]): CheckPurchase | u
 /** Google Play refunds a failed purchase automatically. Apple lets only the customer start a refund. */
 export function isRefundUnderway({ state, store }: Pick<CheckPurchase, 'state' | 'store'>): boolean {
   return state === 'failed' && store === 'googlePlay';
+}
+
+/** Nothing was fetched for the payment: it was a duplicate, or the vehicle was removed or lost its registration. */
+export function isUnusedPayment({ state, fetches }: CheckPurchase): boolean {
+  return state === 'failed' && fetches.every(({ failureCount }) => failureCount === 0);
 }
 
 export function canRetryPurchase(purchase: CheckPurchase): boolean {

@@ -1,7 +1,7 @@
 import type { CheckResult } from './results';
 
 type ForecastYear = NonNullable<CheckResult<'runningCost'>['years']>[number];
-export type ForecastCategory = keyof ForecastYear['costsGbpPence'];
+type ForecastCategory = keyof ForecastYear['costsGbpPence'];
 
 const CATEGORY_LABELS = new Map<ForecastCategory, string>([
   ['depreciation', 'Loss in value'],
@@ -37,4 +37,3 @@ export function summarizeForecast(result: CheckResult<'runningCost'>) {
     })),
   };
 }
-export type ForecastSummary = NonNullable<ReturnType<typeof summarizeForecast>>;

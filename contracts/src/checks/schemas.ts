@@ -39,11 +39,17 @@ export const vehicleChecksSchema = z.object({
 export type VehicleChecks = z.infer<typeof vehicleChecksSchema>;
 
 /** Body of `POST /v1/vehicles/:id/purchases`. */
-export const purchaseRequestSchema = z.object({ code: z.enum(PURCHASE_CODES) });
+export const purchaseRequestSchema = z.object({
+  code: z.enum(PURCHASE_CODES),
+  /** The buyer has seen that they own the check. A phone with an outdated cache has not shown them that. */
+  isRefresh: z.boolean().default(false),
+});
+export type CheckPurchaseRequest = z.infer<typeof purchaseRequestSchema>;
 
 export type CheckErrorCode =
   | 'check_not_applicable' // 409: EV range for a vehicle that cannot plug in
   | 'check_registration_outdated' // 409: the registration now belongs to another vehicle
+  | 'check_already_owned' // 409: only without `isRefresh`
   | 'check_in_progress' // 409
   | 'free_retry_available' // 409
   | 'passport_already_owned' // 409

@@ -88,6 +88,21 @@ it('starts no second subscription when the plan renews on another store account'
   expect(app.services.billing.purchaseRequests).toEqual([]);
 });
 
+it("does not revive this store's cancelled plan while the other store renews one", async () => {
+  const googlePlan = { ...RENEWING_PLUS, store: 'googlePlay' };
+  const app = createApp(googlePlan);
+  app.api.respond(RECEIPTS_ROUTE, buildSubscription(googlePlan));
+  await subscribeInStore(app);
+  await renderApp(app);
+  await openSubscription();
+
+  await pressControl('radio', /^Premium,/);
+  await pressButton('Upgrade to Premium');
+
+  await screen.findByText(/Your plan is on another store account/);
+  expect(app.services.billing.purchaseRequests).toEqual([]);
+});
+
 it("does not change another Tickover account's subscription", async () => {
   const app = createApp();
   app.api.respondWithError(RECEIPTS_ROUTE, 409, 'receipt_owned_by_another_account');

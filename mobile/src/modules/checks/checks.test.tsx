@@ -112,6 +112,28 @@ describe('buying', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Buy for £9.99', false, undefined],
+    ['Check again for £9.99', true, buildOwnedHistory()],
+  ])('sends "%s" as isRefresh=%s', async (label, isRefresh, vehicleChecks) => {
+    const app = await openHistory(vehicleChecks);
+    app.services.billing.decidePayment = async () => 'refuse';
+
+    await pressButton(label);
+
+    await screen.findByText(/you haven't been charged/);
+    expect(app.api.getRequests(PURCHASES_ROUTE)).toMatchObject([{ body: { isRefresh } }]);
+  });
+
+  it('does not report a payment as taken while the server sees it pending', async () => {
+    const app = await openHistory();
+    app.api.respondWithError(RECEIPTS_ROUTE, 409, 'payment_pending');
+
+    await pressButton('Buy for £9.99');
+
+    expect(await screen.findByText(/waiting for approval/)).toBeOnTheScreen();
+  });
+
   it('opens no payment sheet when the server refuses the purchase', async () => {
     const app = await openHistory();
     app.api.respondWithError(PURCHASES_ROUTE, 409, 'check_in_progress');
@@ -163,6 +185,18 @@ describe('an interrupted purchase', () => {
 
     await screen.findByText('Payment received for Full history');
     expect(await app.services.billing.getCurrentEntitlements()).toEqual([]);
+  });
+
+  it('completes when the store approves it while the app is open', async () => {
+    const app = await openHistory();
+    app.services.billing.decidePayment = async () => 'leavePending';
+    await pressButton('Buy for £9.99');
+    await screen.findByText(/waiting for approval/);
+    await advanceTimers(1_000);
+
+    await app.services.billing.approvePendingPayments();
+
+    expect(await screen.findByRole('heading', { name: 'All clear' })).toBeOnTheScreen();
   });
 
   it('is not charged again when Buy is pressed again', async () => {
@@ -221,6 +255,18 @@ describe('a failed purchase', () => {
     await waitFor(() =>
       expect(app.services.linkOpener.openedUrls).toEqual(['https://reportaproblem.apple.com']),
     );
+  });
+
+  it('is described as unused when it duplicates a fulfilled one', async () => {
+    const { checks, purchases } = buildOwnedHistory();
+    const fetches = [{ code: 'history', state: 'failed', failureCount: 0 }];
+
+    await openStore({
+      checks,
+      purchases: [buildPurchase('failed', { id: 'duplicate', fetches }), ...purchases],
+    });
+
+    expect(await screen.findByText("A payment for Full history wasn't used")).toBeOnTheScreen();
   });
 
   it('offers no retry while Google Play refunds it', async () => {

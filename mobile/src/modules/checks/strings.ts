@@ -110,6 +110,7 @@ export const checkStrings = {
     retryHint: 'You can try again free',
     refundHint: 'Your refund is on its way',
     title: "{{names}} didn't arrive",
+    unusedTitle: "A payment for {{names}} wasn't used",
     retryMessage: 'Trying again is free.',
     appleMessage:
       "You've paid, so trying again is free. If you'd rather have your money back, ask Apple for a refund.",
@@ -194,6 +195,7 @@ export const checkStrings = {
     check_not_applicable: 'EV range is only for cars that plug in.',
     check_registration_outdated:
       'This registration is no longer on your car. Update it from Overview first, so we check the right one.',
+    check_already_owned: "You already own this check, so you haven't been charged.",
     check_in_progress: "You've already paid for this check, and it's on its way.",
     free_retry_available: "You've already paid for this check, so you can try it again free.",
     passport_already_owned: 'You already own a Passport for this car.',

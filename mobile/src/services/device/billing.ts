@@ -34,4 +34,6 @@ export interface Billing {
   restorePurchases(): Promise<StorePurchase[]>;
   /** The store account's active subscription, and every paid purchase that is not finished. */
   getCurrentEntitlements(): Promise<StorePurchase[]>;
+  /** `listener` runs when the entitlements may have changed, as when a pending payment is approved. */
+  addPurchaseListener(listener: () => void): { remove(): void };
 }

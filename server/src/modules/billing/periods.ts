@@ -14,14 +14,21 @@ function isAwaitingRenewal(period: SubscriptionPeriodRow, instant: Date): boolea
   return period.renewalPlan !== null && instant < addHours(period.expiresAt, RENEWAL_LEEWAY_HOURS);
 }
 
-/** `periods` is newest first. Where several cover `instant`, as after an upgrade, the highest plan applies. */
+/** The App Store does not report the end of a period that an upgrade or a late renewal replaces. */
+function isSuperseded(period: SubscriptionPeriodRow, startedPeriods: SubscriptionPeriodRow[]): boolean {
+  return startedPeriods.some(
+    ({ subscriptionId, startsAt }) => subscriptionId === period.subscriptionId && startsAt > period.startsAt,
+  );
+}
+
+/** `periods` is newest first. Where several subscriptions cover `instant`, the highest plan applies. */
 export function findPeriodInForce(
   periods: SubscriptionPeriodRow[],
   instant: Date,
 ): SubscriptionPeriodRow | undefined {
   const startedPeriods = periods.filter((period) => period.startsAt <= instant);
   const [highestPeriod] = startedPeriods
-    .filter((period) => instant < getPeriodEnd(period))
+    .filter((period) => instant < getPeriodEnd(period) && !isSuperseded(period, startedPeriods))
     .sort((a, b) => comparePlans(b.plan, a.plan));
   if (highestPeriod) return highestPeriod;
 

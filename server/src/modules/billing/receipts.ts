@@ -92,12 +92,12 @@ export async function applyAppStoreNotification(
     .catch((error) => rethrowStoreError(context, error));
   if (!storeTransaction) return;
 
-  const { store, transactionId, productId } = storeTransaction;
+  const { store, transactionId, productId, signedAt } = storeTransaction;
   if (findPaidPlan(productId)) await savePeriod(context, storeTransaction);
   if (findPurchaseCode(productId)) await redeemPayment(context, storeTransaction);
   if (isRefundReversal) {
     await context.database.transaction((transaction) =>
-      reverseRefund(transaction, { store, paymentId: transactionId }),
+      reverseRefund(transaction, { store, paymentId: transactionId }, signedAt),
     );
   }
 }

@@ -190,6 +190,33 @@ describe('App Store notifications', () => {
     });
   });
 
+  it('end the grace period when the plan renews as a lower one', async ({ context }) => {
+    const client = await createSubscriber(context);
+    await sendAppStoreNotification(context, buildTransaction(client.userId, { period: { renewal: GRACE } }));
+    context.clock.setTime('2027-02-10T12:00:00Z');
+
+    await sendAppStoreNotification(
+      context,
+      buildTransaction(client.userId, { ...RENEWAL, productId: 'tickover.plan.basic' }),
+    );
+
+    expect(await getSubscription(context, client.userId)).toMatchObject({ plan: 'basic', state: 'active' });
+  });
+
+  it('do not revive the replaced plan when an upgrade is refunded', async ({ context }) => {
+    const { userId } = await createSubscriber(context);
+    context.clock.setTime('2027-01-20T12:00:00Z');
+    const refundedUpgrade = buildTransaction(userId, {
+      transactionId: 'transaction-2',
+      productId: 'tickover.plan.premium',
+      period: { startsAt: new Date('2027-01-09T12:00:00Z'), expiresAt: JANUARY_20, renewal: NO_RENEWAL },
+    });
+
+    await sendAppStoreNotification(context, refundedUpgrade);
+
+    expect((await getSubscription(context, userId)).plan).toBe('free');
+  });
+
   it('ignore an older notification that arrives late', async ({ context }) => {
     const { userId } = await createSubscriber(context);
     await sendAppStoreNotification(

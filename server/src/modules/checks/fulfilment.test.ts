@@ -130,6 +130,17 @@ describe('the refund rule', () => {
     expect(await runRefunds(context)).toEqual([transaction.transactionId]);
   });
 
+  it('refunds a payment that completes after the registration has moved', async ({ context }) => {
+    const { client, vehicle } = await createOwner(context);
+    const transaction = await startPurchase(client, vehicle.id, 'history');
+    context.vehicleRegister.moveRecord('AB12CDE', 'A1');
+    await client.post(`/v1/vehicles/${vehicle.id}/sync`);
+
+    await sendPurchaseReceipt(client, transaction, 'googlePlay');
+
+    expect(await runRefunds(context)).toEqual([transaction.transactionId]);
+  });
+
   it('refunds an unfetched check after the account is purged', async ({ context }) => {
     const { client, transaction } = await payForHistory(context, 'googlePlay');
 
@@ -187,19 +198,38 @@ describe('a refund that the customer obtains', () => {
     expect((await getChecks()).checks).toEqual([]);
   });
 
-  it('restores the result when Apple reverses the refund', async ({ context }) => {
+  async function refundAndReverse(context) {
     const { transaction, getChecks } = await payForHistory(context, 'appStore');
     await fetchDueChecks(context);
-    await sendAppStoreNotification(context, { ...transaction, isRefunded: true });
-    vi.spyOn(context.receiptVerifiers.appStore, 'verifyNotification').mockResolvedValue({
+    const refund = { ...transaction, isRefunded: true };
+    await sendAppStoreNotification(context, refund);
+    vi.spyOn(context.receiptVerifiers.appStore, 'verifyNotification').mockResolvedValueOnce({
       isRefundReversal: true,
-      transaction: { ...transaction, store: 'appStore' },
+      transaction: { ...transaction, store: 'appStore', signedAt: new Date('2027-01-09T12:00:00Z') },
     });
-
     await sendAppStoreNotification(context, transaction);
+    return { refund, getChecks };
+  }
+
+  it('restores the result when Apple reverses the refund', async ({ context }) => {
+    const { getChecks } = await refundAndReverse(context);
 
     expect((await getChecks()).checks).toMatchObject([{ code: 'history' }]);
   });
+
+  it.for([
+    { order: 'before', signedAt: '2027-01-08T12:00:00Z', state: 'fulfilled' },
+    { order: 'after', signedAt: '2027-01-10T12:00:00Z', state: 'refunded' },
+  ])(
+    'leaves the purchase $state if it was signed $order a reversal',
+    async ({ signedAt, state }, { context }) => {
+      const { refund, getChecks } = await refundAndReverse(context);
+
+      await sendAppStoreNotification(context, { ...refund, signedAt });
+
+      expect((await getChecks()).purchases).toMatchObject([{ state }]);
+    },
+  );
 
   it('withdraws the result of an order that Google Play lists as voided', async ({ context }) => {
     const { transaction, getChecks } = await payForHistory(context, 'googlePlay');

@@ -1,13 +1,13 @@
 // To avoid deadlocks, rows are locked in this order: vehicle, purchase, then its fetches and its payment.
 import type { PurchaseCode } from '@tickover/contracts/billing';
-import { and, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Queryable, Transaction } from '../../database/connection';
 import { getOnlyRow } from '../../database/rows';
 import { users } from '../account/tables';
 import { vehicles, type VehicleRow } from '../vehicles/tables';
 import { isPaidBy } from './queries';
-import { checkPurchases, payments, type CheckPurchaseRow, type PaymentKey } from './tables';
+import { checkPurchases, type CheckPurchaseRow, type PaymentKey } from './tables';
 
 export async function findOrCreatePendingPurchase(
   database: Queryable,
@@ -96,49 +96,4 @@ export function lockUnsettledPurchases(
     .from(checkPurchases)
     .where(and(eq(checkPurchases.vehicleId, vehicleId), eq(checkPurchases.state, 'paid')))
     .for('no key update');
-}
-
-/** Returns false when the payment was already recorded. */
-export async function insertPayment(transaction: Transaction, payment: PaymentKey): Promise<boolean> {
-  const { rowCount } = await transaction.insert(payments).values(payment).onConflictDoNothing();
-  return rowCount === 1;
-}
-
-export async function setRefundDueAt(
-  transaction: Transaction,
-  { store, paymentId }: PaymentKey,
-  refundDueAt: Date | null,
-): Promise<void> {
-  await transaction
-    .update(payments)
-    .set({ refundDueAt })
-    .where(and(eq(payments.store, store), eq(payments.paymentId, paymentId)));
-}
-
-/** Moves `refundDueAt` to `leaseExpiresAt`, so a refund that fails or crashes becomes due again then. */
-export async function claimDueRefund(
-  database: Queryable,
-  now: Date,
-  leaseExpiresAt: Date,
-): Promise<PaymentKey | undefined> {
-  const duePayment = database
-    .$with('due_payment')
-    .as(
-      database
-        .select({ paymentId: payments.paymentId })
-        .from(payments)
-        .where(lte(payments.refundDueAt, now))
-        .orderBy(payments.refundDueAt)
-        .limit(1)
-        .for('no key update', { skipLocked: true }),
-    );
-  const [payment] = await database
-    .with(duePayment)
-    .update(payments)
-    .set({ refundDueAt: leaseExpiresAt })
-    .where(
-      and(eq(payments.store, 'googlePlay'), inArray(payments.paymentId, database.select().from(duePayment))),
-    )
-    .returning({ store: payments.store, paymentId: payments.paymentId });
-  return payment;
 }

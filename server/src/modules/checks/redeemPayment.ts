@@ -9,13 +9,8 @@ import type { StoreTransaction } from '../../services/receiptVerifier';
 import type { VehicleRow } from '../vehicles/tables';
 import { insertFetches } from './fetchQueries';
 import { startCheckFetchesJob } from './jobs';
-import {
-  insertPayment,
-  insertPurchase,
-  lockPurchase,
-  lockVehicleOfPurchase,
-  updatePurchase,
-} from './purchaseQueries';
+import { insertPayment, isRefundReversedAfter } from './paymentQueries';
+import { insertPurchase, lockPurchase, lockVehicleOfPurchase, updatePurchase } from './purchaseQueries';
 import { findPurchaseByPayment } from './queries';
 import { recordRefund, scheduleRefund, settlePurchase } from './settlement';
 import type { CheckPurchaseRow, PaymentKey } from './tables';
@@ -46,7 +41,10 @@ function assertProductMatches(purchase: CheckPurchaseRow, productId: string): vo
   }
 }
 
-/** A second payment for one purchase, or a payment for a removed vehicle, fails at once and so is refunded. */
+/**
+ * A payment fails at once, and so is refunded, if it is the second for one purchase, or if the vehicle was
+ * removed or lost its registration while the payment was pending.
+ */
 async function grantChecks(
   transaction: Transaction,
   { vehicle, purchase }: PaymentTarget,
@@ -59,15 +57,16 @@ async function grantChecks(
     ? await insertPurchase(transaction, { vehicleId: vehicle.id, code: purchase.code, ...paidValues })
     : await updatePurchase(transaction, purchase.id, paidValues);
 
-  const state = isDuplicate || vehicle.status === 'removed' ? 'failed' : 'fetching';
+  const canFetch = !isDuplicate && vehicle.status === 'active' && !vehicle.hasRegisterMismatch;
+  const state = canFetch ? 'fetching' : 'failed';
   const codes = purchase.code === 'passport' ? listApplicableChecks(vehicle) : [purchase.code];
   await insertFetches(
     transaction,
     codes.map((code) => ({ purchaseId, code, state, nextAttemptAt: now })),
   );
 
-  if (state === 'failed') await settlePurchase(transaction, purchaseId);
-  else await enqueueJob(transaction, startCheckFetchesJob, {});
+  if (canFetch) await enqueueJob(transaction, startCheckFetchesJob, {});
+  else await settlePurchase(transaction, purchaseId);
 }
 
 /**
@@ -76,7 +75,7 @@ async function grantChecks(
  */
 export function redeemPayment(
   context: ServerContext,
-  { store, transactionId, productId, referenceId, isRefunded }: StoreTransaction,
+  { store, transactionId, productId, referenceId, signedAt, isRefunded }: StoreTransaction,
 ): Promise<{ ownerId: string; purchase: CheckPurchase } | undefined> {
   const payment = { store, paymentId: transactionId };
 
@@ -87,7 +86,9 @@ export function redeemPayment(
     const isNewPayment = await insertPayment(transaction, payment);
     if (isNewPayment && target) await grantChecks(transaction, target, payment, context.clock.now());
     if (isNewPayment && !target) await scheduleRefund(transaction, payment);
-    if (isRefunded) await recordRefund(transaction, payment);
+    if (isRefunded && !(await isRefundReversedAfter(transaction, payment, signedAt))) {
+      await recordRefund(transaction, payment);
+    }
 
     const purchase = await findPurchaseByPayment(transaction, payment);
     return target && purchase && { ownerId: target.vehicle.userId, purchase };

@@ -63,6 +63,41 @@ describe('POST /v1/vehicles/:id/purchases', () => {
     expectError(await requestPurchase('history'), 409, 'free_retry_available');
   });
 
+  it('refuses an owned check unless the buyer asks for a refresh', async ({ context }) => {
+    const { vehicle, requestPurchase } = await createOwner(context);
+    await buyCheck(context, vehicle, 'history');
+
+    expectError(await requestPurchase('history'), 409, 'check_already_owned');
+  });
+
+  it('accepts a refresh of an owned check', async ({ context }) => {
+    const { vehicle, requestPurchase } = await createOwner(context);
+    await buyCheck(context, vehicle, 'history');
+
+    expect((await requestPurchase('history', { isRefresh: true })).statusCode).toBe(201);
+  });
+
+  it('refuses a refresh while an older purchase can be retried free', async ({ context }) => {
+    const { vehicle, requestPurchase } = await createOwner(context);
+    context.checkProvider.behaviours.set('AB12CDE', { failingCodes: ['history'] });
+    await buyCheck(context, vehicle, 'history');
+    context.checkProvider.behaviours.delete('AB12CDE');
+    context.clock.advanceMinutes(60);
+    await buyCheck(context, vehicle, 'passport');
+
+    expectError(await requestPurchase('history', { isRefresh: true }), 409, 'free_retry_available');
+  });
+
+  it('refuses a check that is still being fetched after a duplicate payment', async ({ context }) => {
+    const { client, vehicle, requestPurchase } = await createOwner(context);
+    const transaction = await startPurchase(client, vehicle.id, 'history');
+    await sendPurchaseReceipt(client, transaction, 'googlePlay');
+    context.clock.advanceMinutes(1);
+    await sendPurchaseReceipt(client, { ...transaction, transactionId: 'second-order' }, 'googlePlay');
+
+    expectError(await requestPurchase('history'), 409, 'check_in_progress');
+  });
+
   it('refuses a second Passport', async ({ context }) => {
     const { vehicle, requestPurchase } = await createOwner(context);
     await buyCheck(context, vehicle, 'passport');
@@ -100,12 +135,12 @@ describe('POST /v1/purchases/receipts', () => {
   });
 
   it('does not fetch again for a replayed receipt', async ({ context }) => {
-    const { client, vehicle } = await createOwner(context);
+    const { client, vehicle, requestPurchase } = await createOwner(context);
     const fetchCheck = vi.spyOn(context.checkProvider, 'fetchCheck');
     const transaction = await startPurchase(client, vehicle.id, 'history');
     await sendPurchaseReceipt(client, transaction);
     await runJobs(context);
-    await startPurchase(client, vehicle.id, 'history');
+    await requestPurchase('history', { isRefresh: true });
 
     await sendPurchaseReceipt(client, transaction);
     await runJobs(context);

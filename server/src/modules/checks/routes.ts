@@ -18,7 +18,7 @@ export function registerCheckRoutes(app: App, context: ServerContext): void {
       schema: { params: idParamsSchema, body: purchaseRequestSchema, response: { 201: checkPurchaseSchema } },
     },
     async ({ userId, params, body }, reply) => {
-      const purchase = await createPurchase(context, userId, params.id, body.code);
+      const purchase = await createPurchase(context, userId, params.id, body);
       return reply.status(201).send(purchase);
     },
   );

@@ -1,16 +1,18 @@
-import { CATALOGUE, type PurchaseCode } from '@tickover/contracts/billing';
+import { CATALOGUE } from '@tickover/contracts/billing';
 import {
   canRetryPurchase,
-  findLatestFetch,
+  findCurrentFetch,
+  findOwnedCheck,
   findOwnedPassport,
   listApplicableChecks,
   type CheckErrorCode,
   type CheckPurchase,
+  type CheckPurchaseRequest,
   type VehicleChecks,
 } from '@tickover/contracts/checks';
 
 import type { ServerContext } from '../../context';
-import type { Queryable } from '../../database/connection';
+import type { Database, Queryable } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
 import { enqueueJob } from '../../jobs/job';
 import { assertOnSale } from '../billing/availability';
@@ -25,32 +27,38 @@ import { settlePurchase } from './settlement';
 
 const RETRIES_PER_USER_LIMIT: RateLimit = { name: 'checkRetries', maxRequests: 20, windowMinutes: 60 };
 
-export async function getVehicleChecks(
-  { database }: ServerContext,
-  userId: string,
-  vehicleId: string,
-): Promise<VehicleChecks> {
-  await getOwnedVehicle(database, userId, vehicleId);
+async function loadVehicleChecks(database: Database, vehicleId: string): Promise<VehicleChecks> {
   // Read in this order, so that a purchase is never reported as fulfilled without its result.
   const purchases = await listPaidPurchases(database, vehicleId);
   const checks = await listOwnedChecks(database, vehicleId);
   return { checks, purchases };
 }
 
+export async function getVehicleChecks(
+  { database }: ServerContext,
+  userId: string,
+  vehicleId: string,
+): Promise<VehicleChecks> {
+  await getOwnedVehicle(database, userId, vehicleId);
+  return loadVehicleChecks(database, vehicleId);
+}
+
 /** Returns why the owner would be paying for nothing, or for what they have already paid for. */
 function findPurchaseConflict(
   vehicle: VehicleRow,
-  purchases: CheckPurchase[],
-  code: PurchaseCode,
+  { checks, purchases }: VehicleChecks,
+  { code, isRefresh }: CheckPurchaseRequest,
 ): CheckErrorCode | undefined {
   if (vehicle.hasRegisterMismatch) return 'check_registration_outdated';
   if (code === 'passport') return findOwnedPassport(purchases) && 'passport_already_owned';
   if (!listApplicableChecks(vehicle).includes(code)) return 'check_not_applicable';
 
-  const latestFetch = findLatestFetch(purchases, code);
-  if (latestFetch?.state === 'fetching') return 'check_in_progress';
-  if (latestFetch?.state === 'failed' && canRetryPurchase(latestFetch.purchase))
+  const currentFetch = findCurrentFetch(purchases, code);
+  if (currentFetch?.state === 'fetching') return 'check_in_progress';
+  if (currentFetch?.state === 'failed' && canRetryPurchase(currentFetch.purchase)) {
     return 'free_retry_available';
+  }
+  if (findOwnedCheck(checks, code) && !isRefresh) return 'check_already_owned';
   return undefined;
 }
 
@@ -59,19 +67,16 @@ export async function createPurchase(
   { config, database }: ServerContext,
   userId: string,
   vehicleId: string,
-  code: PurchaseCode,
+  request: CheckPurchaseRequest,
 ): Promise<CheckPurchase> {
   const vehicle = await getOwnedVehicle(database, userId, vehicleId);
-  assertOnSale(config, CATALOGUE[code].productId);
-  const conflict = findPurchaseConflict(vehicle, await listPaidPurchases(database, vehicleId), code);
-  if (conflict)
-    throw new ApiError(
-      409,
-      conflict,
-      `The product cannot be bought now: code=${code}, vehicleId=${vehicleId}`,
-    );
+  assertOnSale(config, CATALOGUE[request.code].productId);
+  const conflict = findPurchaseConflict(vehicle, await loadVehicleChecks(database, vehicleId), request);
+  if (conflict) {
+    throw new ApiError(409, conflict, `Purchase refused: code=${request.code}, vehicleId=${vehicleId}`);
+  }
 
-  return { ...(await findOrCreatePendingPurchase(database, vehicleId, code)), fetches: [] };
+  return { ...(await findOrCreatePendingPurchase(database, vehicleId, request.code)), fetches: [] };
 }
 
 function createNotFoundError(purchaseId: string): ApiError {

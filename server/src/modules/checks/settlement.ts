@@ -4,12 +4,8 @@ import type { Transaction } from '../../database/connection';
 import type { VehicleRow } from '../vehicles/tables';
 import { deletePurchaseShare } from '../passports/queries';
 import { listFetchStates, updateFetchesInState } from './fetchQueries';
-import {
-  lockPurchaseByPayment,
-  lockUnsettledPurchases,
-  setRefundDueAt,
-  updatePurchase,
-} from './purchaseQueries';
+import { updatePayment } from './paymentQueries';
+import { lockPurchaseByPayment, lockUnsettledPurchases, updatePurchase } from './purchaseQueries';
 import type { CheckFetchRow, PaymentKey } from './tables';
 
 const DUE_IMMEDIATELY = new Date(0);
@@ -21,7 +17,8 @@ function getPurchaseState(fetchStates: CheckFetchRow['state'][]): PurchaseState 
 
 /** Does nothing for the App Store, where only the customer can start a refund. */
 export async function scheduleRefund(transaction: Transaction, payment: PaymentKey): Promise<void> {
-  if (payment.store === 'googlePlay') await setRefundDueAt(transaction, payment, DUE_IMMEDIATELY);
+  if (payment.store !== 'googlePlay') return;
+  await updatePayment(transaction, payment, { refundDueAt: DUE_IMMEDIATELY });
 }
 
 /** Derives the state of a locked purchase from its fetches, and schedules the refund if all have failed. */
@@ -47,11 +44,16 @@ export async function recordRefund(transaction: Transaction, payment: PaymentKey
     await updatePurchase(transaction, purchase.id, { state: 'refunded' });
     await deletePurchaseShare(transaction, purchase.id);
   }
-  await setRefundDueAt(transaction, payment, null);
+  await updatePayment(transaction, payment, { refundDueAt: null });
 }
 
 /** Apple has charged the customer again after a dispute, so the purchase counts again. */
-export async function reverseRefund(transaction: Transaction, payment: PaymentKey): Promise<void> {
+export async function reverseRefund(
+  transaction: Transaction,
+  payment: PaymentKey,
+  refundReversedAt: Date,
+): Promise<void> {
   const purchase = await lockPurchaseByPayment(transaction, payment);
   if (purchase) await settlePurchase(transaction, purchase.id);
+  await updatePayment(transaction, payment, { refundReversedAt });
 }

@@ -18,6 +18,8 @@ export const payments = pgTable(
     paymentId: text().notNull(),
     /** When to ask Google Play for the refund. Null when none is owed. */
     refundDueAt: instant(),
+    /** When Apple reversed a refund. Notifications repeat, so a refund signed before this is ignored. */
+    refundReversedAt: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.store, table.paymentId] }),
@@ -71,6 +73,7 @@ export const checkFetches = pgTable(
   ],
 );
 
-export type PaymentKey = Pick<typeof payments.$inferSelect, 'store' | 'paymentId'>;
+export type PaymentRow = typeof payments.$inferSelect;
+export type PaymentKey = Pick<PaymentRow, 'store' | 'paymentId'>;
 export type CheckPurchaseRow = typeof checkPurchases.$inferSelect;
 export type CheckFetchRow = typeof checkFetches.$inferSelect;

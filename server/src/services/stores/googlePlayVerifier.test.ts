@@ -76,11 +76,13 @@ describe('authentication', () => {
 });
 
 describe('a one-time product', () => {
-  const PATH = 'purchases/products/tickover.check.history/tokens/token.1';
+  const PATH = 'purchases/productsv2/tokens/token.1';
+  const ACKNOWLEDGEMENT_ROUTE = 'POST purchases/products/tickover.check.history/tokens/token.1:acknowledge';
   const RECEIPT = { productId: 'tickover.check.history', token: 'token.1' };
   const PURCHASE = {
-    purchaseState: 0,
-    acknowledgementState: 0,
+    purchaseStateContext: { purchaseState: 'PURCHASED' },
+    acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
+    productLineItem: [{ productId: 'tickover.check.history' }],
     orderId: 'GPA.1',
     obfuscatedExternalProfileId: REFERENCE_ID,
   };
@@ -95,26 +97,36 @@ describe('a one-time product', () => {
     });
   });
 
+  it("takes its product from Google, not from the phone's claim", async () => {
+    const { verifier } = await startGoogle({ [`GET ${PATH}`]: PURCHASE });
+
+    const transaction = await verifier.verifyReceipt({ ...RECEIPT, productId: 'tickover.passport' });
+
+    expect(transaction.productId).toBe('tickover.check.history');
+  });
+
   it('is acknowledged on request', async () => {
     const { verifier, apiRequests } = await startGoogle({
       [`GET ${PATH}`]: PURCHASE,
-      [`POST ${PATH}:acknowledge`]: 204,
+      [ACKNOWLEDGEMENT_ROUTE]: 204,
     });
     const transaction = await verifier.verifyReceipt(RECEIPT);
 
     await transaction.acknowledgePurchase();
 
-    expect(apiRequests).toEqual([`GET ${PATH}`, `POST ${PATH}:acknowledge`]);
+    expect(apiRequests).toEqual([`GET ${PATH}`, ACKNOWLEDGEMENT_ROUTE]);
   });
 
   it('counts as refunded when cancelled', async () => {
-    const { verifier } = await startGoogle({ [`GET ${PATH}`]: { ...PURCHASE, purchaseState: 1 } });
+    const { verifier } = await startGoogle({
+      [`GET ${PATH}`]: { ...PURCHASE, purchaseStateContext: { purchaseState: 'CANCELLED' } },
+    });
 
     expect((await verifier.verifyReceipt(RECEIPT)).isRefunded).toBe(true);
   });
 
   it.each([
-    [{ purchaseState: 2, acknowledgementState: 0 }, PendingPaymentError],
+    [{ ...PURCHASE, purchaseStateContext: { purchaseState: 'PENDING' } }, PendingPaymentError],
     [400, InvalidReceiptError],
     [503, Error],
   ])('rejects the response %j', async (scriptedResponse, ErrorClass) => {

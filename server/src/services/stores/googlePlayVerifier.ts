@@ -13,16 +13,16 @@ import { createGooglePlayClient, type GooglePlayOptions } from './googlePlayClie
 
 /** A token becomes a path segment, so it must not be `..` or hold a delimiter. */
 const PURCHASE_TOKEN_PATTERN = /^[\w-][\w.-]{0,1999}$/;
-const PRODUCT_STATES = { purchased: 0, cancelled: 1, pending: 2 };
+const UNACKNOWLEDGED_STATE = 'ACKNOWLEDGEMENT_STATE_PENDING';
 const PAID_SUBSCRIPTION_STATES = ['SUBSCRIPTION_STATE_ACTIVE', 'SUBSCRIPTION_STATE_CANCELED'];
 
 const referenceIdSchema = z.uuid().nullable().catch(null);
 
 const productPurchaseSchema = z.object({
-  purchaseState: z.enum(PRODUCT_STATES),
-  acknowledgementState: z.number(),
+  purchaseStateContext: z.object({ purchaseState: z.enum(['PURCHASED', 'CANCELLED', 'PENDING']) }),
+  acknowledgementState: z.string().optional(),
   orderId: z.string().optional(),
-  productId: z.string().optional(),
+  productLineItem: z.tuple([z.object({ productId: z.string() })]),
   obfuscatedExternalProfileId: referenceIdSchema,
 });
 
@@ -84,23 +84,25 @@ function getPeriodTerms(
 export function createGooglePlayVerifier(options: GooglePlayOptions): GooglePlayVerifier {
   const { getResource, postAction } = createGooglePlayClient(options);
 
-  async function verifyProduct({ productId, token }: Receipt, now: Date): Promise<StoreTransaction> {
-    const path = `purchases/products/${productId}/tokens/${token}`;
-    const purchase = productPurchaseSchema.parse(await getResource(path));
-    if (purchase.purchaseState === PRODUCT_STATES.pending)
-      throw new PendingPaymentError('purchaseState is pending');
+  /** Uses `productsv2` because the response of `products` can omit the product ID, leaving only the phone's claim. */
+  async function verifyProduct({ token }: Receipt, now: Date): Promise<StoreTransaction> {
+    const purchase = productPurchaseSchema.parse(await getResource(`purchases/productsv2/tokens/${token}`));
+    const { purchaseState } = purchase.purchaseStateContext;
+    if (purchaseState === 'PENDING') throw new PendingPaymentError('purchaseState is pending');
     if (!purchase.orderId) throw new InvalidReceiptError('The purchase has no orderId');
 
-    const isRefunded = purchase.purchaseState === PRODUCT_STATES.cancelled;
-    const needsAcknowledgement = purchase.acknowledgementState === 0 && !isRefunded;
+    const [{ productId }] = purchase.productLineItem;
+    const isRefunded = purchaseState === 'CANCELLED';
+    const acknowledgementPath = `purchases/products/${productId}/tokens/${token}:acknowledge`;
+    const needsAcknowledgement = purchase.acknowledgementState === UNACKNOWLEDGED_STATE && !isRefunded;
     return {
       store: 'googlePlay',
       transactionId: purchase.orderId,
-      productId: purchase.productId ?? productId,
+      productId,
       referenceId: purchase.obfuscatedExternalProfileId,
       signedAt: now,
       isRefunded,
-      acknowledgePurchase: needsAcknowledgement ? () => postAction(`${path}:acknowledge`) : undefined,
+      acknowledgePurchase: needsAcknowledgement ? () => postAction(acknowledgementPath) : undefined,
     };
   }
 
@@ -119,7 +121,7 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): GooglePlay
 
     const acknowledgementPath = `purchases/subscriptions/${lineItem.productId}/tokens/${token}:acknowledge`;
     const needsAcknowledgement =
-      purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING' &&
+      purchase.acknowledgementState === UNACKNOWLEDGED_STATE &&
       PAID_SUBSCRIPTION_STATES.includes(subscriptionState);
     return {
       store: 'googlePlay',

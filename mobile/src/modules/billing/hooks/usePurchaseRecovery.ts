@@ -1,5 +1,6 @@
 import { useIsMutating, useQuery } from '@tanstack/react-query';
 import { CHECK_NAMES } from '@tickover/contracts/checks';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../../../hooks/useFeedback';
@@ -13,10 +14,11 @@ import { useSubscription } from './useSubscription';
 const RETRY_INTERVAL_MS = 30_000;
 const PERMANENT_ERROR_CODES = ['receipt_invalid', 'receipt_orphaned', 'receipt_owned_by_another_account'];
 
-/** Completes interrupted purchases at launch, on returning to the foreground and on reconnecting. */
+/** Completes interrupted purchases at launch, in the foreground, on reconnecting and on a store update. */
 export function usePurchaseRecovery(): void {
   const { t } = useTranslation('billing');
   const context = usePurchaseContext();
+  const { billing, queryClient } = context;
   const { showSuccess } = useFeedback();
   const isPurchasing = useIsMutating({ mutationKey: purchaseMutationKey }) > 0;
   // Keeps the plan cached for when there is no signal.
@@ -34,9 +36,16 @@ export function usePurchaseRecovery(): void {
   useQuery({
     ...TRANSIENT_QUERY,
     queryKey: purchaseRecoveryKey,
-    queryFn: async () => Promise.all((await context.billing.getCurrentEntitlements()).map(recoverPurchase)),
+    queryFn: async () => Promise.all((await billing.getCurrentEntitlements()).map(recoverPurchase)),
     enabled: !isPurchasing,
     staleTime: 0,
     refetchInterval: (query) => query.state.status === 'error' && RETRY_INTERVAL_MS,
   });
+
+  useEffect(() => {
+    const listener = billing.addPurchaseListener(() => {
+      void queryClient.invalidateQueries({ queryKey: purchaseRecoveryKey });
+    });
+    return () => listener.remove();
+  }, [billing, queryClient]);
 }

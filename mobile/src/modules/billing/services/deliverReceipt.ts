@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { findPaidPlan, type Receipt } from '@tickover/contracts/billing';
-import type { CheckPurchase } from '@tickover/contracts/checks';
+import { isUnusedPayment, type CheckPurchase } from '@tickover/contracts/checks';
 
 import type { Billing, StorePurchase } from '../../../services/device/billing';
 import type { ApiClient } from '../../../services/http/apiClient';
@@ -14,7 +14,7 @@ export interface PurchaseContext {
   api: ApiClient;
   billing: Billing;
   queryClient: QueryClient;
-  /** Called for a payment that bought nothing: a duplicate, or one for a removed vehicle or a deleted account. */
+  /** Called for a payment that bought nothing, including one made by a deleted account. */
   onUnusedPayment: () => void;
 }
 
@@ -35,10 +35,6 @@ async function submitReceipt(
   return purchase;
 }
 
-function isUnused({ state, fetches }: CheckPurchase): boolean {
-  return state === 'failed' && fetches.every(({ failureCount }) => failureCount === 0);
-}
-
 /** Sends the receipt, and finishes the transaction once the server has stored it. Resolves to null for a plan. */
 export async function deliverReceipt(
   context: PurchaseContext,
@@ -50,7 +46,7 @@ export async function deliverReceipt(
   try {
     const purchase = await submitReceipt(context, storePurchase.receipt);
     await finishTransaction();
-    if (purchase && isUnused(purchase)) context.onUnusedPayment();
+    if (purchase && isUnusedPayment(purchase)) context.onUnusedPayment();
     return purchase;
   } catch (error) {
     // The server stores these two kinds of receipt, although not for this account.

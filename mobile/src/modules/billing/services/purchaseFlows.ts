@@ -1,10 +1,5 @@
-import {
-  CATALOGUE,
-  comparePlans,
-  findPaidPlan,
-  type PaidPlan,
-  type PurchaseCode,
-} from '@tickover/contracts/billing';
+import { CATALOGUE, comparePlans, findPaidPlan, type PaidPlan } from '@tickover/contracts/billing';
+import type { CheckPurchaseRequest } from '@tickover/contracts/checks';
 import type { Vehicle } from '@tickover/contracts/vehicles';
 
 import type { PurchaseOutcome, PurchaseRequest } from '../../../services/device/billing';
@@ -27,16 +22,16 @@ async function payForProduct(context: PurchaseContext, request: PurchaseRequest)
   } catch (error) {
     if (hasErrorCode(error, 'receipt_invalid') || hasErrorCode(error, 'receipt_owned_by_another_account'))
       throw error;
-    return 'undelivered';
+    return hasErrorCode(error, 'payment_pending') ? 'pending' : 'undelivered';
   }
 }
 
 export async function purchaseCheck(
   context: PurchaseContext,
   vehicle: Vehicle,
-  code: PurchaseCode,
+  request: CheckPurchaseRequest,
 ): Promise<PurchaseStatus> {
-  const { productId } = CATALOGUE[code];
+  const { productId } = CATALOGUE[request.code];
 
   // An interrupted payment for the same product and vehicle is completed instead of being taken again.
   for (const storePurchase of await context.billing.getCurrentEntitlements()) {
@@ -45,7 +40,7 @@ export async function purchaseCheck(
     if (purchase?.vehicleId === vehicle.id) return 'purchased';
   }
 
-  const pendingPurchase = await createPurchase(context.api, vehicle.id, code);
+  const pendingPurchase = await createPurchase(context.api, vehicle.id, request);
   return payForProduct(context, { productId, userId: vehicle.userId, referenceId: pendingPurchase.id });
 }
 
@@ -55,11 +50,12 @@ export async function purchasePlan(context: PurchaseContext, plan: PaidPlan): Pr
   // Rejects if the store account's subscription belongs to another Tickover account.
   if (currentPurchase) await deliverReceipt(context, currentPurchase);
 
-  const { userId, plan: currentPlan, renewalPlan } = await fetchSubscription(context.api);
+  const { userId, plan: currentPlan, renewalPlan, store } = await fetchSubscription(context.api);
   if (currentPurchase && currentPlan === plan) return 'purchased';
 
   const isAlreadyPaidFor = renewalPlan !== null || comparePlans(plan, currentPlan) <= 0;
-  if (!currentPurchase && isAlreadyPaidFor) return 'heldElsewhere';
+  const isHeldOnThisPhone = currentPurchase !== undefined && store === context.billing.store;
+  if (isAlreadyPaidFor && !isHeldOnThisPhone) return 'heldElsewhere';
 
   return payForProduct(context, {
     productId: CATALOGUE[plan].productId,

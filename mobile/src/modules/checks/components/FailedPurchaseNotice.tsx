@@ -2,6 +2,7 @@ import {
   canRetryPurchase,
   CHECK_NAMES,
   isRefundUnderway,
+  isUnusedPayment,
   type CheckPurchase,
 } from '@tickover/contracts/checks';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,7 @@ function FailedPurchaseNotice({ purchase }: { purchase: CheckPurchase }) {
   const { t } = useTranslation('checks', { keyPrefix: 'failed' });
   const { openUrl } = useLinks();
   const retryPurchase = useRetryPurchase(purchase.id);
+  const titleKey = isUnusedPayment(purchase) ? 'unusedTitle' : 'title';
   const messageKey = getMessageKey(purchase);
 
   return (
@@ -34,7 +36,7 @@ function FailedPurchaseNotice({ purchase }: { purchase: CheckPurchase }) {
         <IconTile name="alert-circle-outline" tone="warning" />
         <VStack flex={1} gap="xs">
           <Text role="heading" variant="value">
-            {t('title', { names: listFailedNames(purchase).join(', ') })}
+            {t(titleKey, { names: listFailedNames(purchase).join(', ') })}
           </Text>
           <Text color="textSecondary">{t(messageKey)}</Text>
         </VStack>

@@ -1,7 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { CheckCode } from '@tickover/contracts/billing';
-import { CHECK_NAMES, findLatestFetch, findOwnedCheck, type VehicleChecks } from '@tickover/contracts/checks';
+import {
+  CHECK_NAMES,
+  findCurrentFetch,
+  findOwnedCheck,
+  type VehicleChecks,
+} from '@tickover/contracts/checks';
 import type { Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
 
@@ -34,17 +39,17 @@ interface CheckContentProps {
 
 function CheckContent({ vehicle, code, vehicleChecks, checksQuery }: CheckContentProps) {
   const { t } = useTranslation('checks');
-  const purchase = useCheckPurchase(vehicle, code);
   const price = usePrices().getPrice(code);
   const check = findOwnedCheck(vehicleChecks.checks, code);
-  const latestFetch = findLatestFetch(vehicleChecks.purchases, code);
+  const purchase = useCheckPurchase(vehicle, { code, isRefresh: check !== undefined });
+  const currentFetch = findCurrentFetch(vehicleChecks.purchases, code);
   const progress = getCheckProgress(vehicleChecks.purchases, code);
 
   return (
     <>
       <ScrollContent onRefresh={checksQuery.refetch}>
         <OfflineNotice error={checksQuery.error} />
-        {latestFetch?.state === 'failed' && <FailedPurchaseNotices purchases={[latestFetch.purchase]} />}
+        {currentFetch?.state === 'failed' && <FailedPurchaseNotices purchases={[currentFetch.purchase]} />}
         {progress === 'refunded' && (
           <Notice tone="info" icon="receipt-outline" message={t('refunded.message')} />
         )}
@@ -91,7 +96,7 @@ export function CheckScreen({ route }: StaticScreenProps<{ vehicleId: string; co
       {vehicleChecks ? (
         <CheckContent
           // A new purchase scrolls back to the top and clears the last attempt's notice.
-          key={findLatestFetch(vehicleChecks.purchases, code)?.purchase.id}
+          key={findCurrentFetch(vehicleChecks.purchases, code)?.purchase.id}
           vehicle={vehicle}
           code={code}
           vehicleChecks={vehicleChecks}

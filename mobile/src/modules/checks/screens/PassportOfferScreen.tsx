@@ -77,7 +77,7 @@ function PassportOffer({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useTranslation('checks');
   const navigation = useNavigation();
   const { checksQuery, vehicleChecks } = useStoreChecks(vehicle.id);
-  const purchase = useCheckPurchase(vehicle, 'passport');
+  const purchase = useCheckPurchase(vehicle, { code: 'passport', isRefresh: false });
   const price = usePrices().getPrice('passport');
   const isOwned = findOwnedPassport(vehicleChecks?.purchases ?? []) !== undefined;
 

@@ -1,15 +1,15 @@
 import type { CheckCode } from '@tickover/contracts/billing';
-import { findLatestFetch, isRefundUnderway, type CheckPurchase } from '@tickover/contracts/checks';
+import { findCurrentFetch, isRefundUnderway, type CheckPurchase } from '@tickover/contracts/checks';
 
 /** `none`: never bought, or fulfilled. `delayed`: an attempt has failed and another is due. */
 export type CheckProgress = 'none' | 'fetching' | 'delayed' | 'retryable' | 'refunding' | 'refunded';
 
-/** Describes the newest purchase of the check. An older result can exist whatever this returns. */
+/** Describes the check's current fetch. An older result can exist whatever this returns. */
 export function getCheckProgress(purchases: CheckPurchase[], code: CheckCode): CheckProgress {
-  const latestFetch = findLatestFetch(purchases, code);
-  if (!latestFetch) return 'none';
+  const currentFetch = findCurrentFetch(purchases, code);
+  if (!currentFetch) return 'none';
 
-  const { state, failureCount, purchase } = latestFetch;
+  const { state, failureCount, purchase } = currentFetch;
   if (purchase.state === 'refunded') return 'refunded';
   if (state === 'fetching') return failureCount > 0 ? 'delayed' : 'fetching';
   if (state === 'failed') return isRefundUnderway(purchase) ? 'refunding' : 'retryable';

@@ -1,5 +1,5 @@
-import type { PurchaseCode, Receipt } from '@tickover/contracts/billing';
-import type { CheckPurchase, VehicleChecks } from '@tickover/contracts/checks';
+import type { Receipt } from '@tickover/contracts/billing';
+import type { CheckPurchase, CheckPurchaseRequest, VehicleChecks } from '@tickover/contracts/checks';
 
 import type { ApiClient } from '../../../services/http/apiClient';
 
@@ -11,9 +11,9 @@ export async function fetchVehicleChecks(api: ApiClient, vehicleId: string): Pro
 export async function createPurchase(
   api: ApiClient,
   vehicleId: string,
-  code: PurchaseCode,
+  request: CheckPurchaseRequest,
 ): Promise<CheckPurchase> {
-  const response = await api.post<CheckPurchase>(`/v1/vehicles/${vehicleId}/purchases`, { code });
+  const response = await api.post<CheckPurchase>(`/v1/vehicles/${vehicleId}/purchases`, request);
   return response.data;
 }
 

@@ -28,6 +28,7 @@ export const appStoreBilling: Billing = {
   store: 'appStore',
   getCurrentEntitlements,
   listProducts: (productIds) => getAppStoreModule().getProducts(productIds),
+  addPurchaseListener: (listener) => getAppStoreModule().addListener('onPurchasesUpdated', listener),
 
   // The plans are one subscription group, so the App Store itself replaces the current one.
   async purchaseProduct({ productId, referenceId }) {

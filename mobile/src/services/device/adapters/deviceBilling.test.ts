@@ -149,6 +149,24 @@ describe('Google Play', () => {
     expect(await googlePlayBilling.purchaseProduct(REQUEST)).toMatchObject({ status });
   });
 
+  it("does not take another product's approved payment for the flow's outcome", async () => {
+    mockModule({ responseCode: 0, purchases: [{ ...paidPurchase, productId: 'tickover.check.recall' }] });
+
+    expect(await googlePlayBilling.purchaseProduct(REQUEST)).toEqual({ status: 'pending' });
+  });
+
+  it('accepts the old plan as the outcome of a deferred downgrade', async () => {
+    mockModule({ responseCode: 0, purchases: [subscription] });
+
+    const outcome = await googlePlayBilling.purchaseProduct({
+      ...REQUEST,
+      productId: 'tickover.plan.basic',
+      replacedReceipt: { productId: PLUS, token: 'plan' },
+    });
+
+    expect(outcome.status).toBe('purchased');
+  });
+
   it('consumes only paid one-time purchases', async () => {
     const nativeModule = mockModule();
 

@@ -76,6 +76,7 @@ export const googlePlayBilling: Billing = {
   getCurrentEntitlements,
   // Play has no separate restore call.
   restorePurchases: getCurrentEntitlements,
+  addPurchaseListener: (listener) => getPlayModule().addListener('onPurchasesUpdated', listener),
 
   async listProducts(productIds) {
     const play = await connectToPlay();
@@ -103,6 +104,9 @@ export const googlePlayBilling: Billing = {
       productType: getProductType(productId),
       ...options,
     });
-    return toPurchaseOutcome(responseCode, purchases);
+    // Play reports another product's approved payment in the same way, and a downgrade under the old plan's ID.
+    const expectedProductIds = [productId, replacedReceipt?.productId];
+    const matchingPurchases = purchases.filter((purchase) => expectedProductIds.includes(purchase.productId));
+    return toPurchaseOutcome(responseCode, matchingPurchases);
   },
 };
