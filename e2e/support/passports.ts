@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import type { Page } from 'playwright-core';
 
+import type { Passport } from '@tickover/contracts/passports';
 import type { VehicleDetail } from '@tickover/contracts/vehicles';
 
 import { openVehicle, pressButton, selectTab } from './actions';
@@ -14,6 +15,14 @@ export async function addVehicleWithPassport(
   const vehicle = await addVehicle(api, registration);
   await buyCheck(api, vehicle, 'passport');
   return vehicle;
+}
+
+/** Adds a vehicle with a Passport, and shares it. */
+export async function createShareUrl(api: AxiosInstance, registration: string): Promise<string> {
+  const vehicle = await addVehicleWithPassport(api, registration);
+  const { data: passport } = await api.put<Passport>(`/v1/vehicles/${vehicle.id}/passport/share`, {});
+  if (passport.shareUrl === null) throw new Error(`shareUrl is null after sharing: vehicleId=${vehicle.id}`);
+  return passport.shareUrl;
 }
 
 /** Opens the Passport from the Garage. */

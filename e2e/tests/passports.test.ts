@@ -1,13 +1,7 @@
 import { findAccessibilityViolations } from '../screenshots/accessibility';
 import { pressButton, waitForText } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { addVehicleWithPassport, openPassport } from '../support/passports';
-
-async function createShareUrl(api, registration) {
-  const vehicle = await addVehicleWithPassport(api, registration);
-  const response = await api.put(`/v1/vehicles/${vehicle.id}/passport/share`, {});
-  return response.data.shareUrl;
-}
+import { addVehicleWithPassport, createShareUrl, openPassport } from '../support/passports';
 
 test('acceptance 11: the old link shows "No longer available" after a revoke', async ({
   api,

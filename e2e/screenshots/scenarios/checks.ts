@@ -82,4 +82,17 @@ export const scenarios: Scenario[] = [
   buildPurchasedScenario('failed-google-play', FAILING_CHECK.plateText, FAILING_CHECK.code, 'googlePlay'),
   buildPurchasedScenario('passport-partly-failed', FAILING_CHECK.plateText, 'passport'),
   buildPurchasedScenario('store-troubled', 'LO15 WER', 'passport'),
+  {
+    name: 'refunded',
+    login: 'newUser',
+    arrange: async ({ api }) => {
+      const purchase = await buyCheck(api, await addVehicle(api, 'AB12 CDE'), 'history');
+      await api.post(`/dev/purchases/${purchase.id}/refund`, {});
+    },
+    steps: async ({ page }) => {
+      await openChecksStore(page, 'AB12 CDE');
+      await pressButton(page, /^Full history/);
+      await waitForText(page, 'It can take a few days');
+    },
+  },
 ];

@@ -1,11 +1,27 @@
+import path from 'node:path';
 import type { Page } from 'playwright-core';
 
 import { pressButton, waitForText } from '../../support/actions';
-import { addVehicleWithPassport, openPassport } from '../../support/passports';
+import { openChecksStore } from '../../support/billing';
+import { searchMarket } from '../../support/market';
+import { addVehicleWithPassport, createShareUrl, openPassport } from '../../support/passports';
+import { REPOSITORY_DIRECTORY } from '../../support/paths';
 import { setOffline } from '../../support/phone';
+import { addVehicle } from '../../support/vehicles';
 import type { Scenario } from '../scenario';
 
 const PASSPORT_URL_PATTERN = '**/v1/vehicles/*/passport';
+const SHARE_URL_PATTERN = '**/p/*';
+const PDF_PATH = path.join(REPOSITORY_DIRECTORY, 'screenshots', 'passport.pdf');
+const PDF_MARGINS = { top: '0.5in', right: '0.5in', bottom: '0.5in', left: '0.5in' };
+
+function waitForSkeleton(page: Page) {
+  return page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+}
+
+function waitForWebView(page: Page) {
+  return page.frameLocator('iframe').getByText('No problems found').waitFor();
+}
 
 /** Starts on the sample Passport, which is shared. */
 function buildSampleScenario(name: string, steps: (page: Page) => Promise<unknown>): Scenario {
@@ -39,13 +55,27 @@ function buildErrorScenario(name: string, status: number, code: string, expected
   };
 }
 
+/** Opens the sample Passport as a buyer, from its listing. */
+function buildBuyerScenario(name: string, waitForContent: (page: Page) => Promise<unknown>): Scenario {
+  return {
+    name,
+    login: 'buyer@example.com',
+    steps: async ({ page }) => {
+      await searchMarket(page, 'niro');
+      await pressButton(page, /Kia Niro, £15,750/);
+      await pressButton(page, /^Car Passport/);
+      await waitForContent(page);
+    },
+  };
+}
+
 export const scenarios: Scenario[] = [
   buildSampleScenario('shared', (page) => waitForText(page, 'No problems found')),
   buildUnsharedScenario('private-with-warnings', 'LO15 WER'),
   buildUnsharedScenario('failed-check', 'UN16 TAX'),
   buildSampleScenario('preview', async (page) => {
     await pressButton(page, /^Preview/);
-    await page.frameLocator('iframe').getByText('No problems found').waitFor();
+    await waitForWebView(page);
   }),
   buildSampleScenario('revoke', async (page) => {
     await pressButton(page, /^Revoke link/);
@@ -58,4 +88,45 @@ export const scenarios: Scenario[] = [
   }),
   buildErrorScenario('not-owned', 404, 'passport_not_owned', 'No Passport yet'),
   buildErrorScenario('error', 500, 'internal_error', "That didn't load"),
+  {
+    ...buildSampleScenario('loading', waitForSkeleton),
+    arrange: ({ page }) => page.route(PASSPORT_URL_PATTERN, () => undefined),
+  },
+  {
+    name: 'fetching',
+    login: 'newUser',
+    arrange: ({ api }) => addVehicle(api, 'UN16 TAX'),
+    steps: async ({ page }) => {
+      await openChecksStore(page, 'UN16 TAX');
+      for (const label of ['Get Passport', 'Buy for £19.99', 'Pay £19.99']) await pressButton(page, label);
+      await waitForText(page, 'Fetching your checks');
+      await waitForText(page, 'All clear');
+    },
+  },
+  buildBuyerScenario('buyer', waitForWebView),
+  {
+    ...buildBuyerScenario('buyer-loading', waitForSkeleton),
+    arrange: ({ page }) => page.route(SHARE_URL_PATTERN, () => undefined),
+  },
+  {
+    ...buildBuyerScenario('buyer-offline', (page) => waitForText(page, "You're offline")),
+    arrange: ({ page }) => page.route(SHARE_URL_PATTERN, (route) => route.abort()),
+  },
+  {
+    name: 'public-page',
+    login: 'newUser',
+    steps: async ({ page, api }) => {
+      await page.goto(await createShareUrl(api, 'PH69EVV'));
+      await page.pdf({ path: PDF_PATH, format: 'A4', margin: PDF_MARGINS });
+      const { scrollWidth, scrollHeight } = await page
+        .locator('html')
+        .evaluate((root) => ({ scrollWidth: root.scrollWidth, scrollHeight: root.scrollHeight }));
+      await page.setViewportSize({ width: scrollWidth, height: scrollHeight });
+    },
+  },
+  {
+    name: 'public-page-unavailable',
+    login: 'signedOut',
+    steps: ({ page, api }) => page.goto(api.getUri({ url: '/p/unknown' })),
+  },
 ];
