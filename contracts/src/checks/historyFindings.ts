@@ -1,11 +1,6 @@
-import { formatDate, type IsoDate } from '../common';
-import {
-  NOT_RECORDED,
-  type CheckFact,
-  type CheckResult,
-  type CheckTone,
-  type WriteOffCategory,
-} from './results';
+import { formatDate } from '../common';
+import { buildFact, NOT_RECORDED, type CheckFact, type CheckTone } from './facts';
+import type { CheckResult, WriteOffCategory } from './results';
 
 type HistoryResult = CheckResult<'history'>;
 
@@ -89,10 +84,6 @@ const TOPICS = {
 
 const NOT_RECORDED_EXPLANATION = 'The register gave no answer for this car. That does not mean it is clear.';
 
-function buildDateFact(label: string, date: IsoDate | null): CheckFact {
-  return { label, value: date && formatDate(date) };
-}
-
 /** `facts` is undefined when the register gave no answer, and empty when it found nothing. */
 function buildFinding(topic: keyof HistoryResult, facts: CheckFact[] | undefined): HistoryFinding {
   const { label, clear, found } = TOPICS[topic];
@@ -115,7 +106,7 @@ function buildWriteOffFinding(writeOffs: HistoryResult['writeOffs']): HistoryFin
   const finding = buildFinding(
     'writeOffs',
     writeOffs?.flatMap(({ date, damage }) => [
-      buildDateFact('Date of loss', date),
+      buildFact('Date of loss', date, formatDate),
       { label: 'Damage', value: damage },
     ]),
   );
@@ -135,16 +126,16 @@ export function listHistoryFindings({
   imports,
 }: HistoryResult): HistoryFinding[] {
   const theftFacts = thefts?.flatMap(({ date, policeForce }) => [
-    buildDateFact('Reported', date),
+    buildFact('Reported', date, formatDate),
     { label: 'Police force', value: policeForce },
   ]);
   const financeFacts = financeAgreements?.flatMap(({ type, lender, date }) => [
     { label: 'Agreement', value: type },
     { label: 'Lender', value: lender },
-    buildDateFact('Started', date),
+    buildFact('Started', date, formatDate),
   ]);
   const importFacts = imports?.flatMap(({ date, country }) => [
-    buildDateFact('Arrived in the UK', date),
+    buildFact('Arrived in the UK', date, formatDate),
     { label: 'From', value: country },
   ]);
 

@@ -1,3 +1,5 @@
+export * from './estimateFacts';
+export * from './facts';
 export * from './historyFindings';
 export * from './purchases';
 export * from './results';

@@ -146,14 +146,3 @@ export const checkDataSchema = z.discriminatedUnion('code', [
 /** A result with the code that determines its type. */
 export type CheckData = z.infer<typeof checkDataSchema>;
 export type CheckResult<Code extends CheckCode> = Extract<CheckData, { code: Code }>['result'];
-
-export const NOT_RECORDED = 'Not recorded';
-
-/** `neutral` is reserved for missing data, so that a gap never looks like `success`. */
-export type CheckTone = 'success' | 'info' | 'warning' | 'error' | 'neutral';
-
-/** A line of a label and value table. A null `value` reads `NOT_RECORDED`. */
-export interface CheckFact {
-  label: string;
-  value: string | null;
-}

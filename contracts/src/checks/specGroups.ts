@@ -1,5 +1,6 @@
 import { formatInteger } from '../common';
-import type { CheckFact, CheckResult } from './results';
+import { buildFact, type CheckFact } from './facts';
+import type { CheckResult } from './results';
 
 export interface SpecGroup {
   topic: 'engine' | 'performance' | 'size';
@@ -8,7 +9,7 @@ export interface SpecGroup {
 }
 
 function buildQuantityFact(label: string, quantity: number | null, unit: string): CheckFact {
-  return { label, value: quantity === null ? null : `${formatInteger(quantity)} ${unit}` };
+  return buildFact(label, quantity, (value) => `${formatInteger(value)} ${unit}`);
 }
 
 /** Safe to publish: it omits the VIN. The equipment lists are not included. */
@@ -30,10 +31,7 @@ export function listSpecGroups(spec: CheckResult<'spec'>): SpecGroup[] {
       facts: [
         buildQuantityFact('Power', spec.powerBhp, 'bhp'),
         buildQuantityFact('Torque', spec.torqueNm, 'Nm'),
-        {
-          label: '0 to 62 mph',
-          value: spec.zeroTo62Seconds === null ? null : `${spec.zeroTo62Seconds.toFixed(1)} seconds`,
-        },
+        buildFact('0 to 62 mph', spec.zeroTo62Seconds, (seconds) => `${seconds.toFixed(1)} seconds`),
         buildQuantityFact('Top speed', spec.topSpeedMph, 'mph'),
       ],
     },
@@ -46,7 +44,7 @@ export function listSpecGroups(spec: CheckResult<'spec'>): SpecGroup[] {
         buildQuantityFact('Height', spec.heightMm, 'mm'),
         buildQuantityFact('Kerb weight', spec.kerbWeightKg, 'kg'),
         buildQuantityFact('Boot', spec.bootLitres, 'litres'),
-        { label: 'Seats', value: spec.seatCount?.toString() ?? null },
+        buildFact('Seats', spec.seatCount, formatInteger),
       ],
     },
   ];

@@ -1,6 +1,7 @@
-import { formatDate, formatMiles, formatWholePounds } from '../common';
+import { formatCount, formatDate, formatMiles, formatWholePounds } from '../common';
+import { NOT_RECORDED, type CheckTone } from './facts';
 import { listHistoryFindings, type HistoryFinding } from './historyFindings';
-import { NOT_RECORDED, type CheckData, type CheckResult, type CheckTone } from './results';
+import type { CheckData, CheckResult } from './results';
 import { summarizeForecast } from './runningCosts';
 import { listSpecGroups } from './specGroups';
 
@@ -17,10 +18,6 @@ const WORN_BATTERY_HEALTH_PERCENT = 80;
 
 function buildMissingVerdict(detail: string): Verdict {
   return { tone: 'neutral', headline: NOT_RECORDED, detail };
-}
-
-function formatCount(count: number, noun: string): string {
-  return count === 1 ? `1 ${noun}` : `${count} ${noun}s`;
 }
 
 /** `write-off, theft and finance` */

@@ -26,6 +26,11 @@ export function formatMiles(miles: number): string {
   return miles === 1 ? '1 mile' : `${formatInteger(miles)} miles`;
 }
 
+/** `2, 'day'` → `2 days` */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
 /** `799500` → `£7,995`, rounded to the pound. */
 export function formatWholePounds(amountGbpPence: number): string {
   return `£${formatInteger(amountGbpPence / 100)}`;

@@ -1,3 +1,4 @@
+export * from './ActionRow';
 export * from './BulletList';
 export * from './Button';
 export * from './Card';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice, Row, RowGroup, SectionLabel, Text } from '../../../components/ui';
+import { ActionRow, Notice, Row, RowGroup, SectionLabel, Text } from '../../../components/ui';
 import { useLinks } from '../../../hooks/useLinks';
 import { useServices } from '../../../services/ServicesContext';
 import { useRestorePurchases } from '../hooks/usePurchase';
@@ -9,12 +9,13 @@ import { PLAN_FEATURES } from '../planFeatures';
 function RestoreRow() {
   const { t } = useTranslation('billing', { keyPrefix: 'restore' });
   const restorePurchases = useRestorePurchases();
-  if (restorePurchases.isPending) return <Row icon="refresh-outline" title={t('pending')} />;
   return (
-    <Row
+    <ActionRow
       icon="refresh-outline"
       title={t('action')}
       subtitle={t('hint')}
+      pendingSubtitle={t('pending')}
+      isPending={restorePurchases.isPending}
       onPress={() => restorePurchases.mutate()}
     />
   );

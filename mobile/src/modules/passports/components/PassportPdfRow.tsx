@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '../../../components/ui';
+import { ActionRow } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useSharePassportPdf } from '../hooks/useSharePassportPdf';
 
@@ -9,12 +9,13 @@ export function PassportPdfRow({ vehicleId }: { vehicleId: string }) {
   const { showError } = useFeedback();
   const sharePdf = useSharePassportPdf(vehicleId);
 
-  if (sharePdf.isPending) return <Row icon="download-outline" title={t('title')} subtitle={t('pending')} />;
   return (
-    <Row
+    <ActionRow
       icon="download-outline"
       title={t('title')}
       subtitle={t('hint')}
+      pendingSubtitle={t('pending')}
+      isPending={sharePdf.isPending}
       onPress={() => sharePdf.mutate(undefined, { onError: showError })}
     />
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '../../../components/ui';
+import { ActionRow } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { confirmAction } from '../../../store/dialogStore';
 import { useRevokePassport } from '../hooks/usePassport';
@@ -22,13 +22,14 @@ export function RevokeLinkRow({ vehicleId }: { vehicleId: string }) {
     if (isConfirmed) await revokePassport.mutateAsync().then(() => showSuccess(t('done')), showError);
   }
 
-  if (revokePassport.isPending) return <Row icon="unlink-outline" tone="error" title={t('pending')} />;
   return (
-    <Row
+    <ActionRow
       icon="unlink-outline"
       tone="error"
       title={t('action')}
       subtitle={t('hint')}
+      pendingSubtitle={t('pending')}
+      isPending={revokePassport.isPending}
       onPress={() => void confirmRevocation()}
     />
   );

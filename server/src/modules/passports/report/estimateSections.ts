@@ -1,8 +1,15 @@
 // The checks that estimate a figure. Each builder names the fields that it publishes.
-import { summarizeForecast, type CheckResult } from '@tickover/contracts/checks';
-import { formatInteger, formatMiles, formatWholePounds } from '@tickover/contracts/common';
+import {
+  listBatteryFacts,
+  listMarketFacts,
+  listPriceFacts,
+  listSeasonalRanges,
+  summarizeForecast,
+  type CheckResult,
+} from '@tickover/contracts/checks';
+import { formatCount, formatMiles, formatWholePounds } from '@tickover/contracts/common';
 
-import { formatCount, formatOptional } from './format';
+import { formatOptional, toFigure } from './format';
 import type { BarGroup, SectionContent } from './model';
 
 interface AmountGroup {
@@ -28,27 +35,10 @@ function buildBarGroups(groups: AmountGroup[], formatAmount: (amount: number) =>
     }));
 }
 
-function formatPriceChange(percent: number): string {
-  if (percent === 0) return 'No change';
-  return `${percent > 0 ? 'Up' : 'Down'} ${Math.abs(percent).toFixed(1)}%`;
-}
-
 export function buildValuationSection(result: CheckResult<'valuation'>): SectionContent {
-  const marketFacts = [
-    { label: 'Similar cars for sale', value: formatOptional(result.similarListingCount, formatInteger) },
-    {
-      label: 'Typical time to sell',
-      value: formatOptional(result.averageDaysToSell, (days) => formatCount(days, 'day', 'days')),
-    },
-    { label: 'Prices over 12 months', value: formatOptional(result.annualChangePercent, formatPriceChange) },
-  ];
   return {
-    figures: [
-      { label: 'Trade-in', value: formatOptional(result.tradeGbpPence, formatWholePounds) },
-      { label: 'Private sale', value: formatOptional(result.privateGbpPence, formatWholePounds) },
-      { label: 'At a dealer', value: formatOptional(result.dealerGbpPence, formatWholePounds) },
-    ],
-    factGroups: [{ title: 'The market', facts: marketFacts }],
+    figures: listPriceFacts(result).map(toFigure),
+    factGroups: [{ title: 'Market insight', facts: listMarketFacts(result).map(toFigure) }],
     footnote: 'The mileage used is the owner’s own figure, or an estimate from the MOT readings.',
   };
 }
@@ -58,7 +48,7 @@ export function buildRunningCostSection(result: CheckResult<'runningCost'>): Sec
   if (!forecast) return {};
 
   const costs = {
-    title: `Over ${formatCount(forecast.years.length, 'year', 'years')}`,
+    title: `Over ${formatCount(forecast.years.length, 'year')}`,
     amounts: forecast.categories.map(({ label, totalGbpPence }) => ({ label, amount: totalGbpPence })),
   };
   return {
@@ -70,28 +60,9 @@ export function buildRunningCostSection(result: CheckResult<'runningCost'>): Sec
   };
 }
 
-function listRoadRanges(rangeMiles: CheckResult<'evRange'>['summerRangeMiles']): AmountGroup['amounts'] {
-  return [
-    { label: 'City', amount: rangeMiles?.city ?? null },
-    { label: 'Mixed', amount: rangeMiles?.mixed ?? null },
-    { label: 'Motorway', amount: rangeMiles?.motorway ?? null },
-  ];
-}
-
 export function buildEvRangeSection(result: CheckResult<'evRange'>): SectionContent {
-  const seasons = [
-    { title: 'Summer', amounts: listRoadRanges(result.summerRangeMiles) },
-    { title: 'Winter', amounts: listRoadRanges(result.winterRangeMiles) },
-  ];
   return {
-    figures: [
-      { label: 'Official range', value: formatOptional(result.officialRangeMiles, formatMiles) },
-      { label: 'Usable battery', value: formatOptional(result.usableBatteryKwh, (kwh) => `${kwh} kWh`) },
-      {
-        label: 'Battery health',
-        value: formatOptional(result.batteryHealthPercent, (percent) => `${percent}%`),
-      },
-    ],
-    barGroups: buildBarGroups(seasons, formatMiles),
+    figures: listBatteryFacts(result).map(toFigure),
+    barGroups: buildBarGroups(listSeasonalRanges(result), formatMiles),
   };
 }

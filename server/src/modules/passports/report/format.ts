@@ -1,14 +1,15 @@
-import { NOT_RECORDED } from '@tickover/contracts/checks';
+import { NOT_RECORDED, type CheckFact } from '@tickover/contracts/checks';
 import { formatDate } from '@tickover/contracts/common';
 
 import { toUkDate } from '../../../utils/ukTime';
+import type { Figure } from './model';
 
 export function formatOptional<Value>(value: Value | null, formatValue: (value: Value) => string): string {
   return value === null ? NOT_RECORDED : formatValue(value);
 }
 
-export function formatCount(count: number, singular: string, plural: string): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+export function toFigure({ label, value }: CheckFact): Figure {
+  return { label, value: value ?? NOT_RECORDED };
 }
 
 export function formatUkDate(instant: string | Date): string {

@@ -1,5 +1,5 @@
 import { NOT_RECORDED, type CheckTone, type Verdict } from '@tickover/contracts/checks';
-import { formatDate, formatMiles } from '@tickover/contracts/common';
+import { formatCount, formatDate, formatMiles } from '@tickover/contracts/common';
 import type { Finding } from '@tickover/contracts/passports';
 import {
   calculateAnnualMileage,
@@ -14,7 +14,7 @@ import {
 
 import type { MotTestRow } from '../../vehicles/tables';
 import type { PassportVehicle } from '../queries';
-import { formatCount, formatOptional } from './format';
+import { formatOptional } from './format';
 import { buildMileageChart } from './mileageChart';
 import type { Entry, Figure, SectionContent } from './model';
 
@@ -65,8 +65,8 @@ export function buildMotSection(motTests: MotTestRow[]): SectionContent {
   const passCount = motTests.filter(({ result }) => result === 'pass').length;
   return {
     figures: [
-      { label: 'Passed', value: formatCount(passCount, 'test', 'tests') },
-      { label: 'Failed', value: formatCount(motTests.length - passCount, 'test', 'tests') },
+      { label: 'Passed', value: formatCount(passCount, 'test') },
+      { label: 'Failed', value: formatCount(motTests.length - passCount, 'test') },
     ],
     entries,
     footnote: 'You can read every test in full at gov.uk/check-mot-history.',

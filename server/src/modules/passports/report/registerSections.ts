@@ -10,14 +10,11 @@ import {
 import { formatDate, formatMiles } from '@tickover/contracts/common';
 import type { Finding } from '@tickover/contracts/passports';
 
-import type { Figure, SectionContent } from './model';
+import { toFigure } from './format';
+import type { SectionContent } from './model';
 
 const MAX_LISTED_SERVICES = 20;
 const PUBLIC_VIN_LENGTH = 4;
-
-function toFigure({ label, value }: CheckFact): Figure {
-  return { label, value: value ?? NOT_RECORDED };
-}
 
 function toNote(fact: CheckFact): Finding {
   return { ...toFigure(fact), tone: 'neutral' };

@@ -6,14 +6,14 @@ import {
   type OwnedCheck,
   type Verdict,
 } from '@tickover/contracts/checks';
-import { formatDate } from '@tickover/contracts/common';
+import { formatCount, formatDate } from '@tickover/contracts/common';
 import type { Finding, PassportSummary } from '@tickover/contracts/passports';
 import { getMotReadings } from '@tickover/contracts/vehicles';
 
 import { toUkDate } from '../../../utils/ukTime';
 import type { PassportSource } from '../loadSource';
 import { describeMotStatus, describeTaxStatus } from './deadlines';
-import { formatCount, formatUkDate } from './format';
+import { formatUkDate } from './format';
 import { getMileageVerdict } from './motSections';
 
 const UNKNOWN_HISTORY = { writeOffs: null, thefts: null, financeAgreements: null, imports: null };
@@ -38,7 +38,7 @@ function getOverallResult(findings: Finding[]): Omit<Verdict, 'detail'> {
   if (problems.length > 0) {
     return {
       tone: problems.some(({ tone }) => tone === 'error') ? 'error' : 'warning',
-      headline: `${formatCount(problems.length, 'thing', 'things')} to look into`,
+      headline: `${formatCount(problems.length, 'thing')} to look into`,
     };
   }
 

@@ -1,0 +1,25 @@
+import type { ComponentProps } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useColors } from '../../hooks/useColors';
+import { Row } from './Row';
+
+interface ActionRowProps extends Pick<ComponentProps<typeof Row>, 'icon' | 'tone' | 'title' | 'subtitle'> {
+  isPending: boolean;
+  /** Replaces `subtitle` while `isPending`. */
+  pendingSubtitle: string;
+  onPress: () => void;
+}
+
+/** A row that starts a request. It keeps its height and cannot be pressed until the request ends. */
+export function ActionRow({ isPending, pendingSubtitle, onPress, ...rowProps }: ActionRowProps) {
+  const colors = useColors();
+  if (!isPending) return <Row {...rowProps} onPress={onPress} />;
+  return (
+    <Row
+      {...rowProps}
+      subtitle={pendingSubtitle}
+      trailing={<ActivityIndicator color={colors.primary} aria-hidden />}
+    />
+  );
+}
