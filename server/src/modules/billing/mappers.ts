@@ -1,6 +1,6 @@
 import { getTrialEnd, type Subscription } from '@tickover/contracts/billing';
 
-import { findPeriodInForce, getPeriodEnd } from './periods';
+import { canResumePeriod, findPeriodInForce, getPeriodEnd } from './periods';
 import type { BillingHistory } from './queries';
 
 function getFreePlanState(
@@ -28,8 +28,7 @@ export function toSubscription(
       state: getFreePlanState(trialEndsAt, lastPeriod !== undefined, instant),
       trialEndsAt,
       renewsAt: null,
-      // Google Play is still polled for a plan that is on hold or paused, which can resume.
-      renewalPlan: lastPeriod?.nextRefreshAt ? lastPeriod.renewalPlan : null,
+      renewalPlan: lastPeriod && canResumePeriod(lastPeriod, instant) ? lastPeriod.renewalPlan : null,
       endsAt: lastPeriod ? getPeriodEnd(lastPeriod).toISOString() : null,
       store: lastPeriod?.store ?? null,
     };

@@ -5,9 +5,17 @@ import type { SubscriptionPeriodRow } from './tables';
 
 /** How long a plan that is due to renew stays in force while the store has not reported the outcome. */
 const RENEWAL_LEEWAY_HOURS = 24;
+const APP_STORE_BILLING_RETRY_HOURS = 60 * 24;
 
 export function getPeriodEnd(period: Pick<SubscriptionPeriodRow, 'expiresAt' | 'graceEndsAt'>): Date {
   return period.graceEndsAt ?? period.expiresAt;
+}
+
+/** Whether the store may still charge for a period that has ended, so that a second plan must not be sold. */
+export function canResumePeriod(period: SubscriptionPeriodRow, instant: Date): boolean {
+  // Google Play is still polled for a plan that is on hold or paused.
+  if (period.store === 'googlePlay') return period.nextRefreshAt !== null;
+  return period.graceEndsAt !== null && instant < addHours(period.expiresAt, APP_STORE_BILLING_RETRY_HOURS);
 }
 
 function isAwaitingRenewal(period: SubscriptionPeriodRow, instant: Date): boolean {

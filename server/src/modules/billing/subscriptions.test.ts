@@ -190,6 +190,23 @@ describe('App Store notifications', () => {
     });
   });
 
+  it.for([
+    { at: '2027-04-09T11:59:00Z', renewalPlan: 'plus' },
+    { at: '2027-04-09T12:00:00Z', renewalPlan: null },
+  ])(
+    'leave an unpaid plan with renewalPlan=$renewalPlan at $at',
+    async ({ at, renewalPlan }, { context }) => {
+      const client = await createSubscriber(context);
+
+      await sendAppStoreNotification(
+        context,
+        buildTransaction(client.userId, { period: { renewal: GRACE } }),
+      );
+
+      expect(await getSubscriptionAt(context, client, at)).toMatchObject({ plan: 'free', renewalPlan });
+    },
+  );
+
   it('end the grace period when the plan renews as a lower one', async ({ context }) => {
     const client = await createSubscriber(context);
     await sendAppStoreNotification(context, buildTransaction(client.userId, { period: { renewal: GRACE } }));

@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 
 import type { ServerContext } from '../../context';
 import { MAX_CRON_RUN_DURATION_MS } from '../../jobs/job';
-import { claimDueRefund } from './purchaseQueries';
+import { claimDueRefund } from './paymentQueries';
 import { recordRefund } from './settlement';
 
 const REFUND_LEASE_MINUTES = 10;

@@ -110,7 +110,9 @@ describe('ending a share', () => {
       name: 'a refund and its reversal',
       endShare: async ({ purchase }, context) => {
         await refundPurchase(context, purchase.id);
-        await context.database.transaction((transaction) => reverseRefund(transaction, purchase));
+        await context.database.transaction((transaction) =>
+          reverseRefund(transaction, purchase, context.clock.now()),
+        );
       },
     },
   ];
