@@ -1,6 +1,19 @@
 import type { IsoDate } from '../common';
+import type { ServiceType } from '../providers';
+import type { RecordCategory } from '../records';
 import { getEarliestMotDate } from '../vehicles';
 import type { Booking } from './schemas';
+
+/** The category of the record that a booking becomes. */
+export const RECORD_CATEGORY_BY_SERVICE = {
+  mot: 'mot',
+  service: 'service',
+  diagnostics: 'repair',
+  repair: 'repair',
+  brakes: 'repair',
+  tyres: 'tyres',
+  airConditioning: 'repair',
+} as const satisfies Record<ServiceType, RecordCategory>;
 
 /** A booking's state, refined by who cancelled it and by the passing of time. */
 export type BookingStatus =

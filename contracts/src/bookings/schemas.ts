@@ -27,7 +27,7 @@ export const bookingSchema = bookingSlotSchema.extend({
   notes: z.string(),
   /** Two working days after the request. */
   responseDueAt: instantSchema,
-  /** True when the vehicle has a record from this garage on `date`. */
+  /** True when the vehicle has a record of this kind of work on `date`. */
   hasRecord: z.boolean(),
   vehicle: z.object({ registration: z.string(), make: z.string(), model: z.string() }),
   provider: providerDetailSchema.pick({

@@ -1,7 +1,8 @@
 import { MS_PER_DAY } from '../common';
 import type { FuelGrade, FuelPrice, Provider } from './schemas';
 
-const PRICE_STALE_AFTER_DAYS = 7;
+/** Forecourts report only changes, so most current prices are more than a week old. */
+const PRICE_STALE_AFTER_DAYS = 21;
 
 /** A price reported before the returned instant is stale. */
 export function getStalePriceCutoff(now: Date): Date {

@@ -35,7 +35,6 @@ export const CONNECTOR_TYPES = ['ccs', 'type2', 'chademo', 'type1', 'threePin', 
 export type ConnectorType = (typeof CONNECTOR_TYPES)[number];
 
 export const PROVIDER_SORTS = ['cheapest', 'nearest'] as const;
-export type ProviderSort = (typeof PROVIDER_SORTS)[number];
 
 const garageServiceSchema = z.object({ type: z.enum(SERVICE_TYPES), priceGbpPence: z.int().nullable() });
 export type GarageService = z.infer<typeof garageServiceSchema>;

@@ -59,7 +59,7 @@ const EXTRA_PENCE_BY_GRADE: [FuelGrade, number][] = [
   ['premiumDiesel', 24],
 ];
 /** One in eight is stale. */
-const PRICE_AGES_HOURS = [0.5, 1, 2, 5, 9, 27, 52, 260] as const;
+const PRICE_AGES_HOURS = [0.5, 1, 2, 5, 9, 27, 52, 620] as const;
 
 const WORKDAY = { opens: '08:00', closes: '17:30' };
 const GARAGE_HOURS: OpeningHours = [

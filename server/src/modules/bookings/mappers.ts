@@ -1,4 +1,4 @@
-import type { Booking } from '@tickover/contracts/bookings';
+import { RECORD_CATEGORY_BY_SERVICE, type Booking } from '@tickover/contracts/bookings';
 
 import { toUkTime } from '../../utils/ukTime';
 import type { JoinedBookingRow } from './queries';
@@ -19,7 +19,7 @@ export function toBooking(row: JoinedBookingRow): Booking {
     contactPhone: row.contactPhone,
     notes: row.notes,
     responseDueAt: row.responseDueAt.toISOString(),
-    hasRecord: row.hasRecord,
+    hasRecord: row.sameDayRecordCategories.includes(RECORD_CATEGORY_BY_SERVICE[row.serviceType]),
     vehicle: row.vehicle,
     provider: row.provider,
   };

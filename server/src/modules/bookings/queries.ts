@@ -1,4 +1,5 @@
-import { and, desc, eq, exists, getTableColumns, gt, ne } from 'drizzle-orm';
+import type { RecordCategory } from '@tickover/contracts/records';
+import { and, desc, eq, getTableColumns, gt, ne, sql } from 'drizzle-orm';
 
 import type { Queryable, Transaction } from '../../database/connection';
 import { users } from '../account/tables';
@@ -8,22 +9,16 @@ import { vehicles } from '../vehicles/tables';
 import { bookings, type NewBookingRow } from './tables';
 
 function selectBookings(database: Queryable) {
-  const matchingRecords = database
-    .select({ id: records.id })
+  const sameDayCategories = database
+    .select({ category: records.category })
     .from(records)
-    .where(
-      and(
-        eq(records.vehicleId, bookings.vehicleId),
-        eq(records.date, bookings.date),
-        eq(records.garage, providers.name),
-      ),
-    );
+    .where(and(eq(records.vehicleId, bookings.vehicleId), eq(records.date, bookings.date)));
 
   return database
     .select({
       ...getTableColumns(bookings),
       ownerEmail: users.email,
-      hasRecord: exists(matchingRecords).mapWith(Boolean),
+      sameDayRecordCategories: sql<RecordCategory[]>`array${sameDayCategories}`,
       vehicle: { registration: vehicles.registration, make: vehicles.make, model: vehicles.model },
       provider: {
         name: providers.name,

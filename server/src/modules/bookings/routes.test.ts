@@ -113,17 +113,19 @@ describe('GET /v1/bookings', () => {
     expect(await otherCustomer.listBookings()).toEqual([]);
   });
 
-  it('sets hasRecord once the work is in the records', async ({ context }) => {
+  it.for([
+    [true, 'the record that the booking fills in', {}],
+    [true, 'a record with an edited garage name', { garage: "Calder's" }],
+    [false, 'a record of other work in the same visit', { category: 'service' }],
+    [false, 'a record of another day', { date: '2027-01-10' }],
+  ])('sets hasRecord=%s for %s', async ([expectedHasRecord, , overrides], { context }) => {
     const { customer } = await createBooking(context);
     context.clock.setTime('2027-01-12T12:00:00Z');
+    const record = { category: 'mot', date: '2027-01-11', garage: 'Calder Motors', ...overrides };
 
-    await customer.post(`/v1/vehicles/${customer.vehicleId}/records`, {
-      category: 'mot',
-      date: '2027-01-11',
-      garage: 'Calder Motors',
-    });
+    await customer.post(`/v1/vehicles/${customer.vehicleId}/records`, record);
 
-    expect(await customer.listBookings()).toMatchObject([{ hasRecord: true }]);
+    expect(await customer.listBookings()).toMatchObject([{ hasRecord: expectedHasRecord }]);
   });
 });
 

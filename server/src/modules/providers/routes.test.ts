@@ -129,9 +129,12 @@ describe('fuel', () => {
   it('sorts a stale price after the current ones', async ({ context }) => {
     await createForecourt(context, 'Stale', 1, {
       pencePerLitre: 120.9,
-      updatedAt: '2027-01-01T11:59:00.000Z',
+      updatedAt: '2026-12-18T11:59:00.000Z',
     });
-    await createForecourt(context, 'Current', 2, { pencePerLitre: 139.9 });
+    await createForecourt(context, 'Current', 2, {
+      pencePerLitre: 139.9,
+      updatedAt: '2026-12-18T12:01:00.000Z',
+    });
 
     expect(await searchProviderNames(context, CHEAPEST_QUERY)).toEqual(['Current', 'Stale']);
   });

@@ -21,7 +21,7 @@ it('states the age of a fuel price', () => {
 it('calls the lowest current price cheapest, and never an older, lower one', () => {
   const results = describeProviders(
     { kind: 'fuel' },
-    buildForecourt(120.9, '2027-01-01T11:00:00Z'),
+    buildForecourt(120.9, '2026-12-18T11:00:00Z'),
     buildForecourt(141.9, NOW),
     buildForecourt(139.9, NOW),
   );

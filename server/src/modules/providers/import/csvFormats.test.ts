@@ -174,6 +174,9 @@ describe('partners', () => {
 
   it.for([
     ['8:30 – 17:00', { opens: '08:30', closes: '17:00' }],
+    ['8am-5:30pm', { opens: '08:00', closes: '17:30' }],
+    ['8.30 AM to 12 PM', { opens: '08:30', closes: '12:00' }],
+    ['6pm-6am', { opens: '18:00', closes: '06:00' }],
     ['24h', { opens: '00:00', closes: '24:00' }],
     ['18:00-06:00', { opens: '18:00', closes: '06:00' }],
   ])('reads the hours %s', async ([monday, expectedPeriod], { context }) => {
@@ -202,6 +205,7 @@ describe('partners', () => {
     [{ monday: 'closed' }, 'booking_email needs'],
     [{ monday: '8:00-5:30' }, 'monday is not'],
     [{ mot: 'cheap' }, 'mot is not'],
+    [{ mot: '1.189' }, 'mot is not'],
   ])('skips a partner with %j', async ([override, expectedReason], { context }) => {
     const output = await importSeedFiles(context, {
       [FILE_NAME]: buildPartnersCsv({}, { id: 'G2', ...override }),

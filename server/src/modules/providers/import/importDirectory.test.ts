@@ -75,9 +75,15 @@ describe('the import command', () => {
     await importSeedFiles(context, { [PARTNERS]: buildPartnersCsv({}) });
     await rm(join(context.config.dataDirectory, PARTNERS));
 
-    await importSeedFiles(context, {});
+    await importSeedFiles(context, { [POSTCODES]: POSTCODES_CSV });
 
     expect(await searchProviderNames(context, 'kind=garage')).toEqual(['Calder Motors']);
+  });
+
+  it('fails when no file is in a subdirectory that it reads', async ({ context }) => {
+    const result = importSeedFiles(context, { 'stations.csv': buildStationsCsv({}) });
+
+    await expect(result).rejects.toThrow('No seed file');
   });
 
   it.for([

@@ -48,8 +48,7 @@ async function importDataset(
   onProgress: ProgressListener,
 ): Promise<void> {
   const fileStates = await listDatasetFiles(config.dataDirectory, dataset);
-  if (fileStates.length === 0)
-    return onProgress(`${dataset.name}/: no file matches ${dataset.fileNamePattern}`);
+  if (fileStates.length === 0) return onProgress(`${dataset.name}/: no seed file, so its rows are unchanged`);
 
   onProgress(`Reading ${fileStates.map(({ name }) => name).join(', ')}`);
   const files = fileStates.map(({ name }) => ({
@@ -74,7 +73,11 @@ export async function importDirectory(
   onProgress: ProgressListener,
 ): Promise<void> {
   const { dataDirectory } = dependencies.config;
-  if (!existsSync(dataDirectory)) throw new Error(`The data directory does not exist: ${dataDirectory}`);
+  const fileStates = await Promise.all(DATASETS.map((dataset) => listDatasetFiles(dataDirectory, dataset)));
+  if (fileStates.flat().length === 0) {
+    const subdirectories = DATASETS.map(({ name }) => `${name}/`).join(', ');
+    throw new Error(`No seed file is in ${subdirectories} under DATA_DIRECTORY=${dataDirectory}`);
+  }
 
   await dependencies.database.transaction(async (transaction) => {
     if (!(await tryLockImports(transaction))) {

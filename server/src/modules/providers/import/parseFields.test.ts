@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { formatAddress, parseDecimal, parsePhoneNumber, repairPostcode } from './parseFields';
+import { formatAddress, formatName, parseDecimal, parsePhoneNumber, repairPostcode } from './parseFields';
 
 it.each(['-1.25', '-1,25', "'-1.25", '(1.25)', '1.25-', '\u22121.25'])('reads %s as -1.25', (text) => {
   expect(parseDecimal(text)).toBe(-1.25);
@@ -23,4 +23,13 @@ it('omits the parts that an address repeats', () => {
   expect(formatAddress(['MILL LANE,  READING, RG1 1AA', '', 'READING'], 'RG1 1AA')).toBe(
     'Mill Lane, Reading, RG1 1AA',
   );
+});
+
+it.each([
+  ['JB MOT CENTRE LTD', 'JB MOT Centre Ltd'],
+  ["MCKAY AND O'NEILL", "McKay and O'Neill"],
+  ["JO'S MOTS", "Jo's MOTs"],
+  ['iCharge Hub', 'iCharge Hub'],
+])('formats the name %s', (text, expectedName) => {
+  expect(formatName(text)).toBe(expectedName);
 });

@@ -18,6 +18,7 @@ export const WEEKDAYS = [
 ] as const;
 
 const TIME_PATTERN = /^([01]?\d|2[0-4])[:.]([0-5]\d)(?::\d\d)?$/;
+const TWELVE_HOUR_TIME_PATTERN = /^(0?[1-9]|1[0-2])(?:[:.]([0-5]\d))? ?([ap]m)$/;
 const INITIALISMS = new Set(['MOT', 'UK', 'ATS', 'EG', 'AA', 'RAC', 'EV']);
 const ABBREVIATIONS = new Set(['LTD', 'RD', 'ST', 'LN']);
 const MINOR_WORDS = new Set(['AND', 'OF', 'ON', 'IN', 'UPON']);
@@ -58,9 +59,18 @@ export function parsePhoneNumber(text: string): string | null {
   return findPhoneNumbersInText(text, 'GB')[0]?.number.formatNational() ?? null;
 }
 
+function parseTwelveHourTime(text: string): string | null {
+  const [, hourText, minute = '00', meridiem] = TWELVE_HOUR_TIME_PATTERN.exec(text.toLowerCase()) ?? [];
+  if (!hourText) return null;
+
+  const hour = (Number(hourText) % 12) + (meridiem === 'pm' ? 12 : 0);
+  return `${String(hour).padStart(2, '0')}:${minute}`;
+}
+
+/** Returns `HH:mm`. */
 function parseTime(text: string): string | null {
   const [, hour, minute] = TIME_PATTERN.exec(text) ?? [];
-  return hour ? `${hour.padStart(2, '0')}:${minute}` : null;
+  return hour ? `${hour.padStart(2, '0')}:${minute}` : parseTwelveHourTime(text);
 }
 
 /** Returns null when either time is invalid or the two are equal. */
@@ -73,9 +83,13 @@ export function parseOpeningPeriod(opensText: string, closesText: string): Openi
 
 function formatWord(word: string, offset: number): string {
   if (offset > 0 && MINOR_WORDS.has(word)) return word.toLowerCase();
+  if (word === 'MOTS') return 'MOTs';
 
   const isInitialism = INITIALISMS.has(word) || (!/[AEIOUY]/.test(word) && !ABBREVIATIONS.has(word));
-  return isInitialism || /\d/.test(word) ? word : word.charAt(0) + word.slice(1).toLowerCase();
+  if (isInitialism || /\d/.test(word)) return word;
+
+  const capitalizedWord = word.charAt(0) + word.slice(1).toLowerCase();
+  return capitalizedWord.replace(/(?<=^Mc|^O['’])./, (letter) => letter.toUpperCase());
 }
 
 /** `JB MOT CENTRE LTD` → `JB MOT Centre Ltd`. Text that already has lower case keeps it. */

@@ -36,14 +36,21 @@ const optionalColumns = [
 ] as const;
 type Column = (typeof requiredColumns | typeof optionalColumns)[number];
 
+/** Returns null for `1.189`, which is not a price in pounds and pence but may mean 1,189. */
+function parsePriceGbpPence(text: string): number | null {
+  if (/\.\d{3}/.test(text)) return null;
+  // A comma before the last one or two digits is a decimal mark.
+  return parsePoundsToPence(text.replace(/,(\d{1,2})$/, '.$1'));
+}
+
 function parseService(
   { values, addCorrection }: LocatedRow<Column>,
   type: ServiceType,
 ): GarageService | null {
-  // A comma before the last one or two digits is a decimal mark.
-  const priceGbpPence = parsePoundsToPence(values[type].replace(/,(\d{1,2})$/, '.$1'));
   const isOffered = parseFlag(values[type]);
   if (isOffered !== null) return isOffered ? { type, priceGbpPence: null } : null;
+
+  const priceGbpPence = parsePriceGbpPence(values[type]);
   if (priceGbpPence === null) throw new SkippedRowError(`${type} is not a price in pounds, "yes" or "no"`);
   if (priceGbpPence <= MAX_PRICE_GBP_PENCE) return { type, priceGbpPence };
 
@@ -55,12 +62,12 @@ function parseDay(text: string, weekday: string): OpeningPeriod | null {
   if (/^(closed)?$/i.test(text)) return null;
   if (/^24 ?(h|hrs|hours)$/i.test(text)) return ALL_DAY;
 
-  const [, opensText = '', closesText = ''] = /^([\d:.]+) ?(?:-|–|to) ?([\d:.]+)$/i.exec(text) ?? [];
+  const [, opensText = '', closesText = ''] = /^(.+?) ?(?:-|–|to) ?(.+)$/i.exec(text) ?? [];
   const period = parseOpeningPeriod(opensText, closesText);
   // "8:00-5:30" means the afternoon far more often than the next morning, which must be written "05:30".
-  const isAmbiguous = period !== null && period.closes < period.opens && /^\d\D/.test(closesText);
+  const isAmbiguous = period !== null && period.closes < period.opens && /^\d[:.][\d:]+$/.test(closesText);
   if (period && !isAmbiguous) return period;
-  throw new SkippedRowError(`${weekday} is not 24-hour times such as "08:00-17:30", "24h" or "closed"`);
+  throw new SkippedRowError(`${weekday} is not hours such as "08:00-17:30", "8am-5:30pm", "24h" or "closed"`);
 }
 
 function parseOpeningHours(values: Record<Column, string>): OpeningHours | null {
