@@ -21,7 +21,7 @@ test('finds the cheapest fuel by postcode when location is denied', async ({ pag
   await pressButton(page, 'Use this postcode');
 
   await expect(getVisibleText(page, 'Leeds, LS1')).toBeVisible();
-  await expect(page.getByRole('button', { name: /miles? · updated/ }).first()).toHaveAccessibleName(
+  await expect(page.getByRole('button', { name: /miles? · as of/ }).first()).toHaveAccessibleName(
     /Cheapest, about/,
   );
 });

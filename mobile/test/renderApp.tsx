@@ -33,6 +33,7 @@ export function createTestApp({ user = buildUser(), vehicles = [] }: TestAppOpti
   const api = new FakeApi();
   api.respond('GET /v1/account', user ?? buildUser());
   api.respond('GET /v1/reminders', buildPage([]));
+  api.respond('GET /v1/bookings', buildPage([]));
   respondWithVehicles(api, vehicles);
   respondToBillingLaunchRequests(api);
   respondToHelpNowLaunchRequests(api);

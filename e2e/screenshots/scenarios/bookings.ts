@@ -8,6 +8,7 @@ import {
   openServices,
   readGarageLink,
   requestBooking,
+  respondWithNoItems,
 } from '../../support/directory';
 import { addVehicle } from '../../support/vehicles';
 import type { Scenario } from '../scenario';
@@ -43,14 +44,40 @@ function buildOwnerScenario(name: string, buttonNames: RegExp[], expectedText: s
   };
 }
 
+/** `steps` starts on the Garage. Each scenario needs its own `district` and `contactName`, to get a slot and its email. */
+function buildRequestScenario(
+  name: string,
+  district: string,
+  contactName: string,
+  steps: (page: Page, garageLink: string) => Promise<unknown>,
+): Scenario {
+  return {
+    name,
+    login: 'newUser',
+    arrange: ({ api }) => requestBooking(api, district, contactName),
+    steps: async ({ page, api }) => {
+      await waitForText(page, 'Ford Fiesta');
+      await steps(page, await readGarageLink(api, contactName));
+    },
+  };
+}
+
 export const scenarios: Scenario[] = [
   buildMotScenario('find-garage', '· book online'),
   buildMotScenario('form', 'Date and time', openBookingForm),
-  buildMotScenario('form-after-expiry', 'After your MOT expires', async (page) => {
+  buildMotScenario('form-after-expiry', 'After the MOT expiry date', async (page) => {
     await openBookingForm(page);
     await pressButton(page, 'Next month');
     await page.getByRole('radio', { disabled: false }).last().click();
+    await page.getByRole('combobox', { name: 'Time' }).scrollIntoViewIfNeeded();
+  }),
+  buildMotScenario('form-errors', 'Fill this in', async (page) => {
+    await openBookingForm(page);
     await pressButton(page, 'Request booking');
+  }),
+  buildMotScenario('form-no-slots', 'No slots online', async (page) => {
+    await respondWithNoItems(page, '**/slots');
+    await openBookingForm(page);
   }),
   buildMotScenario('sent', 'Request sent', async (page) => {
     await openBookingForm(page);
@@ -58,17 +85,26 @@ export const scenarios: Scenario[] = [
     await fillField(page, 'Your name', 'Sam Carter');
     await pressButton(page, 'Request booking');
   }),
-  {
-    name: 'garage-page',
-    login: 'newUser',
-    arrange: ({ api }) => requestBooking(api, 'BA1', 'Morgan Price'),
-    steps: async ({ page, api }) => {
-      await waitForText(page, 'Ford Fiesta');
-      await page.goto(await readGarageLink(api, 'Morgan Price'));
-    },
-  },
+  buildRequestScenario('already-requested', 'EX1', 'Asha Rennie', async (page) => {
+    await pressButton(page, /^Book.* MOT/);
+    await pressButton(page, 'Use my location');
+    await waitForText(page, '· book online');
+  }),
+  buildRequestScenario('declined', 'NR1', 'Tom Ellwood', async (page, garageLink) => {
+    await page.request.post(garageLink, { form: { decision: 'decline' } });
+    await openBookings(page);
+    await pressButton(page, /^MOT, /);
+    await waitForText(page, 'Your request');
+  }),
+  buildRequestScenario('garage-page', 'BA1', 'Morgan Price', (page, garageLink) => page.goto(garageLink)),
+  buildRequestScenario('garage-page-confirmed', 'CA1', 'Jo Whitlock', async (page, garageLink) => {
+    await page.goto(garageLink);
+    await pressButton(page, 'Confirm booking');
+    await waitForText(page, 'Booking confirmed');
+  }),
   buildOwnerScenario('list', [], 'Coming up'),
   buildOwnerScenario('unanswered', [/No reply yet$/], 'Your request'),
+  buildOwnerScenario('completed', [/^Repair, /], 'Your request'),
   buildOwnerScenario('cancel', [/^Service, /, /^Cancel booking/], 'Cancel this booking?'),
   { ...buildOwnerScenario('empty', [], 'No bookings yet'), login: 'buyer@example.com' },
   {

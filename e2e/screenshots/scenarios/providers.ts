@@ -1,5 +1,5 @@
 import { fillField, pressButton, selectTab, waitForText } from '../../support/actions';
-import { denyLocation, openFirstResult, openServices } from '../../support/directory';
+import { denyLocation, openFirstResult, openServices, respondWithNoItems } from '../../support/directory';
 import { setOffline } from '../../support/phone';
 import type { Scenario } from '../scenario';
 
@@ -30,7 +30,9 @@ export const scenarios: Scenario[] = [
   ]),
   buildScenario('list-only', 'Fuel', ({ page }) => pressButton(page, 'Hide the map')),
   buildScenario('large-map', 'Fuel', async ({ page }) => {
-    await pressButton(page, 'Enlarge the map');
+    const handle = page.getByRole('button', { name: 'Hide the map' });
+    await handle.dragTo(page.getByRole('tab', { name: 'Help Now' }), { steps: 5 });
+    await page.getByRole('button', { name: 'Shrink the map' }).waitFor();
     await openFirstResult(page, /^\d+\.9p, /);
   }),
   buildScenario('filter', 'Charging', async ({ page }) => {
@@ -43,13 +45,15 @@ export const scenarios: Scenario[] = [
     await waitForText(page, 'Royal Tunbridge Wells');
   }),
   buildScenario('no-results', 'Fuel', async ({ page }) => {
-    await page.route('**/v1/providers?*', async (route) =>
-      route.fulfill({ response: await route.fetch(), json: { items: [] } }),
-    );
+    await respondWithNoItems(page, '**/v1/providers?*');
     await pressButton(page, /^Change location/);
     await fillField(page, 'Postcode', 'tn1');
     await pressButton(page, 'Use this postcode');
     await waitForText(page, 'No fuel prices found');
+  }),
+  buildScenario('loading', 'Garages', async ({ page }) => {
+    await page.route('**/v1/providers?*', () => undefined);
+    await page.getByRole('radio', { name: 'Fuel' }).click();
   }),
   buildScenario('offline', 'Garages', async ({ page }) => {
     await setOffline(page, true);

@@ -11,6 +11,7 @@ import {
   pressControl,
   renderApp,
   restartApp,
+  setOnline,
 } from '../../../test/renderApp';
 
 const SLOTS_ROUTE = `GET /v1/providers/${PROVIDER_ID}/slots`;
@@ -31,6 +32,13 @@ describe('the booking form', () => {
     await pressButton('Book a slot');
     await fillField('Your name', 'Sam Carter');
     return app;
+  }
+
+  async function openFormFromServices(app) {
+    await renderApp(app);
+    await pressControl('tab', 'Services');
+    await pressButton(/^Calder Motors, /);
+    await pressButton('Book a slot');
   }
 
   it('requests the MOT of the car that was due', async () => {
@@ -63,7 +71,7 @@ describe('the booking form', () => {
 
     await pressControl('radio', '29 Jan 2027');
 
-    expect(screen.getByText('After your MOT expires')).toBeOnTheScreen();
+    expect(screen.getByText('After the MOT expiry date')).toBeOnTheScreen();
   });
 
   it('disables a day that has no slot', async () => {
@@ -104,20 +112,55 @@ describe('the booking form', () => {
     expect(secondRequest.body).toHaveProperty('id', firstRequest.body.id);
   });
 
+  it('says so when an earlier attempt had already booked another slot', async () => {
+    const { api } = await openMotForm();
+    api.respond('POST /v1/bookings', ({ body }) => buildBooking({ ...body, ...SLOTS[1] }));
+    await pressControl('radio', '18 Jan 2027');
+
+    await pressButton('Request booking');
+
+    expect(await screen.findByText(/^Your first request had already gone through/)).toBeOnTheScreen();
+  });
+
+  it('offers Call when the garage has no free slot', async () => {
+    const app = createAppWithProvider(buildProvider(), [buildVehicle()]);
+    app.api.respond(SLOTS_ROUTE, buildPage([]));
+    await openFormFromServices(app);
+
+    await pressButton('Call the garage');
+
+    expect(app.services.linkOpener.openedUrls).toEqual(['tel:01632960001']);
+  });
+
   it('asks a user with no car to add one', async () => {
     const app = createAppWithProvider();
     app.api.respond(SLOTS_ROUTE, buildPage(SLOTS));
-    await renderApp(app);
-    await pressControl('tab', 'Services');
-    await pressButton(/^Calder Motors, /);
 
-    await pressButton('Book a slot');
+    await openFormFromServices(app);
 
     expect(await screen.findByText('Add your car to book')).toBeOnTheScreen();
   });
 });
 
+it('names the existing booking when Book is pressed for the same work again', async () => {
+  const app = createAppWithProvider(buildProvider(), [buildVehicle({ motDue: '2027-01-28' })]);
+  app.api.respond('GET /v1/bookings', buildPage([buildBooking({ state: 'confirmed' })]));
+  await renderApp(app);
+
+  await pressButton(/^Book.* MOT/);
+
+  expect(
+    await screen.findByRole('button', { name: 'MOT already booked, Mon 18 Jan 2027 at 09:00' }),
+  ).toBeOnTheScreen();
+});
+
 describe('Bookings', () => {
+  const COMPLETED_BOOKING = buildBooking({
+    state: 'confirmed',
+    slot: '2027-01-04T09:00:00.000Z',
+    date: '2027-01-04',
+  });
+
   async function openBookings() {
     await pressControl('tab', 'More');
     await pressButton(/^Bookings/);
@@ -173,15 +216,26 @@ describe('Bookings', () => {
   });
 
   it('fills in a record from a confirmed booking that has passed', async () => {
-    const { api } = await renderBookings(
-      buildBooking({ state: 'confirmed', slot: '2027-01-04T09:00:00.000Z', date: '2027-01-04' }),
-    );
+    const { api } = await renderBookings(COMPLETED_BOOKING);
     respondWithRecords(api);
 
     await pressButton('Add to records');
 
     expect(await screen.findByDisplayValue('Calder Motors')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('04/01/2027')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('45.00')).toBeOnTheScreen();
+  });
+
+  it('stops offering a record that is waiting in the upload queue', async () => {
+    const app = await renderBookings(COMPLETED_BOOKING);
+    respondWithRecords(app.api);
+    await pressButton(/^MOT, Calder Motors/);
+    await pressButton('Add to records');
+    await setOnline(app, false);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText("It's in this car's records.")).toBeOnTheScreen();
   });
 
   it('shows saved bookings when the server is unreachable', async () => {

@@ -28,6 +28,7 @@ export const bookingStrings = {
     emptyMessage: 'Book an MOT, service or repair with a garage near you.',
     findGarage: 'Find a garage',
   },
+  existing: { requested: '{{service}} already requested', confirmed: '{{service}} already booked' },
   actions: { call: 'Call the garage', addRecord: 'Add to records', rebook: 'Book again' },
   detail: {
     title: 'Booking',
@@ -65,12 +66,14 @@ export const bookingStrings = {
     noCarTitle: 'Add your car to book',
     noCarMessage: 'The garage needs to know what it will be working on.',
     addCar: 'Add a car',
-    noSlots: 'No slots are free online. Call the garage, or try another.',
+    noSlotsTitle: 'No slots online',
+    noSlotsMessage: 'The garage may still be able to fit you in.',
+    alreadySent: 'Your first request had already gone through. Cancel it if you want to change it.',
   },
   mot: {
     window: 'Your MOT expires on {{date}}. Dates with a dot keep that renewal date.',
-    afterExpiryTitle: 'After your MOT expires',
-    afterExpiry: 'Its last day is {{date}}. After that you can only drive to a booked test or repair.',
+    afterExpiryTitle: 'After the MOT expiry date',
+    afterExpiry: 'After {{date}} you can only drive this car to a booked test or repair.',
     tooEarlyTitle: 'Too early to keep your renewal date',
     tooEarly:
       'Test on or after {{date}} to keep it. An earlier pass runs for a year from the day of the test.',

@@ -38,9 +38,9 @@ export const providerStrings = {
     anyPower: 'Any speed',
     minPower: '{{powerKw}} kW or more',
   },
-  map: { show: 'Show the map', hide: 'Hide the map', enlarge: 'Enlarge the map', shrink: 'Shrink the map' },
+  map: { show: 'Show the map', hide: 'Hide the map', shrink: 'Shrink the map' },
   results: {
-    priceAge: 'updated {{age}}',
+    priceAge: 'as of {{age}}',
     cheapest: 'Cheapest',
     oldPrice: 'Old price',
     perKwh: 'per kWh',
@@ -53,7 +53,7 @@ export const providerStrings = {
     garage: 'No garages found',
     fuel: 'No fuel prices found',
     charging: 'No charge points found',
-    message: 'We have no matches within {{radius}}. You can change the location at the top.',
+    message: 'Nothing matches within {{radius}}.',
     widen: 'Widen the search',
   },
   detail: {

@@ -3,15 +3,7 @@ import { formatDate, type IsoDate } from '@tickover/contracts/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  CardHeader,
-  DateCalendar,
-  FieldError,
-  Notice,
-  PickerField,
-  Text,
-} from '../../../components/ui';
+import { Card, CardHeader, DateCalendar, FieldError, PickerField, Text } from '../../../components/ui';
 import { MotTimingNotice } from './MotTimingNotice';
 
 interface SlotCardProps {
@@ -30,7 +22,7 @@ export function SlotCard({ slots, motDue, value, onChange, error }: SlotCardProp
 
   const dates = [...new Set(slots.map(({ date }) => date))];
   const [firstDate, ...laterDates] = dates;
-  if (firstDate === undefined) return <Notice tone="warning" message={t('form.noSlots')} />;
+  if (firstDate === undefined) return null;
 
   const renewalDates = dates.filter(
     (date) => motDue !== null && getMotSlotTiming(date, motDue) === 'inWindow',

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { bookingRequestSchema } from '@tickover/contracts/bookings';
+import { bookingRequestSchema, type Booking, type BookingRequest } from '@tickover/contracts/bookings';
 import { phoneNumberSchema } from '@tickover/contracts/common';
 import type { Provider, ServiceType } from '@tickover/contracts/providers';
 import { useState } from 'react';
@@ -22,6 +22,8 @@ const bookingFormSchema = bookingRequestSchema.pick({ serviceType: true, contact
   notes: bookingRequestSchema.shape.notes.unwrap(),
 });
 
+const EDITABLE_FIELDS = ['vehicleId', 'serviceType', 'slot', 'contactName', 'contactPhone', 'notes'] as const;
+
 export function useBookingForm(garage: Provider, vehicleId: string, preferredServiceType?: ServiceType) {
   const { t } = useTranslation('bookings', { keyPrefix: 'form' });
   const navigation = useNavigation();
@@ -42,8 +44,12 @@ export function useBookingForm(garage: Provider, vehicleId: string, preferredSer
   const { contactName, contactPhone, notes } = form.formState.dirtyFields;
   const { releaseGuard } = useDiscardGuard(Boolean(contactName || contactPhone || notes));
 
-  function showConfirmation() {
-    haptics.playSuccess();
+  function showConfirmation(booking: Booking, request: BookingRequest) {
+    // When only the response to an earlier attempt was lost, the server returns that attempt's booking.
+    const isAsRequested = EDITABLE_FIELDS.every((field) => booking[field] === request[field]);
+    if (isAsRequested) haptics.playSuccess();
+    else showErrorMessage(t('alreadySent'));
+
     releaseGuard();
     navigation.dispatch(StackActions.replace('BookingDetail', { bookingId: id, isNew: true }));
   }

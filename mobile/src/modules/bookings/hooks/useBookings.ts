@@ -1,9 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
-import type { Booking, BookingRequest } from '@tickover/contracts/bookings';
+import { RECORD_CATEGORY_BY_SERVICE, type Booking, type BookingRequest } from '@tickover/contracts/bookings';
 
 import { TRANSIENT_QUERY } from '../../../services/http/queryCache';
 import { useApi } from '../../../services/ServicesContext';
+import { RECORD_UPLOAD_KIND, type RecordBody } from '../../records/services/recordUploads';
+import { usePendingChanges } from '../../uploads/hooks/usePendingChanges';
+import type { PendingChange } from '../../uploads/services/pendingChanges';
 import { cancelBooking, fetchBookings, fetchSlots, requestBooking } from '../services/bookingService';
 
 const bookingListKey = ['bookings'];
@@ -16,16 +19,35 @@ function cacheBooking(queryClient: QueryClient, booking: Booking): void {
   ]);
 }
 
+function isRecordOfBooking(
+  { parentId, isDeleted, body }: PendingChange<RecordBody>,
+  booking: Booking,
+): boolean {
+  if (isDeleted || parentId !== booking.vehicleId || !('category' in body)) return false;
+  return body.date === booking.date && body.category === RECORD_CATEGORY_BY_SERVICE[booking.serviceType];
+}
+
+/** In `bookings`, `hasRecord` also counts a record that is still in the upload queue. */
 export function useBookings() {
   const api = useApi();
   // The garage can answer at any time, so a screen refreshes the list whenever it gains focus.
   const isFocused = useIsFocused();
-  return useQuery({
+  const query = useQuery({
     queryKey: bookingListKey,
     queryFn: () => fetchBookings(api),
     staleTime: 0,
     enabled: isFocused,
   });
+  const recordChanges = usePendingChanges<RecordBody>({
+    kind: RECORD_UPLOAD_KIND,
+    dataUpdatedAt: query.dataUpdatedAt,
+  });
+
+  const bookings = (query.data ?? []).map((booking) => ({
+    ...booking,
+    hasRecord: booking.hasRecord || recordChanges.some((change) => isRecordOfBooking(change, booking)),
+  }));
+  return { bookings, query };
 }
 
 /** The contact details of a cached booking, to fill in the next one. */

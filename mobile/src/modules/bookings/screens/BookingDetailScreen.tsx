@@ -112,8 +112,8 @@ function BookingDetail({ booking, isNew, onRefresh }: BookingDetailProps) {
 export function BookingDetailScreen({ route }: StaticScreenProps<{ bookingId: string; isNew?: boolean }>) {
   const { bookingId, isNew = false } = route.params;
   const { t } = useTranslation('bookings');
-  const query = useBookings();
-  const booking = query.data?.find(({ id }) => id === bookingId);
+  const { bookings, query } = useBookings();
+  const booking = bookings.find(({ id }) => id === bookingId);
 
   return (
     <Screen>

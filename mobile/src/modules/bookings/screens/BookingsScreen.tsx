@@ -47,16 +47,16 @@ function NoBookings() {
 
 export function BookingsScreen() {
   const { t } = useTranslation('bookings');
-  const query = useBookings();
+  const { bookings, query } = useBookings();
   const now = useNow();
   const contentPadding = useContentPadding();
   const refreshProps = usePullToRefresh(query.refetch);
-  const { upcoming, past } = groupBookings(query.data ?? [], now);
+  const { upcoming, past } = groupBookings(bookings, now);
 
   return (
     <Screen>
       <Header title={t('title')} />
-      {query.data?.length ? (
+      {bookings.length > 0 ? (
         <FlashList
           data={[...upcoming, ...past]}
           keyExtractor={({ id }) => id}

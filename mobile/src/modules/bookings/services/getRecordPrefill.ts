@@ -1,15 +1,14 @@
-import type { Booking } from '@tickover/contracts/bookings';
+import { RECORD_CATEGORY_BY_SERVICE, type Booking } from '@tickover/contracts/bookings';
 
-const RECORD_CATEGORY_BY_SERVICE = {
-  mot: 'mot',
-  service: 'service',
-  diagnostics: 'repair',
-  repair: 'repair',
-  brakes: 'repair',
-  tyres: 'tyres',
-  airConditioning: 'repair',
-} as const;
+import type { RecordPrefill } from '../../records/services/recordForm';
 
-export function getRecordPrefill({ serviceType, date, provider }: Booking) {
-  return { category: RECORD_CATEGORY_BY_SERVICE[serviceType], date, garage: provider.name };
+export function getRecordPrefill({ serviceType, date, provider, priceGbpPence }: Booking): RecordPrefill {
+  return {
+    category: RECORD_CATEGORY_BY_SERVICE[serviceType],
+    date,
+    garage: provider.name,
+    costGbpPence: priceGbpPence,
+    // The only service that names exactly one work item.
+    workItems: serviceType === 'airConditioning' ? ['airConditioning'] : [],
+  };
 }

@@ -3,15 +3,18 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, HStack, IconButton } from '../../../components/ui';
+import { Button } from '../../../components/ui';
 import { radii, shadows, spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import type { MapViewProps } from '../../../services/device/mapView';
 import { useServices } from '../../../services/ServicesContext';
-import { removeOverlappingPins } from '../services/removeOverlappingPins';
+import { removeOverlappingPins, type MapSize } from '../services/removeOverlappingPins';
+import { PanelHandle } from './PanelHandle';
 
 /** `flex` is the map's height relative to the panel's. */
-const MAP_SIZES = { regular: { flex: 0.8, maxPinCount: 8 }, enlarged: { flex: 2.2, maxPinCount: 20 } };
+const MAP_LAYOUTS = { regular: { flex: 0.8, maxPinCount: 8 }, enlarged: { flex: 1.7, maxPinCount: 20 } };
+/** The map on the smallest phone, assumed until it is measured. */
+const INITIAL_MAP_SIZE = { width: 320, height: 180 };
 
 /** A map above a panel of `children`. The panel fills the screen when the map is hidden, unavailable or broken. */
 export function MapLayout({ children, pins, ...mapProps }: MapViewProps & { children: ReactNode }) {
@@ -19,6 +22,7 @@ export function MapLayout({ children, pins, ...mapProps }: MapViewProps & { chil
   const { MapView } = useServices();
   const colors = useColors();
   const [mapState, setMapState] = useState<'regular' | 'enlarged' | 'hidden' | 'failed'>('regular');
+  const [mapSize, setMapSize] = useState<MapSize>(INITIAL_MAP_SIZE);
   const isEnlarged = mapState === 'enlarged';
   const isMapVisible = MapView !== null && (mapState === 'regular' || isEnlarged);
 
@@ -26,27 +30,29 @@ export function MapLayout({ children, pins, ...mapProps }: MapViewProps & { chil
     <>
       {isMapVisible && (
         <>
-          <View style={{ flex: MAP_SIZES[mapState].flex }}>
+          <View
+            style={{ flex: MAP_LAYOUTS[mapState].flex }}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setMapSize({ width: layout.width, height: layout.height - radii.sheet })
+            }
+          >
             <ErrorBoundary fallback={null} onError={() => setMapState('failed')}>
               <MapView
                 {...mapProps}
-                pins={removeOverlappingPins(pins.slice(0, MAP_SIZES[mapState].maxPinCount), mapProps.centre)}
+                pins={removeOverlappingPins(
+                  pins.slice(0, MAP_LAYOUTS[mapState].maxPinCount),
+                  mapProps.centre,
+                  mapSize,
+                )}
                 bottomInset={radii.sheet}
               />
             </ErrorBoundary>
           </View>
-          <HStack style={[styles.controls, { backgroundColor: colors.card, borderColor: colors.divider }]}>
-            <IconButton
-              icon={isEnlarged ? 'contract-outline' : 'expand-outline'}
-              accessibilityLabel={t(isEnlarged ? 'shrink' : 'enlarge')}
-              onPress={() => setMapState(isEnlarged ? 'regular' : 'enlarged')}
-            />
-            <IconButton
-              icon="list-outline"
-              accessibilityLabel={t('hide')}
-              onPress={() => setMapState('hidden')}
-            />
-          </HStack>
+          <PanelHandle
+            accessibilityLabel={t(isEnlarged ? 'shrink' : 'hide')}
+            onExpand={() => setMapState(isEnlarged ? 'regular' : 'hidden')}
+            onCollapse={() => setMapState('enlarged')}
+          />
         </>
       )}
       <View style={[styles.panel, isMapVisible && styles.overlappingPanel, { backgroundColor: colors.card }]}>
@@ -58,7 +64,7 @@ export function MapLayout({ children, pins, ...mapProps }: MapViewProps & { chil
               size="small"
               icon="map-outline"
               label={t('show')}
-              onPress={() => setMapState('regular')}
+              onPress={() => setMapState('enlarged')}
             />
           </View>
         )}
@@ -68,21 +74,10 @@ export function MapLayout({ children, pins, ...mapProps }: MapViewProps & { chil
 }
 
 const styles = StyleSheet.create({
-  // On the panel's top edge, where the framed map has no pins.
-  controls: {
-    alignSelf: 'flex-end',
-    zIndex: 1,
-    marginTop: -radii.sheet - 30,
-    marginBottom: spacing.sm,
-    marginRight: spacing.lg,
-    paddingHorizontal: spacing.xs,
-    borderWidth: 1,
-    borderRadius: radii.round,
-    boxShadow: shadows.card,
-  },
   panel: { flex: 1 },
   overlappingPanel: {
     marginTop: -radii.sheet,
+    paddingTop: spacing.sm,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     boxShadow: shadows.overlay,

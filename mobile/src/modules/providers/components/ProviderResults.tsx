@@ -102,5 +102,5 @@ export function ProviderResults({ location, onOpenProvider, ...filterProps }: Pr
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  toolbar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

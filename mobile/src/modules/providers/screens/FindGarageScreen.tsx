@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { Header, NumberPlate, Screen } from '../../../components/ui';
 import { gradients, spacing } from '../../../constants/theme';
+import { ExistingBookingRow } from '../../bookings/components/ExistingBookingRow';
 import { SearchLocationButton } from '../../postcodes/components/SearchLocationButton';
 import { useVehicle } from '../../vehicles/hooks/useVehicles';
 import { ProviderSearch } from '../components/ProviderSearch';
@@ -28,6 +29,7 @@ export function FindGarageScreen({
         {vehicle && <NumberPlate registration={vehicle.registration} />}
         <SearchLocationButton />
       </LinearGradient>
+      <ExistingBookingRow vehicleId={vehicleId} serviceType={filters.serviceType} />
       <ProviderSearch
         filters={filters}
         onChangeFilters={setFilters}

@@ -42,6 +42,27 @@ describe('results', () => {
     expect(await screen.findByRole('button', { name: ROW_NAME })).toBeOnTheScreen();
   });
 
+  it('shows the list when the map throws', async () => {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    const app = createAppWithProvider();
+    app.services.MapView = () => {
+      throw new Error('Map failed to render');
+    };
+
+    await openServices(app);
+
+    expect(await screen.findByRole('button', { name: ROW_NAME })).toBeOnTheScreen();
+  });
+
+  it("hides the map when the list's handle is pressed", async () => {
+    await openServices();
+    await screen.findByRole('button', { name: '£45, Calder Motors' });
+
+    await pressButton('Hide the map');
+
+    expect(screen.queryByRole('button', { name: '£45, Calder Motors' })).not.toBeOnTheScreen();
+  });
+
   it('opens a provider when its selected pin is pressed', async () => {
     await openServices();
 

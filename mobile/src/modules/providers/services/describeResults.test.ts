@@ -15,7 +15,7 @@ function buildForecourt(pencePerLitre, updatedAt) {
 it('states the age of a fuel price', () => {
   const [result] = describeProviders({ kind: 'fuel' }, buildForecourt(139.9, '2027-01-08T09:00:00Z'));
 
-  expect(result.subtitle).toBe('0.6 miles · updated 3 hours ago');
+  expect(result.subtitle).toBe('0.6 miles · as of 3 hours ago');
 });
 
 it('calls the lowest current price cheapest, and never an older, lower one', () => {

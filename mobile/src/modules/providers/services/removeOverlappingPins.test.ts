@@ -12,5 +12,22 @@ it.each([
     { id: 'distant', lat: 51.4, lng: -1.05 },
   ];
 
-  expect(removeOverlappingPins(pins, CENTRE).map(({ id }) => id)).toEqual(expectedIds);
+  expect(removeOverlappingPins(pins, CENTRE, { width: 320, height: 180 }).map(({ id }) => id)).toEqual(
+    expectedIds,
+  );
+});
+
+it.each([
+  [180, ['north', 'south']],
+  [360, ['north', 'adjacent', 'south']],
+])('keeps the pins that fit a map %i points high', (height, expectedIds) => {
+  const pins = [
+    { ...CENTRE, id: 'north', lat: 51.5 },
+    { ...CENTRE, id: 'adjacent', lat: 51.485 },
+    { ...CENTRE, id: 'south', lat: 51.4 },
+  ];
+
+  expect(removeOverlappingPins(pins, CENTRE, { width: 320, height }).map(({ id }) => id)).toEqual(
+    expectedIds,
+  );
 });

@@ -13,7 +13,9 @@ import { allowBlank, dateField, numberField, poundsField } from '../../../utils/
 const fields = recordInputSchema.shape;
 
 /** What another screen already knows about a new record. */
-export type RecordPrefill = Partial<Pick<RecordInput, 'category' | 'date' | 'garage' | 'workItems'>>;
+export type RecordPrefill = Partial<
+  Pick<RecordInput, 'category' | 'date' | 'garage' | 'costGbpPence' | 'workItems'>
+>;
 
 export function createPastDateField(today: IsoDate) {
   return dateField.refine((date) => date <= today, i18n.t('form.futureDate', { ns: 'records' }));
