@@ -71,6 +71,13 @@ async function denyPermissions(page: Page) {
   });
 }
 
+async function setApproximatePosition(page: Page) {
+  await page.evaluate(() => {
+    const position = { lat: 51.45, lng: -0.97, accuracyMetres: 3_000 };
+    window.previewServices.locator.result = { status: 'found', position };
+  });
+}
+
 async function lookUpOtherVehicle(page: Page) {
   await pressButton(page, 'Other vehicle');
   await fillField(page, 'Their registration', 'ab12 cde');
@@ -79,6 +86,7 @@ async function lookUpOtherVehicle(page: Page) {
 
 const startBreakdown = (page: Page) => startIncidentFlow(page, 'Breakdown');
 const startAccident = (page: Page) => startIncidentFlow(page, 'Accident');
+const advanceOneHour = (page: Page) => page.clock.setSystemTime(Date.now() + 3_600_000);
 const reportInjury = (page: Page) => page.getByRole('radio', { name: 'Someone is hurt' }).click();
 
 export const scenarios: Scenario[] = [
@@ -90,6 +98,13 @@ export const scenarios: Scenario[] = [
   buildFlowScenario('recovery', [startBreakdown], /miles? · /),
   buildFlowScenario('recovery-location-denied', [denyPermissions, startBreakdown], 'Location is off'),
   buildFlowScenario('recovery-offline', [goOffline, startBreakdown], 'without a connection'),
+  buildFlowScenario('recovery-approximate', [setApproximatePosition, startBreakdown], 'rough position'),
+  buildFlowScenario(
+    'recovery-reopened',
+    [startBreakdown, 'Back', advanceOneHour, /^Breakdown, /],
+    'Update location',
+  ),
+  buildFlowScenario('recovery-change-location', [startBreakdown, 'Change location'], 'Remove location'),
   buildFlowScenario('notify', [startBreakdown, /^Notify contacts/], 'maps.google.com'),
   buildOwnerScenario('accident-advice', [/^After an accident/], 'Give your details'),
   buildFlowScenario('checklist', [startAccident], '1 of 9 steps'),
@@ -125,6 +140,12 @@ export const scenarios: Scenario[] = [
     'report-offline',
     [goOffline, startAccident, 'Finish and see report'],
     'waiting to upload',
+  ),
+  buildOwnerScenario('report-breakdown', [/^Incident reports/, /^Breakdown, \d/], 'RG7 4AB'),
+  buildOwnerScenario(
+    'report-delete',
+    [/^Incident reports/, /^Breakdown, \d/, 'Delete report'],
+    'Delete this report?',
   ),
   buildOwnerScenario('reports', [/^Incident reports/], '4 photos'),
   buildFlowScenario('reports-empty', [/^Incident reports/], 'No reports'),

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { respondWithSubscription } from '../../../test/billing';
 import { buildPage, buildVehicle, NOW } from '../../../test/builders';
@@ -17,6 +17,7 @@ import {
 
 /** Longer than the delay before a draft is queued. */
 const UPLOAD_DELAY_MS = 2_000;
+const HOME_POSITION = { lat: 52, lng: -1, accuracyMetres: 10 };
 
 async function openChecklist(app = createHelpNowApp()) {
   await openHelpNow(app);
@@ -149,6 +150,47 @@ describe('recording an accident', () => {
     expect(app.services.smsComposer.messages).toEqual([
       { phoneNumbers: ['+447700900123'], text: expect.stringContaining('?q=51.45510,-0.97220') },
     ]);
+  });
+});
+
+describe("an accident's location", () => {
+  it('is not taken from the phone when recovery is opened hours later', async () => {
+    const app = createHelpNowApp();
+    app.services.locator.result = { status: 'timeout' };
+    await openChecklist(app);
+    app.services.locator.result = { status: 'found', position: HOME_POSITION };
+    app.services.clock.setNow('2027-01-08T18:00:00.000Z');
+
+    await pressButton(/^Car can't be driven/);
+    await advanceTimers(UPLOAD_DELAY_MS);
+
+    expect([...app.serverIncidents.values()]).toMatchObject([{ lat: null }]);
+  });
+
+  it('stays a typed postcode when the position that the checklist requested arrives later', async () => {
+    const app = createHelpNowApp();
+    let resolvePosition;
+    app.services.locator.result = new Promise((resolve) => (resolvePosition = resolve));
+    await openChecklist(app);
+    await pressButton('When and where');
+    await fillField('Postcode', 'rg11aa');
+    await pressButton('Use this postcode');
+
+    await act(async () => resolvePosition({ status: 'found', position: HOME_POSITION }));
+    await advanceTimers(UPLOAD_DELAY_MS);
+
+    expect([...app.serverIncidents.values()]).toMatchObject([{ postcode: 'RG1 1AA', lat: null }]);
+  });
+
+  it('can be removed', async () => {
+    const app = await openReport(createHelpNowApp(buildIncident(HOME_POSITION)));
+    await pressButton('Edit When and where');
+
+    await pressButton('Change location');
+    await pressButton('Remove location');
+    await advanceTimers(UPLOAD_DELAY_MS);
+
+    expect([...app.serverIncidents.values()]).toMatchObject([{ lat: null, lng: null, accuracyMetres: null }]);
   });
 });
 

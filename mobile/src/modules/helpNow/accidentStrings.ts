@@ -34,7 +34,7 @@ export const accidentStrings = {
     ownDetails: {
       title: 'Your details',
       question: 'Give them your details',
-      hint: "Give your name and address, the owner's, and this registration.",
+      hint: "Give your name and address, the owner's, and your registration.",
     },
     witnesses: {
       title: 'Witnesses',
@@ -44,7 +44,7 @@ export const accidentStrings = {
     location: {
       title: 'When and where',
       question: 'When and where was it?',
-      hint: "Change these if you're recording it later.",
+      hint: "These start as now and here. Change them if you're recording it later.",
     },
     police: {
       title: 'Police',
@@ -75,7 +75,7 @@ export const accidentStrings = {
   injuries: {
     no: 'No one is hurt',
     yes: 'Someone is hurt',
-    callTitle: 'Call 999 now',
+    callTitle: 'Get help now',
     callMessage: "Don't move anyone unless they're in danger.",
   },
   photos: {
@@ -134,7 +134,7 @@ export const accidentStrings = {
   time: {
     date: 'Date',
     time: 'Time (24-hour)',
-    invalidTime: 'Enter a time, like 14:05',
+    invalidTime: 'Enter a time, like 0930 or 1405',
     future: "That's in the future",
   },
   police: {

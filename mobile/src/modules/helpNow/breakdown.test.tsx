@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { respondWithSubscription } from '../../../test/billing';
-import { NOW } from '../../../test/builders';
+import { buildPage, NOW } from '../../../test/builders';
 import { COVER, createHelpNowApp, openHelpNow, startFlow } from '../../../test/incidentFlows';
 import {
   advanceTimers,
@@ -39,7 +39,7 @@ describe('the Help Now tab', () => {
     await fillField('Breakdown phone number', '0808 157 0500');
     await pressButton('Save cover');
 
-    expect(await screen.findByRole('button', { name: 'Call Roadside Club' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Call Roadside Club/ })).toBeOnTheScreen();
   });
 });
 
@@ -147,6 +147,40 @@ describe('a breakdown', () => {
     await startFlow('Breakdown');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('offers a new position when it is reopened hours later', async () => {
+    const app = createHelpNowApp();
+    await openHelpNow(app);
+    await startFlow('Breakdown');
+    await pressButton('Back');
+    app.services.clock.setNow('2027-01-08T15:00:00.000Z');
+    app.services.locator.result = { status: 'found', position: { lat: 53, lng: -2, accuracyMetres: 10 } };
+
+    await pressButton(/^Breakdown, /);
+    await pressButton('Update location');
+
+    expect(await screen.findByText(/^53.00000 north/)).toBeOnTheScreen();
+  });
+
+  it('warns that a position with accuracyMetres=3000 is approximate', async () => {
+    const app = createHelpNowApp();
+    app.services.locator.result = { status: 'found', position: { lat: 53, lng: -2, accuracyMetres: 3_000 } };
+    await openHelpNow(app);
+
+    await startFlow('Breakdown');
+
+    expect(await screen.findByText('This is only a rough position')).toBeOnTheScreen();
+  });
+
+  it('suggests a nationwide service when no nearby firm has a phone number', async () => {
+    const app = createHelpNowApp();
+    app.api.respond('GET /v1/providers', buildPage([{ id: 'nearby-1', phone: null, distanceMiles: 1 }]));
+    await openHelpNow(app);
+
+    await startFlow('Breakdown');
+
+    expect(await screen.findByText(/Try a nationwide service/)).toBeOnTheScreen();
   });
 
   it('stores a typed postcode, and neither its centroid nor a position that arrives later', async () => {

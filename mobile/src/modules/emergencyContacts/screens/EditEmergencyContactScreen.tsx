@@ -15,7 +15,7 @@ import {
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useZodForm } from '../../../hooks/useZodForm';
-import { HelpNowHeader } from '../../helpNow/components/EmergencyBanner';
+import { HelpNowHeader } from '../../helpNow/components/HelpNowHeader';
 import { DeleteContactButton } from '../components/DeleteContactButton';
 import { useEmergencyContacts, useSaveContact } from '../hooks/useEmergencyContacts';
 

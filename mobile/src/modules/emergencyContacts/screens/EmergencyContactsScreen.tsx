@@ -12,7 +12,7 @@ import {
   ScrollContent,
   Text,
 } from '../../../components/ui';
-import { HelpNowHeader } from '../../helpNow/components/EmergencyBanner';
+import { HelpNowHeader } from '../../helpNow/components/HelpNowHeader';
 import { ContactRow } from '../components/ContactRow';
 import { useEmergencyContacts } from '../hooks/useEmergencyContacts';
 

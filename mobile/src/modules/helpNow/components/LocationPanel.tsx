@@ -1,24 +1,14 @@
-import { formatInteger } from '@tickover/contracts/common';
 import type { Incident } from '@tickover/contracts/helpNow';
 import { postcodeRequestSchema } from '@tickover/contracts/postcodes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  FormTextField,
-  HeroCard,
-  HStack,
-  Icon,
-  IconButton,
-  Text,
-  VStack,
-} from '../../../components/ui';
+import { Button, Card, FormTextField, HStack, Notice } from '../../../components/ui';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { LocationFailureNotice } from '../../postcodes/components/LocationFailureNotice';
 import { useIncidentLocator } from '../hooks/useIncidentLocator';
-import { describeLocation } from '../services/describeIncident';
+import { describeLocation, isPositionApproximate } from '../services/describeIncident';
+import { LocationCard } from './LocationCard';
 
 /** Checks only the format, so that it works offline. */
 function TypedPostcodeForm({ onSubmit }: { onSubmit: (postcode: string) => void }) {
@@ -46,34 +36,38 @@ function TypedPostcodeForm({ onSubmit }: { onSubmit: (postcode: string) => void 
 
 interface LocationPanelProps {
   incident: Incident;
-  title: string;
-  shouldLocateOnMount?: boolean;
+  /** `current`: where recovery should come now. `recorded`: where the incident happened. */
+  purpose: 'current' | 'recorded';
   /** Drawn under a known location, on the navy card. */
   children?: ReactNode;
 }
 
 /** An incident's location in large type, or the ways to set it. */
-export function LocationPanel({
-  incident,
-  title,
-  shouldLocateOnMount = false,
-  children,
-}: LocationPanelProps) {
+export function LocationPanel({ incident, purpose, children }: LocationPanelProps) {
   const { t } = useTranslation(['helpNow', 'postcodes', 'common']);
-  const { savePosition, savePostcode, isLocating, positionResult } = useIncidentLocator(
-    incident,
-    shouldLocateOnMount,
-  );
+  const { savePosition, savePostcode, isAtScene, isLocating, positionResult } = useIncidentLocator(incident, {
+    shouldLocateOnMount: purpose === 'current',
+  });
   const [isEditing, setIsEditing] = useState(false);
-  const locationText = describeLocation(incident, '\n');
-  const stopEditing = () => setIsEditing(false);
+  const [wasUpdated, setWasUpdated] = useState(false);
+  const mayBeOutdated = purpose === 'current' && incident.kind === 'breakdown' && !isAtScene && !wasUpdated;
 
-  function handlePostcode(postcode: string) {
-    savePostcode(postcode);
-    stopEditing();
+  function finishEditing() {
+    setIsEditing(false);
+    setWasUpdated(true);
   }
 
-  if (locationText === null || isEditing) {
+  function handlePostcode(postcode: string | null) {
+    savePostcode(postcode);
+    finishEditing();
+  }
+
+  function updatePosition() {
+    setIsEditing(true);
+    savePosition(finishEditing);
+  }
+
+  if (describeLocation(incident) === null || isEditing) {
     return (
       <Card>
         <LocationFailureNotice result={positionResult} />
@@ -83,43 +77,49 @@ export function LocationPanel({
           variant="secondary"
           size="small"
           isLoading={isLocating}
-          onPress={() => savePosition(stopEditing)}
+          onPress={() => savePosition(finishEditing)}
         />
         <TypedPostcodeForm onSubmit={handlePostcode} />
         {isEditing && (
-          <Button label={t('common:actions.cancel')} variant="text" size="small" onPress={stopEditing} />
+          <HStack justify="space-evenly" canWrap>
+            <Button
+              label={t('common:actions.cancel')}
+              variant="text"
+              size="small"
+              onPress={() => setIsEditing(false)}
+            />
+            <Button
+              label={t('location.remove')}
+              variant="destructiveText"
+              size="small"
+              onPress={() => handlePostcode(null)}
+            />
+          </HStack>
         )}
       </Card>
     );
   }
 
   return (
-    <HeroCard>
-      <VStack gap="xs">
-        <HStack gap="sm">
-          <Icon name="location" size={16} color="onGradientAccent" />
-          <Text role="heading" variant="label" color="onGradientAccent">
-            {title}
-          </Text>
-        </HStack>
-        <HStack gap="sm" justify="space-between">
-          <Text variant="title" color="onGradient" selectable>
-            {locationText}
-          </Text>
-          <IconButton
-            icon="create-outline"
-            variant="headerMain"
-            accessibilityLabel={t('location.change')}
-            onPress={() => setIsEditing(true)}
-          />
-        </HStack>
-        {incident.accuracyMetres !== null && (
-          <Text variant="caption" color="onGradientSecondary">
-            {t('location.accuracy', { metres: formatInteger(incident.accuracyMetres) })}
-          </Text>
-        )}
-      </VStack>
-      {children}
-    </HeroCard>
+    <>
+      <LocationCard
+        incident={incident}
+        title={t(`location.titles.${purpose}`)}
+        onEdit={() => setIsEditing(true)}
+      >
+        {children}
+      </LocationCard>
+      {mayBeOutdated && (
+        <Notice
+          tone="warning"
+          icon="time-outline"
+          message={t('location.outdated')}
+          action={{ label: t('location.update'), onPress: updatePosition }}
+        />
+      )}
+      {isPositionApproximate(incident) && (
+        <Notice tone="warning" title={t('location.approximateTitle')} message={t('location.approximate')} />
+      )}
+    </>
   );
 }

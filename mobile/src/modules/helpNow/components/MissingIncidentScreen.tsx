@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { MessageState, Screen, ScrollContent } from '../../../components/ui';
-import { HelpNowHeader } from './EmergencyBanner';
+import { HelpNowHeader } from './HelpNowHeader';
 
 /** Drawn in place of an incident's screen while `useIncident` returns undefined. */
 export function MissingIncidentScreen() {

@@ -1,6 +1,5 @@
 import type { Incident } from '@tickover/contracts/helpNow';
 import type { Coordinates } from '@tickover/contracts/postcodes';
-import type { NearbyProvider } from '@tickover/contracts/providers';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -13,6 +12,7 @@ import { usePostcodeLocation } from '../../postcodes/hooks/usePostcodeLocation';
 import { formatDistance } from '../../postcodes/services/formatDistance';
 import { useNearbyRecovery } from '../hooks/useNearbyRecovery';
 import { getCoordinates } from '../services/describeIncident';
+import type { RecoveryProvider } from '../services/helpNowService';
 import { CallRow } from './CallRow';
 
 /** One line high in every state, so that the nationwide numbers under it stay in view. */
@@ -43,7 +43,7 @@ function ProviderRows({ origin, isApproximate }: { origin: Coordinates; isApprox
   const providersQuery = useNearbyRecovery(origin);
   const providers = providersQuery.data;
 
-  function describeProvider({ distanceMiles, isPositionApproximate, isOpenNow, phone }: NearbyProvider) {
+  function describeProvider({ distanceMiles, isPositionApproximate, isOpenNow, phone }: RecoveryProvider) {
     const distance = formatDistance(distanceMiles, isApproximate || isPositionApproximate);
     return [distance, isOpenNow === false ? t('closed') : phone].join(' · ');
   }
@@ -52,17 +52,14 @@ function ProviderRows({ origin, isApproximate }: { origin: Coordinates; isApprox
   if (providers.length === 0) return <Notice tone="neutral" message={t('none')} />;
   return (
     <RowGroup>
-      {providers.map(
-        (provider) =>
-          provider.phone !== null && (
-            <CallRow
-              key={provider.id}
-              name={provider.name}
-              detail={describeProvider(provider)}
-              phoneNumber={provider.phone}
-            />
-          ),
-      )}
+      {providers.map((provider) => (
+        <CallRow
+          key={provider.id}
+          name={provider.name}
+          detail={describeProvider(provider)}
+          phoneNumber={provider.phone}
+        />
+      ))}
     </RowGroup>
   );
 }

@@ -1,38 +1,57 @@
 import type { Incident } from '@tickover/contracts/helpNow';
 import { useEffect, useEffectEvent } from 'react';
 
+import { useNow } from '../../../hooks/useNow';
+import type { PositionResult } from '../../../services/device/locator';
 import { useLocateDevice } from '../../postcodes/hooks/useLocateDevice';
 import { describeLocation } from '../services/describeIncident';
 import { editIncident } from '../services/incidentUploads';
+import { isStartedWithin } from './useIncidents';
 
-/** Sets an incident's location. With `shouldLocateOnMount`, an incident that has none gets the phone's position. */
-export function useIncidentLocator(incident: Incident, shouldLocateOnMount: boolean) {
+/** After this long the user may have left the scene. */
+const AT_SCENE_MINUTES = 15;
+const NO_LOCATION = { lat: null, lng: null, accuracyMetres: null, postcode: null };
+
+/** Sets an incident's location. With `shouldLocateOnMount`, a recent incident that has none gets the phone's position. */
+export function useIncidentLocator(
+  incident: Incident,
+  { shouldLocateOnMount }: { shouldLocateOnMount: boolean },
+) {
   const locateDevice = useLocateDevice();
+  const isAtScene = isStartedWithin(incident, AT_SCENE_MINUTES, useNow());
+  const hasLocation = describeLocation(incident) !== null;
+
+  function saveResult(result: PositionResult, onSaved?: () => void) {
+    if (result.status !== 'found') return;
+    editIncident(incident, { ...NO_LOCATION, ...result.position });
+    onSaved?.();
+  }
 
   function savePosition(onSaved?: () => void) {
-    locateDevice.mutate(undefined, {
-      onSuccess: (result) => {
-        if (result.status !== 'found') return;
-        editIncident(incident, { ...result.position, postcode: null });
-        onSaved?.();
-      },
-    });
+    locateDevice.mutate(undefined, { onSuccess: (result) => saveResult(result, onSaved) });
   }
 
-  function savePostcode(postcode: string) {
+  /** A null `postcode` removes the location. */
+  function savePostcode(postcode: string | null) {
     // Drops a position that is still pending, which would replace the postcode.
     locateDevice.reset();
-    editIncident(incident, { postcode, lat: null, lng: null, accuracyMetres: null });
+    editIncident(incident, { ...NO_LOCATION, postcode });
   }
 
+  // Another screen can save a location while the position is pending.
+  const saveResultIfUnknown = useEffectEvent((result: PositionResult) => {
+    if (!hasLocation) saveResult(result);
+  });
   const locateIfUnknown = useEffectEvent(() => {
-    if (shouldLocateOnMount && describeLocation(incident) === null) savePosition();
+    if (!shouldLocateOnMount || !isAtScene || hasLocation) return;
+    locateDevice.mutate(undefined, { onSuccess: (result) => saveResultIfUnknown(result) });
   });
   useEffect(() => locateIfUnknown(), []);
 
   return {
     savePosition,
     savePostcode,
+    isAtScene,
     isLocating: locateDevice.isPending,
     positionResult: locateDevice.data,
   };

@@ -23,7 +23,7 @@ import { useFeedback } from '../../../hooks/useFeedback';
 import type { CameraHandle } from '../../../services/device/camera';
 import { useServices } from '../../../services/ServicesContext';
 import { savePhoto } from '../../files/services/localFiles';
-import { HelpNowHeader } from '../components/EmergencyBanner';
+import { HelpNowHeader } from '../components/HelpNowHeader';
 import { MissingIncidentScreen } from '../components/MissingIncidentScreen';
 import { useIncidentPhotos } from '../hooks/useIncidentPhotos';
 import { useIncident } from '../hooks/useIncidents';

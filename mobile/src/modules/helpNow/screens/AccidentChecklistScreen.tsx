@@ -5,34 +5,30 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionBar,
   Button,
+  Card,
   ProgressBar,
   Row,
   RowGroup,
   Screen,
   ScrollContent,
   Text,
-  VStack,
 } from '../../../components/ui';
-import { useNow } from '../../../hooks/useNow';
 import { DeleteIncidentButton } from '../components/DeleteIncidentButton';
-import { HelpNowHeader } from '../components/EmergencyBanner';
+import { HelpNowHeader } from '../components/HelpNowHeader';
 import { MissingIncidentScreen } from '../components/MissingIncidentScreen';
 import { NotifyContactsRow } from '../components/NotifyContactsRow';
 import { useHelpNowStore } from '../helpNowStore';
 import { useFinishAccident } from '../hooks/useFinishAccident';
 import { useIncidentLocator } from '../hooks/useIncidentLocator';
-import { isStartedWithin, useIncident } from '../hooks/useIncidents';
+import { useIncident } from '../hooks/useIncidents';
 import { ACCIDENT_STEPS, isStepRecorded, STEP_ICONS, type AccidentStep } from '../services/accidentSteps';
-
-/** After this long the user may have left the scene, so the phone's position is recorded only on request. */
-const AUTOMATIC_LOCATION_MINUTES = 15;
 
 function AccidentChecklist({ incident }: { incident: Incident }) {
   const { t } = useTranslation('helpNow', { keyPrefix: 'accident' });
   const navigation = useNavigation();
   const nextStep = useHelpNowStore((state) => state.nextAccidentStep);
   const finishAccident = useFinishAccident(incident.id);
-  useIncidentLocator(incident, isStartedWithin(incident, AUTOMATIC_LOCATION_MINUTES, useNow()));
+  useIncidentLocator(incident, { shouldLocateOnMount: true });
 
   const stepCount = ACCIDENT_STEPS.length;
   const doneCount = ACCIDENT_STEPS.filter((step) => isStepRecorded(incident, step)).length;
@@ -58,11 +54,11 @@ function AccidentChecklist({ incident }: { incident: Incident }) {
     <Screen>
       <HelpNowHeader title={t('title')} />
       <ScrollContent>
-        <VStack gap="sm">
+        <Card>
           <Text variant="cardTitle">{t('progress', { doneCount, stepCount })}</Text>
           <ProgressBar fraction={doneCount / stepCount} tone="success" />
           <Text color="textSecondary">{t('intro')}</Text>
-        </VStack>
+        </Card>
         <RowGroup>
           <NotifyContactsRow incident={incident} />
         </RowGroup>

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button, Screen } from '../../../components/ui';
-import { HelpNowHeader } from '../components/EmergencyBanner';
+import { HelpNowHeader } from '../components/HelpNowHeader';
 import { MissingIncidentScreen } from '../components/MissingIncidentScreen';
 import { StepContent } from '../components/steps/StepContent';
 import { useHelpNowStore } from '../helpNowStore';

@@ -2,7 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button, Screen } from '../../../components/ui';
-import { HelpNowHeader } from '../components/EmergencyBanner';
+import { HelpNowHeader } from '../components/HelpNowHeader';
 import { MissingIncidentScreen } from '../components/MissingIncidentScreen';
 import { StepContent } from '../components/steps/StepContent';
 import { useIncident } from '../hooks/useIncidents';

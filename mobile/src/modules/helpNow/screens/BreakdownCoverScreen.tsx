@@ -17,7 +17,7 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { confirmAction } from '../../../store/dialogStore';
-import { HelpNowHeader } from '../components/EmergencyBanner';
+import { HelpNowHeader } from '../components/HelpNowHeader';
 import { useBreakdownCover, useSaveBreakdownCover } from '../hooks/useBreakdownCover';
 
 const BLANK_COVER: BreakdownCover = { providerName: '', phone: '', membershipNo: '' };

@@ -4,7 +4,7 @@ import type { IncidentKind } from '@tickover/contracts/helpNow';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button, Screen, ScrollContent, Text } from '../../../components/ui';
-import { HelpNowHeader } from '../components/EmergencyBanner';
+import { HelpNowHeader } from '../components/HelpNowHeader';
 import { SafetyAdvice } from '../components/SafetyAdvice';
 import { useCreateIncident } from '../hooks/useCreateIncident';
 import type { FlowStart } from '../hooks/useIncidentFlow';

@@ -7,9 +7,10 @@ import { useServices } from '../../../services/ServicesContext';
 import { LockedFeature } from '../../billing/components/LockedFeature';
 import { useIsEntitled } from '../../billing/hooks/useEntitlement';
 import { useSelectedVehicle } from '../../vehicles/hooks/useVehicles';
-import { HelpNowHeader } from '../components/EmergencyBanner';
+import { BreakdownCoverRow } from '../components/BreakdownCoverRow';
+import { HelpNowHeader } from '../components/HelpNowHeader';
+import { InsurerRow } from '../components/InsurerRow';
 import { NationwideRecoveryList } from '../components/NationwideRecoveryList';
-import { BreakdownCoverRow, InsurerRow } from '../components/OwnNumberRows';
 import { useCreateIncident } from '../hooks/useCreateIncident';
 
 /** Follows the safety advice once the trial has ended. After an upgrade it continues the flow. */
@@ -44,13 +45,13 @@ export function HelpNowLockedScreen({ route }: StaticScreenProps<{ kind: Inciden
               {vehicle && <InsurerRow vehicle={vehicle} />}
               <BreakdownCoverRow />
             </RowGroup>
+            {kind === 'breakdown' && <NationwideRecoveryList />}
             <LockedFeature
               feature="helpNow"
               icon="warning-outline"
               title={t('trial.endedTitle')}
               benefits={t('locked.benefits', { returnObjects: true })}
             />
-            {kind === 'breakdown' && <NationwideRecoveryList />}
           </>
         )}
       </ScrollContent>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Button,
   HStack,
   Row,
   RowGroup,
@@ -15,16 +16,19 @@ import { EmergencyContactsRow } from '../../emergencyContacts/components/Emergen
 import { VehiclePicker } from '../../vehicles/components/VehiclePicker';
 import { useSelectedVehicle } from '../../vehicles/hooks/useVehicles';
 import { selectVehicle } from '../../vehicles/selectedVehicleStore';
+import { BreakdownCoverRow } from '../components/BreakdownCoverRow';
 import { EmergencyBanner } from '../components/EmergencyBanner';
 import { FlowTile } from '../components/FlowTile';
-import { BreakdownCoverRow, InsurerRow } from '../components/OwnNumberRows';
+import { InsurerRow } from '../components/InsurerRow';
 import { TrialNotice } from '../components/TrialNotice';
+import { useBreakdownCover } from '../hooks/useBreakdownCover';
 import { useIncidents, useIncidentsQuery } from '../hooks/useIncidents';
 
 export function HelpNowScreen() {
   const { t } = useTranslation('helpNow');
   const navigation = useNavigation();
   const vehicle = useSelectedVehicle();
+  const { data: cover } = useBreakdownCover();
   const reportCount = useIncidents().length;
   const isReportCountKnown = useIncidentsQuery().data !== undefined;
 
@@ -44,7 +48,7 @@ export function HelpNowScreen() {
         </TileGrid>
         <TrialNotice />
 
-        <SectionLabel>{t('home.toHand')}</SectionLabel>
+        <SectionLabel>{t('home.offlineSection')}</SectionLabel>
         <RowGroup>
           {vehicle && <InsurerRow vehicle={vehicle} />}
           <BreakdownCoverRow />
@@ -68,6 +72,14 @@ export function HelpNowScreen() {
             onPress={() => navigation.navigate('IncidentReports')}
           />
         </RowGroup>
+        {cover && (
+          <Button
+            label={t('cover.edit')}
+            variant="text"
+            size="small"
+            onPress={() => navigation.navigate('BreakdownCover')}
+          />
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -24,7 +24,7 @@ import {
 import { spacing } from '../../../constants/theme';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { UploadPill } from '../../uploads/components/UploadPill';
-import { HelpNowHeader } from '../components/EmergencyBanner';
+import { HelpNowHeader } from '../components/HelpNowHeader';
 import { useIncidents, useIncidentsQuery } from '../hooks/useIncidents';
 import { KIND_ICONS } from '../services/describeIncident';
 

@@ -22,7 +22,7 @@ import type { SmsResult } from '../../../services/device/smsComposer';
 import { useServices } from '../../../services/ServicesContext';
 import { useEmergencyContacts } from '../../emergencyContacts/hooks/useEmergencyContacts';
 import { describeContact } from '../../emergencyContacts/services/describeContact';
-import { HelpNowHeader } from '../components/EmergencyBanner';
+import { HelpNowHeader } from '../components/HelpNowHeader';
 import { MissingIncidentScreen } from '../components/MissingIncidentScreen';
 import { useIncident } from '../hooks/useIncidents';
 import { isStepRecorded } from '../services/accidentSteps';

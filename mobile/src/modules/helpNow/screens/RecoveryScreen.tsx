@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, RowGroup, Screen, ScrollContent, SectionLabel } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { CallRow } from '../components/CallRow';
+import { BreakdownCoverRow } from '../components/BreakdownCoverRow';
 import { DeleteIncidentButton } from '../components/DeleteIncidentButton';
-import { HelpNowHeader } from '../components/EmergencyBanner';
+import { HelpNowHeader } from '../components/HelpNowHeader';
 import { IncidentVehiclePicker } from '../components/IncidentVehiclePicker';
 import { LocationPanel } from '../components/LocationPanel';
 import { MissingIncidentScreen } from '../components/MissingIncidentScreen';
 import { NationwideRecoveryList } from '../components/NationwideRecoveryList';
 import { NearbyRecoveryList } from '../components/NearbyRecoveryList';
 import { NotifyContactsRow } from '../components/NotifyContactsRow';
-import { describeCover } from '../components/OwnNumberRows';
 import { VehicleLine } from '../components/VehicleLine';
 import { setActiveIncident } from '../helpNowStore';
 import { useBreakdownCover } from '../hooks/useBreakdownCover';
@@ -36,18 +35,11 @@ export function RecoveryScreen({ route }: StaticScreenProps<{ incidentId: string
     <Screen>
       <HelpNowHeader title={t('recovery.title')} />
       <ScrollContent>
-        <LocationPanel incident={incident} title={t('location.title')} shouldLocateOnMount>
+        <LocationPanel incident={incident} purpose="current">
           {incident.vehicle && <VehicleLine vehicle={incident.vehicle} />}
         </LocationPanel>
         <RowGroup>
-          {cover && (
-            <CallRow
-              icon="card-outline"
-              name={cover.providerName}
-              detail={describeCover(cover)}
-              phoneNumber={cover.phone}
-            />
-          )}
+          {cover && <BreakdownCoverRow />}
           <NotifyContactsRow incident={incident} />
         </RowGroup>
 

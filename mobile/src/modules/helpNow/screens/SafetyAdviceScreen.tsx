@@ -3,7 +3,7 @@ import type { IncidentKind } from '@tickover/contracts/helpNow';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, ScrollContent } from '../../../components/ui';
-import { HelpNowHeader } from '../components/EmergencyBanner';
+import { HelpNowHeader } from '../components/HelpNowHeader';
 import { SafetyAdvice } from '../components/SafetyAdvice';
 
 /** The advice alone: it starts no flow and no trial. */

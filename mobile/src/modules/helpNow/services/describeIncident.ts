@@ -1,4 +1,4 @@
-import { formatDateTime } from '@tickover/contracts/common';
+import { formatDateTime, formatInteger } from '@tickover/contracts/common';
 import type { Incident, IncidentKind, IncidentPhoto, IncidentVehicle } from '@tickover/contracts/helpNow';
 import type { Coordinates } from '@tickover/contracts/postcodes';
 import { formatRegistration, getVehicleName } from '@tickover/contracts/vehicles';
@@ -8,6 +8,8 @@ import { i18n } from '../../../i18n/i18n';
 
 /** Five decimal places of a degree are about a metre. */
 const DEGREE_DECIMAL_PLACES = 5;
+/** A phone that is allowed only approximate location reports several kilometres. */
+const MAX_PRECISE_ACCURACY_METRES = 100;
 
 const t = i18n.getFixedT(null, 'helpNow');
 
@@ -31,6 +33,14 @@ export function describeLocation(incident: Incident, separator = ', '): string |
     t(lat < 0 ? 'location.south' : 'location.north', { degrees: formatDegrees(lat) }),
     t(lng < 0 ? 'location.west' : 'location.east', { degrees: formatDegrees(lng) }),
   ].join(separator);
+}
+
+export function describeAccuracy({ accuracyMetres }: Incident): string | null {
+  return accuracyMetres === null ? null : t('location.accuracy', { metres: formatInteger(accuracyMetres) });
+}
+
+export function isPositionApproximate({ accuracyMetres }: Incident): boolean {
+  return accuracyMetres !== null && accuracyMetres > MAX_PRECISE_ACCURACY_METRES;
 }
 
 /** `Red Ford Fiesta (2018)` */
@@ -69,6 +79,7 @@ export function buildContactMessage(incident: Incident): string {
   const lines = [
     t(`notify.message.${kind}`),
     location && t('notify.message.location', { location }),
+    isPositionApproximate(incident) && describeAccuracy(incident),
     vehicle &&
       t('notify.message.vehicle', {
         vehicle: `${describeVehicle(vehicle)}, ${formatRegistration(vehicle.registration)}`,

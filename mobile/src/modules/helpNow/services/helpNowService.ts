@@ -7,11 +7,17 @@ import type { ApiClient } from '../../../services/http/apiClient';
 
 const MAX_NEARBY_PROVIDERS = 4;
 
+export type RecoveryProvider = NearbyProvider & { phone: string };
+
+function isCallableNearbyProvider(provider: ListedProvider): provider is RecoveryProvider {
+  return provider.distanceMiles !== null && provider.phone !== null;
+}
+
 /** Omits the nationwide providers, which the app holds itself. */
-export async function fetchNearbyRecovery(api: ApiClient, origin: Coordinates): Promise<NearbyProvider[]> {
+export async function fetchNearbyRecovery(api: ApiClient, origin: Coordinates): Promise<RecoveryProvider[]> {
   const params = { ...origin, kind: 'recovery', limit: MAX_NEARBY_PROVIDERS };
   const response = await api.get<Page<ListedProvider>>('/v1/providers', { params });
-  return response.data.items.filter((provider) => provider.distanceMiles !== null);
+  return response.data.items.filter(isCallableNearbyProvider);
 }
 
 /** Fetches every page, because each report must be readable offline. */

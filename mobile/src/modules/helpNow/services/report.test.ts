@@ -66,3 +66,9 @@ it('puts a typed postcode in the message without a map link', () => {
     "My car has broken down.\nI'm at RG1 1AA\nCar: Red Ford Fiesta (2018), AB18 CDE",
   );
 });
+
+it('puts the accuracy of an approximate position in the message', () => {
+  expect(buildContactMessage(buildIncident({ lat: 53, lng: -2, accuracyMetres: 3_000 }))).toContain(
+    'Accurate to about 3,000 metres',
+  );
+});

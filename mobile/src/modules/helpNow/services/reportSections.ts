@@ -4,7 +4,12 @@ import { formatRegistration } from '@tickover/contracts/vehicles';
 
 import { i18n } from '../../../i18n/i18n';
 import type { AccidentStep } from './accidentSteps';
-import { describeLocation, describeNotification, describeVehicle } from './describeIncident';
+import {
+  describeAccuracy,
+  describeLocation,
+  describeNotification,
+  describeVehicle,
+} from './describeIncident';
 
 const t = i18n.getFixedT(null, 'helpNow', 'report');
 
@@ -20,9 +25,10 @@ export interface ReportSection {
 }
 
 function listLocationRows(incident: Incident): ReportRow[] {
+  const locationLines = [describeLocation(incident), describeAccuracy(incident)];
   return [
     { label: t('labels.occurredAt'), value: formatDateTime(incident.occurredAt) },
-    { label: t('labels.location'), value: describeLocation(incident) },
+    { label: t('labels.location'), value: locationLines.filter(Boolean).join('\n') },
     { label: t('labels.locationNote'), value: incident.locationNote },
   ];
 }

@@ -4,12 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Icon, Notice, Text, Touchable } from '../../../../components/ui';
 import { useColors } from '../../../../hooks/useColors';
+import { useEmergencyCall } from '../../hooks/useEmergencyCall';
 import { editIncident } from '../../services/incidentUploads';
 import { IncidentTextField, type StepProps } from './IncidentTextField';
 
 export function InjuriesStep({ incident }: StepProps) {
   const { t } = useTranslation('helpNow', { keyPrefix: 'accident.injuries' });
   const colors = useColors();
+  const emergencyCall = useEmergencyCall();
 
   function renderOption(label: string, hasInjuries: boolean) {
     const isSelected = incident.hasInjuries === hasInjuries;
@@ -40,7 +42,7 @@ export function InjuriesStep({ incident }: StepProps) {
       {renderOption(t('yes'), true)}
       {incident.hasInjuries && (
         <>
-          <Notice tone="error" title={t('callTitle')} message={t('callMessage')} />
+          <Notice tone="error" title={t('callTitle')} message={t('callMessage')} action={emergencyCall} />
           <Card>
             <IncidentTextField
               incident={incident}

@@ -54,14 +54,13 @@ function OccurredAtFields({ incident }: StepProps) {
 }
 
 export function LocationStep({ incident }: StepProps) {
-  const { t } = useTranslation('helpNow');
   return (
     <>
       <Card>
         <OccurredAtFields incident={incident} />
         <IncidentTextField incident={incident} name="locationNote" />
       </Card>
-      <LocationPanel incident={incident} title={t('location.recordedTitle')} />
+      <LocationPanel incident={incident} purpose="recorded" />
     </>
   );
 }
