@@ -25,6 +25,10 @@ describe('describeFaultCode', () => {
     });
   });
 
+  it.each(['P0093', 'P0217', 'P0524', 'P2111'])('says to stop driving for %s', (code) => {
+    expect(describeFaultCode(code).urgency).toBe('stop');
+  });
+
   it.each([
     ['P049B', 'Emissions control', false],
     ['P16A4', 'Engine computer', true],

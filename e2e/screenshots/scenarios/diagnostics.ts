@@ -91,6 +91,21 @@ export const scenarios: Scenario[] = [
   buildScenario('more-readings', '62%', { buttons: [...PAIRING_BUTTONS, /^More readings/] }),
   buildScenario('monitors', 'Fuel vapour system', { buttons: [...PAIRING_BUTTONS, /^Emissions self-tests/] }),
   buildScenario('fault-code', 'What it means', { buttons: [...PAIRING_BUTTONS, /^P0301/] }),
+  buildScenario('fault-code-stop', 'Open Help Now', {
+    configure: ({ obdTransport }) => (obdTransport.adapter.vehicle.storedCodes = ['P0524']),
+    buttons: [...PAIRING_BUTTONS, /^P0524/],
+  }),
+  buildScenario('overheating', 'The engine is overheating', {
+    configure: ({ obdTransport }) => {
+      obdTransport.adapter.vehicle.fixedState = {
+        rpm: 780,
+        speedKph: 0,
+        coolantTemperatureC: 124,
+        voltage: 12.6,
+      };
+    },
+    buttons: PAIRING_BUTTONS,
+  }),
   buildScenario('clear-codes', 'Clear fault codes?', { buttons: [...PAIRING_BUTTONS, 'Clear fault codes'] }),
   buildScenario('codes-cleared', 'No fault codes', {
     buttons: [...PAIRING_BUTTONS, 'Clear fault codes', 'Clear codes'],

@@ -61,7 +61,6 @@ export const AIR_AND_FUEL_FAULTS: FaultCodeGroup[] = [
     titleByCode: {
       P0638: 'Throttle control out of range',
       P2101: 'Throttle motor out of range',
-      P2111: 'Throttle stuck open',
       P2112: 'Throttle stuck closed',
       P2119: 'Throttle body out of range',
     },
@@ -70,6 +69,15 @@ export const AIR_AND_FUEL_FAULTS: FaultCodeGroup[] = [
     urgency: 'urgent',
     nextStep:
       'Have the throttle body cleaned and tested. If the engine races or stalls, stop and call for recovery.',
+  },
+  {
+    titleByCode: {
+      P2111: 'Throttle stuck open',
+    },
+    meaning:
+      "The flap that lets air into the engine isn't closing. The engine may race, or cut its power without warning.",
+    urgency: 'stop',
+    nextStep: 'Pull over safely, switch off and call for recovery.',
   },
   {
     titleByCode: {

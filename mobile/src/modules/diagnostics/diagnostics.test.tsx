@@ -189,6 +189,15 @@ describe('gauges', () => {
     expect(screen.getByText('Battery · stale')).toBeOnTheScreen();
   });
 
+  it('says what to do when the engine is overheating', async () => {
+    const { adapter } = await renderConnected();
+
+    adapter.vehicle.fixedState = { ...ENGINE_STATE, coolantTemperatureC: 124 };
+    await advanceTimers(1_000);
+
+    expect(screen.getByText(/Never open the coolant cap/)).toBeOnTheScreen();
+  });
+
   it('holds the wake lock only while connected', async () => {
     const { services } = await renderConnected();
     const connectedLockCount = services.wakeLock.lockCount;
@@ -217,6 +226,18 @@ describe('fault codes', () => {
     expect(await screen.findByRole('heading', { name: 'Choose a garage' })).toBeOnTheScreen();
   });
 
+  it('leads from a code that says to stop driving to Help Now', async () => {
+    const { adapter } = await renderDiagnostics();
+    adapter.vehicle.storedCodes = ['P0524'];
+    await pairAdapter();
+    await advanceTimers(1_500);
+
+    await pressButton(/^P0524/);
+    await pressButton('Open Help Now');
+
+    expect(await screen.findByText("What's happened?")).toBeOnTheScreen();
+  });
+
   it('passes a question about the code to the Ask tab', async () => {
     const AskTab = jest
       .spyOn(
@@ -240,6 +261,26 @@ describe('fault codes', () => {
 
     expect(await screen.findByText("We couldn't read the codes")).toBeOnTheScreen();
     expect(screen.queryByText('No fault codes')).toBeNull();
+  });
+
+  it('warns when the vehicle sends fewer stored codes than it counts', async () => {
+    const { adapter } = await renderConnected();
+    adapter.vehicle.storedCodes = ['P0301', 'P0524'];
+    adapter.scriptedResponses.set('03', '7E80443010301');
+
+    await pressButton('Read again');
+
+    expect(await screen.findByText(/^The car counts 2 stored codes/)).toBeOnTheScreen();
+  });
+
+  it('does not offer to clear a permanent code', async () => {
+    const { adapter } = await renderConnected();
+    Object.assign(adapter.vehicle, { storedCodes: [], pendingCodes: [], permanentCodes: ['P0420'] });
+
+    await pressButton('Read again');
+
+    await screen.findByText('1 fault code');
+    expect(screen.queryByRole('button', { name: 'Clear fault codes' })).not.toBeOnTheScreen();
   });
 
   it('clears nothing when the confirmation is cancelled', async () => {

@@ -81,6 +81,7 @@ export const diagnosticsStrings = {
   },
   live: {
     recording: 'Connected · recording {{time}}',
+    compactRecording: 'Recording {{time}}',
     reconnecting: 'Reconnecting…',
     stop: 'Stop and save',
     saved: 'Recording saved',
@@ -109,6 +110,10 @@ export const diagnosticsStrings = {
     charging: 'charging',
     notCharging: 'not charging',
     overcharging: 'too high',
+  },
+  overheating: {
+    title: 'The engine is overheating',
+    message: "Pull over safely and switch off. Never open the coolant cap while it's hot.",
   },
   readings: {
     engineLoadPercent: 'Engine load',
@@ -145,6 +150,7 @@ export const diagnosticsStrings = {
     lightOn: 'Engine light on',
     lightOff: 'Engine light off',
     scope: 'Covers the engine, gearbox and emissions, but not ABS or airbags.',
+    incomplete: 'The car counts {{count}} stored codes but sent fewer, so some may be missing.',
     noPendingSupport: "This car didn't report pending codes.",
     lastRead: 'Read {{date}}',
     statuses: { stored: 'Stored', pending: 'Pending', permanent: 'Permanent', cleared: 'Cleared' },
@@ -172,6 +178,7 @@ export const diagnosticsStrings = {
     generic: 'A standard code, the same on every make',
     manufacturerSpecific: "The manufacturer's own code",
     freezeFrame: 'Snapshot when it happened',
+    helpNow: 'Open Help Now',
     findGarage: 'Find a garage',
     ask: 'Ask about this code',
     question: 'What does fault code {{code}} mean?',

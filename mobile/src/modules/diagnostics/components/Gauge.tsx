@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { Card, Text } from '../../../components/ui';
 import { spacing, type Tone } from '../../../constants/theme';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { formatReadingNumber } from '../services/formatReading';
 import { getDialFraction, getVerdict, VERDICT_TONES, type GaugeName } from '../services/gauges';
 import type { LiveSession } from '../services/LiveSession';
@@ -15,6 +16,7 @@ const MAX_FIGURE_FONT_SCALE = 1.15;
 /** Subscribes to its own PID, so that another gauge's reading does not render it. */
 export function Gauge({ session, name }: { session: LiveSession; name: GaugeName }) {
   const { t } = useTranslation('diagnostics');
+  const isCompact = useIsCompactLayout();
   const pid = GAUGE_PIDS[name];
   const reading = useStore(session.store, ({ readings }) => readings[pid]);
   const verdict = useStore(session.store, ({ readings }) => {
@@ -30,7 +32,7 @@ export function Gauge({ session, name }: { session: LiveSession; name: GaugeName
   }
 
   const status = getStatus();
-  const caption = [t(`gauges.${name}.label`), status.text].filter(Boolean).join(' · ');
+  const caption = [t(`gauges.${name}.label`), status.text].filter(Boolean).join(isCompact ? '\n' : ' · ');
   const figure = reading ? formatReadingNumber(pid, reading.value) : t('live.noValue');
   const unit = t(`gauges.${name}.unit`);
 

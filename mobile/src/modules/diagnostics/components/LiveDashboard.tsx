@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { Button, HStack, Icon, Pill, Row, RowGroup, Sheet, Text, TileGrid } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useServices } from '../../../services/ServicesContext';
 import { formatElapsedTime } from '../services/formatSession';
 import { GAUGE_NAMES } from '../services/gauges';
@@ -13,14 +14,17 @@ import { Gauge } from './Gauge';
 import { LiveFaultsCard } from './LiveFaultsCard';
 import { MonitorList } from './MonitorList';
 import { OtherReadings } from './OtherReadings';
+import { OverheatingNotice } from './OverheatingNotice';
 
 function RecordingStatus({ session }: { session: LiveSession }) {
   const { t } = useTranslation('diagnostics', { keyPrefix: 'live' });
   const isReconnecting = useStore(session.store, (state) => state.isReconnecting);
   const elapsedSeconds = useStore(session.store, (state) => state.elapsedSeconds);
+  const isCompact = useIsCompactLayout();
+  const time = formatElapsedTime(elapsedSeconds);
 
   if (isReconnecting) return <Pill tone="warning" label={t('reconnecting')} />;
-  return <Pill tone="success" label={t('recording', { time: formatElapsedTime(elapsedSeconds) })} />;
+  return <Pill tone="success" label={t(isCompact ? 'compactRecording' : 'recording', { time })} />;
 }
 
 function DetailRows({ session }: { session: LiveSession }) {
@@ -80,6 +84,7 @@ export function LiveDashboard({ vehicleId, session, onStop }: LiveDashboardProps
         <RecordingStatus session={session} />
         <Button variant="text" size="small" label={t('stop')} onPress={onStop} />
       </HStack>
+      <OverheatingNotice session={session} />
       <TileGrid>
         {GAUGE_NAMES.map((name) => (
           <Gauge key={name} session={session} name={name} />

@@ -21,6 +21,10 @@ function FaultReportCard({ vehicleId, session, report }: LiveFaultsCardProps & {
   const { showSuccess, showErrorMessage } = useFeedback();
   const codes = listFaultCodes(report);
   const hasCodes = codes.length > 0;
+  const { stored, pending } = report.codesByKind;
+  // Clearing leaves a permanent code, and resets the self-tests that would remove it.
+  const canClear = Boolean(stored?.length || pending?.length);
+  const isIncomplete = (stored?.length ?? 0) < report.storedCodeCount;
 
   async function confirmClear() {
     const isConfirmed = await confirmAction({
@@ -45,9 +49,9 @@ function FaultReportCard({ vehicleId, session, report }: LiveFaultsCardProps & {
   return (
     <Card>
       <CardHeader
-        icon={hasCodes ? 'alert-circle-outline' : 'checkmark-circle-outline'}
+        icon={hasCodes || report.isWarningLightOn ? 'alert-circle-outline' : 'checkmark-circle-outline'}
         title={formatFaultCount(codes.length)}
-        action={hasCodes ? clearAction : undefined}
+        action={canClear ? clearAction : undefined}
       />
       {hasCodes && (
         <DividedList>
@@ -61,6 +65,9 @@ function FaultReportCard({ vehicleId, session, report }: LiveFaultsCardProps & {
             />
           ))}
         </DividedList>
+      )}
+      {isIncomplete && (
+        <Notice tone="warning" message={t('faults.incomplete', { count: report.storedCodeCount })} />
       )}
       <HStack gap="sm" justify="space-between" canWrap>
         {report.isWarningLightOn ? (
@@ -76,7 +83,7 @@ function FaultReportCard({ vehicleId, session, report }: LiveFaultsCardProps & {
         />
       </HStack>
       <Text variant="caption" color="textMuted">
-        {t('faults.scope')} {report.codesByKind.pending === null && t('faults.noPendingSupport')}
+        {t('faults.scope')} {pending === null && t('faults.noPendingSupport')}
       </Text>
     </Card>
   );

@@ -1,4 +1,5 @@
 import { sortByUrgency, type ObdSessionSummary } from '@tickover/contracts/diagnostics';
+import { useTranslation } from 'react-i18next';
 
 import { Card, CardHeader, DividedList, Text } from '../../../components/ui';
 import { formatFaultCount } from '../services/formatSession';
@@ -6,6 +7,7 @@ import { FaultCodeRow } from './FaultCodeRow';
 
 /** The codes of a session whose read succeeded. */
 export function SavedFaultsCard({ session, caption }: { session: ObdSessionSummary; caption?: string }) {
+  const { t } = useTranslation('diagnostics');
   const { vehicleId, faultCodes, clearedFaultCodes, freezeFrame } = session;
   const hasCodes = faultCodes.length > 0;
   return (
@@ -32,6 +34,9 @@ export function SavedFaultsCard({ session, caption }: { session: ObdSessionSumma
           ))}
         </DividedList>
       )}
+      <Text variant="caption" color="textMuted">
+        {t('faults.scope')}
+      </Text>
     </Card>
   );
 }

@@ -97,7 +97,7 @@ export class Elm327Client {
     return values;
   }
 
-  /** Rejects rather than return a list of codes that may be incomplete. */
+  /** Rejects when an ECU's list is corrupt or refused, or when the status counts stored codes and none arrives. */
   async readFaultReport(): Promise<FaultReport> {
     const readCodes = (kind: FaultCodeKind) =>
       this.request(buildFaultCodesCommand(kind)).catch(ignoreUnsupported);

@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { describeFaultCode, type FreezeFrame } from '@tickover/contracts/diagnostics';
 import { useTranslation } from 'react-i18next';
 
@@ -53,6 +53,11 @@ export function FaultCodeScreen({ route }: StaticScreenProps<FaultCodeParams>) {
   const startBooking = useStartBooking();
   const fault = describeFaultCode(code);
 
+  const helpNowAction = {
+    label: t('faultCode.helpNow'),
+    onPress: () => navigation.dispatch(StackActions.popTo('MainTabs', { screen: 'HelpNow' })),
+  };
+
   function openAsk() {
     const question = t('faultCode.question', { code });
     navigation.navigate('VehicleDetail', { vehicleId, tab: 'ask', question }, { pop: true });
@@ -75,7 +80,11 @@ export function FaultCodeScreen({ route }: StaticScreenProps<FaultCodeParams>) {
             </Text>
           </VStack>
         </HeroCard>
-        <Notice {...URGENCY_APPEARANCES[fault.urgency]} title={fault.urgencyLabel} />
+        <Notice
+          {...URGENCY_APPEARANCES[fault.urgency]}
+          title={fault.urgencyLabel}
+          action={fault.urgency === 'stop' ? helpNowAction : undefined}
+        />
         <Card>
           <CardHeader icon="information-circle-outline" title={t('faultCode.meaning')} />
           <Text>{fault.meaning}</Text>

@@ -1,3 +1,5 @@
+import { MS_PER_DAY } from '@tickover/contracts/common';
+
 import { createConnectedClient, runUntilSettled } from '../../../../test/obd';
 import { systemClock } from '../../../services/device/clock';
 import { LiveSession } from './LiveSession';
@@ -64,6 +66,29 @@ it('ends with its recording when the ignition stays off', async () => {
   await jest.advanceTimersByTimeAsync(30_000);
 
   expect(onEnd.mock.calls).toMatchObject([[{ faultCodes: ['P0301', 'P0171'] }, 'connectionLost']]);
+});
+
+describe('when the link dropped while the app was suspended overnight', () => {
+  async function resumeNextDay() {
+    const { adapter, vehicle, onEnd } = await startSession();
+    jest.setSystemTime(Date.now() + MS_PER_DAY);
+    vehicle.storedCodes = ['P0420'];
+    adapter.dropLink();
+    await jest.advanceTimersByTimeAsync(10_000);
+    return onEnd;
+  }
+
+  it('ends without reconnecting, because the adapter may be in another vehicle', async () => {
+    const onEnd = await resumeNextDay();
+
+    expect(onEnd.mock.calls).toMatchObject([[{ faultCodes: ['P0301', 'P0171'] }, 'connectionLost']]);
+  });
+
+  it('ends the recording at the last response', async () => {
+    const [{ startedAt, endedAt }] = (await resumeNextDay()).mock.lastCall;
+
+    expect(Date.parse(endedAt) - Date.parse(startedAt)).toBeLessThanOrEqual(1_000);
+  });
 });
 
 it('releases the adapter and its timers when stopped', async () => {

@@ -17,6 +17,8 @@ const OTHER_STALE_AGE_MS = 12_000;
 const VEHICLE_TIMEOUT_MS = 15_000;
 const RECONNECT_DELAY_MS = 2_000;
 const MAX_RECONNECT_ATTEMPTS = 3;
+/** After a longer interruption, such as the app being suspended, the adapter may be in another vehicle. */
+const MAX_INTERRUPTION_MS = 60_000;
 
 export interface LiveReading {
   value: number;
@@ -100,7 +102,8 @@ export class LiveSession {
     this.hasEnded = true;
     for (const timer of this.timers) clearInterval(timer);
     void this.options.client.disconnect();
-    this.options.onEnd(this.recorder.buildRecording(this.getTimeMs()), reason);
+    const endTimeMs = reason === 'connectionLost' ? this.lastResponseTimeMs : this.getTimeMs();
+    this.options.onEnd(this.recorder.buildRecording(endTimeMs), reason);
   }
 
   /** Polls `otherPids` too, which slows the gauges, until the returned function is called. */
@@ -160,6 +163,7 @@ export class LiveSession {
         if (this.hasEnded) return;
         this.store.setState({ isReconnecting: true });
         await waitForDelay(RECONNECT_DELAY_MS);
+        if (this.getTimeMs() - this.lastResponseTimeMs > MAX_INTERRUPTION_MS) this.stop('connectionLost');
       }
     }
   }

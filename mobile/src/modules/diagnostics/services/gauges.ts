@@ -40,7 +40,7 @@ export const VERDICT_TONES = {
 
 type Verdict = keyof typeof VERDICT_TONES;
 
-function getCoolantVerdict(temperatureC: number): Verdict {
+export function getCoolantVerdict(temperatureC: number): Verdict {
   if (temperatureC >= MIN_OVERHEATING_TEMPERATURE_C) return 'overheating';
   if (temperatureC >= MIN_HOT_COOLANT_TEMPERATURE_C) return 'hot';
   return temperatureC >= MIN_WARM_COOLANT_TEMPERATURE_C ? 'normal' : 'cold';
