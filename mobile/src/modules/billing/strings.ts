@@ -5,7 +5,7 @@ export const billingStrings = {
   lockedPrice: 'With {{plan}}, {{price}} a month',
   stores: { appStore: 'the App Store', googlePlay: 'Google Play' },
   plans: {
-    free: { name: 'Free', tagline: 'For as long as you own the car' },
+    free: { name: 'Free', tagline: 'Free for ever' },
     basic: { name: 'Basic', tagline: 'Help at the roadside' },
     plus: { name: 'Plus', tagline: 'Answers about your car' },
     premium: { name: 'Premium', tagline: 'Everything in Tickover' },
@@ -13,13 +13,13 @@ export const billingStrings = {
   features: {
     reminders: {
       name: 'Reminders',
-      hint: 'MOT and tax reminders, your records, local services and dealer stock',
+      hint: 'MOT and tax reminders, your records, local services and dealer stock.',
     },
     helpNow: {
       name: 'Help Now',
       hint: 'Step-by-step help after a breakdown or accident. Free for your first 14 days.',
     },
-    ask: { name: 'Ask', hint: "Plain-English answers from your car's own data" },
+    ask: { name: 'Ask', hint: "Plain-English answers from your car's own data." },
     diagnostics: {
       name: 'Diagnostics',
       hint: 'Live readings and fault codes. The OBD-II adapter is sold separately.',
@@ -71,7 +71,7 @@ export const billingStrings = {
   cancelInStore: 'Cancel in {{store}}',
   restore: {
     action: 'Restore purchases',
-    hint: 'On a new phone or a new account',
+    hint: 'On a new phone or account',
     pending: 'Restoring…',
     done: 'Your purchases are restored',
     nothing: 'We found nothing to restore in {{store}}',

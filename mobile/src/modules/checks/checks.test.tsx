@@ -84,7 +84,7 @@ describe('the store', () => {
 
     await pressButton('Get Passport');
 
-    expect(await screen.findByText('Fetched 8 Jan 2027. It will be fetched again.')).toBeOnTheScreen();
+    expect(await screen.findByText('Replaces your 8 Jan 2027 result')).toBeOnTheScreen();
   });
 });
 
@@ -123,6 +123,16 @@ describe('buying', () => {
 
     await screen.findByText(/you haven't been charged/);
     expect(app.api.getRequests(PURCHASES_ROUTE)).toMatchObject([{ body: { isRefresh } }]);
+  });
+
+  it('disables Buy while the payment waits for approval', async () => {
+    const app = await openHistory();
+    app.services.billing.decidePayment = async () => 'leavePending';
+
+    await pressButton('Buy for £9.99');
+
+    await screen.findByText(/waiting for approval/);
+    expect(screen.getByRole('button', { name: 'Buy for £9.99' })).toBeDisabled();
   });
 
   it('does not report a payment as taken while the server sees it pending', async () => {

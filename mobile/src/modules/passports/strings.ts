@@ -14,10 +14,11 @@ export const passportStrings = {
     privateHint: 'Only you can see it until you share it',
   },
   share: {
+    title: 'Sharing',
     action: 'Share Passport',
     message: 'Here is the Car Passport for {{registration}}, with its checks, MOT and service history.',
     copy: 'Copy link',
-    copyHint: 'Paste it into an advert or a message',
+    copyHint: 'For an advert or a message',
     copied: 'Link copied',
   },
   preview: { title: 'Preview', hint: 'Exactly what a buyer sees' },

@@ -146,6 +146,7 @@ h1 {
 .key-facts {
   display: grid;
   grid-template-columns: 1fr 1fr;
+  align-items: end;
   gap: 1rem;
   padding-top: 1.25rem;
   border-top: 1px solid #ffffff2e;

@@ -148,6 +148,9 @@ h3 {
   gap: 1rem;
   padding: 0.5rem 0;
 }
+.groups dt {
+  flex: none;
+}
 .groups dd {
   font-weight: 700;
   text-align: right;

@@ -11,7 +11,12 @@ export function PurchaseBar({ purchase, label, terms }: PurchaseBarProps) {
   return (
     <ActionBar>
       {purchase.notice && <Notice {...purchase.notice} />}
-      <Button label={label} isLoading={purchase.isPending} onPress={purchase.startPurchase} />
+      <Button
+        label={label}
+        isLoading={purchase.isPending}
+        isDisabled={purchase.isAwaitingApproval}
+        onPress={purchase.startPurchase}
+      />
       <Text variant="caption" color="textSecondary" align="center">
         {terms}
       </Text>

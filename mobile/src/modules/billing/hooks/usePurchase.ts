@@ -55,6 +55,8 @@ function usePurchaseErrorMessage() {
 export interface Purchase {
   startPurchase: () => void;
   isPending: boolean;
+  /** The store holds a payment for approval, and a second one could be approved as well. */
+  isAwaitingApproval: boolean;
   /** Why the last attempt did not complete. */
   notice: { tone: Tone; message: string } | null;
 }
@@ -98,7 +100,7 @@ export function usePurchase(
     return { tone: NOTICE_TONES[status], message: t(`purchase.${status}`) };
   }
 
-  return { startPurchase, isPending, notice: getNotice() };
+  return { startPurchase, isPending, isAwaitingApproval: status === 'pending', notice: getNotice() };
 }
 
 export function useRestorePurchases() {

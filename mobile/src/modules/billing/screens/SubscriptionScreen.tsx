@@ -25,7 +25,7 @@ import { PlanDetails } from '../components/PlanDetails';
 import { PlanStatusCard } from '../components/PlanStatusCard';
 import { useSubscription } from '../hooks/useSubscription';
 
-/** Dearest first, so that every paid plan is in view without scrolling. */
+/** In descending order of price, so that the paid plans come first. */
 const DISPLAYED_PLANS = [...PLANS].reverse();
 
 function getDefaultPlan(subscription: Subscription | undefined): Plan {

@@ -22,6 +22,8 @@ import { canBuyCheck, getCheckProgress, isBeingFetched } from '../services/check
 interface CheckRowsProps {
   vehicle: Vehicle;
   vehicleChecks: VehicleChecks;
+  /** For a Passport, in which every check is owned. */
+  hidesOwnedBadge?: boolean;
 }
 
 interface RowContent {
@@ -42,7 +44,7 @@ function PriceTag({ price }: { price: string }) {
   );
 }
 
-function CheckRow({ vehicle, vehicleChecks, code }: CheckRowsProps & { code: CheckCode }) {
+function CheckRow({ vehicle, vehicleChecks, hidesOwnedBadge, code }: CheckRowsProps & { code: CheckCode }) {
   const { t } = useTranslation('checks');
   const navigation = useNavigation();
   const price = usePrices().getPrice(code);
@@ -70,13 +72,15 @@ function CheckRow({ vehicle, vehicleChecks, code }: CheckRowsProps & { code: Che
   }
 
   const { subtitle, iconTone, badge } = getContent();
+  const trailing = badge ? <Pill {...badge} /> : <PriceTag price={price} />;
+  const showsChevron = hidesOwnedBadge && check && !isBeingFetched(progress);
   return (
     <Row
       icon={CHECK_ICONS[code]}
       tone={iconTone}
       title={CHECK_NAMES[code]}
       subtitle={subtitle}
-      trailing={badge ? <Pill {...badge} /> : <PriceTag price={price} />}
+      trailing={showsChevron ? undefined : trailing}
       accessibilityLabel={[CHECK_NAMES[code], ...subtitle.split('\n'), badge?.label ?? price].join(', ')}
       onPress={() => navigation.navigate('Check', { vehicleId: vehicle.id, code })}
     />

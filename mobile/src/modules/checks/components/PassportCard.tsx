@@ -41,14 +41,18 @@ export function PassportCard({ vehicleId, purchases }: { vehicleId: string; purc
           onPress={() => navigation.navigate('Passport', { vehicleId })}
         />
       ) : (
-        <HStack gap="sm" justify="space-between" canWrap>
-          <OneOffPrice code="passport" />
-          <Button
-            variant="inverse"
-            size="small"
-            label={t('get')}
-            onPress={() => navigation.navigate('PassportOffer', { vehicleId })}
-          />
+        <HStack gap="sm" canWrap>
+          <View style={styles.price}>
+            <OneOffPrice code="passport" />
+          </View>
+          <View style={styles.action}>
+            <Button
+              variant="inverse"
+              size="small"
+              label={t('get')}
+              onPress={() => navigation.navigate('PassportOffer', { vehicleId })}
+            />
+          </View>
         </HStack>
       )}
     </HeroCard>
@@ -56,6 +60,9 @@ export function PassportCard({ vehicleId, purchases }: { vehicleId: string; purc
 }
 
 const styles = StyleSheet.create({
+  price: { flexGrow: 3 },
+  // Fills the line when it wraps on a narrow screen.
+  action: { flexGrow: 1 },
   badge: {
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,

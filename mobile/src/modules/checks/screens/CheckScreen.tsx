@@ -71,6 +71,7 @@ function CheckContent({ vehicle, code, vehicleChecks, checksQuery }: CheckConten
               icon="refresh"
               label={t('refresh', { price })}
               isLoading={purchase.isPending}
+              isDisabled={purchase.isAwaitingApproval}
               onPress={purchase.startPurchase}
             />
           </>

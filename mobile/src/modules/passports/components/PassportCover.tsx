@@ -1,6 +1,5 @@
 import { getVehicleName, type Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { HeroCard, HStack, NumberPlate, Pill, Text, VehicleDrawing, VStack } from '../../../components/ui';
 
@@ -21,17 +20,10 @@ export function PassportCover({ vehicle, isShared }: { vehicle: Vehicle; isShare
         </HStack>
         <Text color="onGradientSecondary">{t(isShared ? 'sharedHint' : 'privateHint')}</Text>
       </VStack>
-      <HStack gap="md" align="flex-end" justify="space-between">
-        <VStack style={styles.plate}>
-          <NumberPlate registration={vehicle.registration} />
-        </VStack>
+      <HStack gap="md" justify="space-between">
+        <NumberPlate registration={vehicle.registration} />
         <VehicleDrawing vehicle={vehicle} width={210} />
       </HStack>
     </HeroCard>
   );
 }
-
-const styles = StyleSheet.create({
-  // Level with the wheels, which stand above the drawing's shadow.
-  plate: { marginBottom: 4 },
-});

@@ -62,8 +62,7 @@ const styles = StyleSheet.create({
   finding: {
     flexGrow: 1,
     flexBasis: '40%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radii.control,
   },
 });

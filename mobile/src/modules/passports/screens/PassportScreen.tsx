@@ -13,17 +13,21 @@ import {
   QueryState,
   Screen,
   ScrollContent,
+  SectionLabel,
 } from '../../../components/ui';
+import { CheckRows } from '../../checks/components/CheckRows';
+import { FailedPurchaseNotices } from '../../checks/components/FailedPurchaseNotice';
+import { useVehicleChecks } from '../../checks/hooks/useVehicleChecks';
 import { MileageCard } from '../../vehicles/components/MileageCard';
 import { MissingVehicleScreen } from '../../vehicles/components/MissingVehicleScreen';
 import { MotSummaryCard } from '../../vehicles/components/MotSummaryCard';
 import { useVehicle, useVehicleDetail } from '../../vehicles/hooks/useVehicles';
 import { getVehicleKey } from '../../vehicles/services/vehicleCache';
 import { OwnerRecordsCard } from '../components/OwnerRecordsCard';
-import { PassportChecks } from '../components/PassportChecks';
 import { PassportCover } from '../components/PassportCover';
 import { ShareButton } from '../components/ShareButton';
 import { SharingRows } from '../components/SharingRows';
+import { SummaryCard } from '../components/SummaryCard';
 import { usePassport } from '../hooks/usePassport';
 
 function NotOwnedState({ vehicleId }: { vehicleId: string }) {
@@ -43,17 +47,43 @@ function NotOwnedState({ vehicleId }: { vehicleId: string }) {
 }
 
 function PassportContent({ passport, vehicle }: { passport: Passport; vehicle: Vehicle }) {
-  const { t } = useTranslation('passports', { keyPrefix: 'privacy' });
+  const { t } = useTranslation('passports');
   const { data: vehicleDetail } = useVehicleDetail(vehicle.id);
+  const { data: vehicleChecks } = useVehicleChecks(vehicle.id);
+  const purchases = vehicleChecks?.purchases ?? [];
+  const isBeingFetched = purchases.some(({ id, state }) => id === passport.id && state === 'paid');
+
   return (
     <>
       <PassportCover vehicle={vehicle} isShared={passport.shared} />
+      <FailedPurchaseNotices purchases={purchases} />
+      {isBeingFetched ? (
+        <Notice
+          tone="info"
+          icon="time-outline"
+          title={t('checks.fetchingTitle')}
+          message={t('checks.fetchingMessage')}
+        />
+      ) : (
+        <SummaryCard summary={passport.summary} />
+      )}
+      <SectionLabel>{t('share.title')}</SectionLabel>
       <SharingRows passport={passport} />
-      <PassportChecks passport={passport} vehicle={vehicle} />
+      {vehicleChecks && (
+        <>
+          <SectionLabel>{t('checks.title')}</SectionLabel>
+          <CheckRows vehicle={vehicle} vehicleChecks={vehicleChecks} hidesOwnedBadge />
+        </>
+      )}
       {vehicleDetail && <MileageCard motTests={vehicleDetail.motTests} />}
       {vehicleDetail && <MotSummaryCard vehicle={vehicleDetail} />}
       <OwnerRecordsCard passport={passport} />
-      <Notice tone="info" icon="lock-closed-outline" title={t('title')} message={t('message')} />
+      <Notice
+        tone="info"
+        icon="lock-closed-outline"
+        title={t('privacy.title')}
+        message={t('privacy.message')}
+      />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { findOwnedCheck, listServicesNewestFirst, NOT_RECORDED } from '@tickover/contracts/checks';
-import { formatDate, formatInteger, formatMiles, type IsoDate } from '@tickover/contracts/common';
+import { formatDate, formatMiles, type IsoDate } from '@tickover/contracts/common';
 import { buildVehicleSvg } from '@tickover/contracts/drawing';
 import {
   formatRegistration,
@@ -44,7 +44,7 @@ function listKeyFigures({ vehicle, checks, motTests }: PassportSource): Figure[]
     { label: 'Last recorded service', value: lastService ? formatDate(lastService.date) : NOT_RECORDED },
     {
       label: 'Fuel',
-      value: vehicle.engineCapacityCc ? `${fuel}, ${formatInteger(vehicle.engineCapacityCc)} cc` : fuel,
+      value: vehicle.engineCapacityCc ? `${fuel}, ${(vehicle.engineCapacityCc / 1_000).toFixed(1)}L` : fuel,
     },
     { label: 'London ULEZ', value: ULEZ_LABELS[getUlezStatus(vehicle)] },
   ];

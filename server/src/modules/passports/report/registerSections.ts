@@ -70,6 +70,7 @@ export function buildSpecSection(result: CheckResult<'spec'>): SectionContent {
       { title: 'Factory options', tags: result.factoryOptions ?? [NOT_RECORDED] },
       { title: 'Standard equipment', tags: result.standardEquipment ?? [NOT_RECORDED] },
     ].filter(({ tags }) => tags.length > 0),
-    footnote: vinEnding && `The VIN ends in ${vinEnding}. Check that it matches the car and its V5C logbook.`,
+    footnote:
+      vinEnding && `The VIN ends in ${vinEnding}. Check that it matches the car and its V5C log book.`,
   };
 }
