@@ -26,6 +26,12 @@ describe('authentication', () => {
   });
 });
 
+it('forbids HTTP caches to store a JSON response', async ({ context }) => {
+  const response = await createClient(context).get('/health');
+
+  expect(response.headers['cache-control']).toBe('no-store');
+});
+
 describe('errors', () => {
   it('responds 404 to an unknown route', async ({ context }) => {
     expectError(await createClient(context).get('/v1/unknown'), 404, 'not_found');

@@ -29,6 +29,11 @@ export async function buildApp(context: ServerContext, extendApp?: (app: App) =>
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
   await app.register(helmet);
+  // iOS and Android otherwise keep responses in an HTTP cache that signing out does not clear.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   extendApp?.(app);
   await registerOpenApi(app);
 
