@@ -4,6 +4,7 @@ import type { VehicleDetail } from '@tickover/contracts/vehicles';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { App } from '../src/App';
+import { assertValidScreen } from './assertValidScreen';
 import { respondToBillingLaunchRequests } from './billing';
 import { buildPage, buildUser, NOW } from './builders';
 import { FakeApi } from './FakeApi';
@@ -73,7 +74,9 @@ export async function setOnline({ services }: TestApp, isOnline: boolean): Promi
 }
 
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  assertValidScreen();
+  await userEvent.press(control);
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {

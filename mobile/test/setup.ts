@@ -1,6 +1,4 @@
-// Loaded here because it registers jest hooks, which a lazy import inside a test cannot do.
-import '@testing-library/react-native';
-
+import { assertValidScreen } from './assertValidScreen';
 import { assertNoUnscriptedRequests } from './FakeApi';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
@@ -25,4 +23,8 @@ jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
 // jest-expo simulates Expo Go, in which libraries disable features that this app's own builds have.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
+// Hooks run in this order, so the screen is checked before Testing Library unmounts it.
+afterEach(assertValidScreen);
+// Loaded here because it registers jest hooks, which a lazy import inside a test cannot do.
+jest.requireActual('@testing-library/react-native');
 afterEach(assertNoUnscriptedRequests);

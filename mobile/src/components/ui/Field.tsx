@@ -12,7 +12,7 @@ export interface FieldProps {
 export function FieldError({ message }: { message?: string }) {
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="captionStrong" color="error">
+    <Text role="alert" accessibilityLiveRegion="polite" variant="captionStrong" color="error">
       {message}
     </Text>
   );

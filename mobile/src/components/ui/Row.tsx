@@ -79,7 +79,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       trailing={
         <Switch
           accessible
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           color={colors.onGradient}

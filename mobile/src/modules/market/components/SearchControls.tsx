@@ -41,7 +41,7 @@ export function SearchControls({ text, filters, sort, onChangeFilters, onChangeS
           isSelected={activeFilters.length > 0}
           onPress={() => navigation.navigate('ListingFilters', { text, filters })}
         />
-        <Text aria-live="polite" variant="label" color="textSecondary">
+        <Text accessibilityLiveRegion="polite" variant="label" color="textSecondary">
           {count === undefined ? '' : t('browse.resultCount', { count, total: formatInteger(count) })}
         </Text>
         <Chip

@@ -50,7 +50,7 @@ export function SearchResults({ criteria, sort, emptyState }: SearchResultsProps
       ListFooterComponent={
         <>
           {isFetchingNextPage && (
-            <ActivityIndicator aria-label={t('browse.loadingMore')} color={colors.primary} />
+            <ActivityIndicator accessibilityLabel={t('browse.loadingMore')} color={colors.primary} />
           )}
           {isFetchNextPageError && !isFetchingNextPage && (
             <Notice

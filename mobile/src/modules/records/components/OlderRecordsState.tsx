@@ -17,7 +17,7 @@ export function OlderRecordsState({ query }: { query: UseInfiniteQueryResult }) 
   if (!isOnline)
     return <Notice tone="neutral" icon="cloud-offline-outline" message={t('timeline.olderUnavailable')} />;
   if (query.isFetching)
-    return <ActivityIndicator aria-label={t('common:states.loading')} color={colors.primary} />;
+    return <ActivityIndicator accessibilityLabel={t('common:states.loading')} color={colors.primary} />;
   if (query.error) {
     const action = { label: t('common:actions.retry'), onPress: loadNextPage };
     return <Notice tone="error" message={getErrorMessage(query.error)} action={action} />;
