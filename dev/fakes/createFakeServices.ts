@@ -1,5 +1,6 @@
 import type { Services } from '@tickover/mobile/src/services/services';
 
+import { FakeAppearance } from './FakeAppearance';
 import { FakeBilling } from './FakeBilling';
 import { FakeCamera } from './FakeCamera';
 import { FakeClipboard } from './FakeClipboard';
@@ -39,6 +40,7 @@ export function createFakeServices() {
       termsUrl: 'https://tickover.example/terms',
       appVersion: '1.0.0',
     },
+    appearance: new FakeAppearance(),
     billing: new FakeBilling(),
     camera: new FakeCamera(clock, photoSource),
     clipboard: new FakeClipboard(),

@@ -4,10 +4,12 @@ import { useTheme } from '@rneui/themed';
 import { DialogHost, ToastHost } from '../components/ui';
 import { Navigation } from '../navigation/RootStack';
 import { useAppStartup } from './useAppStartup';
+import { useNativeColorScheme } from './useNativeColorScheme';
 
 export function AppContent() {
   const { isReady } = useAppStartup();
   const { mode, colors } = useTheme().theme;
+  useNativeColorScheme();
   if (!isReady) return null;
 
   const navigationTheme = {

@@ -1,3 +1,4 @@
+import { createDeviceAppearance } from './device/adapters/deviceAppearance';
 import { createDeviceBilling } from './device/adapters/deviceBilling';
 import { createDeviceCamera } from './device/adapters/deviceCamera';
 import { createDeviceClipboard } from './device/adapters/deviceClipboard';
@@ -32,6 +33,7 @@ export function createDeviceServices(config: AppConfig): Services {
 
   return {
     config,
+    appearance: createDeviceAppearance(),
     billing: createDeviceBilling(),
     camera: createDeviceCamera(systemClock),
     clipboard: createDeviceClipboard(),

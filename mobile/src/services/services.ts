@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { Appearance } from './device/appearance';
 import type { Billing } from './device/billing';
 import type { Camera } from './device/camera';
 import type { Clipboard } from './device/clipboard';
@@ -39,6 +40,7 @@ export interface Services {
   config: AppConfig;
   /** Replaces axios's default transport. */
   httpAdapter?: AxiosAdapter;
+  appearance: Appearance;
   billing: Billing;
   camera: Camera;
   clipboard: Clipboard;

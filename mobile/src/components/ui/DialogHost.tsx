@@ -77,7 +77,12 @@ export function DialogHost({ children }: { children: ReactNode }) {
 
   return (
     <View style={styles.host}>
-      <View style={styles.host} importantForAccessibility={request ? 'no-hide-descendants' : 'auto'}>
+      {/* A collapsable view would remount its native children whenever importantForAccessibility changes. */}
+      <View
+        collapsable={false}
+        style={styles.host}
+        importantForAccessibility={request ? 'no-hide-descendants' : 'auto'}
+      >
         {children}
       </View>
       {request && <Dialog request={request} />}

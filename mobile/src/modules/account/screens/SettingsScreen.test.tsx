@@ -68,6 +68,14 @@ it('keeps the theme across a restart', async () => {
   expect(await screen.findByText('Ford Fiesta')).toHaveStyle({ color: '#F0F4FF' });
 });
 
+it("applies the theme to the system's views", async () => {
+  const { services } = await renderSettings();
+
+  await pressControl('radio', 'Dark');
+
+  expect(services.appearance.colorScheme).toBe('dark');
+});
+
 it('revokes the token on sign-out', async () => {
   const { api } = await renderSettings();
 

@@ -10,11 +10,16 @@ async function readPosition(): Promise<PositionResult> {
   };
 }
 
+/** Android repeats its prompt on each request while only the approximate location is granted. */
+async function ensurePermission(): Promise<boolean> {
+  if ((await Location.getForegroundPermissionsAsync()).granted) return true;
+  return (await Location.requestForegroundPermissionsAsync()).granted;
+}
+
 async function getPosition(timeoutMs: number): Promise<PositionResult> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
-    const { granted } = await Location.requestForegroundPermissionsAsync();
-    if (!granted) return { status: 'denied' };
+    if (!(await ensurePermission())) return { status: 'denied' };
 
     // expo-location has no timeout option.
     const timeout = new Promise<PositionResult>((resolve) => {

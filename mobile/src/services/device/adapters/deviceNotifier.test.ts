@@ -116,12 +116,21 @@ describe('scheduling', () => {
 
   it('lists only the notifications that are reminders', async () => {
     const otherRequest = { identifier: 'other', content: { title: 'Other' } };
-    notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([
-      otherRequest,
-      NOTIFICATION_REQUEST,
-    ]);
+    notifications.getAllScheduledNotificationsAsync.mockResolvedValue([otherRequest, NOTIFICATION_REQUEST]);
 
     expect(await createNotifier().listScheduledReminders()).toEqual([REMINDER]);
+  });
+
+  it('sets the alarm of each listed reminder once per launch, on Android only', async () => {
+    notifications.getAllScheduledNotificationsAsync.mockResolvedValue([NOTIFICATION_REQUEST]);
+    const notifier = createNotifier();
+
+    await notifier.listScheduledReminders();
+    await notifier.listScheduledReminders();
+
+    expect(notifications.scheduleNotificationAsync.mock.calls).toEqual(
+      Platform.select({ android: [[NOTIFICATION_REQUEST]], ios: [] }),
+    );
   });
 });
 

@@ -68,6 +68,13 @@ async function listScheduledReminders(): Promise<ScheduledReminder[]> {
   return requests.map(parseReminder).filter((reminder) => reminder !== null);
 }
 
+/** Stopping the app by force cancels its Android alarms, while expo-notifications still lists them. */
+async function restoreAndroidAlarms(now: Date): Promise<void> {
+  for (const reminder of await listScheduledReminders()) {
+    if (new Date(reminder.sendAt) > now) await scheduleReminder(reminder, now);
+  }
+}
+
 function addOpenListener(listener: (vehicleId: string) => void): () => void {
   let lastReportedId: string | null = null;
 
@@ -91,13 +98,18 @@ function addOpenListener(listener: (vehicleId: string) => void): () => void {
 export function createDeviceNotifier(clock: Clock, keyValueStore: KeyValueStore): Notifier {
   // Without a handler, a notification that arrives while the app is in the foreground is discarded.
   Notifications.setNotificationHandler({ handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOR) });
+  let shouldRestoreAlarms = Platform.OS === 'android';
 
   return {
     getPermissionStatus: () => getPermissionStatus(keyValueStore),
     registerDevice: () => registerDevice(keyValueStore),
     scheduleReminder: (reminder) => scheduleReminder(reminder, clock.getNow()),
     cancelReminder: (reminderId) => Notifications.cancelScheduledNotificationAsync(reminderId),
-    listScheduledReminders,
+    async listScheduledReminders() {
+      if (shouldRestoreAlarms) await restoreAndroidAlarms(clock.getNow());
+      shouldRestoreAlarms = false;
+      return listScheduledReminders();
+    },
     addOpenListener,
   };
 }

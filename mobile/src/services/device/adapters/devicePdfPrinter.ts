@@ -14,6 +14,8 @@ async function printToFile(html: string): Promise<string> {
     ...A4_SIZE_POINTS,
     html: Platform.OS === 'android' ? html + ANDROID_PAGE_STYLE : html,
     margins: MARGINS,
+    // Android otherwise scales the text by the phone's font size setting.
+    textZoom: 100,
   });
   return uri;
 }

@@ -6,7 +6,8 @@ import type { DeviceFile } from '../fileStore';
 import type { ShareSheet } from '../shareSheet';
 import { SHARED_FILES_DIRECTORY } from './deviceFileCache';
 
-const RESERVED_CHARACTERS_PATTERN = /[/\\:*?"<>|#%]/g;
+/** Includes `[`, `]` and `^`, which expo-file-system leaves unescaped and Android's URI parser rejects. */
+const RESERVED_CHARACTERS_PATTERN = /[/\\:*?"<>|#%[\]^]/g;
 
 /** Shares a copy, because the recipient sees the name on disk. Android reads it after this resolves. */
 async function shareFile({ uri, name, contentType }: DeviceFile): Promise<void> {

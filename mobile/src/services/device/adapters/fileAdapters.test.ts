@@ -135,12 +135,15 @@ describe('PdfPrinter', () => {
 });
 
 describe('ShareSheet', () => {
-  it('shares a copy under a valid form of the given name', async () => {
+  it.each([
+    ['Report 8/1.pdf', 'Report 8-1.pdf'],
+    ['Invoice[1].pdf', 'Invoice-1-.pdf'],
+  ])('shares a copy of %s as %s', async (name, expectedName) => {
     const { uri } = createTemporaryFile();
 
-    await createDeviceShareSheet().shareFile({ uri, name: 'Report 8/1.pdf', contentType: 'application/pdf' });
+    await createDeviceShareSheet().shareFile({ uri, name, contentType: 'application/pdf' });
 
-    expect(new File(shareAsync.mock.calls[0][0])).toMatchObject({ name: 'Report 8-1.pdf', exists: true });
+    expect(new File(shareAsync.mock.calls[0][0])).toMatchObject({ name: expectedName, exists: true });
   });
 
   it("puts a link where the platform's share sheet reads it", async () => {

@@ -2,7 +2,9 @@ import { setStringAsync } from 'expo-clipboard';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Location from 'expo-location';
 import { isAvailableAsync, sendSMSAsync } from 'expo-sms';
+import { Appearance } from 'react-native';
 
+import { createDeviceAppearance } from './deviceAppearance';
 import { createDeviceClipboard } from './deviceClipboard';
 import { createDeviceIdGenerator } from './deviceIdGenerator';
 import { createDeviceLocator } from './deviceLocator';
@@ -18,6 +20,7 @@ jest.mock('expo-keep-awake', () => ({
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
   requestForegroundPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-sms', () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
@@ -36,6 +39,15 @@ describe('Locator', () => {
       status: 'found',
       position: { lat: 51.4, lng: -0.9, accuracyMetres: 8 },
     });
+  });
+
+  it('does not request a permission that is already granted', async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
+    Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 51.4, longitude: -0.9 } });
+
+    await createDeviceLocator().getPosition(5_000);
+
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it('reports a denied permission', async () => {
@@ -93,6 +105,17 @@ it('releases one wake lock without releasing another', () => {
 
   expect(activateKeepAwakeAsync.mock.calls).toEqual([['wakeLock-1'], ['wakeLock-2']]);
   expect(deactivateKeepAwake.mock.calls).toEqual([['wakeLock-1']]);
+});
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('sets the colour scheme %s as %s', (colorScheme, expected) => {
+  const setColorSchemeSpy = jest.spyOn(Appearance, 'setColorScheme');
+
+  createDeviceAppearance().setColorScheme(colorScheme);
+
+  expect(setColorSchemeSpy).toHaveBeenCalledWith(expected);
 });
 
 it('copies text to the clipboard', async () => {

@@ -76,4 +76,10 @@ describe('WebView', () => {
 
     expect(screen.getByLabelText('Passport')).toHaveProp('javaScriptEnabled', false);
   });
+
+  it('gives HTML a base URL for its fragment links', () => {
+    render(<DeviceWebView source={{ html: '<p>Passport</p>' }} accessibilityLabel="Passport" />);
+
+    expect(screen.getByLabelText('Passport').props.source.baseUrl).toBe('https://tickover.invalid/');
+  });
 });
