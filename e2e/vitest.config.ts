@@ -15,7 +15,9 @@ export default defineConfig({
           hookTimeout: 60_000,
         },
       },
-      { test: { name: 'native', include: ['native/**/*.test.ts'], hookTimeout: 180_000 } },
+      {
+        test: { name: 'native', include: ['native/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 180_000 },
+      },
     ],
   },
 });

@@ -1,5 +1,5 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { withAndroidManifest } from 'expo/config-plugins';
+import { withAndroidManifest, withEntitlementsPlist } from 'expo/config-plugins';
 import path from 'node:path';
 
 import { version } from './package.json';
@@ -16,6 +16,44 @@ const USAGE_DESCRIPTIONS = {
   location:
     'Tickover uses your location to find garages, fuel and recovery near you, and to record where an incident happened.',
   photos: 'Tickover adds the photos you choose to your records, accident reports and listings.',
+};
+
+/** What the server stores about an account. The stores' privacy forms must list the same. */
+const COLLECTED_DATA_TYPES = [
+  'CoarseLocation', // A listing's postcode
+  'Contacts', // Emergency contacts, witnesses and other drivers
+  'EmailAddress',
+  'EmailsOrTextMessages', // Enquiries to sellers
+  'Name',
+  'OtherFinancialInfo', // Running costs
+  'OtherUserContent', // Vehicles, records, recordings, incidents and questions
+  'PhoneNumber',
+  'PhotosorVideos',
+  'PreciseLocation', // An incident's position
+  'PurchaseHistory',
+  'UserID',
+];
+
+/** The reasons that the libraries declare, repeated because Apple does not read a static library's manifest. */
+const ACCESSED_API_REASONS = {
+  DiskSpace: ['85F4.1', 'E174.1'],
+  FileTimestamp: ['0A2A.1', '3B52.1', 'C617.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['1C8F.1', 'CA92.1'],
+};
+
+const PRIVACY_MANIFEST = {
+  NSPrivacyTracking: false,
+  NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  })),
+  NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([category, reasons]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: reasons,
+  })),
 };
 
 /** The last Android API level that needs each permission. */
@@ -45,14 +83,23 @@ function withMinimalAndroidPermissions(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** expo-notifications always adds the push entitlement, and reminders are local notifications. */
+function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
+
 export default function createAppConfig({ projectRoot }: ConfigContext): ExpoConfig {
   // Expo resolves assets against projectRoot, which is dev/ for the development build.
   const getAssetPath = (fileName: string) =>
     path.relative(projectRoot, path.join(__dirname, 'assets', fileName));
   const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+  const buildNumber = process.env.BUILD_NUMBER || '1';
 
-  return withMinimalAndroidPermissions({
+  const config: ExpoConfig = {
     name: 'Tickover',
     slug: 'tickover',
     scheme: 'tickover',
@@ -63,6 +110,8 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
     icon: getAssetPath('icon.png'),
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      buildNumber,
+      privacyManifests: PRIVACY_MANIFEST,
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         CFBundleDevelopmentRegion: 'en-GB',
@@ -72,6 +121,7 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
     },
     android: {
       package: APPLICATION_ID,
+      versionCode: Number(buildNumber),
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon-foreground.png'),
         backgroundImage: getAssetPath('adaptive-icon-background.png'),
@@ -85,6 +135,8 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.USE_BIOMETRIC',
         'android.permission.USE_FINGERPRINT',
+        'com.google.android.c2dm.permission.RECEIVE',
+        'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
       ],
     },
     plugins: [
@@ -139,5 +191,6 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
       hasIosMapsKey: Boolean(iosGoogleMapsApiKey),
       hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey),
     },
-  });
+  };
+  return withoutPushEntitlement(withMinimalAndroidPermissions(config));
 }

@@ -1,7 +1,8 @@
+import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { cp, symlink } from 'node:fs/promises';
+import { cp, readdir, readFile, symlink } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -18,8 +19,13 @@ interface ExpoModuleList {
   modules: { projects: AndroidModule[] }[];
 }
 
+interface ExpoPodList {
+  modules: { pods: { podspecDir: string }[] }[];
+}
+
 interface ReactNativeModuleList {
-  dependencies: Record<string, { platforms: { android: AndroidModule } }>;
+  reactNativePath: string;
+  dependencies: Record<string, { root: string; platforms: { android: AndroidModule } }>;
 }
 
 /** Generates ios/ and android/ in `outputDirectory`, which leaves the checkout unchanged. */
@@ -46,7 +52,7 @@ export async function readManifestPermissions(moduleDirectory: string) {
 
 /** Returns the permissions that Gradle's manifest merger takes from the app and its autolinked libraries. */
 export async function listMergedPermissions(appModuleDirectory: string): Promise<string[]> {
-  const moduleDirectories = [appModuleDirectory, ...(await listLibraryDirectories())];
+  const moduleDirectories = [appModuleDirectory, ...(await listGradleModuleDirectories())];
   const permissions = (await Promise.all(moduleDirectories.map(readManifestPermissions))).flat();
 
   const names = new Set(permissions.map(({ name }) => name));
@@ -56,16 +62,44 @@ export async function listMergedPermissions(appModuleDirectory: string): Promise
   return [...names];
 }
 
-async function listLibraryDirectories(): Promise<string[]> {
-  const { modules } = await runAutolinking<ExpoModuleList>('resolve');
-  const { dependencies } = await runAutolinking<ReactNativeModuleList>('react-native-config');
+async function listGradleModuleDirectories(): Promise<string[]> {
+  const { modules } = await runAutolinking<ExpoModuleList>('resolve', 'android');
+  const { dependencies } = await runAutolinking<ReactNativeModuleList>('react-native-config', 'android');
   const expoModules = modules.flatMap(({ projects }) => projects);
   const reactNativeModules = Object.values(dependencies).map(({ platforms }) => platforms.android);
   return [...expoModules, ...reactNativeModules].map(({ sourceDir }) => sourceDir);
 }
 
-async function runAutolinking<Output>(command: string): Promise<Output> {
-  const args = ['expo-modules-autolinking', command, '--platform=android', '--json'];
+export async function readPlist(filePath: string): Promise<unknown> {
+  return plist.parse(await readFile(filePath, 'utf8')) as unknown;
+}
+
+/** Reads the privacy manifests of React Native and of each autolinked iOS library. */
+export async function readLibraryPrivacyManifests(): Promise<unknown[]> {
+  const manifests = [];
+  for (const directory of await listPodDirectories()) {
+    for (const filePath of await readdir(directory, { recursive: true })) {
+      if (filePath.endsWith('.xcprivacy')) manifests.push(await readPlist(path.join(directory, filePath)));
+    }
+  }
+  return manifests;
+}
+
+async function listPodDirectories(): Promise<string[]> {
+  const { modules } = await runAutolinking<ExpoPodList>('resolve', 'apple');
+  const { reactNativePath, dependencies } = await runAutolinking<ReactNativeModuleList>(
+    'react-native-config',
+    'ios',
+  );
+  return [
+    reactNativePath,
+    ...modules.flatMap(({ pods }) => pods.map(({ podspecDir }) => podspecDir)),
+    ...Object.values(dependencies).map(({ root }) => root),
+  ];
+}
+
+async function runAutolinking<Output>(command: string, platform: string): Promise<Output> {
+  const args = ['expo-modules-autolinking', command, `--platform=${platform}`, '--json'];
   const { stdout } = await promisify(execFile)('npx', args, { cwd: MOBILE_DIRECTORY });
   return JSON.parse(stdout) as Output;
 }

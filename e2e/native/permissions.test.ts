@@ -1,5 +1,4 @@
-import plist from '@expo/plist';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -9,9 +8,16 @@ import {
   EXPECTED_IOS_BACKGROUND_MODES,
   EXPECTED_IOS_USAGE_DESCRIPTIONS,
 } from './expectedPermissions';
-import { listMergedPermissions, prebuildApp, readManifestPermissions } from './nativeProjects';
+import {
+  listMergedPermissions,
+  prebuildApp,
+  readLibraryPrivacyManifests,
+  readManifestPermissions,
+  readPlist,
+} from './nativeProjects';
 
 const projectDirectory = await mkdtemp(path.join(os.tmpdir(), 'tickover-prebuild-'));
+const iosAppDirectory = path.join(projectDirectory, 'ios/Tickover');
 
 beforeAll(() => prebuildApp(projectDirectory));
 afterAll(() => rm(projectDirectory, { recursive: true }));
@@ -37,7 +43,7 @@ describe('Info.plist', () => {
   let usageKeys;
 
   beforeAll(async () => {
-    infoPlist = plist.parse(await readFile(path.join(projectDirectory, 'ios/Tickover/Info.plist'), 'utf8'));
+    infoPlist = await readPlist(path.join(iosAppDirectory, 'Info.plist'));
     usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
   });
 
@@ -53,5 +59,31 @@ describe('Info.plist', () => {
 
   it('has exactly the expected background modes', () => {
     expect(infoPlist.UIBackgroundModes.toSorted()).toEqual(EXPECTED_IOS_BACKGROUND_MODES.toSorted());
+  });
+});
+
+it('requests no iOS entitlement', async () => {
+  const entitlements = await readPlist(path.join(iosAppDirectory, 'Tickover.entitlements'));
+
+  expect(Object.keys(entitlements)).toEqual([]);
+});
+
+describe('PrivacyInfo.xcprivacy', () => {
+  const readAppManifest = () => readPlist(path.join(iosAppDirectory, 'PrivacyInfo.xcprivacy'));
+
+  function listApiReasons({ NSPrivacyAccessedAPITypes = [] }) {
+    return NSPrivacyAccessedAPITypes.flatMap((api) =>
+      api.NSPrivacyAccessedAPITypeReasons.map((reason) => `${api.NSPrivacyAccessedAPIType} ${reason}`),
+    );
+  }
+
+  it("has exactly the libraries' API reasons", async () => {
+    const libraryReasons = (await readLibraryPrivacyManifests()).flatMap(listApiReasons);
+
+    expect(new Set(listApiReasons(await readAppManifest()))).toEqual(new Set(libraryReasons));
+  });
+
+  it('declares no tracking', async () => {
+    expect((await readAppManifest()).NSPrivacyTracking).toBe(false);
   });
 });
