@@ -34,6 +34,22 @@ const colourLiterals = [
   'Property[key.name=/color$/i] > Literal.value[value=/^(?!transparent$)[a-z]+$/]',
 ].map((selector) => ({ selector, message: COLOUR_MESSAGE }));
 
+// Node and Chromium provide these, so no test fails on them.
+const missingInHermes = [
+  ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  ...[
+    'formatRange',
+    'formatToParts',
+    'fromAsync',
+    'groupBy',
+    'throwIfAborted',
+    'toSorted',
+    'withResolvers',
+  ].map((property) => ({ property })),
+].map((restriction) => ({ ...restriction, message: 'React Native lacks it on iOS, Android or both.' }));
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '{mobile,dev}/{ios,android}/', 'screenshots/']),
   {
@@ -80,5 +96,10 @@ export default defineConfig(
     files: ['mobile/index.ts', 'mobile/src/**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, 'mobile/src/constants/theme.ts'],
     rules: { 'no-restricted-syntax': ['error', ...restrictedSyntax, ...colourLiterals] },
+  },
+  {
+    files: ['{mobile,contracts}/**/*.{ts,tsx}', 'dev/phone.tsx', 'dev/fakes/{billing,obd}/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...missingInHermes] },
   },
 );
