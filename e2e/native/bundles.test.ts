@@ -8,7 +8,7 @@ import { TEST_LOGINS } from '@tickover/dev/server/sampleData/account';
 import { MOBILE_DIRECTORY } from '../support/paths';
 
 const HERMES_MAGIC_NUMBER = 0x1f1903c103bc1fc6n;
-const PRODUCTION_SOURCE_PATTERN = /^\/(contracts\/src|mobile\/src|mobile\/index\.ts)/;
+const PRODUCTION_SOURCE_PATTERN = /^\/(contracts\/src|mobile\/src|mobile\/modules|mobile\/index\.ts)/;
 
 function readExportedFile(relativePath) {
   return readFileSync(path.join(MOBILE_DIRECTORY, 'dist', relativePath));
