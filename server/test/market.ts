@@ -70,14 +70,14 @@ export async function writeStockFiles(lines: string[], photos: Record<string, Bu
 export async function importRows(
   context: TestContext,
   rows: string[],
-  { photos = {}, dealer = {}, allowsEmpty = false } = {},
+  { photos = {}, dealer = {}, allowsBulkWithdrawal = false } = {},
 ) {
   const { stockPath, photoDirectory } = await writeStockFiles([STOCK_HEADER, ...rows], photos);
   return importStock(context, {
     dealer: { ...DEALER, ...dealer },
     stock: await readStockFile(stockPath),
     readPhoto: await createDirectoryPhotoReader(photoDirectory),
-    allowsEmpty,
+    allowsBulkWithdrawal,
   });
 }
 

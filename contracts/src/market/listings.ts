@@ -45,7 +45,7 @@ export const listingDetailSchema = listingSummarySchema.extend({
   listedAt: instantSchema,
   motDue: isoDateSchema.nullable(),
   /** The latest tests, newest first. Empty for dealer stock. */
-  motTests: z.array(motTestSchema),
+  motTests: z.array(motTestSchema.omit({ vehicleId: true })),
   dealer: z.object({ name: z.string(), address: z.string(), phone: z.string() }).nullable(),
   /** Set while the seller has attached the Passport and it is shared. */
   passportUrl: z.string().nullable(),

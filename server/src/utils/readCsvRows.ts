@@ -68,7 +68,7 @@ async function findHeader(path: string, requiredColumns: readonly string[]) {
 export async function* readCsvRows<Column extends string>(
   path: string,
   { requiredColumns, optionalColumns = [] }: CsvFormat<Column>,
-  onSkippedRow: (rowNumber: number, reason: string) => void,
+  onSkippedRow: (rowNumber: number, reason: string, fields: string[]) => void,
 ): AsyncGenerator<CsvRow<Column>> {
   const header = await findHeader(path, requiredColumns);
   const columnIndexes = [...requiredColumns, ...optionalColumns].map((column) => {
@@ -84,7 +84,11 @@ export async function* readCsvRows<Column extends string>(
     rowNumber += 1;
     if (rowNumber <= header.rowNumber || record.every((field) => field.trim() === '')) continue;
     if (record.slice(header.names.length).some((field) => field.trim() !== '')) {
-      onSkippedRow(rowNumber, 'more fields than the header; quote any value that contains the separator');
+      onSkippedRow(
+        rowNumber,
+        'more fields than the header; quote any value that contains the separator',
+        record,
+      );
       continue;
     }
 

@@ -76,6 +76,14 @@ describe('an enquiry', () => {
     expectError(await sendEnquiry(), 429, 'rate_limited');
   });
 
+  it('is accepted again at the limit when its request is repeated', async ({ context }) => {
+    const { sendEnquiry } = await createParties(context);
+    const id = randomUUID();
+    await Promise.all([sendEnquiry({ id }), ...Array.from({ length: 9 }, () => sendEnquiry())]);
+
+    expect((await sendEnquiry({ id })).statusCode).toBe(204);
+  });
+
   it('is refused for a withdrawn listing', async ({ context }) => {
     const { seller, sendEnquiry } = await createParties(context);
     await seller.setState('withdrawn');

@@ -1,4 +1,5 @@
 import type { EnquiryRequest } from '@tickover/contracts/market';
+import { and, eq } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../database/connection';
@@ -30,6 +31,11 @@ async function loadPartExchangeDetails(
   return describePartExchange(vehicle, offer.listing);
 }
 
+async function isEnquiryStored(database: Queryable, userId: string, enquiryId: string): Promise<boolean> {
+  const condition = and(eq(listingEnquiries.userId, userId), eq(listingEnquiries.id, enquiryId));
+  return (await database.$count(listingEnquiries, condition)) > 0;
+}
+
 /** Stores the enquiry and queues its email. Repeating a request's `id` does neither again. */
 export async function createEnquiry(
   context: ServerContext,
@@ -38,6 +44,8 @@ export async function createEnquiry(
   { partExchangeVehicleId, ...enquiry }: EnquiryRequest,
 ): Promise<void> {
   const { database, clock } = context;
+  if (enquiry.id && (await isEnquiryStored(database, userId, enquiry.id))) return;
+
   const listing = await getOtherSellersListing(database, userId, listingId);
   if (partExchangeVehicleId !== null && listing.dealerId === null) {
     throw new ApiError(409, 'part_exchange_unavailable', `The listing is not dealer stock: id=${listingId}`);

@@ -2,9 +2,8 @@ import type { ListingDetail } from '@tickover/contracts/market';
 
 import type { ServerContext } from '../../context';
 import { findShareUrl } from '../passports/service';
-import { toMotTest } from '../vehicles/mappers';
 import { listMotTests } from '../vehicles/queries';
-import { toListingDealer, toListingSummary } from './mappers';
+import { toListingDealer, toListingMotTest, toListingSummary } from './mappers';
 import { getVisibleListing } from './queries';
 
 const MOT_TEST_COUNT = 3;
@@ -23,7 +22,7 @@ export async function getListing(
     engineCapacityCc: listing.engineCapacityCc,
     listedAt: listing.listedAt.toISOString(),
     motDue: vehicle ? vehicle.motDue : listing.motDue,
-    motTests: motTests.slice(0, MOT_TEST_COUNT).map(toMotTest),
+    motTests: motTests.slice(0, MOT_TEST_COUNT).map(toListingMotTest),
     dealer: dealer && toListingDealer(dealer),
     passportUrl: vehicle && listing.isPassportAttached ? await findShareUrl(context, vehicle.id) : null,
     ownVehicleId: vehicle?.userId === userId ? vehicle.id : null,

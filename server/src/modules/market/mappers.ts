@@ -2,6 +2,8 @@ import type { ListingDetail, ListingSummary, SaleListing } from '@tickover/contr
 import { getDistanceMiles, type Coordinates } from '@tickover/contracts/postcodes';
 
 import { findDistrictCentre } from '../postcodes/districts';
+import { toMotTest } from '../vehicles/mappers';
+import type { MotTestRow } from '../vehicles/tables';
 import type { SaleListingRow, SummaryRow } from './queries';
 import type { DealerRow } from './tables';
 
@@ -29,6 +31,11 @@ export function toListingSummary(row: SummaryRow, origin?: Coordinates): Listing
 
 export function toListingDealer({ name, address, postcode, phone }: DealerRow): ListingDetail['dealer'] {
   return { name, address: `${address}, ${postcode}`, phone };
+}
+
+export function toListingMotTest(row: MotTestRow): ListingDetail['motTests'][number] {
+  const { vehicleId, ...motTest } = toMotTest(row);
+  return motTest;
 }
 
 export function toSaleListing({ listing, vehicleId, enquiryCount, saveCount }: SaleListingRow): SaleListing {

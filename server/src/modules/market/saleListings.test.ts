@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
 
-import { createSignedInClient, expectError, findTablesContaining, it } from '../../../test';
+import { createSignedInClient, createVehicle, expectError, findTablesContaining, it } from '../../../test';
 import { buyCheck } from '../../../test/billing';
 import { createImage, uploadFile } from '../../../test/files';
 import { createSeller, LISTING_CONTENT, searchAsBuyer } from '../../../test/market';
+import { updateVehicle } from '../vehicles/queries';
 import { takeDownListing } from './moderation';
 
 async function addPhoto(context, seller, content?: Buffer) {
@@ -34,7 +35,9 @@ describe('a private listing', () => {
     const response = await buyer.get(seller.publicPath);
 
     expect(response.statusCode).toBe(200);
-    expect(response.body).not.toMatch(new RegExp(`${seller.email}|${seller.userId}|AB18CDE|"lat"`));
+    expect(response.body).not.toMatch(
+      new RegExp(`${seller.email}|${seller.userId}|${seller.vehicle.id}|AB18CDE|"lat"`),
+    );
   });
 
   it('stores only the district of a full postcode', async ({ context }) => {
@@ -88,6 +91,24 @@ describe('a private listing', () => {
     expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([200, 409]);
   });
 
+  it('cannot be saved under a new registration that another seller has listed', async ({ context }) => {
+    await createSeller(context, { registration: 'AB12CDE' });
+    const seller = await createSeller(context);
+    await updateVehicle(context.database, seller.vehicle.id, { registration: 'AB12CDE' });
+
+    expectError(await seller.put(seller.ownPath, LISTING_CONTENT), 409, 'vehicle_already_listed');
+  });
+
+  it('stays taken down when its vehicle is removed and added again', async ({ context }) => {
+    const seller = await createSeller(context);
+    await takeDownListing(context, seller.listingId);
+
+    await seller.delete(`/v1/vehicles/${seller.vehicle.id}`);
+    await createVehicle(seller, { registration: 'AB18CDE' });
+
+    expectError(await seller.setState('live'), 409, 'listing_taken_down');
+  });
+
   it('cannot be published again after a takedown', async ({ context }) => {
     const seller = await createSeller(context);
     await takeDownListing(context, seller.listingId);
@@ -126,6 +147,15 @@ describe('listing photos', () => {
     const response = await buyer.get(`${seller.publicPath}/photos/${photoId}`);
 
     expect((await sharp(response.rawPayload).metadata()).exif).toBeUndefined();
+  });
+
+  it('are hidden from others while the listing is a draft', async ({ context }) => {
+    const seller = await createSeller(context, { isLive: false });
+    const photoId = await addPhoto(context, seller);
+    const buyer = await createSignedInClient(context);
+
+    expectError(await buyer.get(`${seller.publicPath}/photos/${photoId}`), 404, 'listing_not_found');
+    expectError(await buyer.get(`/v1/files/${photoId}`), 404, 'not_found');
   });
 
   it('are limited to 12', async ({ context }) => {

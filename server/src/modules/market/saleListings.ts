@@ -28,37 +28,6 @@ async function loadSaleListing(transaction: Transaction, vehicle: VehicleRow): P
   return toSaleListing(getOnlyRow(await listSaleListingRows(transaction, vehicle.userId, vehicle.id)));
 }
 
-/** A vehicle has at most one listing, so the list is a single page. */
-export async function listSaleListings(
-  { database }: ServerContext,
-  userId: string,
-): Promise<Page<SaleListing>> {
-  const rows = await listSaleListingRows(database, userId);
-  return { items: rows.map(toSaleListing), nextCursor: null };
-}
-
-/** Creates the vehicle's listing as a draft, or replaces its content and keeps its state. */
-export async function saveSaleListing(
-  context: ServerContext,
-  userId: string,
-  vehicleId: string,
-  request: SaleListingRequest,
-): Promise<SaleListing> {
-  const { lat, lng } = await getPostcodeLocation(context.database, request.postcodeDistrict);
-
-  return context.database.transaction(async (transaction) => {
-    const vehicle = await lockOwnedVehicle(transaction, userId, vehicleId);
-    const content = { ...request, ...buildVehicleColumns(vehicle, request), lat, lng };
-    const savedRows = await transaction
-      .insert(listings)
-      .values({ ...content, vehicleId, state: 'draft', listedAt: context.clock.now() })
-      .onConflictDoUpdate({ target: listings.vehicleId, set: content })
-      .returning({ id: listings.id });
-    await retainListingPhotos(transaction, getOnlyRow(savedRows).id, request.photos);
-    return loadSaleListing(transaction, vehicle);
-  });
-}
-
 async function assertNotListedByOthers(
   transaction: Transaction,
   { id, registration }: VehicleRow,
@@ -81,6 +50,41 @@ async function assertNotListedByOthers(
       `Another live listing exists: registration=${registration}`,
     );
   }
+}
+
+/** A vehicle has at most one listing, so the list is a single page. */
+export async function listSaleListings(
+  { database }: ServerContext,
+  userId: string,
+): Promise<Page<SaleListing>> {
+  const rows = await listSaleListingRows(database, userId);
+  return { items: rows.map(toSaleListing), nextCursor: null };
+}
+
+/** Creates the vehicle's listing as a draft, or replaces its content and keeps its state. */
+export async function saveSaleListing(
+  context: ServerContext,
+  userId: string,
+  vehicleId: string,
+  request: SaleListingRequest,
+): Promise<SaleListing> {
+  const { lat, lng } = await getPostcodeLocation(context.database, request.postcodeDistrict);
+
+  return context.database.transaction(async (transaction) => {
+    const vehicle = await lockOwnedVehicle(transaction, userId, vehicleId);
+    // A save copies the registration, which can have changed since the listing was published.
+    const liveCount = await transaction.$count(listings, and(eq(listings.vehicleId, vehicleId), isLive));
+    if (liveCount > 0) await assertNotListedByOthers(transaction, vehicle);
+
+    const content = { ...request, ...buildVehicleColumns(vehicle, request), lat, lng };
+    const savedRows = await transaction
+      .insert(listings)
+      .values({ ...content, vehicleId, state: 'draft', listedAt: context.clock.now() })
+      .onConflictDoUpdate({ target: listings.vehicleId, set: content })
+      .returning({ id: listings.id });
+    await retainListingPhotos(transaction, getOnlyRow(savedRows).id, request.photos);
+    return loadSaleListing(transaction, vehicle);
+  });
 }
 
 async function publishListing(

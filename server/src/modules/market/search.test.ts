@@ -35,6 +35,7 @@ describe('GET /v1/listings', () => {
     ['text=crv', ['CR-V']],
     ['text=%C5%A0koda', ['Fabia']],
     ['text=g_lf', []],
+    ['text=golf,diesel', ['Golf']],
   ])('filters by %s', async ([query, expectedModels], { context }) => {
     await createMarket(context);
 

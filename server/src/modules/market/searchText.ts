@@ -20,9 +20,8 @@ function removeAccents(text: string): string {
 }
 
 function splitWords(text: string, punctuationReplacement: string): string[] {
-  return (
-    removeAccents(text).toLowerCase().replace(PUNCTUATION_PATTERN, punctuationReplacement).match(/\S+/g) ?? []
-  );
+  const spacedText = removeAccents(text).toLowerCase().replaceAll(',', ' ');
+  return spacedText.replace(PUNCTUATION_PATTERN, punctuationReplacement).match(/\S+/g) ?? [];
 }
 
 /** Gives each spelling of a model one value to filter by: `GOLF` and `golf` → `Golf`. */

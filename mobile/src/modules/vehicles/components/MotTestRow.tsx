@@ -6,7 +6,7 @@ import { Pill, Row } from '../../../components/ui';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { groupDefects } from '../services/groupDefects';
 
-export function MotTestRow({ motTest }: { motTest: MotTest }) {
+export function MotTestRow({ motTest }: { motTest: Omit<MotTest, 'vehicleId'> }) {
   const { t } = useTranslation('vehicles', { keyPrefix: 'mot' });
   const isCompact = useIsCompactLayout();
   const isPass = motTest.result === 'pass';
@@ -14,7 +14,7 @@ export function MotTestRow({ motTest }: { motTest: MotTest }) {
   const defectCount =
     worstGroup && t(`defectCounts.${worstGroup.severity}`, { count: worstGroup.texts.length });
 
-  function formatOdometer({ odometer, odometerKilometres }: MotTest) {
+  function formatOdometer({ odometer, odometerKilometres }: typeof motTest) {
     if (odometer === null) return t('noOdometer');
     if (odometerKilometres === null) return formatMiles(odometer);
     return t('kilometres', { miles: formatMiles(odometer), kilometres: formatInteger(odometerKilometres) });

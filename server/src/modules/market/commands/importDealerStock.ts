@@ -9,7 +9,8 @@ import { dealerSchema, importStock } from '../dealerStock/importStock';
 import { readStockFile } from '../dealerStock/readStockFile';
 import { createDirectoryPhotoReader } from '../dealerStock/stockPhotos';
 
-const USAGE = 'Usage: importDealerStock <dealer.json> <stock.csv> [--photos <directory>] [--allow-empty]';
+const USAGE =
+  'Usage: importDealerStock <dealer.json> <stock.csv> [--photos <directory>] [--allow-bulk-withdrawal]';
 
 async function readDealerFile(dealerPath: string) {
   // TextDecoder removes a byte order mark, which JSON.parse refuses.
@@ -23,7 +24,7 @@ async function readDealerFile(dealerPath: string) {
 await runCommand(async (context) => {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { photos: { type: 'string' }, 'allow-empty': { type: 'boolean' } },
+    options: { photos: { type: 'string' }, 'allow-bulk-withdrawal': { type: 'boolean' } },
   });
   const [dealerPath, stockPath] = positionals;
   if (!dealerPath || !stockPath || positionals.length > 2) throw new Error(USAGE);
@@ -32,7 +33,7 @@ await runCommand(async (context) => {
     dealer: await readDealerFile(dealerPath),
     stock: await readStockFile(stockPath),
     readPhoto: await createDirectoryPhotoReader(values.photos ?? path.dirname(stockPath)),
-    allowsEmpty: values['allow-empty'],
+    allowsBulkWithdrawal: values['allow-bulk-withdrawal'],
   });
 
   for (const problem of report.problems) console.error(problem);

@@ -9,6 +9,7 @@ import { readStockFile } from './readStockFile';
 
 const GOLF = 'AA20AAA,Volkswagen,Golf,2020,30000,15000,Petrol,Manual,Hatchback';
 const CEED = 'BB20BBB,Kia,Ceed,2020,40000,12000,Diesel,Manual,Estate';
+const POLO = 'CC20CCC,Volkswagen,Polo,2020,20000,11000,Petrol,Manual,Hatchback';
 const photos = { 'front.jpg': await createImage().jpeg().toBuffer() };
 
 async function readCells(cells) {
@@ -44,6 +45,7 @@ describe('readStockFile', () => {
 
   it.for([
     [{ price: 'POA' }, 'Row 2: price="POA": Expected a price in pounds, such as £7,995'],
+    [{ 'engine cc': '2.0' }, 'Row 2: engineCc="2.0": Expected a size in cc, such as 1498'],
     [{ make: '' }, 'Row 2: make is empty'],
     [{ mileage: '45.000' }, 'Row 2: mileage="45.000": Expected a whole number, such as 45200'],
     [{ mileage: '45000 km' }, 'Row 2: mileage="45000 km": Expected a whole number, such as 45200'],
@@ -83,10 +85,13 @@ describe('importStock', () => {
     expect(await searchAsBuyer(context)).toHaveLength(2);
   });
 
-  it('keeps the listing of a row that has become invalid', async ({ context }) => {
+  it.for([
+    ['an invalid price', GOLF.replace('15000', 'POA')],
+    ['an unquoted comma', `${GOLF.replace('15000', '£14,000')},front.jpg`],
+  ])('keeps the listing of a row with %s', async ([, invalidRow], { context }) => {
     await importRows(context, [GOLF, CEED]);
 
-    await importRows(context, [GOLF.replace('15000', 'POA'), CEED]);
+    await importRows(context, [invalidRow, CEED]);
 
     expect(await searchAsBuyer(context, 'model=Golf')).toMatchObject([{ priceGbpPence: 1_500_000 }]);
   });
@@ -98,12 +103,27 @@ describe('importStock', () => {
     expect(await searchAsBuyer(context)).toHaveLength(1);
   });
 
-  it('withdraws all stock when an empty file is allowed', async ({ context }) => {
+  it('changes nothing for a truncated file that omits most of the stock', async ({ context }) => {
+    await importRows(context, [GOLF, CEED, POLO]);
+
+    await expect(importRows(context, [GOLF, 'BB2'])).rejects.toThrow('withdraw 2 of 3');
+    expect(await searchAsBuyer(context)).toHaveLength(3);
+  });
+
+  it('withdraws all stock for a header alone when bulk withdrawal is allowed', async ({ context }) => {
     await importRows(context, [GOLF]);
 
-    await importRows(context, [], { allowsEmpty: true });
+    await importRows(context, [], { allowsBulkWithdrawal: true });
 
     expect(await searchAsBuyer(context)).toEqual([]);
+  });
+
+  it('refuses a file of invalid rows even when bulk withdrawal is allowed', async ({ context }) => {
+    await importRows(context, [GOLF]);
+
+    const pendingImport = importRows(context, ['#REF!,#REF!'], { allowsBulkWithdrawal: true });
+
+    await expect(pendingImport).rejects.toThrow('no valid row');
   });
 
   it('does not restore a listing that was taken down', async ({ context }) => {
@@ -138,15 +158,19 @@ describe('importStock', () => {
     },
   );
 
-  it('changes nothing when no photo can be read', async ({ context }) => {
+  it.for([
+    ['names no photo', GOLF],
+    ['names a missing file', `${GOLF},absent.jpg`],
+  ])("keeps a listing's photos when its row %s", async ([, row], { context }) => {
     await importRows(context, [`${GOLF},front.jpg`], { photos });
 
-    await expect(importRows(context, [`${GOLF},front.jpg`])).rejects.toThrow('No photo could be read');
-    expect(await context.database.$count(files)).toBe(1);
+    await importRows(context, [row, `${CEED},front.jpg`], { photos });
+
+    expect(await searchAsBuyer(context, 'model=Golf')).toMatchObject([{ photos: [expect.any(String)] }]);
   });
 
   it('deletes the photos of a withdrawn vehicle', async ({ context }) => {
-    await importRows(context, [`${GOLF},front.jpg`], { photos });
+    await importRows(context, [`${GOLF},front.jpg`, CEED], { photos });
 
     await importRows(context, [CEED]);
 
@@ -154,7 +178,7 @@ describe('importStock', () => {
   });
 
   it('keeps a photo that another dealer still shows', async ({ context }) => {
-    await importRows(context, [`${GOLF},front.jpg`], { photos });
+    await importRows(context, [`${GOLF},front.jpg`, CEED], { photos });
     await importRows(context, [`${GOLF},front.jpg`], { photos, dealer: { id: 'other' } });
 
     await importRows(context, [CEED]);

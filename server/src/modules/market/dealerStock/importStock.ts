@@ -1,6 +1,5 @@
 import { emailSchema } from '@tickover/contracts/auth';
 import { createTextSchema, phoneNumberSchema } from '@tickover/contracts/common';
-import { MAX_LISTING_PHOTOS } from '@tickover/contracts/market';
 import { postcodeSchema } from '@tickover/contracts/postcodes';
 import { z } from 'zod';
 
@@ -26,36 +25,31 @@ interface StockImport {
   dealer: DealerRow;
   stock: Stock;
   readPhoto: PhotoReader;
-  /** Accepts a stock with no vehicles, which withdraws all of the dealer's listings. */
-  allowsEmpty?: boolean;
+  /** Lets the import withdraw more than half of the dealer's live listings. */
+  allowsBulkWithdrawal?: boolean;
 }
 
 /** Makes the dealer's live listings match `stock`. A registration keeps its listing ID across imports. */
 export async function importStock(
   context: ServerContext,
-  { dealer, stock, readPhoto, allowsEmpty }: StockImport,
+  { dealer, stock, readPhoto, allowsBulkWithdrawal = false }: StockImport,
 ) {
-  if (stock.vehicles.length === 0 && !allowsEmpty) {
+  const allowsNoVehicles = allowsBulkWithdrawal && stock.problems.length === 0;
+  if (stock.vehicles.length === 0 && !allowsNoVehicles) {
     throw new Error(
       [...stock.problems, 'The stock file has no valid row, so nothing was changed'].join('\n'),
     );
   }
   const { district, lat, lng } = await getPostcodeLocation(context.database, dealer.postcode);
-  const photoNames = stock.vehicles.flatMap((vehicle) => vehicle.photoNames.slice(0, MAX_LISTING_PHOTOS));
+  const photoNames = stock.vehicles.flatMap((vehicle) => vehicle.photoNames);
   const { photoIdByName, problems: photoProblems } = await storeStockPhotos(context, photoNames, readPhoto);
-  // Most likely a wrong directory, which would otherwise delete every stored photo of the dealer.
-  if (photoNames.length > 0 && photoIdByName.size === 0) {
-    throw new Error([...photoProblems, 'No photo could be read, so nothing was changed'].join('\n'));
-  }
   const listedAt = context.clock.now();
 
   const rows = stock.vehicles.map(({ photoNames, ...facts }): NewListingRow => ({
     ...facts,
     ...buildSearchColumns({ ...facts, dealerName: dealer.name }),
     colour: toDisplayCase(facts.colour),
-    photos: [
-      ...new Set(photoNames.slice(0, MAX_LISTING_PHOTOS).flatMap((name) => photoIdByName.get(name) ?? [])),
-    ],
+    photos: [...new Set(photoNames.flatMap((name) => photoIdByName.get(name) ?? []))],
     dealerId: dealer.id,
     dealerName: dealer.name,
     postcodeDistrict: district,
@@ -66,7 +60,10 @@ export async function importStock(
     listedAt,
   }));
   const counts = await context.database.transaction((transaction) =>
-    replaceDealerListings(transaction, dealer, rows, stock.skippedRegistrations),
+    replaceDealerListings(transaction, dealer, rows, {
+      skippedRegistrations: stock.skippedRegistrations,
+      allowsBulkWithdrawal,
+    }),
   );
   return { ...counts, problems: [...stock.problems, ...photoProblems] };
 }

@@ -24,9 +24,14 @@ function assertDayFirst(text: string, rowNumber: number): void {
 export async function readStockFile(path: string): Promise<Stock> {
   const stock: Stock = { vehicles: [], skippedRegistrations: [], problems: [] };
   const rowNumberByRegistration = new Map<string, number>();
-  const reportRow = (rowNumber: number, reason: string) => stock.problems.push(`Row ${rowNumber}: ${reason}`);
 
-  for await (const { rowNumber, values } of readCsvRows<string>(path, STOCK_FORMAT, reportRow)) {
+  // Any field of a row with too many can be its registration, because the columns have shifted.
+  function skipRow(rowNumber: number, reason: string, possibleRegistrations: string[] = []) {
+    stock.problems.push(`Row ${rowNumber}: ${reason}`);
+    stock.skippedRegistrations.push(...possibleRegistrations.map(normalizeRegistration));
+  }
+
+  for await (const { rowNumber, values } of readCsvRows<string>(path, STOCK_FORMAT, skipRow)) {
     if (stock.vehicles.length + stock.problems.length >= MAX_ROW_COUNT) {
       throw new Error(`The stock file has too many rows: maxRowCount=${MAX_ROW_COUNT}`);
     }
@@ -39,10 +44,9 @@ export async function readStockFile(path: string): Promise<Stock> {
         const text = values[column];
         return text ? `${column}=${JSON.stringify(text)}: ${issue.message}` : `${column} is empty`;
       });
-      reportRow(rowNumber, reasons.join('; '));
-      stock.skippedRegistrations.push(normalizeRegistration(values.registration ?? ''));
+      skipRow(rowNumber, reasons.join('; '), [values.registration ?? '']);
     } else if (rowNumberByRegistration.has(vehicle.registration)) {
-      reportRow(rowNumber, `registration repeats row ${rowNumberByRegistration.get(vehicle.registration)}`);
+      skipRow(rowNumber, `registration repeats row ${rowNumberByRegistration.get(vehicle.registration)}`);
     } else {
       rowNumberByRegistration.set(vehicle.registration, rowNumber);
       stock.vehicles.push(vehicle);

@@ -13,20 +13,18 @@ const excludedValues = Object.fromEntries(
   Object.keys(replacedColumns).map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]),
 );
 
+interface ReplacementOptions {
+  /** Their listings are left as they are. */
+  skippedRegistrations: string[];
+  allowsBulkWithdrawal: boolean;
+}
+
 function* splitIntoBatches<Item>(items: Item[]): Generator<Item[]> {
   for (let index = 0; index < items.length; index += BATCH_SIZE) yield items.slice(index, index + BATCH_SIZE);
 }
 
-/** Saves `rows`, and withdraws the dealer's other listings except those of `skippedRegistrations`. */
-export async function replaceDealerListings(
-  transaction: Transaction,
-  dealer: DealerRow,
-  rows: NewListingRow[],
-  skippedRegistrations: string[],
-) {
-  // The upsert locks the dealer's row, which serializes its imports.
-  await transaction.insert(dealers).values(dealer).onConflictDoUpdate({ target: dealers.id, set: dealer });
-  const storedRows = await transaction
+function lockDealerListings(transaction: Transaction, dealerId: string) {
+  return transaction
     .select({
       id,
       takenDownAt,
@@ -35,28 +33,55 @@ export async function replaceDealerListings(
       photos: listings.photos,
     })
     .from(listings)
-    .where(eq(listings.dealerId, dealer.id))
+    .where(eq(listings.dealerId, dealerId))
     .for('no key update');
+}
+
+/** A truncated file, or another dealer's, omits most of the stock. */
+function assertNoBulkWithdrawal(withdrawnCount: number, liveCount: number): void {
+  if (withdrawnCount <= liveCount / 2) return;
+  throw new Error(
+    `The stock file would withdraw ${withdrawnCount} of ${liveCount} live listings, so nothing was changed. ` +
+      'If it is complete, pass --allow-bulk-withdrawal.',
+  );
+}
+
+async function upsertListings(transaction: Transaction, rows: NewListingRow[]): Promise<void> {
+  // A misnamed column or a wrong directory leaves a row without photos, which must not delete the stored ones.
+  const photos = sql`coalesce(nullif(excluded.photos, '[]'), ${listings.photos})`;
+  await transaction
+    .insert(listings)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: [listings.dealerId, listings.registration],
+      set: { ...excludedValues, photos },
+    });
+}
+
+async function withdrawListings(transaction: Transaction, listingIds: string[]): Promise<void> {
+  await transaction.update(listings).set({ state: 'withdrawn', photos: [] }).where(inArray(id, listingIds));
+}
+
+/** Saves `rows`, and withdraws the dealer's other listings. */
+export async function replaceDealerListings(
+  transaction: Transaction,
+  dealer: DealerRow,
+  rows: NewListingRow[],
+  { skippedRegistrations, allowsBulkWithdrawal }: ReplacementOptions,
+) {
+  // The upsert locks the dealer's row, which serializes its imports.
+  await transaction.insert(dealers).values(dealer).onConflictDoUpdate({ target: dealers.id, set: dealer });
+  const storedRows = await lockDealerListings(transaction, dealer.id);
   const storedRowByRegistration = new Map(storedRows.map((row) => [row.registration, row]));
 
-  const savedRows = rows.filter((row) => !storedRowByRegistration.get(row.registration)?.takenDownAt);
-  for (const batch of splitIntoBatches(savedRows)) {
-    await transaction
-      .insert(listings)
-      .values(batch)
-      .onConflictDoUpdate({ target: [listings.dealerId, listings.registration], set: excludedValues });
-  }
-
   const stockRegistrations = new Set([...rows.map((row) => row.registration), ...skippedRegistrations]);
-  const absentRows = storedRows.filter(
-    (row) => row.state === 'live' && !stockRegistrations.has(row.registration),
-  );
-  for (const batch of splitIntoBatches(absentRows.map((row) => row.id))) {
-    await transaction
-      .update(listings)
-      .set({ state: 'withdrawn', photos: [] })
-      .where(inArray(listings.id, batch));
-  }
+  const liveRows = storedRows.filter((row) => row.state === 'live');
+  const absentIds = liveRows.filter((row) => !stockRegistrations.has(row.registration)).map((row) => row.id);
+  if (!allowsBulkWithdrawal) assertNoBulkWithdrawal(absentIds.length, liveRows.length);
+
+  const savedRows = rows.filter((row) => !storedRowByRegistration.get(row.registration)?.takenDownAt);
+  for (const batch of splitIntoBatches(savedRows)) await upsertListings(transaction, batch);
+  for (const batch of splitIntoBatches(absentIds)) await withdrawListings(transaction, batch);
 
   const savedPhotoIds = new Set(savedRows.flatMap((row) => row.photos));
   const droppedPhotoIds = storedRows
@@ -68,7 +93,7 @@ export async function replaceDealerListings(
   return {
     addedCount: savedRows.length - updatedCount,
     updatedCount,
-    withdrawnCount: absentRows.length,
+    withdrawnCount: absentIds.length,
     takenDownCount: rows.length - savedRows.length,
   };
 }

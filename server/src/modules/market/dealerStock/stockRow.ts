@@ -1,5 +1,10 @@
 import { createTextSchema, mileageSchema, notesSchema } from '@tickover/contracts/common';
-import { listingPriceSchema, saleListingRequestSchema, type Gearbox } from '@tickover/contracts/market';
+import {
+  listingPriceSchema,
+  MAX_LISTING_PHOTOS,
+  saleListingRequestSchema,
+  type Gearbox,
+} from '@tickover/contracts/market';
 import {
   editableVehicleSchema,
   registrationSchema,
@@ -15,6 +20,8 @@ export const STOCK_FORMAT = {
   requiredColumns: ['registration', 'make', 'model', 'year', 'mileage', 'price', 'fuel', 'gearbox'],
   optionalColumns: ['variant', 'colour', 'body', 'engineCc', 'motDue', 'description', 'photos'],
 } as const;
+
+const MIN_ENGINE_CAPACITY_CC = 49;
 
 /** The first match wins, so "Petrol Hybrid" and "Petrol/Electric" are hybrids. */
 const FUEL_PATTERNS: [FuelType, RegExp][] = [
@@ -49,6 +56,12 @@ function parsePrice(text: string): number | null {
   return pounds === null ? null : (listingPriceSchema.safeParse(Math.round(pounds * 100)).data ?? null);
 }
 
+/** Refuses a size in litres, such as `2.0`. An electric vehicle's size can be 0. */
+function parseEngineCapacity(text: string): number | null {
+  const capacityCc = parseQuantity(text, ['cc']);
+  return capacityCc && capacityCc < MIN_ENGINE_CAPACITY_CC ? null : capacityCc;
+}
+
 function findChoice<Choice>(patterns: [Choice, RegExp][], text: string): Choice | null {
   return patterns.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 }
@@ -68,7 +81,7 @@ function allowEmpty<Value>(schema: z.ZodType<Value, string>) {
 }
 
 const integerCell = createCellSchema(
-  (text) => parseQuantity(text, ['miles', 'mi', 'cc']),
+  (text) => parseQuantity(text, ['miles', 'mi']),
   'a whole number, such as 45200',
 );
 
@@ -91,7 +104,9 @@ export const stockRowSchema = z
     ),
     gearbox: createCellSchema((text) => findChoice(GEARBOX_PATTERNS, text), 'manual or automatic'),
     body: z.string().transform((text) => findChoice(BODY_PATTERNS, text)),
-    engineCc: allowEmpty(integerCell.pipe(z.int().min(0).max(20_000))),
+    engineCc: allowEmpty(
+      createCellSchema(parseEngineCapacity, 'a size in cc, such as 1498').pipe(z.int().max(20_000)),
+    ),
     motDue: allowEmpty(createCellSchema((text) => parseDate(text, 'dayFirst'), 'a date, such as 28/01/2027')),
     description: notesSchema,
     photos: z.string(),
@@ -105,7 +120,8 @@ export const stockRowSchema = z
     photoNames: photos
       .split(/[|,;\n]/)
       .map((name) => name.trim())
-      .filter(Boolean),
+      .filter(Boolean)
+      .slice(0, MAX_LISTING_PHOTOS),
   }));
 
 export type StockVehicle = z.infer<typeof stockRowSchema>;
