@@ -29,7 +29,11 @@ describe('GET /v1/listings', () => {
     ['gearbox=manual&sellerType=dealer', ['Fabia']],
     ['bodyStyle=suv', ['CR-V']],
     ['sellerType=private', ['Fiesta']],
-    [`maxDistanceMiles=50&${FROM_READING}`, ['Fiesta']],
+    // Manchester is 149 miles from Reading, inside the bounding box of a 145-mile radius.
+    [`maxDistanceMiles=145&${FROM_READING}`, ['Fiesta']],
+    [`maxDistanceMiles=152&maxYear=2018&${FROM_READING}`, ['Fabia', 'Fiesta']],
+    // Reading is 97 miles due west of this point.
+    ['maxDistanceMiles=100&lat=51.456&lng=1.28', ['Fiesta']],
     ['text=RED%20fie', ['Fiesta']],
     ['text=vw', ['Golf']],
     ['text=crv', ['CR-V']],

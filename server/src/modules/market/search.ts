@@ -1,9 +1,9 @@
 import type { Page } from '@tickover/contracts/common';
 import type { ListedMake, ListingCriteria, ListingSearch, ListingSummary } from '@tickover/contracts/market';
 import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { PgDialect } from 'drizzle-orm/pg-core';
 
 import type { ServerContext } from '../../context';
+import { buildJsonObject } from '../../database/jsonObject';
 import { toListingSummary } from './mappers';
 import { summaryColumns, type SummaryRow } from './queries';
 import { buildSearchCondition, findOrigin } from './searchConditions';
@@ -13,15 +13,7 @@ import { isLive, listings } from './tables';
 const PAGE_SIZE = 20;
 
 const nameCollator = new Intl.Collator('en-GB', { numeric: true });
-
-// The filters vary, so a search cannot be a prepared query. Its select list is rendered once, with each column
-// under its field's name, because building the list and mapping the rows were a request's largest costs.
-const summaryFields = Object.entries(summaryColumns).map(
-  ([name, column]) => sql`${column} as ${sql.identifier(name)}`,
-);
-const summarySelectList = new PgDialect({ casing: 'snake_case' }).sqlToQuery(
-  sql.join(summaryFields, sql`, `),
-).sql;
+const summaryJson = buildJsonObject<SummaryRow>(summaryColumns);
 
 /** PostgreSQL 15 reads the position index in order only when distance is the one sort key. */
 function limitToNearest(condition: SQL | undefined, distance: SQLWrapper): SQL {
@@ -36,18 +28,18 @@ export async function searchListings(
 ): Promise<Page<ListingSummary>> {
   const { sortKey, orderBy, cursorCondition } = buildSearchOrder(search);
   const condition = and(buildSearchCondition(search), cursorCondition);
-  const { rows } = await database.execute<SummaryRow & { sortKey: unknown }>(sql`
-    select ${sql.raw(summarySelectList)}, to_json(${sortKey}) as "sortKey"
-    from ${listings}
-    where ${search.sort === 'nearest' ? limitToNearest(condition, sortKey) : condition}
-    order by ${orderBy}
-    limit ${PAGE_SIZE + 1}`);
+  const rows = await database
+    .select({ summary: summaryJson, sortKey })
+    .from(listings)
+    .where(search.sort === 'nearest' ? limitToNearest(condition, sortKey) : condition)
+    .orderBy(...orderBy)
+    .limit(PAGE_SIZE + 1);
 
   const origin = findOrigin(search);
   const lastRow = rows[PAGE_SIZE - 1];
   return {
-    items: rows.slice(0, PAGE_SIZE).map((row) => toListingSummary(row, origin)),
-    nextCursor: lastRow && rows.length > PAGE_SIZE ? encodeCursor(lastRow) : null,
+    items: rows.slice(0, PAGE_SIZE).map(({ summary }) => toListingSummary(summary, origin)),
+    nextCursor: lastRow && rows.length > PAGE_SIZE ? encodeCursor(lastRow.sortKey, lastRow.summary.id) : null,
   };
 }
 

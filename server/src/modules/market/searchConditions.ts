@@ -1,11 +1,13 @@
 import type { ListingCriteria } from '@tickover/contracts/market';
-import type { Coordinates } from '@tickover/contracts/postcodes';
-import { and, eq, gte, isNotNull, isNull, like, lte, type SQL } from 'drizzle-orm';
+import { EARTH_RADIUS_MILES, type Coordinates } from '@tickover/contracts/postcodes';
+import { and, between, eq, gte, isNotNull, isNull, like, lte, type SQL } from 'drizzle-orm';
 
-import { buildRadiusCondition } from '../../database/position';
+import { buildDistanceOrder } from '../../database/position';
 import { ApiError } from '../../http/apiError';
 import { buildSearchPatterns, normalizeMake, normalizeModel } from './searchText';
 import { isLive, listings } from './tables';
+
+const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function findOrigin({ lat, lng }: ListingCriteria): Coordinates | undefined {
   return lat === undefined || lng === undefined ? undefined : { lat, lng };
@@ -17,7 +19,24 @@ export function requireOrigin(criteria: ListingCriteria): Coordinates {
   throw new ApiError(400, 'validation_failed', 'maxDistanceMiles and sort=nearest require lat and lng');
 }
 
-function buildIfSet<Value>(value: Value | undefined, buildCondition: (value: Value) => SQL): SQL | undefined {
+/**
+ * Bounds `lat` and `lng`, for which PostgreSQL has statistics. It expects `buildRadiusCondition` to match almost
+ * nothing, and so would read and sort every listing of a wide radius to return one page.
+ */
+function buildDistanceCondition(origin: Coordinates, radiusMiles: number): SQL | undefined {
+  const radiusRadians = radiusMiles / EARTH_RADIUS_MILES;
+  const latSpan = radiusRadians / RADIANS_PER_DEGREE;
+  const maxAbsoluteLat = Math.min(Math.abs(origin.lat) + latSpan, 90);
+  const lngSpan = latSpan / Math.cos(maxAbsoluteLat * RADIANS_PER_DEGREE);
+  const chordLength = 2 * Math.sin(radiusRadians / 2);
+  return and(
+    between(listings.lat, origin.lat - latSpan, origin.lat + latSpan),
+    between(listings.lng, origin.lng - lngSpan, origin.lng + lngSpan),
+    lte(buildDistanceOrder(listings.position, origin), chordLength),
+  );
+}
+
+function buildIfSet<Value>(value: Value | undefined, buildCondition: (value: Value) => SQL | undefined) {
   return value === undefined ? undefined : buildCondition(value);
 }
 
@@ -40,7 +59,7 @@ export function buildSearchCondition(criteria: ListingCriteria): SQL | undefined
       type === 'dealer' ? isNotNull(listings.dealerId) : isNull(listings.dealerId),
     ),
     buildIfSet(criteria.maxDistanceMiles, (radiusMiles) =>
-      buildRadiusCondition(listings.position, requireOrigin(criteria), radiusMiles),
+      buildDistanceCondition(requireOrigin(criteria), radiusMiles),
     ),
   );
 }

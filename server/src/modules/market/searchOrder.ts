@@ -1,3 +1,4 @@
+import { instantSchema } from '@tickover/contracts/common';
 import type { ListingSearch } from '@tickover/contracts/market';
 import { asc, desc, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
@@ -7,11 +8,8 @@ import { ApiError } from '../../http/apiError';
 import { requireOrigin } from './searchConditions';
 import { listings } from './tables';
 
-/** An instant as PostgreSQL writes it in JSON, from the year 2000 on. */
-const instantKeySchema = z.iso
-  .datetime({ offset: true })
-  .startsWith('2')
-  .transform((text) => new Date(text));
+/** From the year 2000 on, because PostgreSQL rejects some years that ISO 8601 allows. */
+const instantKeySchema = instantSchema.startsWith('2');
 
 const COLUMN_ORDERS = {
   latest: { key: listings.listedAt, isDescending: true, keySchema: instantKeySchema },
@@ -30,8 +28,8 @@ function getOrder(search: ListingSearch) {
   };
 }
 
-export function encodeCursor(row: { sortKey: unknown; id: string }): string {
-  return Buffer.from(JSON.stringify([row.sortKey, row.id])).toString('base64url');
+export function encodeCursor(sortKey: unknown, listingId: string): string {
+  return Buffer.from(JSON.stringify([sortKey, listingId])).toString('base64url');
 }
 
 function decodeCursor(cursor: string, keySchema: z.ZodType) {
@@ -52,9 +50,5 @@ export function buildSearchOrder(search: ListingSearch) {
     const [lastKey, lastId] = decodeCursor(search.cursor, keySchema);
     cursorCondition = sql`(${key}, ${listings.id}) ${sql.raw(isDescending ? '<' : '>')} (${lastKey}, ${lastId})`;
   }
-  return {
-    sortKey: key,
-    orderBy: sql`${applyDirection(key)}, ${applyDirection(listings.id)}`,
-    cursorCondition,
-  };
+  return { sortKey: key, orderBy: [applyDirection(key), applyDirection(listings.id)], cursorCondition };
 }

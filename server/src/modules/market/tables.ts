@@ -86,7 +86,7 @@ export const listings = pgTable(
     index('listings_mileage_index').on(table.mileage, table.id).where(isLive),
     index('listings_year_index').on(table.year, table.id).where(isLive),
     index('listings_make_index').on(table.make, table.listedAt, table.id).where(isLive),
-    // Covers every filter but text and distance, so that the live count reads no table rows.
+    // Covers every filter but text, so that the live count reads no table rows.
     index('listings_filters_index')
       .on(
         table.make,
@@ -98,8 +98,12 @@ export const listings = pgTable(
         table.gearbox,
         table.bodyStyle,
         table.dealerId,
+        table.lat,
+        table.lng,
+        table.position,
       )
       .where(isLive),
+    index('listings_coordinates_index').on(table.lat, table.lng, table.position).where(isLive),
     index('listings_position_index').using('gist', table.position).where(isLive),
     index('listings_search_text_index').using('gin', table.searchText.op('gin_trgm_ops')).where(isLive),
   ],
