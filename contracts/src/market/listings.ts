@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instantSchema, isoDateSchema } from '../common';
+import { formatPounds, formatWholePounds, instantSchema, isoDateSchema } from '../common';
 import { BODY_STYLES, FUEL_TYPES, getVehicleName, motTestSchema } from '../vehicles';
 
 export const MAX_LISTING_PHOTOS = 12;
@@ -57,6 +57,11 @@ export type ListingDetail = z.infer<typeof listingDetailSchema>;
 /** `2018 Ford Fiesta` */
 export function getListingTitle(listing: Pick<ListingSummary, 'year' | 'make' | 'model'>): string {
   return `${listing.year} ${getVehicleName(listing)}`;
+}
+
+/** `£7,995`, or `£7,995.50` for a price that has pence. */
+export function formatListingPrice({ priceGbpPence }: Pick<ListingSummary, 'priceGbpPence'>): string {
+  return priceGbpPence % 100 === 0 ? formatWholePounds(priceGbpPence) : formatPounds(priceGbpPence);
 }
 
 export type MarketErrorCode =

@@ -11,12 +11,13 @@ import { listVehiclesByRegistration } from '@tickover/server/modules/vehicles/qu
 
 import type { SampleUsers } from './account';
 import { createSampleDealerStock } from './listings/dealerStock';
-import { renderScene } from './listings/scenes';
+import { renderScene, type SceneName } from './listings/scenes';
 
 async function createPrivateListing(
   context: ServerContext,
   userId: string,
   registration: string,
+  coverScene: SceneName,
   content: Omit<SaleListingRequest, 'mileage' | 'photos'>,
 ): Promise<string> {
   const vehicle = getOnlyRow(await listVehiclesByRegistration(context.database, userId, registration));
@@ -26,7 +27,7 @@ async function createPrivateListing(
     photos: [],
   });
 
-  for (const sceneName of ['city', 'closeUp'] as const) {
+  for (const sceneName of [coverScene, 'closeUp'] as const) {
     await storeFile(context, {
       id: randomUUID(),
       userId,
@@ -46,7 +47,7 @@ export async function createSampleListings(
   context: ServerContext,
   { owner, fleet, buyer }: SampleUsers,
 ): Promise<void> {
-  const outlanderId = await createPrivateListing(context, fleet.id, 'PH69EVV', {
+  const outlanderId = await createPrivateListing(context, fleet.id, 'PH69EVV', 'road', {
     mode: 'sale',
     priceGbpPence: 12_250_00,
     gearbox: 'automatic',
@@ -56,7 +57,7 @@ export async function createSampleListings(
     isPassportAttached: false,
   });
   await createSampleDealerStock(context);
-  const niroId = await createPrivateListing(context, owner.id, 'EV22TKO', {
+  const niroId = await createPrivateListing(context, owner.id, 'EV22TKO', 'city', {
     mode: 'partExchange',
     priceGbpPence: 15_750_00,
     gearbox: 'automatic',

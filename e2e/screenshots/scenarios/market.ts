@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import type { Page, Route } from 'playwright-core';
 
 import { fillField, pressButton, selectTab, waitForText } from '../../support/actions';
 import {
@@ -13,6 +13,17 @@ import type { Scenario } from '../scenario';
 
 const BUYER = 'buyer@example.com';
 const OWNER = 'owner@example.com';
+const SEARCH_URL = '**/v1/listings?*';
+const LONG_FIELDS = {
+  make: 'Land Rover',
+  model: 'Range Rover Sport',
+  variant: '4.4 P530 V8 Autobiography Dynamic Auto 4WD Euro 6 (s/s) 5dr',
+  priceGbpPence: 109_995_00,
+  mileage: 118_400,
+  dealerName: 'Northumberland Prestige and Performance Cars',
+  town: 'Newcastle upon Tyne',
+  photos: [],
+};
 
 /** The name of a button to press, or an action. */
 type Step = string | RegExp | ((page: Page) => Promise<unknown>);
@@ -33,6 +44,25 @@ function buildScenario(
     },
   };
 }
+
+/** As `scenario`, with `handleRoute` answering the requests that match `urlPattern`. */
+function interceptRoute(
+  urlPattern: string,
+  handleRoute: (route: Route) => unknown,
+  scenario: Scenario,
+): Scenario {
+  return { ...scenario, arrange: ({ page }) => page.route(urlPattern, handleRoute) };
+}
+
+/** Overrides `fields` in each item of a list response. */
+const buildItemsPatch = (fields: object) => async (route: Route) => {
+  const response = await route.fetch();
+  const { items } = (await response.json()) as { items: object[] };
+  await route.fulfill({
+    response,
+    json: { items: items.map((item) => ({ ...item, ...fields })), nextCursor: null },
+  });
+};
 
 const openMarket = (page: Page) => selectTab(page, 'Market');
 const buildOptionStep = (name: string) => (page: Page) => selectOption(page, name);
@@ -61,10 +91,34 @@ const FILTER_STEPS = [
   buildOptionStep('£15,000'),
 ];
 const PRIVATE_LISTING_STEPS = [openMarket, 'Saved cars', /Kia Niro, £/];
+const EDIT_STEPS = [buildSellTabStep('Kia Niro'), 'Edit listing'];
 const NEW_LISTING_STEPS = [buildSellTabStep('SEAT Leon'), 'List my car', 'Choose from library'];
 
 export const scenarios: Scenario[] = [
   buildScenario('browse', BUYER, [openMarket], '2022 Kia Niro'),
+  buildScenario('sort', BUYER, [openMarket, /^Sort by/], 'Highest price'),
+  interceptRoute(
+    SEARCH_URL,
+    buildItemsPatch(LONG_FIELDS),
+    buildScenario(
+      'long-names',
+      BUYER,
+      [openMarket, /^Sort by/, buildOptionStep('Highest price')],
+      /Range Rover/,
+    ),
+  ),
+  interceptRoute(SEARCH_URL, () => undefined, buildScenario('loading', BUYER, [openMarket], 'Filters')),
+  interceptRoute(
+    SEARCH_URL,
+    (route) => route.fulfill({ status: 500 }),
+    buildScenario('error', BUYER, [openMarket], 'Try again'),
+  ),
+  interceptRoute(
+    '**/v1/listings{?*,/count}',
+    (route) => route.fulfill({ json: { items: [], nextCursor: null, count: 0 } }),
+    buildScenario('empty', BUYER, [openMarket], 'No cars for sale yet'),
+  ),
+  buildScenario('filters-chips', BUYER, [...FILTER_STEPS, buildOptionStep('Dealer')], 'Seller'),
   buildScenario('filters', BUYER, FILTER_STEPS, /^Show \d\d? cars/),
   buildScenario('filtered', BUYER, [...FILTER_STEPS, /^Show \d\d? cars/], /^\d{4} Ford/),
   buildScenario('no-match', BUYER, [buildSearchStep('tractor')], 'No cars match'),
@@ -76,6 +130,13 @@ export const scenarios: Scenario[] = [
   ),
   buildScenario('saved', BUYER, [openMarket, 'Saved cars'], 'Outlander'),
   buildScenario('saved-empty', OWNER, [openMarket, 'Saved cars'], 'No saved cars'),
+  buildScenario('listing-gallery', BUYER, [openDealerListing, buildOptionStep('Show photo 2')], '2 of 3'),
+  interceptRoute(
+    '**/v1/listings/*-*',
+    (route) => route.fulfill({ status: 404, json: { error: { code: 'listing_not_found', message: '' } } }),
+    buildScenario('listing-gone', BUYER, PRIVATE_LISTING_STEPS, 'No longer for sale'),
+  ),
+  buildScenario('listing-passport', BUYER, PRIVATE_LISTING_STEPS, 'Car Passport'),
   buildScenario('listing-dealer', BUYER, [openDealerListing], '2.0L Diesel'),
   buildScenario('listing-dealer-seller', BUYER, [openDealerListing], 'Report this listing'),
   buildScenario('listing-private-seller', BUYER, PRIVATE_LISTING_STEPS, 'Next due'),
@@ -97,8 +158,21 @@ export const scenarios: Scenario[] = [
   buildScenario('choose-car-empty', BUYER, [openMarket, 'List my car'], 'Add your car first'),
   buildScenario('sell-unlisted', OWNER, [buildSellTabStep('Ford Fiesta')], 'Sell your Fiesta'),
   buildScenario('sell-live', OWNER, [buildSellTabStep('Kia Niro')], 'Times saved'),
-  buildScenario('form', OWNER, [buildSellTabStep('Kia Niro'), 'Edit listing'], 'Cover photo'),
-  buildScenario('form-valuation', OWNER, [buildSellTabStep('Kia Niro'), 'Edit listing'], 'Use this price'),
+  buildScenario(
+    'sell-withdraw',
+    OWNER,
+    [buildSellTabStep('Kia Niro'), 'Withdraw listing'],
+    'Withdraw this listing?',
+  ),
+  interceptRoute(
+    '**/v1/sale-listings',
+    buildItemsPatch({ state: 'withdrawn', isTakenDown: true }),
+    buildScenario('sell-taken-down', OWNER, [buildSellTabStep('Kia Niro')], 'Taken down'),
+  ),
+  buildScenario('form', OWNER, EDIT_STEPS, '2 of 12'),
+  buildScenario('form-cover', OWNER, [...EDIT_STEPS, 'Change cover photo'], 'Which comes first?'),
+  buildScenario('form-passport', OWNER, EDIT_STEPS, 'Attach the Car Passport'),
+  buildScenario('form-valuation', OWNER, EDIT_STEPS, 'Use this price'),
   buildScenario('form-errors', 'newUser', [...NEW_LISTING_STEPS, 'Save and preview'], 'Choose one'),
   buildScenario(
     'form-low-mileage',

@@ -98,6 +98,35 @@ describe('the Market', () => {
     expect(await screen.findByText('2021 Volkswagen Polo')).toBeOnTheScreen();
   });
 
+  it('shows a listing once when it is on two pages', async () => {
+    await renderMarket((api) =>
+      api.respond(SEARCH_ROUTE, ({ params }) =>
+        params.cursor
+          ? buildPage([buildListing(), buildListing({ id: 'polo', model: 'Polo' })])
+          : { items: [buildListing()], nextCursor: 'page-2' },
+      ),
+    );
+
+    await screen.findByText('2021 Volkswagen Polo');
+
+    expect(screen.getAllByText('2021 Volkswagen Golf')).toHaveLength(1);
+  });
+
+  it('keeps the other saved cars when one is saved before they have loaded', async () => {
+    const { api } = await renderMarket((api) => api.leavePending('GET /v1/saved-listings'));
+    await screen.findByRole('button', { name: GOLF_CARD });
+    api.respond('PUT /v1/saved-listings/golf');
+    api.respond(
+      'GET /v1/saved-listings',
+      buildPage([buildListing(), buildListing({ id: 'polo', model: 'Polo' })]),
+    );
+
+    await pressControl('checkbox', 'Save 2021 Volkswagen Golf');
+    await pressButton('Saved cars');
+
+    expect(await screen.findByText('2021 Volkswagen Polo')).toBeOnTheScreen();
+  });
+
   it('restores the heart when saving fails', async () => {
     await renderMarket((api) => api.failWithNetworkError('PUT /v1/saved-listings/golf'));
 

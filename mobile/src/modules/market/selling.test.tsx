@@ -95,7 +95,7 @@ it('moves the chosen cover photo to the front', async () => {
   const { api } = await renderSellTab(buildSaleListing());
   await pressButton('Edit listing');
 
-  await pressButton('Cover photo: Photo 1');
+  await pressButton('Change cover photo');
   await pressControl('radio', 'Photo 2');
   await pressButton('Save changes');
 

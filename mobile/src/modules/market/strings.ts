@@ -40,6 +40,7 @@ export const marketStrings = {
     distance_zero: '{{town}} (nearby)',
     distance_one: '{{town}} (1 mile)',
     distance_other: '{{town}} ({{count}} miles)',
+    shortGearboxes: { manual: 'Manual', automatic: 'Auto' },
     noPhotos: 'No photos yet',
   },
   filters: {

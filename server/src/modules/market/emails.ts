@@ -1,5 +1,5 @@
-import { formatDate, formatMiles, formatWholePounds } from '@tickover/contracts/common';
-import { getListingTitle } from '@tickover/contracts/market';
+import { formatDate, formatMiles } from '@tickover/contracts/common';
+import { formatListingPrice, getListingTitle } from '@tickover/contracts/market';
 import { formatRegistration } from '@tickover/contracts/vehicles';
 
 import { renderEmail } from '../../rendering/renderEmail';
@@ -21,7 +21,7 @@ export function describePartExchange(vehicle: VehicleRow, listing: ListingRow): 
     `Mileage: ${formatMiles(listing.mileage)}`,
     `Fuel and gearbox: ${vehicle.fuelType}, ${listing.gearbox}`,
     `MOT due: ${vehicle.motDue ? formatDate(vehicle.motDue) : 'Not recorded'}`,
-    `Asking price: ${formatWholePounds(listing.priceGbpPence)}`,
+    `Asking price: ${formatListingPrice(listing)}`,
     listing.description,
   ]);
 }
@@ -46,7 +46,7 @@ export function buildEnquiryEmail(
     heading: 'A buyer has sent you a message',
     vehicle: {
       plate: formatRegistration(listing.registration),
-      name: `${title}, ${formatWholePounds(listing.priceGbpPence)}`,
+      name: `${title}, ${formatListingPrice(listing)}`,
     },
     paragraphs,
   });

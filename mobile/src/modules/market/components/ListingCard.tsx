@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatMiles, formatWholePounds } from '@tickover/contracts/common';
-import { getListingTitle, type ListingSummary } from '@tickover/contracts/market';
+import { formatMiles } from '@tickover/contracts/common';
+import { formatListingPrice, getListingTitle, type ListingSummary } from '@tickover/contracts/market';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, HStack, Icon, Pill, Text, Touchable, VStack, type IconName } from '../../../components/ui';
 import { radii, spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
-import { formatListingLocation, getSellerName } from '../services/describeListing';
-import { ListingPhoto } from './ListingPhoto';
-import { PhotoBadge } from './PhotoBadge';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { formatListingLocation, getFuelIcon, getSellerName } from '../services/describeListing';
+import { ListingCardPhotos } from './ListingCardPhotos';
 import { SaveButton } from './SaveButton';
 
 function Fact({ icon, text }: { icon: IconName; text: string }) {
@@ -28,34 +28,27 @@ export function ListingCard({ listing }: { listing: ListingSummary }) {
   const { t } = useTranslation(['market', 'vehicles']);
   const navigation = useNavigation();
   const colors = useColors();
+  const isCompact = useIsCompactLayout();
 
   const title = getListingTitle(listing);
-  const price = formatWholePounds(listing.priceGbpPence);
+  const price = formatListingPrice(listing);
   const mileage = formatMiles(listing.mileage);
   const fuel = t(`vehicles:fuelTypes.${listing.fuelType}`);
   const gearbox = t(`gearboxes.${listing.gearbox}`);
   const sellerName = getSellerName(listing);
   const location = formatListingLocation(listing);
+  const openListing = () => navigation.navigate('Listing', { listing });
 
   return (
     <View style={styles.item}>
-      <Touchable
-        role="button"
-        aria-label={[title, price, mileage, fuel, gearbox, sellerName, location].join(', ')}
-        onPress={() => navigation.navigate('Listing', { listing })}
-      >
-        <Card style={styles.card}>
-          <View style={styles.photo}>
-            <ListingPhoto listing={listing} />
-            <PhotoBadge
-              label={listing.photos.length > 0 ? String(listing.photos.length) : t('card.noPhotos')}
-            />
-            {listing.mode === 'partExchange' && (
-              <View style={styles.modeBadge}>
-                <Pill tone="success" label={t('modes.partExchange')} />
-              </View>
-            )}
-          </View>
+      <Card style={styles.card}>
+        {/* The key resets the scroll position when FlashList recycles the card. */}
+        <ListingCardPhotos key={listing.id} listing={listing} onPress={openListing} />
+        <Touchable
+          role="button"
+          aria-label={[title, price, mileage, fuel, gearbox, sellerName, location].join(', ')}
+          onPress={openListing}
+        >
           <VStack gap="sm" style={styles.details}>
             <HStack gap="md" align="flex-start">
               <VStack flex={1}>
@@ -70,8 +63,11 @@ export function ListingCard({ listing }: { listing: ListingSummary }) {
             </HStack>
             <HStack canWrap style={styles.facts}>
               <Fact icon="speedometer-outline" text={mileage} />
-              <Fact icon={listing.fuelType === 'electric' ? 'flash-outline' : 'water-outline'} text={fuel} />
-              <Fact icon="settings-outline" text={gearbox} />
+              <Fact icon={getFuelIcon(listing)} text={fuel} />
+              <Fact
+                icon="settings-outline"
+                text={isCompact ? t(`card.shortGearboxes.${listing.gearbox}`) : gearbox}
+              />
             </HStack>
           </VStack>
           <HStack
@@ -82,8 +78,13 @@ export function ListingCard({ listing }: { listing: ListingSummary }) {
             <Fact icon={listing.dealerName ? 'storefront-outline' : 'person-outline'} text={sellerName} />
             <Fact icon="location-outline" text={location} />
           </HStack>
-        </Card>
-      </Touchable>
+        </Touchable>
+      </Card>
+      {listing.mode === 'partExchange' && (
+        <View style={styles.modeBadge}>
+          <Pill tone="success" label={t('modes.partExchange')} />
+        </View>
+      )}
       <View style={styles.saveButton}>
         <SaveButton listing={listing} />
       </View>
@@ -94,8 +95,7 @@ export function ListingCard({ listing }: { listing: ListingSummary }) {
 const styles = StyleSheet.create({
   item: { paddingBottom: spacing.lg },
   card: { gap: 0, padding: 0, overflow: 'hidden', borderRadius: radii.vehicleCard },
-  photo: { aspectRatio: 16 / 9 },
-  modeBadge: { position: 'absolute', top: spacing.md, left: spacing.md },
+  modeBadge: { position: 'absolute', top: spacing.md, left: spacing.md, pointerEvents: 'none' },
   saveButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   details: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   facts: { columnGap: spacing.md, rowGap: spacing.xs },

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, CardHeader, HStack, IconTile, Text, VStack, type IconName } from '../../../components/ui';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { getFuelIcon } from '../services/describeListing';
 
 function Fact({ icon, label, value }: { icon: IconName; label: string; value: string | null }) {
   const { t } = useTranslation();
@@ -40,11 +41,7 @@ export function ListingFactsCard({ listing, engineCapacityCc }: ListingFactsCard
       <HStack gap="md" canWrap>
         <Fact icon="speedometer-outline" label={t('listing.mileage')} value={formatMiles(listing.mileage)} />
         <Fact icon="calendar-outline" label={t('listing.year')} value={String(listing.year)} />
-        <Fact
-          icon={listing.fuelType === 'electric' ? 'flash-outline' : 'water-outline'}
-          label={t('listing.engine')}
-          value={engine}
-        />
+        <Fact icon={getFuelIcon(listing)} label={t('listing.engine')} value={engine} />
         <Fact
           icon="settings-outline"
           label={t('listing.gearbox')}

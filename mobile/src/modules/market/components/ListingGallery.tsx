@@ -28,7 +28,7 @@ export function ListingGallery({ listing }: { listing: ListingSummary }) {
     return (
       <View style={pageSize}>
         <ListingPhoto listing={listing} />
-        <PhotoBadge label={t('card.noPhotos')} />
+        <PhotoBadge index={0} photoCount={0} />
       </View>
     );
   }
@@ -68,7 +68,7 @@ export function ListingGallery({ listing }: { listing: ListingSummary }) {
             </Touchable>
           ))}
         </ScrollView>
-        <PhotoBadge label={t('listing.photoPosition', { number: currentIndex + 1, total: photos.length })} />
+        <PhotoBadge index={currentIndex} photoCount={photos.length} />
       </View>
       {photos.length > 1 && (
         <ScrollView

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { formatDate, formatWholePounds, toIsoDate } from '@tickover/contracts/common';
-import { getListingTitle, type ListingDetail, type ListingSummary } from '@tickover/contracts/market';
+import { formatDate, toIsoDate } from '@tickover/contracts/common';
+import {
+  formatListingPrice,
+  getListingTitle,
+  type ListingDetail,
+  type ListingSummary,
+} from '@tickover/contracts/market';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -32,7 +37,7 @@ function PriceCard({ listing }: { listing: ListingSummary }) {
       </VStack>
       <HStack gap="sm" justify="space-between" canWrap>
         <Text variant="display" color="heading">
-          {formatWholePounds(listing.priceGbpPence)}
+          {formatListingPrice(listing)}
         </Text>
         {listing.mode === 'partExchange' ? (
           <Pill tone="success" label={t('modes.partExchange')} />

@@ -1,5 +1,4 @@
-import { formatWholePounds } from '@tickover/contracts/common';
-import { getListingTitle, type ListingSummary } from '@tickover/contracts/market';
+import { formatListingPrice, getListingTitle, type ListingSummary } from '@tickover/contracts/market';
 import { StyleSheet, View } from 'react-native';
 
 import { HStack, Text, VStack } from '../../../components/ui';
@@ -15,7 +14,7 @@ export function ListingSummaryRow({ listing, caption }: { listing: ListingSummar
       <VStack flex={1}>
         <Text variant="row">{getListingTitle(listing)}</Text>
         <Text variant="cardTitle" color="heading">
-          {formatWholePounds(listing.priceGbpPence)}
+          {formatListingPrice(listing)}
         </Text>
         <Text variant="caption" color="textMuted">
           {caption}

@@ -1,15 +1,19 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { HStack, Icon, Text } from '../../../components/ui';
 import { fixedColors, radii, spacing } from '../../../constants/theme';
 
-/** A photo count or position, in the bottom corner of its parent. */
-export function PhotoBadge({ label }: { label: string }) {
+/** The position of the current photo, in the bottom corner of its parent. */
+export function PhotoBadge({ index, photoCount }: { index: number; photoCount: number }) {
+  const { t } = useTranslation('market');
   return (
     <HStack aria-hidden gap="xs" style={styles.badge}>
       <Icon name="camera" size={14} color="onGradient" />
       <Text variant="captionStrong" color="onGradient">
-        {label}
+        {photoCount === 0
+          ? t('card.noPhotos')
+          : t('listing.photoPosition', { number: index + 1, total: photoCount })}
       </Text>
     </HStack>
   );

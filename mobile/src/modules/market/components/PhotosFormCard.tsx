@@ -1,14 +1,14 @@
 import { MAX_LISTING_PHOTOS } from '@tickover/contracts/market';
 import { useTranslation } from 'react-i18next';
 
-import { Card, CardHeader, SelectField, Text } from '../../../components/ui';
+import { Card, CardHeader, Text } from '../../../components/ui';
 import { AttachmentRow } from '../../files/components/AttachmentRow';
 import type { ListingPhotos } from '../hooks/useListingPhotos';
+import { CoverPhotoButton } from './CoverPhotoButton';
 
 export function PhotosFormCard({ photos }: { photos: ListingPhotos }) {
   const { t } = useTranslation('market', { keyPrefix: 'form' });
   const { files } = photos;
-  const [coverFile] = files;
 
   return (
     <Card>
@@ -28,17 +28,7 @@ export function PhotosFormCard({ photos }: { photos: ListingPhotos }) {
       <Text variant="caption" color="textMuted">
         {t('photosHint')}
       </Text>
-      {coverFile && files.length > 1 && (
-        <SelectField
-          label={t('cover')}
-          options={files.map(({ id }, index) => ({
-            value: id,
-            label: t('photoNumber', { number: index + 1 }),
-          }))}
-          value={coverFile.id}
-          onChange={photos.setCoverId}
-        />
-      )}
+      {files.length > 1 && <CoverPhotoButton files={files} onSelect={photos.setCoverId} />}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatInteger, formatMiles } from '@tickover/contracts/common';
+import { formatInteger } from '@tickover/contracts/common';
 import type { SaleListing } from '@tickover/contracts/market';
 import { useTranslation } from 'react-i18next';
 
@@ -65,10 +65,7 @@ export function SaleListingPanel({ listing }: { listing: SaleListing }) {
           title={t('sell.yourListing')}
           trailing={<Pill {...getSaleBadge(listing)} />}
         />
-        <ListingSummaryRow
-          listing={listing}
-          caption={`${t(`modes.${listing.mode}`)} · ${formatMiles(listing.mileage)}`}
-        />
+        <ListingSummaryRow listing={listing} caption={t(`sell.modes.${listing.mode}`)} />
         <Text color="textSecondary">{t(`sell.hints.${status}`)}</Text>
         {(status === 'draft' || status === 'withdrawn') && (
           <Button

@@ -8,7 +8,7 @@ import { Notice, QueryState, ScrollContent } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
-import { useListingSearch } from '../hooks/useListings';
+import { useInvalidateListings, useListingSearch } from '../hooks/useListings';
 import { ListingCard } from './ListingCard';
 import { OfflineListHeader } from './OfflineListHeader';
 
@@ -22,12 +22,13 @@ export function SearchResults({ criteria, sort, emptyState }: SearchResultsProps
   const { t } = useTranslation(['market', 'common']);
   const colors = useColors();
   const searchQuery = useListingSearch(criteria, sort);
-  const refreshProps = usePullToRefresh(searchQuery.refetch);
+  const invalidateListings = useInvalidateListings();
+  const refreshProps = usePullToRefresh(invalidateListings);
   const { data: listings, hasNextPage, isFetchingNextPage, isFetchNextPageError } = searchQuery;
 
   if (!listings?.length) {
     return (
-      <ScrollContent onRefresh={searchQuery.refetch}>
+      <ScrollContent onRefresh={invalidateListings}>
         {listings ? emptyState : <QueryState query={searchQuery} layout="cards" />}
       </ScrollContent>
     );

@@ -5,7 +5,14 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import type { EnquiryRequest, ListingCriteria, ListingSort, ReportRequest } from '@tickover/contracts/market';
+import type { Page } from '@tickover/contracts/common';
+import type {
+  EnquiryRequest,
+  ListingCriteria,
+  ListingSort,
+  ListingSummary,
+  ReportRequest,
+} from '@tickover/contracts/market';
 
 import { TRANSIENT_QUERY } from '../../../services/http/queryCache';
 import { useApi } from '../../../services/ServicesContext';
@@ -21,9 +28,15 @@ import {
 /** The prefix of every query that a change to one of the user's own listings can outdate. */
 export const listingsKey = ['listings'];
 
-export function useInvalidateListings(): () => void {
+export function useInvalidateListings(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () => void queryClient.invalidateQueries({ queryKey: listingsKey });
+  return () => queryClient.invalidateQueries({ queryKey: listingsKey });
+}
+
+/** A listing whose price changes between two requests can be on both pages. */
+function mergePages({ pages }: { pages: Page<ListingSummary>[] }): ListingSummary[] {
+  const listings = pages.flatMap((page) => page.items);
+  return [...new Map(listings.map((listing) => [listing.id, listing])).values()];
 }
 
 export function useListingSearch(criteria: ListingCriteria, sort: ListingSort) {
@@ -34,7 +47,7 @@ export function useListingSearch(criteria: ListingCriteria, sort: ListingSort) {
     queryFn: ({ pageParam }) => searchListings(api, { ...criteria, sort, cursor: pageParam }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: mergePages,
     // A refetch requests every loaded page in turn, and can move the cards under the reader.
     refetchOnWindowFocus: false,
   });

@@ -30,7 +30,7 @@ function useSaleListingMutation<Variables>(mutationFn: (variables: Variables) =>
       ]);
     },
     // Also after an error, because a save can fail part-way through its photos.
-    onSettled: invalidateListings,
+    onSettled: () => void invalidateListings(),
   });
 }
 

@@ -35,6 +35,7 @@ export function useSavedToggle(listing: ListingSummary) {
 
   // The listing is a variable of the mutation, because FlashList can recycle the card while it is pending.
   const { mutate } = useMutation({
+    mutationKey: savedListingsKey,
     scope: { id: 'savedListings' },
     mutationFn: (change: SavedChange) => setListingSaved(api, change.listing.id, change.isSaved),
     onMutate: async (change) => {
@@ -45,7 +46,11 @@ export function useSavedToggle(listing: ListingSummary) {
       cacheChange({ ...change, isSaved: !change.isSaved });
       showError(error);
     },
-    onSettled: () => queryClient.invalidateQueries({ queryKey: savedListingsKey, refetchType: 'none' }),
+    // Only the last pending change refetches, so that a response cannot undo a later one.
+    onSettled: () => {
+      const isLastChange = queryClient.isMutating({ mutationKey: savedListingsKey }) === 1;
+      if (isLastChange) void queryClient.invalidateQueries({ queryKey: savedListingsKey });
+    },
   });
 
   return { isSaved, toggleSaved: () => mutate({ listing, isSaved: !isSaved }) };

@@ -1,6 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { formatWholePounds } from '@tickover/contracts/common';
-import type { ListingSummary } from '@tickover/contracts/market';
+import { formatListingPrice, type ListingSummary } from '@tickover/contracts/market';
 import { getVehicleName } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
 
@@ -30,7 +29,7 @@ function WithdrawnListingScreen({ listing }: { listing: ListingSummary }) {
 
   function returnToResults() {
     navigation.goBack();
-    invalidateListings();
+    void invalidateListings();
   }
 
   return (
@@ -74,7 +73,7 @@ export function ListingScreen({ route }: StaticScreenProps<{ listing: ListingSum
                 {t('price')}
               </Text>
               <Text variant="title" color="heading">
-                {formatWholePounds(listing.priceGbpPence)}
+                {formatListingPrice(listing)}
               </Text>
             </VStack>
           )}

@@ -84,7 +84,7 @@ export function SoldVehicleScreen({ route }: StaticScreenProps<{ vehicleId: stri
   function handleRemoved() {
     navigation.navigate('MainTabs', { screen: 'Garage' }, { pop: true });
     showSuccess(t('done'));
-    invalidateListings();
+    void invalidateListings();
   }
 
   async function confirmSale(name: string) {
