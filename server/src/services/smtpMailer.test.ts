@@ -50,6 +50,16 @@ it('sends the Message-ID and the one-click unsubscribe headers', async () => {
   });
 });
 
+it("asks the recipient's server for no automatic reply", async () => {
+  const { inbox, mailer } = await startMailer();
+
+  await mailer.sendEmail(MESSAGE);
+
+  expect(inbox.listEmails()[0].headers).toContainEqual(
+    expect.objectContaining({ key: 'auto-submitted', value: 'auto-generated' }),
+  );
+});
+
 it('keeps a line break in the subject from starting a header', async () => {
   const { inbox, mailer } = await startMailer();
 
