@@ -464,7 +464,8 @@ CREATE INDEX "listings_price_index" ON "listings" USING btree ("price_gbp_pence"
 CREATE INDEX "listings_mileage_index" ON "listings" USING btree ("mileage","id") WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "listings_year_index" ON "listings" USING btree ("year","id") WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "listings_make_index" ON "listings" USING btree ("make","listed_at","id") WHERE state = 'live';--> statement-breakpoint
-CREATE INDEX "listings_filters_index" ON "listings" USING btree ("make","model","price_gbp_pence","year","mileage","fuel_type","gearbox","body_style","dealer_id") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_filters_index" ON "listings" USING btree ("make","model","price_gbp_pence","year","mileage","fuel_type","gearbox","body_style","dealer_id","lat","lng","position") WHERE state = 'live';--> statement-breakpoint
+CREATE INDEX "listings_coordinates_index" ON "listings" USING btree ("lat","lng","position") WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "listings_position_index" ON "listings" USING gist ("position") WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "listings_search_text_index" ON "listings" USING gin ("search_text" gin_trgm_ops) WHERE state = 'live';--> statement-breakpoint
 CREATE INDEX "saved_listings_listing_id_index" ON "saved_listings" USING btree ("listing_id");--> statement-breakpoint
