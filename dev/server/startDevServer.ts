@@ -4,6 +4,7 @@ import { closeContext, createContext } from '@tickover/server/createContext';
 import { migrateDatabase } from '@tickover/server/database/migrate';
 import { startWorker } from '@tickover/server/jobs/startWorker';
 import { createLogger } from '@tickover/server/logger';
+import { intentAnswerService } from '@tickover/server/modules/ask/intentAnswerService';
 import { systemClock, type Clock } from '@tickover/server/services/clock';
 import { createDiskFileStorage } from '@tickover/server/services/diskFileStorage';
 import { createSmtpMailer } from '@tickover/server/services/smtpMailer';
@@ -54,6 +55,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     config,
     logger: createLogger(logLevel),
     clock,
+    answerService: intentAnswerService,
     checkProvider,
     fileStorage: createDiskFileStorage(getStateDirectory(options, 'files')),
     mailer: createSmtpMailer({ url: inbox.url, from: 'Tickover <hello@tickover.example>' }),

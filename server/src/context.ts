@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { ServerConfig } from './config';
 import type { Database, Transaction } from './database/connection';
 import type { VehicleRow } from './modules/vehicles/tables';
+import type { AnswerService } from './services/answerService';
 import type { CheckProvider } from './services/checkProvider';
 import type { Clock } from './services/clock';
 import type { FileStorage } from './services/fileStorage';
@@ -25,6 +26,7 @@ export interface ServerDependencies {
   config: ServerConfig;
   logger: Logger;
   clock: Clock;
+  answerService: AnswerService;
   checkProvider: CheckProvider;
   fileStorage: FileStorage;
   mailer: Mailer;

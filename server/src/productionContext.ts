@@ -4,6 +4,7 @@ import type { Environment } from './config';
 import type { ServerContext } from './context';
 import { createContext } from './createContext';
 import { createLogger } from './logger';
+import { intentAnswerService } from './modules/ask/intentAnswerService';
 import { systemClock } from './services/clock';
 import { createDiskFileStorage } from './services/diskFileStorage';
 import { createHttpCheckProvider } from './services/httpCheckProvider';
@@ -62,6 +63,7 @@ export function createProductionContext(environment: Environment): ServerContext
     },
     logger: createLogger(environment.LOG_LEVEL),
     clock: systemClock,
+    answerService: intentAnswerService,
     checkProvider: createCheckProvider(environment),
     fileStorage: createDiskFileStorage(environment.FILE_DIRECTORY),
     mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),

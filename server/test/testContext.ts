@@ -7,11 +7,22 @@ import { buildApp } from '../src/app';
 import type { ServerConfig } from '../src/config';
 import { closeContext, createContext } from '../src/createContext';
 import { createLogger } from '../src/logger';
+import type { AnswerService } from '../src/services/answerService';
 import { createDiskFileStorage } from '../src/services/diskFileStorage';
 import { RecordingMailer } from './recordingMailer';
 import { TestClock } from './testClock';
 
 export type TestContext = Awaited<ReturnType<typeof createTestContext>>;
+
+/** Imported on first use, so that the test files that ask nothing do not build the classifier's index. */
+function createLazyAnswerService(): AnswerService {
+  return {
+    async answerQuestion(question, data) {
+      const { intentAnswerService } = await import('../src/modules/ask/intentAnswerService');
+      return intentAnswerService.answerQuestion(question, data);
+    },
+  };
+}
 
 /** A ServerContext of fakes, with the real app built on it. Tests get one from the `context` fixture. */
 export async function createTestContext(databaseUrl: string, configOverrides: Partial<ServerConfig> = {}) {
@@ -28,6 +39,7 @@ export async function createTestContext(databaseUrl: string, configOverrides: Pa
 
   const context = createContext({
     ...fakes,
+    answerService: createLazyAnswerService(),
     config: {
       ...createDevConfig(databaseUrl),
       databasePoolSize: 4,

@@ -2,6 +2,7 @@ import type { ServerContext } from '@tickover/server/context';
 import { users } from '@tickover/server/modules/account/tables';
 
 import { createSampleUsers } from './account';
+import { createSampleAskMessages } from './ask';
 import { createSamplePurchases } from './billing';
 import { createSampleObdSessions } from './diagnostics';
 import { createSampleIncidents } from './helpNow';
@@ -24,4 +25,5 @@ export async function loadSampleData(context: ServerContext): Promise<void> {
   await createSampleIncidents(context, sampleUsers);
   await createSampleObdSessions(context, sampleUsers);
   await createSampleListings(context, sampleUsers);
+  await createSampleAskMessages(context, sampleUsers);
 }

@@ -1,3 +1,4 @@
+import { useAskStore } from '../modules/ask/askStore';
 import { useTrialStore } from '../modules/billing/trialStore';
 import { useDiagnosticsStore } from '../modules/diagnostics/diagnosticsStore';
 import { useHelpNowStore } from '../modules/helpNow/helpNowStore';
@@ -10,6 +11,7 @@ import { usePreferencesStore } from '../store/preferencesStore';
 /** Stores that belong to the signed-in account. They are reset when its data is cleared from the phone. */
 const accountStores = [
   useLocalAccountStore,
+  useAskStore,
   useDiagnosticsStore,
   useHelpNowStore,
   useSearchLocationStore,

@@ -1,0 +1,24 @@
+import type { AxiosInstance } from 'axios';
+import type { Page } from 'playwright-core';
+
+import { fillField, openVehicle, pressButton, selectTab } from './actions';
+import { setPlan } from './billing';
+import { addVehicle } from './vehicles';
+
+export const THREAD_URL_PATTERN = '**/ask-messages*';
+
+export async function addPlusVehicle(api: AxiosInstance) {
+  await setPlan(api, 'plus');
+  return addVehicle(api, 'AB18CDE');
+}
+
+/** Opens a vehicle's Ask tab from the Garage. */
+export async function openAskTab(page: Page, plateText = 'AB18 CDE'): Promise<void> {
+  await openVehicle(page, plateText);
+  await selectTab(page, 'Ask');
+}
+
+export async function sendQuestion(page: Page, text: string): Promise<void> {
+  await fillField(page, 'Your question', text);
+  await pressButton(page, 'Send');
+}

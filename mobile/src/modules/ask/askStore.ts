@@ -1,0 +1,28 @@
+import type { AskRequest } from '@tickover/contracts/ask';
+
+import { createPersistedStore } from '../../store/createPersistedStore';
+
+export type PendingQuestion = Required<AskRequest>;
+
+/** Both are keyed by vehicle ID. */
+interface AskState {
+  drafts: Partial<Record<string, string>>;
+  /** Sent, with no reply received. */
+  pendingQuestions: Partial<Record<string, PendingQuestion>>;
+}
+
+export const useAskStore = createPersistedStore<AskState>({
+  name: 'ask',
+  version: 1,
+  initialState: { drafts: {}, pendingQuestions: {} },
+});
+
+export function setDraft(vehicleId: string, text: string): void {
+  useAskStore.setState(({ drafts }) => ({ drafts: { ...drafts, [vehicleId]: text } }));
+}
+
+export function setPendingQuestion(vehicleId: string, question: PendingQuestion | undefined): void {
+  useAskStore.setState(({ pendingQuestions }) => ({
+    pendingQuestions: { ...pendingQuestions, [vehicleId]: question },
+  }));
+}

@@ -1,0 +1,81 @@
+import type { AskMessage } from '@tickover/contracts/ask';
+import { formatDate, toIsoDate, type IsoDate } from '@tickover/contracts/common';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+
+import { Text, VStack } from '../../../components/ui';
+import { spacing } from '../../../constants/theme';
+import { useToday } from '../../../hooks/useNow';
+import type { AskThread } from '../hooks/useAskThread';
+import { QuestionBubble } from './Bubbles';
+import { PendingMessage } from './PendingMessage';
+import { Reply } from './Reply';
+
+function getMessageDate({ createdAt }: AskMessage): IsoDate {
+  return toIsoDate(new Date(createdAt));
+}
+
+/** An inverted FlatList, which FlashList 2.0 cannot be, stays on the newest reply as the keyboard opens. */
+export function MessageList({ thread, onAsk }: { thread: AskThread; onAsk: (text: string) => void }) {
+  const { t } = useTranslation('ask', { keyPrefix: 'thread' });
+  const today = useToday();
+  const listRef = useRef<FlatList<AskMessage>>(null);
+  const { query, messages, pendingQuestion } = thread;
+
+  useEffect(() => {
+    if (pendingQuestion) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [pendingQuestion]);
+
+  function loadOlderMessages() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  function renderMessage({ item: message, index }: ListRenderItemInfo<AskMessage>) {
+    const date = getMessageDate(message);
+    const olderMessage = messages[index + 1];
+    return (
+      <VStack gap="md" style={styles.message}>
+        {(!olderMessage || getMessageDate(olderMessage) !== date) && (
+          <Text variant="captionStrong" color="textSecondary" align="center">
+            {date === today ? t('today') : formatDate(date)}
+          </Text>
+        )}
+        <QuestionBubble text={message.question} />
+        <Reply message={message} onAsk={onAsk} />
+      </VStack>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      inverted
+      data={messages}
+      renderItem={renderMessage}
+      ListHeaderComponent={
+        pendingQuestion && (
+          <PendingMessage
+            text={pendingQuestion.text}
+            isAwaitingReply={thread.isAwaitingReply}
+            error={thread.replyError}
+            onRetry={() => thread.retryQuestion(pendingQuestion)}
+          />
+        )
+      }
+      ListHeaderComponentStyle={styles.message}
+      ListFooterComponent={
+        query.isFetchingNextPage ? <ActivityIndicator aria-label={t('loadingOlder')} /> : null
+      }
+      onEndReached={loadOlderMessages}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: spacing.sm },
+  message: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,92 @@
+import { LINKS } from '../answers/links';
+import { formatRelativeDate, joinSentences } from '../answers/wording';
+import type { Intent } from '../intent';
+
+export const insuranceRenewalIntent: Intent = {
+  name: 'insuranceRenewal',
+  keywords: `
+    insurance, policy due, cover due, policy left, policy up, policy valid, covered until, still covered,
+    cover up, cover left, how long covered, new cover`,
+  examples: [
+    'when does my insurance renew',
+    'insurance',
+    'insurance renewal date',
+    'when is the insurance due',
+    'when is my insurance up',
+    'when does my policy end',
+    'when does my cover run out',
+    'is my insurance still valid',
+    'has my insurance expired',
+    'am i insured',
+    'is it still insured',
+    'how long is left on my insurance',
+    'how long until the insurance renewal',
+    'is the insurance due soon',
+    'when do i need to renew the insurance',
+    'when am i insured until',
+    'when am i covered until',
+    'when is my policy up for renewal',
+    'is my insurance due next month',
+    'days left on the insurance',
+    'when do i need to sort the insurance',
+    'insurance date',
+    'insurance when',
+    'am i still covered',
+    'when should i start shopping around for insurance',
+    'how long have i got before my insurance runs out',
+    'do i need to renew my insurance soon',
+    'is my insurance still running',
+    'how long left on my policy',
+    'whens my cover up',
+    'is my insurance nearly up',
+    'when do i need new insurance',
+    'is my policy about to run out',
+    'when does the insurance auto renew',
+    'whens the insurance need doing',
+    'is my insurance coming up for renewal',
+    'want to shop around whens my insurance up',
+    'how long am i covered for',
+    'am i ok for insurance',
+    'is the insurance sorted',
+    'what is the insurance renewal',
+    'when does my insurance stop',
+    'how long does my insurance last',
+    'when is the policy valid to',
+    'when do i pay the insurance again',
+    'how close is my insurance renewal',
+    'when does my insurance come round',
+    'is the insurance up this month',
+    'when is the insurance renewal',
+    'when does my car insurance xxx',
+    'when is the insurance due on the xxx',
+    'when does my insurance renew xxx',
+    'is my car insurance due this month',
+    'how long before the policy runs out',
+    'whens the insurance renewal coming round',
+    'what date do i need new cover from',
+    'how long until my car insurance needs renewing',
+    'what is the end date of my policy',
+    'policy expiry date',
+    'whats the expiry on my insurance policy',
+    'when do i start looking for new car insurance',
+    'how long is it insured for',
+  ],
+  composeAnswer({ vehicle: { insuranceRenewal }, today }) {
+    if (insuranceRenewal === null) {
+      return {
+        text: "You haven't added an insurance renewal date for this car.",
+        fieldsUsed: ['insuranceRenewal'],
+        links: [LINKS.addInsurance],
+      };
+    }
+    const hasPassed = insuranceRenewal < today;
+    return {
+      text: joinSentences(
+        `Your insurance ${hasPassed ? 'was due to renew' : 'renews'} on ${formatRelativeDate(insuranceRenewal, today)}.`,
+        "That is the date you entered: I can't verify your cover.",
+      ),
+      fieldsUsed: ['insuranceRenewal'],
+      links: [hasPassed ? { target: 'editVehicle', label: 'Update the renewal date' } : LINKS.overview],
+    };
+  },
+};

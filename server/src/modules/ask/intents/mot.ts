@@ -1,0 +1,143 @@
+import { formatDate, getDueStatus } from '@tickover/contracts/common';
+import { getEarliestMotDate } from '@tickover/contracts/vehicles';
+
+import type { VehicleData } from '../../../services/answerService';
+import { describeMotDeadline, describeStaleRegister } from '../answers/deadlines';
+import { describeLatestTest } from '../answers/defects';
+import { LINKS } from '../answers/links';
+import { joinParagraphs, joinSentences } from '../answers/wording';
+import type { Intent } from '../intent';
+
+function describeEarliestTest({ vehicle: { motDue, motDueSource }, today }: VehicleData): string | undefined {
+  if (motDue === null || motDue < today || motDueSource !== 'certificate') return undefined;
+  const earliestDate = getEarliestMotDate(motDue);
+  const timing = earliestDate <= today ? 'now' : `from ${formatDate(earliestDate)}`;
+  return `You can have it tested ${timing} and keep the same renewal date.`;
+}
+
+export const motIntent: Intent = {
+  name: 'mot',
+  keywords: 'mot, test, ticket due, ticket left, ticket',
+  examples: [
+    'when is my mot due',
+    'mot',
+    'mot date',
+    'mot expiry',
+    'mot status',
+    'is my mot still valid',
+    'has it got an mot',
+    'does it have a current mot',
+    'is it motd',
+    'how long is left on the mot',
+    'how long until the mot',
+    'when is the next mot',
+    'when was the last mot',
+    'did it pass its last mot',
+    'what was the result of the last mot',
+    'is the mot overdue',
+    'when does it need an mot',
+    'does it need an mot yet',
+    'when does it need its first mot',
+    'when is the test due',
+    'when does it need testing',
+    'when was it last tested',
+    'what is the earliest i can get it motd',
+    'how early can i mot it and keep the date',
+    'is the mot due soon',
+    'is my mot due this month',
+    'when is the mot up',
+    'days left on mot',
+    'how much mot is left',
+    'show my mot history',
+    'when do i have to get the mot done by',
+    'how much ticket has it got left',
+    'will the mot still be valid in march',
+    'when did it pass its mot',
+    'when should i book the mot',
+    'mot when',
+    'hiya just wondering when the old girl needs her next mot',
+    'how many months mot have i got',
+    'is the fiestas mot still in date',
+    'got any mot left on it',
+    'mot expiry date please',
+    'is my mot out',
+    'how long have i got till it needs testing',
+    'whens the soonest i can put it in for its mot',
+    'does my car have a valid mot certificate at the moment',
+    'mot still good',
+    'ive lost the certificate when does the mot end',
+    'next mot date',
+    'sorry to be a pain but when was the mot due again',
+    'did it pass the mot',
+    'does the car need its mot doing soon',
+    'is there much mot left on her',
+    'have i missed my mot',
+    'alright mate whens the mot due on this thing',
+    'could you please let me know the date on which the current mot ceases to be valid',
+    'is the mot still ok for another month',
+    'need to know when the mot runs out so i can plan',
+    'how many weeks have i got before it needs an mot',
+    'has it got 12 months ticket',
+    'is it due its test anytime soon',
+    'panicking slightly has my mot expired',
+    'whats the deadline for getting it tested',
+    'selling it soon and buyer wants to know how long the mot is',
+    'hows the mot looking',
+    'when is the cars next mot test scheduled to be due',
+    'still in mot',
+    'am i ok for mot',
+    'is the mot sorted',
+    'does the mot run out before march',
+    'has the mot gone',
+    'has it got a long mot',
+    'is it short on mot',
+    'what does the mot say for expiry',
+    'when do i need a new mot',
+    'how did it get on at its last mot',
+    'when is it next in for its yearly test',
+    'is it old enough to need an mot',
+    'is it mot exempt',
+    'mot details',
+    'what was the date of its last test',
+    'how many mots has it had',
+    'do i need to worry about the mot date yet',
+    'how close is the mot',
+    'is the mot this month or next',
+    'when was the mot done',
+    'whens she due her ticket',
+    'when is the xxx mot due',
+    'when is the mot due on my xxx',
+    'xxx when does my mot run out',
+    'is the mot still valid xxx',
+    'has the xxx got an mot',
+    'when does the mot xxx',
+    'mot valid until',
+    'when will i need to get the mot renewed',
+    'is the mot dew soon',
+    'just checking the mot hasnt expired',
+    'when did it last go through its mot',
+    'my dad keeps nagging me about the mot when is it',
+    'is the mot gonna run out while im away in august',
+    'whens the dreaded mot',
+    'how much longer is the test certificate good for',
+    'not had a reminder so when does my mot actually run out',
+    'how many days before my mot runs out',
+    'wats the mot date',
+    'bit worried the mot might have lapsed can you check',
+    'cant find the paperwork when does the mot expire',
+    'how long can i leave it before the mot',
+  ],
+  async composeAnswer(data) {
+    const [latestTest] = await data.listMotTests();
+    const dueStatus = getDueStatus(data.vehicle.motDue, data.today);
+    const needsTest = dueStatus === 'dueSoon' || dueStatus === 'overdue' || latestTest?.result === 'fail';
+    return {
+      text: joinParagraphs(
+        joinSentences(describeMotDeadline(data), describeEarliestTest(data)),
+        joinSentences(latestTest && describeLatestTest(latestTest), describeStaleRegister(data)),
+      ),
+      fieldsUsed: latestTest ? ['motDue', 'motTests'] : ['motDue'],
+      links: needsTest ? [LINKS.bookMot, LINKS.motHistory] : [LINKS.motHistory],
+    };
+  },
+};
