@@ -200,6 +200,14 @@ it('declines an out-of-scope question with suggestions', async ({ context }) => 
   });
 });
 
+it('says so when one of two questions is out of scope', async ({ context }) => {
+  const { askQuestion } = await createSubscriber(context);
+
+  expect((await askQuestion('What colour is it and what are the tyre pressures?')).text).toBe(
+    "It is recorded as red.\n\nI can't answer the rest from this car's data.",
+  );
+});
+
 it('carries the subject through several follow-ups', async ({ context }) => {
   const { askQuestion } = await createSubscriber(context);
   await askQuestion('What have I spent on fuel this year?');

@@ -5,11 +5,16 @@ import type { AnswerService, VehicleData } from '../../services/answerService';
 import { combineAnswers } from './answers/combineAnswers';
 import type { Answer } from './intent';
 import { dangerIntent } from './intents/danger';
-import { classifyQuestion } from './language/classifyQuestion';
+import { classifyQuestion, hasOutOfScopeQuestion } from './language/classifyQuestion';
 
 const SUGGESTION_COUNT = 3;
 const MAX_ANSWERS_PER_REPLY = 5;
 const OVERFLOW_ANSWER: Answer = { text: 'Ask me the rest in another message.', fieldsUsed: [], links: [] };
+const PARTIAL_ANSWER: Answer = {
+  text: "I can't answer the rest from this car's data.",
+  fieldsUsed: [],
+  links: [],
+};
 
 function buildDeclinedReply({ vehicle, today }: VehicleData): AskReply {
   return {
@@ -35,6 +40,7 @@ export const intentAnswerService: AnswerService = {
       answers.push(await intent.composeAnswer(data, entities));
     }
     if (matches.length > MAX_ANSWERS_PER_REPLY) answers.push(OVERFLOW_ANSWER);
+    else if (hasOutOfScopeQuestion(question.text)) answers.push(PARTIAL_ANSWER);
 
     return { ...combineAnswers(answers), suggestions: [], isUrgent: matches[0]?.intent === dangerIntent };
   },

@@ -48,6 +48,7 @@ export const ageIntent: Intent = {
     'when was it brand new',
     'how old is my old car',
     'what year does it date from',
+    'when was it 1st registered',
   ],
   composeAnswer({ vehicle: { year, firstRegistered }, today }) {
     if (firstRegistered === null) {

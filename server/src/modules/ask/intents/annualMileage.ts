@@ -101,6 +101,7 @@ export const annualMileageIntent: Intent = {
     'the insurance form asks miles per year',
     'do i do many miles a year',
     'average distance per year',
+    'how many miles last year',
   ],
   entityNames: ['period'],
   async composeAnswer(data, { period }) {

@@ -72,6 +72,7 @@ export const bookingsIntent: Intent = {
     'is the garage expecting me tomorrow',
     'am i booked in anywhere this week',
     'has the garage got back to me about the booking',
+    'whens it going in to the garage',
   ],
   async composeAnswer(data) {
     const bookings = await data.listUpcomingBookings();

@@ -100,6 +100,9 @@ export const evRangeCheckIntent: Intent = {
     'how far can she go on a single charge',
     'what percent health is the battery at',
     'real life range',
+    'whats the range on a full charge',
+    'how far does it go in cold weather',
+    'real world range',
   ],
   composeAnswer(data) {
     if (data.vehicle.isPlugIn)

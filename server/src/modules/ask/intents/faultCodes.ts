@@ -107,6 +107,9 @@ export const faultCodesIntent: Intent = {
     'the engine light is xxx',
     'got p0340 on the reader',
     'what faults were found',
+    'why has the engine light come on',
+    'whats the latest diagnostic result',
+    'has it got any faults logged',
   ],
   entityNames: ['faultCodes'],
   async composeAnswer(data, { faultCodes }) {

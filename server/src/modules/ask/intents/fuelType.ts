@@ -63,6 +63,9 @@ export const fuelTypeIntent: Intent = {
     'what fuel does it use',
     'what do i put in the tank',
     'which fuel goes in this one',
+    'what fuel does it run on',
+    'what type of fuel do i put in',
+    'is it fully electric',
   ],
   composeAnswer: ({ vehicle: { fuelType, isPlugIn } }) => ({
     text: joinSentences(

@@ -79,6 +79,8 @@ export const historyCheckIntent: Intent = {
     'is it listed as stolen',
     'does it have any write off history',
     'does the history check show any problems',
+    'has it been reported as stolen',
+    'is its history clear',
   ],
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'history', ({ result }) =>

@@ -72,6 +72,8 @@ export const insurancePolicyIntent: Intent = {
     'have you got my policy number saved',
     'i need to phone the insurers',
     'other driver wants my insurance details',
+    'which company is my policy with',
+    'insurance contact no',
   ],
   composeAnswer({ vehicle: { insurerName, insurancePolicyNo, insurerPhone } }) {
     const values = [insurerName, insurancePolicyNo, insurerPhone];

@@ -52,6 +52,7 @@ export const lastServiceIntent: Intent = {
     'has it been serviced in the last 12 months',
     'whens the last time it went in for a service',
     'did it have a service last spring',
+    'when did i last take it for a service',
   ],
   async composeAnswer(data) {
     const completion = await findLastCompletion(data, 'service');

@@ -122,6 +122,9 @@ export const legalToDriveIntent: Intent = {
     'just got it out the garage after winter is it legal to use',
     'can i take her out on the public road',
     'is it street legal or what',
+    'can i use the car legally',
+    'is my car allowed on the road today',
+    'would i be legal if i drove it tonight',
   ],
   async composeAnswer(data) {
     const [latestTest] = await data.listMotTests();

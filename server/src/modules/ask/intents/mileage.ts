@@ -72,6 +72,7 @@ export const mileageIntent: Intent = {
     'mileage as of today',
     'filling in a form need current mileage',
     'has it done more than 60000 miles',
+    'whats the latest recorded mileage',
   ],
   entityNames: ['period'],
   async composeAnswer(data, { period, terms }) {

@@ -126,6 +126,9 @@ export const motIntent: Intent = {
     'bit worried the mot might have lapsed can you check',
     'cant find the paperwork when does the mot expire',
     'how long can i leave it before the mot',
+    'is the mot still running',
+    'can u tell me wen my mot is',
+    'need to check mot expiry',
   ],
   async composeAnswer(data) {
     const [latestTest] = await data.listMotTests();

@@ -106,6 +106,11 @@ export const motAdvisoriesIntent: Intent = {
     'run me through the advisories',
     'were the discs an advisory last time',
     'what did the mot man say to keep an eye on',
+    'were there advisories last year',
+    'whats the advisory on the tyres',
+    'any mot advisories i should be aware of',
+    'what did they advise last time',
+    'how many advisories on the last test',
   ],
   entityNames: ['period', 'parts'],
   async composeAnswer(data, entities) {

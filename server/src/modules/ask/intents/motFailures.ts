@@ -110,6 +110,8 @@ export const motFailuresIntent: Intent = {
     'tell me everything its failed on',
     'was the last mot a fail',
     'did it fail because of the exhaust',
+    'has it failed an mot for emissions',
+    'why did she fail in 2020',
   ],
   entityNames: ['period', 'parts'],
   async composeAnswer(data, entities) {

@@ -12,7 +12,7 @@ export const motPreparationIntent: Intent = {
     before mot, before test, prepare mot, prepare test, will pass, will fail, fix mot, fix pass,
     fix advisory, should pass, should fix, should doing, next mot, next test, chance,
     outstanding advisory, worry mot, pass, could fail, should mot, fail next, should sort, mot list,
-    mot catch, tester next, avoid fail, mot shape, mot will`,
+    mot catch, tester next, avoid fail, mot shape, mot will, avoid retest`,
   examples: [
     'what should i fix before the mot',
     'what needs doing before the next mot',
@@ -109,6 +109,10 @@ export const motPreparationIntent: Intent = {
     'what have i got to fix so it doesnt fail',
     'want to avoid a retest what should i do first',
     'is there anything i can do now to help it pass',
+    'what needs doing to pass the next mot',
+    'will it fail its mot this year',
+    'what should i do to prepare it for the test',
+    'mot in a fortnight anything need fixing',
   ],
   async composeAnswer(data) {
     const [latestTest] = await data.listMotTests();

@@ -91,6 +91,9 @@ export const nextServiceIntent: Intent = {
     'how many miles to the next oil change',
     'how many miles until it needs servicing',
     'how many more miles before its service',
+    'next service date',
+    'how long till its due for a service',
+    'whens the next cambelt change due',
   ],
   entityNames: ['parts'],
   composeAnswer({ vehicle, today }, { parts }) {

@@ -89,6 +89,8 @@ export const partLastChangedIntent: Intent = {
     'when did i get a new battery',
     'last time the brake fluid was done',
     'how new are the brake pads',
+    'when were the rear brakes replaced',
+    'last oil change date',
   ],
   entityNames: ['parts'],
   async composeAnswer(data, { parts }) {

@@ -76,6 +76,7 @@ export const remindersIntent: Intent = {
     'is the insurance reminder on',
     'do you send mot reminders',
     'when will i next get notified',
+    'will you remind me when the tax is due',
   ],
   entityNames: ['categories'],
   async composeAnswer(data) {

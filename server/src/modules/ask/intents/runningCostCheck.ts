@@ -73,6 +73,7 @@ export const runningCostCheckIntent: Intent = {
     'whatll it cost me to run next year',
     'what can i expect it to cost per year',
     'five year cost of ownership',
+    'how much is it to run for a year',
   ],
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'runningCost', ({ result }) => {

@@ -63,6 +63,7 @@ export const serviceHistoryCheckIntent: Intent = {
     'hows its service history',
     'whats recorded in its service history',
     'has it got history with the dealer',
+    'is it full dealer service history',
   ],
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'service', ({ result }) =>

@@ -81,6 +81,7 @@ export const taxIntent: Intent = {
     'dvla sent me a letter is the tax running out',
     'have i got any road tax left on it',
     'whens the tax need renewing on this',
+    'whats the date my tax finishes',
   ],
   composeAnswer: (data) => ({
     text: joinSentences(describeTaxDeadline(data), describeStaleRegister(data)),

@@ -86,6 +86,8 @@ export const ulezIntent: Intent = {
     'will i get charged if i drive into london',
     'does khans ulez charge apply to me',
     'can i go in the ulez for free',
+    'will i pay the ulez charge',
+    'can i drive it in the london low emission zone',
   ],
   composeAnswer: ({ vehicle }) => ({
     text: joinSentences(

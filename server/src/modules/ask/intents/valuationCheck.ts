@@ -69,6 +69,9 @@ export const valuationCheckIntent: Intent = {
     'what would i realistically get for it',
     'whats it worth with this mileage',
     'is it worth three grand',
+    'how much would a dealer offer',
+    'how much could i sell her for',
+    'whats the private sale value',
   ],
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'valuation', ({ result }) => [

@@ -134,6 +134,14 @@ function hasDanger(sentences: Sentence[]): boolean {
   });
 }
 
+export function hasOutOfScopeQuestion(text: string): boolean {
+  const questions = splitSentences(text, correctSpelling).filter(({ isQuestion }) => isQuestion);
+  return questions
+    .flatMap(({ clauses }) => clauses)
+    .map(toTerms)
+    .some(isOutOfScope);
+}
+
 /** Returns what the question asks, in order but with danger first. Empty when it is out of scope. */
 export function classifyQuestion(
   { text, earlierTexts }: Question,

@@ -58,7 +58,7 @@ export function extractEntities(words: string[], today: IsoDate): Entities {
 }
 
 /** True when `terms` name entities of the given kinds and nothing else, as "and last year?" does. */
-export function hasOnlyEntities(terms: string[], entityNames: EntityName[] = []): boolean {
+export function hasOnlyEntities(terms: string[], entityNames: readonly EntityName[] = []): boolean {
   const entityTerms = entityNames.flatMap((name) => ENTITY_TERMS[name]);
   return terms.length > 0 && terms.every((term) => entityTerms.includes(term));
 }

@@ -54,7 +54,8 @@ export const SYNONYMS: Record<string, string> = {
     miles per gallon, miles to the gallon, miles a gallon, to the gallon, per gallon, fuel economy,
     economy, economical, fuel consumption, consumption, efficiency, fuel efficiency, thirsty, guzzle,
     guzzler, frugal, miles per kwh, mi kwh, miles kwh, mpkwh, miles per litre, miles per kilowatt hour,
-    efficient, per litre, fuel usage, like on fuel, like on petrol, like on diesel, per 100km`,
+    efficient, per litre, fuel usage, like on fuel, like on petrol, like on diesel, per 100km,
+    hows it on fuel, hows it on petrol, hows it on diesel`,
   spend: `
     spent, fork out, shell out, splash out, outlay, expenditure, expenses, outgoings, sunk, set me back,
     blown on, paid out, gone on, put into, ploughed into, thrown at, poured into, wasted on, rinsed,
@@ -101,7 +102,8 @@ export const SYNONYMS: Record<string, string> = {
   booking: 'appointment, appt, slot, booked in, reservation, booked',
   reminder: `
     alert, notification, notify, nudge, heads up, ping, warn me, let me know before, how much notice,
-    advance notice, advance warning, will you let me know, will you tell me, will it tell me, nag`,
+    advance notice, advance warning, will you let me know, will you tell me, will it tell me, nag,
+    will you remind me, will it remind me, do you remind me, app remind me`,
   phone: `
     phone number, telephone, contact number, ring, call, contact, helpline, claims line, claims number`,
   garage: 'mechanic, workshop, kwik fit, kwikfit, halfords, ats',
@@ -214,6 +216,7 @@ export const SYNONYMS: Record<string, string> = {
   ok: 'okay, alright, all right, good',
   number: 'num, ref, reference',
   weekday: 'monday, tuesday, wednesday, thursday, friday, saturday, sunday',
+  drive: 'drove, driven',
 };
 
 /** Words that say nothing about the intent. */

@@ -3,7 +3,7 @@ export function splitList(list: string): string[] {
   return list.split(',').map((entry) => entry.trim());
 }
 
-/** Lower-cases `text`, removes the punctuation inside words, and leaves "and" only between list items. */
+/** Lower-cases `text`, removes the punctuation inside words, and writes "and" between list items. */
 export function normalizeText(text: string): string {
   return text
     .toLowerCase()
