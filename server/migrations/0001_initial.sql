@@ -9,6 +9,16 @@ CREATE TABLE "users" (
 	"deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "ask_messages" (
+	"id" uuid NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ask_messages_sequence" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"question" text NOT NULL,
+	"reply" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ask_messages_vehicle_id_id_pk" PRIMARY KEY("vehicle_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -401,6 +411,7 @@ CREATE TABLE "vehicles" (
 	"mileage" integer GENERATED ALWAYS AS (coalesce(owner_mileage, estimated_mileage)) STORED
 );
 --> statement-breakpoint
+ALTER TABLE "ask_messages" ADD CONSTRAINT "ask_messages_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscription_periods" ADD CONSTRAINT "subscription_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trials" ADD CONSTRAINT "trials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -434,6 +445,7 @@ ALTER TABLE "mot_tests" ADD CONSTRAINT "mot_tests_vehicle_id_vehicles_id_fk" FOR
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email_index" ON "users" USING btree ("email") WHERE "users"."deleted_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "users_unsubscribe_token_index" ON "users" USING btree ("unsubscribe_token");--> statement-breakpoint
+CREATE INDEX "ask_messages_thread_index" ON "ask_messages" USING btree ("vehicle_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscription_periods_user_id_index" ON "subscription_periods" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscription_periods_subscription_id_index" ON "subscription_periods" USING btree ("subscription_id");--> statement-breakpoint
