@@ -65,7 +65,7 @@ export function MessageList({ thread, onAsk }: { thread: AskThread; onAsk: (text
       }
       ListHeaderComponentStyle={styles.message}
       ListFooterComponent={
-        query.isFetchingNextPage ? <ActivityIndicator aria-label={t('loadingOlder')} /> : null
+        query.isFetchingNextPage ? <ActivityIndicator accessibilityLabel={t('loadingOlder')} /> : null
       }
       onEndReached={loadOlderMessages}
       keyboardDismissMode="on-drag"
