@@ -1,6 +1,7 @@
-import { openVehicle, pressButton, selectTab } from '../support/actions';
+import { pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { restartApp } from '../support/phone';
+import { openRecordsTab } from '../support/records';
 import { addVehicle } from '../support/vehicles';
 
 test('a photo that is not on the phone is loaded from the server', async ({ api, page, openApp }) => {
@@ -14,8 +15,7 @@ test('a photo that is not on the phone is loaded from the server', async ({ api,
   await page.evaluate(() => window.previewServices.fileStore.deleteDirectory('account'));
 
   await restartApp(page);
-  await openVehicle(page, 'AB18 CDE');
-  await selectTab(page, 'Records');
+  await openRecordsTab(page, 'AB18 CDE');
   await pressButton(page, /^Service, /);
 
   await expect(photoTile.locator('img')).toHaveJSProperty('naturalWidth', 720);

@@ -44,20 +44,28 @@ export class RowReader {
     return value;
   }
 
-  /** Joins the cells of every column that has `field`. */
-  readText(field: ImportField): string {
-    const cells = this.row.cells.filter((cell, index) => cell !== '' && this.fields[index] === field);
-    return cells.map(unescapeFormula).join('\n');
+  /** Returns the non-empty cells of every column that has `field`. */
+  readCells(field: ImportField): string[] {
+    return this.row.cells.filter((cell, index) => cell !== '' && this.fields[index] === field);
   }
 
-  readNumber(field: NumberField, defaultSeparator: DecimalSeparator): ParsedNumber | null {
-    const text = this.readText(field);
+  readText(field: ImportField): string {
+    return this.readCells(field).map(unescapeFormula).join('\n');
+  }
+
+  readNumber(
+    field: NumberField,
+    defaultSeparator: DecimalSeparator,
+    text = this.readText(field),
+  ): ParsedNumber | null {
     if (isBlank(text)) return null;
     if (/^(free|foc)$/i.test(text)) return { value: 0, unit: '' };
 
     const number = parseNumber(text.normalize('NFKC'), defaultSeparator);
-    if (!number || !UNIT_PATTERNS[field].test(number.unit)) return this.reportProblem('invalidNumber', field);
-    return number.value < 0 ? this.reportProblem('negative', field) : number;
+    if (!number || !UNIT_PATTERNS[field].test(number.unit)) {
+      return this.reportProblem('invalidNumber', field, text);
+    }
+    return number.value < 0 ? this.reportProblem('negative', field, text) : number;
   }
 
   readFlag(field: ImportField): boolean | null {

@@ -3,7 +3,7 @@ import type { ImportField, ImportSettings } from '@tickover/contracts/imports';
 import { parseDate } from './cells/parseDate';
 import { detectDecimalSeparator, isAmbiguousNumber } from './cells/parseNumber';
 import { findCategory } from './cells/parseWords';
-import { normalizeHeader } from './table/headers';
+import { isBarePriceHeader, normalizeHeader } from './table/headers';
 import { listFieldCells, type MappedTable } from './table/table';
 
 /** What a file shows about one setting. */
@@ -77,9 +77,9 @@ function detectQuantityUnit(table: MappedTable): Detections['quantityUnit'] {
 }
 
 function detectPriceField(table: MappedTable, isCostOverridden: boolean): Detections['priceField'] {
-  const header = normalizeHeader(table.headers[table.fields.indexOf('cost')] ?? '');
+  const header = table.headers[table.fields.indexOf('cost')] ?? '';
   const isFuelLog = table.fields.includes('quantity') || table.fields.includes('kwh');
-  const isBarePrice = /^(fuel )?price( £| gbp)?$/.test(header) && !table.fields.includes('unitPrice');
+  const isBarePrice = isBarePriceHeader(header) && !table.fields.includes('unitPrice');
   if (!isFuelLog || !isBarePrice || isCostOverridden) return { value: 'cost', status: 'unused' };
   if (table.format === 'fuelly') return { value: 'unitPrice', status: 'unused' };
   return weighEvidence<ImportSettings['priceField']>([], 'cost', listFieldCells(table, 'cost')[0]);

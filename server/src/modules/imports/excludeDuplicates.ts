@@ -1,26 +1,37 @@
+import { hash } from 'node:crypto';
+
 import { isFuelCategory } from '@tickover/contracts/records';
 
 import type { RecordFields } from '../records/mappers';
+import type { RecordRow } from '../records/tables';
 
-/** Uses only the title line of the notes, so that adding details to an imported record keeps its identity. */
-function getFingerprint({ category, date, mileage, costGbpPence, litres, kwh, notes }: RecordFields): string {
+export function getFingerprint(record: RecordFields): string {
+  const { category, date, mileage, costGbpPence, litres, kwh, notes } = record;
   const detail = isFuelCategory(category) ? (litres ?? kwh)?.toFixed(2) : notes.split('\n', 1)[0]?.trim();
-  return [category, date, mileage, costGbpPence, detail].join('|');
+  return hash('sha256', [category, date, mileage, costGbpPence, detail].join('|'), 'base64');
+}
+
+/** Lists each record under its current fingerprint, and under the one that it was imported with. */
+function groupByFingerprint(storedRecords: RecordRow[]): Map<string, RecordRow[]> {
+  const groups = new Map<string, RecordRow[]>();
+  for (const record of storedRecords) {
+    const currentFingerprint = getFingerprint(record);
+    for (const fingerprint of new Set([currentFingerprint, record.importFingerprint ?? currentFingerprint])) {
+      const group = groups.get(fingerprint) ?? [];
+      group.push(record);
+      groups.set(fingerprint, group);
+    }
+  }
+  return groups;
 }
 
 /** Each stored record cancels one equal row, so two identical rows in a file are both imported, once. */
-export function excludeDuplicates(records: RecordFields[], storedRecords: RecordFields[]): RecordFields[] {
-  const unmatchedCounts = new Map<string, number>();
-  for (const fingerprint of storedRecords.map(getFingerprint)) {
-    unmatchedCounts.set(fingerprint, (unmatchedCounts.get(fingerprint) ?? 0) + 1);
-  }
-
+export function excludeDuplicates(records: RecordFields[], storedRecords: RecordRow[]): RecordFields[] {
+  const unmatchedRecords = groupByFingerprint(storedRecords);
   const newRecords: RecordFields[] = [];
   for (const record of records) {
-    const fingerprint = getFingerprint(record);
-    const unmatchedCount = unmatchedCounts.get(fingerprint) ?? 0;
-    if (unmatchedCount === 0) newRecords.push(record);
-    else unmatchedCounts.set(fingerprint, unmatchedCount - 1);
+    const storedRecord = unmatchedRecords.get(getFingerprint(record))?.pop();
+    if (!storedRecord) newRecords.push(record);
   }
   return newRecords;
 }

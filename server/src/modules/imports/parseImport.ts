@@ -84,7 +84,8 @@ export function parseImport(content: Buffer, options: ImportOptions, facts: Vehi
     const reader = new RowReader(row, fields);
     const record = readRecord(reader, context);
     if (record) records.push(record);
-    if (reader.problem) problems.push(reader.problem);
+    // A row with amounts in several category columns is read once for each.
+    if (reader.problem && problems.at(-1)?.rowNumber !== row.rowNumber) problems.push(reader.problem);
   }
 
   return {

@@ -16,12 +16,16 @@ import {
 
 import { toRecordFields, type RecordFields } from '../records/mappers';
 import { parseDate } from './cells/parseDate';
-import { findCategory, parseWorkItems } from './cells/parseWords';
+import { findCategory } from './cells/parseWords';
+import { findWorkItems, parseWorkItems } from './cells/parseWorkItems';
 import type { NumberField, RowReader } from './RowReader';
 
 const LITRES_PER_GALLON = { ukGallons: LITRES_PER_UK_GALLON, usGallons: 3.785411784 };
 /** A unit price with no symbol is in pence from this value, and in pounds below it. */
 const MIN_PRICES_PENCE = { litres: 20, ukGallons: 20, usGallons: 20, kwh: 2 };
+/** Bought by the litre, but not fuel. */
+const OTHER_FLUID_PATTERN =
+  /^(ad ?blue|(engine )?oil|screen ?wash|coolant|antifreeze)( change| top[- ]?up)?$/i;
 
 export interface RecordContext {
   settings: ImportSettings;
@@ -76,11 +80,16 @@ function readSmallNumber(reader: RowReader, field: NumberField) {
   return reader.readNumber(field, reader.readText(field).includes(',') ? 'comma' : 'point');
 }
 
+/** Adds up the cost columns, of which there are several when parts and labour have no total. */
 function readCostPence(reader: RowReader, { decimalSeparator }: ImportSettings): number | null {
-  const cost = reader.readNumber('cost', decimalSeparator);
-  if (cost === null) return null;
-  const pence = cost.unit.startsWith('p') ? Math.round(cost.value) : convertPoundsToPence(cost.value);
-  return reader.validateValue(pence, costSchema, 'cost');
+  const costs = reader
+    .readCells('cost')
+    .flatMap((text) => reader.readNumber('cost', decimalSeparator, text) ?? []);
+  if (costs.length === 0) return null;
+  const totalPence = costs
+    .map(({ value, unit }) => (unit.startsWith('p') ? Math.round(value) : convertPoundsToPence(value)))
+    .reduce((total, pence) => total + pence);
+  return reader.validateValue(totalPence, costSchema, 'cost');
 }
 
 function readUnitPricePence(reader: RowReader, quantityUnit: Quantity['unit']): number | null {
@@ -93,13 +102,15 @@ function readUnitPricePence(reader: RowReader, quantityUnit: Quantity['unit']): 
 }
 
 function readQuantity(reader: RowReader, unit: Quantity['unit'], costPence: number | null): Quantity | null {
+  const label = reader.readText('category') || reader.readText('description');
+  if (OTHER_FLUID_PATTERN.test(label)) return null;
+
   const amount = readSmallNumber(reader, 'quantity')?.value;
   if (amount) return { amount, unit };
   const kwh = readSmallNumber(reader, 'kwh')?.value;
   if (kwh) return { amount: kwh, unit: 'kwh' };
 
   // Parts have unit prices too, so only a row that names no other cost is taken as a fill.
-  const label = reader.readText('category') || reader.readText('description');
   if (label !== '' && findCategory(label) !== 'fuel') return null;
   const unitPricePence = readUnitPricePence(reader, unit);
   return costPence && unitPricePence
@@ -157,7 +168,7 @@ function readExpense(reader: RowReader, context: RecordContext, costGbpPence: nu
   return {
     category,
     costGbpPence,
-    workItems: workItems ?? [],
+    workItems: workItems ?? findWorkItems(description),
     fixedAdvisories: [...new Set(advisoryLabels)].flatMap(
       (label) => context.advisoriesByLabel.get(label) ?? [],
     ),

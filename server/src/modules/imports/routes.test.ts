@@ -75,6 +75,22 @@ describe('POST /v1/vehicles/:id/imports', () => {
     expect(response.json()).toEqual({ importedCount: 1 });
   });
 
+  it('does not add a row again after its record was corrected', async ({ context }) => {
+    const { client, vehiclePath, postFile, listRecords } = await createImporter(context);
+    await postFile('/imports', SHEET);
+    const [{ id, date, litres }] = await listRecords();
+    await client.put(`${vehiclePath}/fuel-entries/${id}`, {
+      date,
+      litres,
+      mileage: 214_296,
+      isFullTank: true,
+    });
+
+    const response = await postFile('/imports', SHEET);
+
+    expect(response.json()).toEqual({ importedCount: 0 });
+  });
+
   it('keeps two identical rows of one file', async ({ context }) => {
     const { postFile } = await createImporter(context);
 
@@ -86,7 +102,7 @@ describe('POST /v1/vehicles/:id/imports', () => {
   it('applies the options in the query string', async ({ context }) => {
     const { postFile, listRecords } = await createImporter(context);
 
-    await postFile('/imports?dateOrder=monthFirst&columns=auto,cost', 'Date,Gross\n01/02/2020,5');
+    await postFile('/imports?dateOrder=monthFirst&columns=auto,cost', 'Date,Outlay\n01/02/2020,5');
 
     expect(await listRecords()).toMatchObject([{ date: '2020-01-02', costGbpPence: 5_00 }]);
   });

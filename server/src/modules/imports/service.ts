@@ -8,7 +8,7 @@ import { toUkDate } from '../../utils/ukTime';
 import { listAllRecords } from '../records/queries';
 import { createRecords } from '../records/service';
 import { getOwnedVehicle, listMotTests, lockOwnedVehicle } from '../vehicles/queries';
-import { excludeDuplicates } from './excludeDuplicates';
+import { excludeDuplicates, getFingerprint } from './excludeDuplicates';
 import { parseImport, type ParsedImport } from './parseImport';
 
 const SAMPLE_RECORD_COUNT = 3;
@@ -59,6 +59,7 @@ export async function importRecords(context: ServerContext, request: ImportReque
     // The lock makes a concurrent import of the same file see these records.
     const vehicle = await lockOwnedVehicle(transaction, request.userId, request.vehicleId);
     const newRecords = excludeDuplicates(records, await listAllRecords(transaction, vehicle.id));
-    return { importedCount: await createRecords(transaction, vehicle, newRecords, context.clock.now()) };
+    const valuesList = newRecords.map((record) => ({ ...record, importFingerprint: getFingerprint(record) }));
+    return { importedCount: await createRecords(transaction, vehicle, valuesList, context.clock.now()) };
   });
 }

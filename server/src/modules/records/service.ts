@@ -48,13 +48,18 @@ async function dropUnknownAdvisories(
 }
 
 /** Inserts the record. If it already exists, `onConflict` decides whether `request` replaces it. */
-function writeRecord(
+async function writeRecord(
   { database, clock }: ServerContext,
   userId: string,
   { id: vehicleId, recordId }: RecordParams,
   request: RecordRequest,
   onConflict: 'ignore' | 'replace',
 ): Promise<VehicleRecord> {
+  // A new record that affects no other row needs one statement and no transaction.
+  const record = { id: recordId, vehicleId, ...toRecordFields(request) };
+  const isSelfContained = !request.updatesVehicleMileage && record.fixedAdvisories.length === 0;
+  if (isSelfContained && (await insertRecordIfUnscheduled(database, userId, record))) return record;
+
   return database.transaction(async (transaction) => {
     const vehicle = await lockOwnedVehicle(transaction, userId, vehicleId);
     await assertNotDeleted(transaction, userId, recordId);
@@ -79,19 +84,14 @@ function writeRecord(
 }
 
 /** Idempotent for a given `request.id`: a repeat returns the stored record unchanged. */
-export async function createRecord(
+export function createRecord(
   context: ServerContext,
   userId: string,
   vehicleId: string,
   request: RecordRequest,
 ): Promise<VehicleRecord> {
-  const record = { id: request.id ?? randomUUID(), vehicleId, ...toRecordFields(request) };
-
-  // A record that affects no other row needs one statement and no transaction.
-  const isSelfContained = !request.updatesVehicleMileage && record.fixedAdvisories.length === 0;
-  if (isSelfContained && (await insertRecordIfUnscheduled(context.database, userId, record))) return record;
-
-  return writeRecord(context, userId, { id: vehicleId, recordId: record.id }, request, 'ignore');
+  const params = { id: vehicleId, recordId: request.id ?? randomUUID() };
+  return writeRecord(context, userId, params, request, 'ignore');
 }
 
 export function upsertRecord(

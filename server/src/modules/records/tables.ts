@@ -41,6 +41,8 @@ export const records = pgTable(
     kwh: doublePrecision(),
     isFullTank: boolean().notNull().default(false),
     hasMissedFill: boolean().notNull().default(false),
+    /** Identifies the imported row, so that it is not imported again after the owner edits the record. */
+    importFingerprint: text(),
   },
   (table) => [
     index('records_maintenance_index')

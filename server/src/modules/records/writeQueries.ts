@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { VehicleRecord } from '@tickover/contracts/records';
 import {
   and,
   eq,
@@ -19,8 +20,6 @@ import { isRequestedVehicle } from '../vehicles/queries';
 import { vehicles } from '../vehicles/tables';
 import { toRecordFields, type RecordFields } from './mappers';
 import { records, type RecordRow, type RecordValues } from './tables';
-
-type NewRecord = Omit<RecordRow, 'sequenceNumber'>;
 
 /** `insert ... select` takes a value for every column, in the table's order. */
 function buildSelectList(getValue: (key: string, column: Column) => SQLWrapper): SQL {
@@ -53,16 +52,20 @@ const getUnscheduledInsertQuery = definePreparedQuery((database) => {
 export async function insertRecordIfUnscheduled(
   database: Database,
   userId: string,
-  record: NewRecord,
+  record: VehicleRecord,
 ): Promise<boolean> {
-  const { rowCount } = await getUnscheduledInsertQuery(database).execute({ ...record, userId });
+  const { rowCount } = await getUnscheduledInsertQuery(database).execute({
+    ...record,
+    importFingerprint: null,
+    userId,
+  });
   return rowCount === 1;
 }
 
 /** Returns undefined when the ID is already in use. */
 export async function insertRecord(
   transaction: Transaction,
-  record: NewRecord,
+  record: VehicleRecord,
 ): Promise<RecordRow | undefined> {
   const [row] = await transaction.insert(records).values(record).onConflictDoNothing().returning();
   return row;
@@ -77,9 +80,10 @@ export async function insertRecords(
   vehicleId: string,
   valuesList: RecordValues[],
 ): Promise<number> {
-  const rows = valuesList.map((values): NewRecord => ({
+  const rows = valuesList.map((values) => ({
     id: values.id ?? randomUUID(),
     vehicleId,
+    importFingerprint: values.importFingerprint,
     ...toRecordFields(values),
   }));
   const columnTypes = Object.entries(getTableColumns(records)).map(

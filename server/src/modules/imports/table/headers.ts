@@ -12,12 +12,13 @@ const JOINED_WORD_PATTERN =
 const HEADER_PATTERNS: [ImportField, RegExp][] = [
   ['ignored', /\b(mpg|economy|trip|next|due|expiry|average|avg|cumulative|running|since|id|100 ?km)\b/],
   ['ignored', /\bper (mile|mi|km|day|month)\b|^(miles|mi|km) per\b|^(fuel (type|grade)|date added|vat)$/],
+  ['ignored', /^(start|starting|opening|previous|prev|last) (odometer|odo|mileage|miles|reading)\b/],
   ['date', /^date$/],
   ['date', /\bdate\b/],
   ['date', /^(data|datum|when|timestamp|datetime)$/],
   ['mileage', /\b(odometer|odo)\b/],
   ['mileage', /\b(mileage|milage)\b/],
-  ['mileage', /^(total )?(miles|km|kms|kilomet(re|er)s|reading)$/],
+  ['mileage', /^(total )?(miles|km|kms|kilomet(re|er)s)$|^((current|end) )?(reading|miles)$|^clock$/],
   ['unitPrice', /\bper (l|lt|ltr|lit(re|er)|gal|gallon|kwh|unit)\b|\b(unit|volume) (price|cost)\b|\bppl\b/],
   ['unitPrice', /^(fuel )?price (p|pence)$|^rate$/],
   ['hasMissedFill', /\bmissed\b/],
@@ -25,14 +26,16 @@ const HEADER_PATTERNS: [ImportField, RegExp][] = [
   ['isFullTank', /^(is )?(fill to |tank )?(full|filled|brimmed)( tank| up| fill)?( y per n)?$/],
   ['kwh', /\bkwh\b/],
   ['quantity', /\b(lit(re|er)s?|ltrs?|gallons?|gal|volume)\b|^fuel (amount|consumed|quantity|added|l\b)|^l$/],
+  ['cost', /\b(gross|incl? vat|grand total)\b/],
   ['cost', /\btotal\b/],
   ['cost', /^costs?( £| gbp)?$/],
-  ['cost', /\b(costs?|amount|spend|spent)\b|^(price )?paid( £| gbp)?$/],
+  ['cost', /\b(costs?|amount|spend|spent)\b|^((price )?paid|bill)( £| gbp)?$/],
   ['cost', /\bprice\b|^(fuel )?(£|gbp)$/],
   ['quantity', /^fuel$/],
   ['workItems', /^work items$/],
   ['fixedAdvisories', /^advisories fixed$/],
   ['vehicleName', /^((car|vehicle)( name| reg)?|reg|registration)$/],
+  ['garage', /\b(done|out|serviced|fitted) by$/],
   ['category', /\b(category|type|kind)\b/],
   [
     'description',
@@ -57,6 +60,11 @@ export function normalizeHeader(header: string): string {
     .replaceAll('/', ' per ')
     .replace(/[^\p{L}\d£]+/gu, ' ')
     .trim();
+}
+
+/** True for a header that can mean either the total or the price of a litre. */
+export function isBarePriceHeader(header: string): boolean {
+  return /^(fuel )?price( £| gbp)?$/.test(normalizeHeader(header));
 }
 
 /** A lower `rank` is a better match. */

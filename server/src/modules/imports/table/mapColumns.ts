@@ -1,41 +1,55 @@
 import type { ImportField, ImportOptions } from '@tickover/contracts/imports';
 
 import { isWrittenDate } from '../cells/parseDate';
-import { parseNumber } from '../cells/parseNumber';
-import { matchHeader, normalizeHeader } from './headers';
+import { hasAmounts, hasOnlyShortDistances, hasRunningTotal, hasSortedDistances } from './columnContent';
+import { isBarePriceHeader, matchHeader, normalizeHeader } from './headers';
 import { LEADING_ROW_COUNT } from './readRows';
-import { listCells, type Table } from './table';
+import { findColumns, listCells, type Table } from './table';
 
-/** No car goes this far on one tank, in miles or kilometres. */
-const MAX_TRIP_DISTANCE = 1_500;
+const NET_PATTERN = /^(net|sub ?total)\b|\bexcl? vat\b|\bex vat\b/;
+const PARTS_OR_LABOUR_PATTERN = /^(cost of )?(parts|labou?r)( costs?| price| total)?( £| gbp)?$/;
+const VAT_PATTERN = /^vat( £| gbp)?$/;
 
-function isTripDistance(text: string): boolean {
-  const distance = parseNumber(text, text.includes('.') ? 'comma' : 'point');
-  return distance !== null && distance.value < MAX_TRIP_DISTANCE;
+function getSample(table: Table): Table {
+  return { ...table, rows: table.rows.slice(0, LEADING_ROW_COUNT) };
 }
 
-/** Rules out "Miles" when it holds trip distances, and "Fuel" when it holds a grade such as "E10". */
+/** Rules out a running total as the cost, trip distances as the mileage, and a grade such as "E10" as litres. */
 function contradictsField(table: Table, columnIndex: number, field: ImportField): boolean {
   const header = normalizeHeader(table.headers[columnIndex] ?? '');
-  if (field === 'mileage' && /^(miles|km)$/.test(header))
-    return listCells(table, columnIndex).every(isTripDistance);
+  if (field === 'cost') return hasRunningTotal(getSample(table), columnIndex);
+  if (field === 'mileage' && hasOnlyShortDistances(table, columnIndex)) {
+    return /^(miles|km)$/.test(header) || !hasSortedDistances(table, columnIndex);
+  }
   if (header === 'fuel') return listCells(table, columnIndex).every((cell) => !/^\d/.test(cell));
   return false;
 }
 
-/** Returns the columns whose header names a field, best match first. */
+/** Returns the columns that add up to a bill: net and VAT, or else parts, labour and VAT. */
+function findCostComponents(table: Table): number[] {
+  const findAmounts = (pattern: RegExp) =>
+    findColumns(table, pattern).filter((index) => hasAmounts(table, index));
+  const [netIndex] = findAmounts(NET_PATTERN);
+  const netIndexes = netIndex === undefined ? findAmounts(PARTS_OR_LABOUR_PATTERN) : [netIndex];
+  const indexes = [...netIndexes, ...findAmounts(VAT_PATTERN)];
+  return indexes.length > 1 ? indexes : [];
+}
+
+/** Returns the columns whose header names a field, best match first. An app's own headers are not doubted. */
 function listCandidates(table: Table) {
   return table.headers
     .flatMap((header, index) => {
       const match = matchHeader(header);
-      return match && !contradictsField(table, index, match.field) ? { ...match, index } : [];
+      return match ? { ...match, index } : [];
     })
+    .filter(({ index, field }) => table.format !== 'spreadsheet' || !contradictsField(table, index, field))
     .sort((a, b) => a.rank - b.rank);
 }
 
 /** Assigns a field to each column: by `overrides`, else by its header, else by its content. */
 export function mapColumns(table: Table, overrides: ImportOptions['columns'] = []): ImportField[] {
   const fields = table.headers.map((_, index) => overrides[index] ?? 'auto');
+  const componentIndexes = findCostComponents(table).filter((index) => fields[index] === 'auto');
 
   function proposeField(index: number, field: ImportField): void {
     const isAvailable = field === 'notes' || field === 'ignored' || !fields.includes(field);
@@ -43,16 +57,22 @@ export function mapColumns(table: Table, overrides: ImportOptions['columns'] = [
   }
 
   for (const { index, field } of listCandidates(table)) {
+    if (componentIndexes.includes(index)) continue;
     proposeField(index, field);
-    // A second column of descriptions is kept too.
-    if (field === 'description') proposeField(index, 'notes');
+    // A second column of descriptions or types is kept too.
+    if (field === 'description' || field === 'category') proposeField(index, 'notes');
   }
 
-  const sample = { ...table, rows: table.rows.slice(0, LEADING_ROW_COUNT) };
-  for (const index of fields.keys()) {
-    const cells = listCells(sample, index);
+  const componentField = fields.includes('cost') ? 'ignored' : 'cost';
+  for (const index of componentIndexes) fields[index] = componentField;
+
+  const hasQuantities = fields.includes('quantity') || fields.includes('kwh');
+  for (const [index, header] of table.headers.entries()) {
+    const cells = listCells(getSample(table), index);
+    if (hasQuantities && isBarePriceHeader(header)) proposeField(index, 'unitPrice');
     if (cells.some(isWrittenDate)) proposeField(index, 'date');
     if (cells.some((cell) => cell.startsWith('£'))) proposeField(index, 'cost');
+    if (header === '' && cells.some((cell) => /^\p{L}{3}/u.test(cell))) proposeField(index, 'description');
   }
   return fields.map((field) => (field === 'auto' ? 'ignored' : field));
 }

@@ -3,12 +3,15 @@ import type { ImportFormat } from '@tickover/contracts/imports';
 import { ApiError } from '../../../http/apiError';
 import { EXPORT_HEADERS } from '../../exports/recordsCsv';
 import { isWrittenDate } from '../cells/parseDate';
+import { isBlankOrZero } from '../cells/parseWords';
 import { matchHeader } from './headers';
 import { isFuelioExport, readFuelioTable } from './readFuelioTable';
 import { assertRowCount, LEADING_ROW_COUNT, readRows, type Row } from './readRows';
 import type { Table } from './table';
+import { unpivotCategories } from './unpivotCategories';
 
 const SUMMARY_LABEL_PATTERN = /^((grand|sub|\d{4})[ -]?)?(totals?|sum|average)\b/i;
+const FORMULA_ERROR_PATTERN = /^#(DIV\/0|VALUE|REF|NUM)!$/;
 
 /** The headers that identify each app's export. */
 const FORMAT_HEADERS: [ImportFormat, readonly string[]][] = [
@@ -57,14 +60,19 @@ function isSummaryRow(row: Row): boolean {
   return SUMMARY_LABEL_PATTERN.test(row.cells.find(Boolean) ?? '') && !hasDate(row);
 }
 
+/** True for a row whose formulas were filled down before it had any values. */
+function isUnusedRow({ cells }: Row): boolean {
+  return cells.every((cell) => isBlankOrZero(cell) || FORMULA_ERROR_PATTERN.test(cell));
+}
+
 function readPlainTable(allRows: Row[]): Table {
   const { header, dataRows } = splitHeader(allRows);
   const isRepeatedHeader = (row: Row) => header?.cells.every((cell, index) => cell === row.cells[index]);
-  const rows = dataRows.filter((row) => !isRepeatedHeader(row) && !isSummaryRow(row));
+  const rows = dataRows.filter((row) => !isRepeatedHeader(row) && !isSummaryRow(row) && !isUnusedRow(row));
 
   const columnCount = rows.reduce((maxCount, { cells }) => Math.max(maxCount, cells.length), 0);
   const headers = header?.cells ?? Array.from({ length: columnCount }, () => '');
-  return { format: detectFormat(headers), headers, rows };
+  return unpivotCategories({ format: detectFormat(headers), headers, rows });
 }
 
 /** Returns a file's headers and data rows, without titles, totals and empty rows. */

@@ -1,5 +1,6 @@
 import type { ImportField, ImportFormat } from '@tickover/contracts/imports';
 
+import { normalizeHeader } from './headers';
 import type { Row } from './readRows';
 
 const MAX_QUOTED_LENGTH = 40;
@@ -16,13 +17,18 @@ export interface MappedTable extends Table {
   fields: ImportField[];
 }
 
-/** Returns the non-empty cells of a column, or none when `columnIndex` is -1. */
+/** Returns the indexes of the columns whose normalized header matches `pattern`. */
+export function findColumns({ headers }: Table, pattern: RegExp): number[] {
+  return headers.flatMap((header, index) => (pattern.test(normalizeHeader(header)) ? index : []));
+}
+
+/** Returns the non-empty cells of a column. */
 export function listCells({ rows }: Table, columnIndex: number): string[] {
   return rows.map(({ cells }) => cells[columnIndex] ?? '').filter(Boolean);
 }
 
 export function listFieldCells(table: MappedTable, field: ImportField): string[] {
-  return listCells(table, table.fields.indexOf(field));
+  return table.fields.flatMap((columnField, index) => (columnField === field ? listCells(table, index) : []));
 }
 
 /** For quoting a cell in the preview. */

@@ -1,0 +1,50 @@
+import { findCategory, isBlankOrZero } from '../cells/parseWords';
+import { hasAmounts, isSameAmount, parseAmount } from './columnContent';
+import { matchHeader } from './headers';
+import type { Row } from './readRows';
+import { findColumns, type Table } from './table';
+
+const CATEGORY_HEADER_PATTERN =
+  /^(fuel|petrol|diesel|charging|servic(e|ing)|maintenance|repairs?|tyres|mot|insurance|(road |car )?tax|breakdown( cover)?|finance|parking|tolls?|cleaning|other|misc)( costs?)?( £| gbp)?$/;
+const HEADER_SUFFIX_PATTERN = /[\s_(]*(costs?|£|gbp).*/i;
+const FILL_FIELDS: unknown[] = ['quantity', 'kwh', 'unitPrice'];
+
+/** True when every row's amounts add up to its total, so that the total can be dropped. */
+function matchesTotals({ rows }: Table, amountIndexes: number[], totalIndex: number): boolean {
+  return rows.every(({ cells }) => {
+    const sum = amountIndexes.reduce((total, index) => total + parseAmount(cells[index]), 0);
+    return isSameAmount(sum, parseAmount(cells[totalIndex]));
+  });
+}
+
+/** Rewrites a sheet that has a money column for each category as one row for each amount, with a type and cost. */
+export function unpivotCategories(table: Table): Table {
+  const amountIndexes = findColumns(table, CATEGORY_HEADER_PATTERN).filter((index) =>
+    hasAmounts(table, index),
+  );
+  const otherColumns = table.headers
+    .map((header, index) => ({ header, index, field: matchHeader(header)?.field }))
+    .filter(({ index }) => !amountIndexes.includes(index));
+  const totalColumn = otherColumns.find(({ field }) => field === 'cost');
+  if (amountIndexes.length < 2) return table;
+  if (totalColumn && !matchesTotals(table, amountIndexes, totalColumn.index)) return table;
+
+  const sharedColumns = otherColumns.filter(({ field }) => field !== 'cost');
+
+  function buildRow({ rowNumber, cells }: Row, type: string, cost: string): Row {
+    const canBeFill = type === '' || ['fuel', 'charging'].includes(findCategory(type) ?? '');
+    const sharedCells = sharedColumns.map(({ index, field }) =>
+      canBeFill || !FILL_FIELDS.includes(field) ? (cells[index] ?? '') : '',
+    );
+    return { rowNumber, cells: [type, cost, ...sharedCells, ...cells.slice(table.headers.length)] };
+  }
+
+  const rows = table.rows.flatMap((row) => {
+    const filledIndexes = amountIndexes.filter((index) => !isBlankOrZero(row.cells[index]));
+    if (filledIndexes.length === 0) return buildRow(row, '', '');
+    return filledIndexes.map((index) =>
+      buildRow(row, (table.headers[index] ?? '').replace(HEADER_SUFFIX_PATTERN, ''), row.cells[index] ?? ''),
+    );
+  });
+  return { ...table, headers: ['Type', 'Cost', ...sharedColumns.map(({ header }) => header)], rows };
+}
