@@ -1,8 +1,9 @@
 import type { Page } from 'playwright-core';
 
-import { openVehicle, pressButton, selectTab, waitForText } from '../../support/actions';
+import { pressButton, waitForText } from '../../support/actions';
 import { chooseImportFile, openImportScreen } from '../../support/imports';
 import { setOffline } from '../../support/phone';
+import { openRecordsTab } from '../../support/records';
 import { addVehicle } from '../../support/vehicles';
 import type { Scenario } from '../scenario';
 
@@ -31,8 +32,7 @@ function buildScenario(
     login: 'newUser',
     arrange: ({ api }) => addVehicle(api, 'AB18CDE'),
     steps: async ({ page }) => {
-      await openVehicle(page, 'AB18 CDE');
-      await selectTab(page, 'Records');
+      await openRecordsTab(page, 'AB18 CDE');
       await performSteps(page);
       await waitForText(page, expectedText);
     },

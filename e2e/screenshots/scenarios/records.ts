@@ -4,7 +4,7 @@ import { fillField, pressButton, waitForText } from '../../support/actions';
 import { setOffline } from '../../support/phone';
 import { enterFuelEntry, openRecordsTab } from '../../support/records';
 import { addVehicle } from '../../support/vehicles';
-import type { Scenario } from '../scenario';
+import type { Scenario, ScenarioContext } from '../scenario';
 
 const FIESTA = { login: 'owner@example.com', plateText: 'AB18 CDE' } as const;
 const NIRO = { login: 'owner@example.com', plateText: 'EV22 TKO' } as const;
@@ -42,6 +42,31 @@ async function saveFuelEntryOffline(page: Page) {
   await setOffline(page, true);
   await enterFuelEntry(page, FUEL_ENTRY);
   await pressButton(page, 'Save');
+  await page.getByRole('radio', { name: 'Fuel', exact: true }).click();
+}
+
+/** Gives a new user's Outlander an overdue item, a mistyped mileage and a record with long text. */
+async function addFlawedHistory({ api }: ScenarioContext) {
+  const vehiclePath = `/v1/vehicles/${(await addVehicle(api, OUTLANDER.plateText)).id}`;
+  await api.put(`${vehiclePath}/schedule-items/airConditioning`, {
+    intervalMonths: 18,
+    intervalMiles: 20_000,
+  });
+  for (const [index, mileage] of [58_200, 58_650, 5_910].entries()) {
+    const fill = { date: `2026-1${index}-05`, mileage, litres: 32.5, costGbpPence: 45_47, isFullTank: true };
+    await api.post(`${vehiclePath}/fuel-entries`, fill);
+  }
+  await api.post(`${vehiclePath}/records`, {
+    category: 'repair',
+    date: '2026-12-18',
+    costGbpPence: 12_480_50,
+    garage: 'Thames Valley Hybrid and Electric Vehicle Specialists',
+    notes: 'Drive battery and on-board charger replaced after water damage',
+  });
+}
+
+function buildFlawedHistoryScenario(name: string, steps: Step[], expectedText: string): Scenario {
+  return { ...buildScenario(name, OUTLANDER, steps, expectedText), arrange: addFlawedHistory };
 }
 
 export const scenarios: Scenario[] = [
@@ -55,6 +80,7 @@ export const scenarios: Scenario[] = [
     ...buildScenario('timeline-error', FIESTA, [], "That didn't load"),
     arrange: ({ page }) => page.route('**/records', (route) => route.fulfill({ status: 500 })),
   },
+  buildFlawedHistoryScenario('timeline-long-text', [buildSearchStep('e')], '£12,480.50'),
   buildScenario('detail', FIESTA, [buildSearchStep('stamped'), /^Service, .*£189/], 'Receipts'),
   buildScenario(
     'detail-fuel',
@@ -68,14 +94,22 @@ export const scenarios: Scenario[] = [
     ],
     'Price a litre',
   ),
+  buildFlawedHistoryScenario('detail-long-text', [/^Drive battery/], 'Notes'),
+  buildFlawedHistoryScenario(
+    'detail-delete',
+    [/^Drive battery/, 'Delete this record'],
+    'Its receipts go too',
+  ),
   buildScenario('form', FIESTA, ['Add record'], 'MOT advisories fixed'),
   buildScenario('form-fuel', FIESTA, [(page) => enterFuelEntry(page, FUEL_ENTRY)], 'Last reading'),
   buildScenario('form-fuel-invalid', OUTLANDER, ['Add fuel', 'Save'], 'Fill this in'),
   buildScenario('economy', FIESTA, [/^Economy/], 'Recent tanks'),
   buildScenario('economy-electric', NIRO, [/^Economy/], 'Recent charges'),
   buildScenario('economy-empty', OUTLANDER, [/^Economy/], 'Two full tanks to go'),
+  buildFlawedHistoryScenario('economy-not-counted', [/^Economy/], 'Not counted'),
   buildScenario('costs', FIESTA, [/^See running costs,/], 'By category'),
   buildScenario('schedule', FIESTA, [/^Brake fluid,/], 'Timing belt'),
+  buildFlawedHistoryScenario('schedule-overdue', [/^Air conditioning,/], 'counted from new'),
   buildScenario('schedule-empty', OUTLANDER, [/^Servicing/], 'Never miss a service'),
   buildScenario('schedule-form', FIESTA, [/^Brake fluid,/, 'Edit reminder: Service'], 'Repeat every'),
   buildScenario('import-and-export', FIESTA, ['Import and export'], 'Export records'),

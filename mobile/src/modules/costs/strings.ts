@@ -2,7 +2,7 @@ export const costStrings = {
   title: 'Running costs',
   periodLabel: 'Period',
   periods: { recent: '12 months', all: 'All time' },
-  headings: { recent: 'Spent in the last 12 months', all: 'Spent in total', year: 'Spent in {{year}}' },
+  headings: { recent: 'Spent since {{month}}', all: 'Spent in total', year: 'Spent in {{year}}' },
   perMonth: 'a month',
   perMile: 'a mile',
   distance: 'miles driven',

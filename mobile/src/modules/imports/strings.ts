@@ -18,7 +18,7 @@ export const importStrings = {
     message: "Add years of services and fill-ups in one go. You'll see a preview before anything is saved.",
     section: 'What you can import',
     spreadsheet: { title: 'Your own spreadsheet', hint: 'Excel, Numbers or Sheets, saved as CSV' },
-    apps: { title: 'Fuelly, Fuelio or LubeLogger', hint: "Use the app's CSV export, just as it is" },
+    apps: { title: 'Fuelly, Fuelio or LubeLogger', hint: "The app's CSV export, as it is" },
     tickover: { title: 'A Tickover export', hint: "Your own, or one from the car's last owner" },
     limits: 'Up to 20,000 rows or 10 MB. Importing the same file twice adds nothing.',
   },

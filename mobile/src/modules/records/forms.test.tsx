@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getFakeId } from '../../../../dev/fakes/FakeIdGenerator';
-import { buildMotTest, buildVehicle } from '../../../test/builders';
+import { buildMotTest, buildPage, buildVehicle } from '../../../test/builders';
 import { buildRecord, createAppWithRecords, openRecordsTab, VEHICLE_PATH } from '../../../test/records';
 import {
   fillField,
@@ -14,6 +14,7 @@ import {
 
 const NEW_RECORD_ROUTE = `PUT ${VEHICLE_PATH}/records/${getFakeId(1)}`;
 const NEW_FUEL_ENTRY_ROUTE = `PUT ${VEHICLE_PATH}/fuel-entries/${getFakeId(1)}`;
+const FULL_PAGE = Array.from({ length: 50 }, (_, index) => buildRecord({ id: `record-${index}` }));
 
 /** Opens a form through its shortcut on the Garage card. */
 async function renderForm(shortcutLabel, vehicleOverrides = {}) {
@@ -162,6 +163,39 @@ describe('upload queue', () => {
     await pressButton('Delete');
 
     expect(await screen.findByText("Start this car's history")).toBeOnTheScreen();
+  });
+
+  it('keeps a sent record in the timeline when its failed refresh is retried', async () => {
+    const recordsRoute = `GET ${VEHICLE_PATH}/records`;
+    const app = createAppWithRecords();
+    app.api.respond(NEW_RECORD_ROUTE, {});
+    app.api.respond(recordsRoute, { items: FULL_PAGE, nextCursor: 'next' });
+    await renderApp(app);
+    await openRecordsTab();
+    await pressButton('Add record');
+    app.api.failWithNetworkError(recordsRoute);
+    await pressButton('Save');
+    await screen.findByRole('button', { name: 'Try again' });
+    const items = [buildRecord({ id: getFakeId(1), date: '2027-01-08' })];
+    app.api.respond(recordsRoute, ({ params }) => buildPage(params.cursor ? [] : items));
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('button', { name: 'Service, 8 Jan 2027, £189.00' })).toBeOnTheScreen();
+  });
+
+  it('reopens the record of a rejected receipt', async () => {
+    const { api } = await renderForm('Add record');
+    api.respond(`GET ${VEHICLE_PATH}/records/${getFakeId(1)}`, buildRecord({ id: getFakeId(1) }));
+    api.respondWithError(`${NEW_RECORD_ROUTE}/receipts/${getFakeId(2)}`, 409, 'too_many_files');
+    await pressButton('Take a photo');
+    await screen.findByRole('button', { name: 'Open photo 1' });
+    await pressButton('Save');
+    await pressButton('See uploads');
+
+    await pressButton(/^Fix: Receipt/);
+
+    expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
   });
 
   it('reopens a rejected record with its input', async () => {

@@ -167,6 +167,16 @@ describe('schedule', () => {
     expect(await screen.findByText('Reminder removed')).toBeOnTheScreen();
   });
 
+  it('says that work marked as done offline is waiting to upload', async () => {
+    const app = await renderSchedule([buildScheduleItem({ task: 'brakeFluid' })]);
+    await pressButton('Mark as done: Brake fluid');
+    await setOnline(app, false);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('1 change waiting to upload')).toBeOnTheScreen();
+  });
+
   it('starts a record of the work from "Mark as done"', async () => {
     await renderSchedule([buildScheduleItem({ task: 'brakeFluid' })]);
 

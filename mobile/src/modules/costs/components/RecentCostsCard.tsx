@@ -8,7 +8,7 @@ import { useCostSummary } from '../hooks/useCostSummary';
 import { getRecentPeriod } from '../services/costPeriods';
 import { CostSummaryCard } from './CostSummaryCard';
 
-/** The last twelve months' costs, as a link to the Costs screen. */
+/** The costs of this month and the eleven before it, as a link to the Costs screen. */
 export function RecentCostsCard({ vehicleId }: { vehicleId: string }) {
   const { t } = useTranslation('costs');
   const navigation = useNavigation();

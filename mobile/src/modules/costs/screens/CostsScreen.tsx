@@ -22,6 +22,7 @@ import {
 } from '../../../components/ui';
 import { useToday } from '../../../hooks/useNow';
 import { formatThousands } from '../../../utils/formatThousands';
+import { UploadsNotice } from '../../uploads/components/UploadsNotice';
 import { CategoryCostsCard } from '../components/CategoryCostsCard';
 import { CostSummaryCard } from '../components/CostSummaryCard';
 import { useCostSummary } from '../hooks/useCostSummary';
@@ -109,6 +110,7 @@ export function CostsScreen({ route }: StaticScreenProps<{ vehicleId: string }>)
           onChange={setSelectedValue}
         />
         {summary && <OfflineNotice error={summaryQuery.error} />}
+        <UploadsNotice entityId={vehicleId} />
         {renderContent()}
       </ScrollContent>
     </Screen>

@@ -28,7 +28,7 @@ export function getRecentPeriod(today: IsoDate): PeriodOption {
   return {
     value: 'recent',
     label: t('periods.recent'),
-    heading: t('headings.recent'),
+    heading: t('headings.recent', { month: formatMonth(from) }),
     period: { from, to: today },
   };
 }

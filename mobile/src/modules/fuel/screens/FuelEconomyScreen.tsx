@@ -15,6 +15,7 @@ import {
   ScrollContent,
 } from '../../../components/ui';
 import { useAddActions } from '../../records/hooks/useAddActions';
+import { UploadsNotice } from '../../uploads/components/UploadsNotice';
 import { MissingVehicleScreen } from '../../vehicles/components/MissingVehicleScreen';
 import { useVehicle } from '../../vehicles/hooks/useVehicles';
 import { EconomyReport } from '../components/EconomyReport';
@@ -48,6 +49,7 @@ function VehicleEconomy({ vehicle }: { vehicle: Vehicle }) {
       <ScrollContent onRefresh={economyQuery.refetch}>
         <FuelCategoryControl vehicle={vehicle} value={category} onChange={setCategory} />
         {summary && <OfflineNotice error={economyQuery.error} />}
+        <UploadsNotice entityId={vehicle.id} />
         {renderContent()}
       </ScrollContent>
       <ActionBar>

@@ -1,8 +1,8 @@
 import { parsePoundsToPence, parseUkNumber } from '@tickover/contracts/common';
 import type { FuelCategory } from '@tickover/contracts/records';
 
-/** A lower price for a litre was typed in pounds: 1.399 for 139.9p. */
-const MIN_PENCE_PER_LITRE = 10;
+/** A lower price was typed in pounds: 1.399 for 139.9p a litre, or 0.79 for 79p a kWh. */
+const MIN_UNIT_PRICES_PENCE: Record<FuelCategory, number> = { fuel: 10, charging: 1 };
 
 /** The text of the three linked fields: litres or kWh, pence for each, and the total in pounds. */
 export interface FuelAmounts {
@@ -15,7 +15,7 @@ export type AmountName = keyof FuelAmounts;
 
 function parseUnitPrice(text: string, category: FuelCategory): number | null {
   const price = parseUkNumber(text);
-  return price !== null && category === 'fuel' && price < MIN_PENCE_PER_LITRE ? price * 100 : price;
+  return price !== null && price < MIN_UNIT_PRICES_PENCE[category] ? price * 100 : price;
 }
 
 /** Returns the text of the field `name` from the other two, or blank text when they do not determine it. */

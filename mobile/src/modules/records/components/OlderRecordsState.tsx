@@ -6,13 +6,14 @@ import { Button, Notice } from '../../../components/ui';
 import { useColors } from '../../../hooks/useColors';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
+import { loadOlderRecords } from '../services/loadOlderRecords';
 
 /** Drawn below the timeline while `query` has records that the phone does not. */
 export function OlderRecordsState({ query }: { query: UseInfiniteQueryResult }) {
   const { t } = useTranslation(['records', 'common']);
   const colors = useColors();
   const isOnline = useIsOnline();
-  const loadNextPage = () => void query.fetchNextPage();
+  const loadNextPage = () => loadOlderRecords(query);
 
   if (!isOnline)
     return <Notice tone="neutral" icon="cloud-offline-outline" message={t('timeline.olderUnavailable')} />;

@@ -25,6 +25,7 @@ import { useAddActions } from '../hooks/useAddActions';
 import { useRecordOverview } from '../hooks/useRecordOverview';
 import { useRecords } from '../hooks/useRecords';
 import { buildTimeline, isMotTest, type TimelineItem } from '../services/buildTimeline';
+import { loadOlderRecords } from '../services/loadOlderRecords';
 import { invalidateRecords } from '../services/recordCache';
 import { CardSegment } from './CardSegment';
 import { OlderRecordsState } from './OlderRecordsState';
@@ -74,7 +75,7 @@ export function RecordsTab({ vehicle }: { vehicle: Vehicle }) {
   }
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    if (!query.isError) loadOlderRecords(query);
   }
 
   function renderItem({ item }: { item: TimelineItem }) {

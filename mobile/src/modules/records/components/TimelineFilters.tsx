@@ -43,7 +43,7 @@ export function TimelineFilters({
           />
         </VStack>
         <IconButton
-          icon="ellipsis-horizontal"
+          icon="download-outline"
           variant="tinted"
           accessibilityLabel={t('transfer.title')}
           onPress={() => navigation.navigate('RecordTransfer', { vehicleId: vehicle.id })}

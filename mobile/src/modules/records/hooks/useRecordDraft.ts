@@ -20,12 +20,13 @@ export function useRecordDraft(vehicleId: string, existingRecordId: string | und
     const record = buildRecord(vehicleId, recordId, body);
     const target = buildUploadTarget(record);
     const isFuelEntry = isFuelCategory(record.category);
+    const editRoute = { name: isFuelEntry ? 'FuelEntryForm' : 'RecordForm', params: { vehicleId, recordId } };
     queueSave({
       ...target,
       method: 'PUT',
       url: isFuelEntry ? `/v1/vehicles/${vehicleId}/fuel-entries/${recordId}` : target.url,
       body,
-      editRoute: { name: isFuelEntry ? 'FuelEntryForm' : 'RecordForm', params: { vehicleId, recordId } },
+      editRoute,
     });
 
     const label = t('form.receiptLabel', { record: target.label });
@@ -33,7 +34,7 @@ export function useRecordDraft(vehicleId: string, existingRecordId: string | und
     // Deletions go first, to make room under the limit of receipts.
     for (const file of receipts.removedFiles) queueFileDelete({ ...receiptTarget, file });
     for (const file of receipts.addedFiles) {
-      queueFile({ ...receiptTarget, file, url: `${target.url}/receipts/${file.id}` });
+      queueFile({ ...receiptTarget, file, editRoute, url: `${target.url}/receipts/${file.id}` });
     }
   }
 

@@ -93,7 +93,6 @@ function ScheduleItemForm({ vehicle, task }: { vehicle: Vehicle; task: ScheduleT
               control={control}
               name="baselineMileage"
               label={t('form.mileage')}
-
               keyboardType="number-pad"
             />
           </FieldRow>

@@ -12,6 +12,7 @@ import {
   Text,
   VStack,
 } from '../../../components/ui';
+import { UploadsNotice } from '../../uploads/components/UploadsNotice';
 import { MissingVehicleScreen } from '../../vehicles/components/MissingVehicleScreen';
 import { useVehicle } from '../../vehicles/hooks/useVehicles';
 import { AddScheduleItemRows } from '../components/AddScheduleItemRows';
@@ -48,6 +49,7 @@ export function ScheduleScreen({ route }: StaticScreenProps<{ vehicleId: string 
         {items ? (
           <>
             <OfflineNotice error={scheduleQuery.error} />
+            <UploadsNotice entityId={vehicleId} />
             {items.length === 0 && <EmptyScheduleCard />}
             {items.map((item) => (
               <ScheduleItemCard key={item.task} vehicleId={vehicleId} item={item} />
