@@ -57,9 +57,10 @@ function AverageCard({ category, summary }: EconomyReportProps) {
 function EconomyTiles({ category, summary }: EconomyReportProps) {
   const { t } = useTranslation('fuel');
   const { best, worst, costPerMilePence, averageUnitPricePence } = summary;
+  const hasRange = best !== worst;
   return (
     <TileGrid>
-      {best !== null && (
+      {best !== null && hasRange && (
         <Tile
           icon="trending-up"
           tone="success"
@@ -67,7 +68,7 @@ function EconomyTiles({ category, summary }: EconomyReportProps) {
           value={formatEconomy(category, best)}
         />
       )}
-      {worst !== null && (
+      {worst !== null && hasRange && (
         <Tile
           icon="trending-down"
           tone="warning"
