@@ -1,12 +1,12 @@
 import { findCategory, isBlankOrZero } from '../cells/parseWords';
 import { hasAmounts, isSameAmount, parseAmount } from './columnContent';
 import { matchHeader } from './headers';
-import type { Row } from './readRows';
+import { assertRowCount, type Row } from './readRows';
 import { findColumns, type Table } from './table';
 
 const CATEGORY_HEADER_PATTERN =
   /^(fuel|petrol|diesel|charging|servic(e|ing)|maintenance|repairs?|tyres|mot|insurance|(road |car )?tax|breakdown( cover)?|finance|parking|tolls?|cleaning|other|misc)( costs?)?( £| gbp)?$/;
-const HEADER_SUFFIX_PATTERN = /[\s_(]*(costs?|£|gbp).*/i;
+const HEADER_SUFFIX_PATTERN = /[\s_(]{0,3}(costs?|£|gbp).*/i;
 const FILL_FIELDS: unknown[] = ['quantity', 'kwh', 'unitPrice'];
 
 /** True when every row's amounts add up to its total, so that the total can be dropped. */
@@ -31,7 +31,7 @@ export function unpivotCategories(table: Table): Table {
 
   const sharedColumns = otherColumns.filter(({ field }) => field !== 'cost');
 
-  function buildRow({ rowNumber, cells }: Row, type: string, cost: string): Row {
+  function buildRow({ rowNumber, cells }: Row, type = '', cost = ''): Row {
     const canBeFill = type === '' || ['fuel', 'charging'].includes(findCategory(type) ?? '');
     const sharedCells = sharedColumns.map(({ index, field }) =>
       canBeFill || !FILL_FIELDS.includes(field) ? (cells[index] ?? '') : '',
@@ -39,12 +39,14 @@ export function unpivotCategories(table: Table): Table {
     return { rowNumber, cells: [type, cost, ...sharedCells, ...cells.slice(table.headers.length)] };
   }
 
-  const rows = table.rows.flatMap((row) => {
+  const types = table.headers.map((header) => header.replace(HEADER_SUFFIX_PATTERN, ''));
+  const rows: Row[] = [];
+  for (const row of table.rows) {
     const filledIndexes = amountIndexes.filter((index) => !isBlankOrZero(row.cells[index]));
-    if (filledIndexes.length === 0) return buildRow(row, '', '');
-    return filledIndexes.map((index) =>
-      buildRow(row, (table.headers[index] ?? '').replace(HEADER_SUFFIX_PATTERN, ''), row.cells[index] ?? ''),
-    );
-  });
+    if (filledIndexes.length === 0) rows.push(buildRow(row));
+    for (const index of filledIndexes) rows.push(buildRow(row, types[index], row.cells[index]));
+    // Checked as the rows grow, because a wide sheet multiplies them.
+    assertRowCount(rows.length);
+  }
   return { ...table, headers: ['Type', 'Cost', ...sharedColumns.map(({ header }) => header)], rows };
 }
