@@ -321,6 +321,7 @@ CREATE TABLE "records" (
 	"kwh" double precision,
 	"is_full_tank" boolean DEFAULT false NOT NULL,
 	"has_missed_fill" boolean DEFAULT false NOT NULL,
+	"import_fingerprint" text,
 	CONSTRAINT "records_litres_check" CHECK ((category = 'fuel') = coalesce(litres > 0, false)),
 	CONSTRAINT "records_kwh_check" CHECK ((category = 'charging') = coalesce(kwh > 0, false))
 );
