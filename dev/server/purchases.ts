@@ -16,7 +16,7 @@ interface OwnedVehicle {
 }
 
 /** Runs the purchase's fetches and their retries with no delay, until it is fulfilled or has failed. */
-async function completeFetches(context: ServerContext, purchaseId: string): Promise<CheckPurchase> {
+export async function completeFetches(context: ServerContext, purchaseId: string): Promise<CheckPurchase> {
   for (;;) {
     await context.database.$client.query(
       'update check_fetches set next_attempt_at = $2 where purchase_id = $1',

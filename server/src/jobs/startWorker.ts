@@ -3,6 +3,7 @@ import { Logger, parseCronItems, run, type Runner, type RunnerOptions, type Task
 import type { ServerContext } from '../context';
 import { serializeError } from '../logger';
 import { serverModules } from '../modules';
+import { deleteExhaustedJobsJob } from './deleteExhaustedJobs';
 import { releaseAbandonedJobsJob } from './releaseAbandonedJobs';
 
 const JOB_CONCURRENCY = 8;
@@ -10,6 +11,7 @@ const PINO_LEVEL_BY_QUEUE_LEVEL = { error: 'error', warning: 'warn', info: 'debu
 
 const jobs = serverModules.flatMap((serverModule) => serverModule.jobs ?? []);
 const cronJobs = [
+  deleteExhaustedJobsJob,
   releaseAbandonedJobsJob,
   ...serverModules.flatMap((serverModule) => serverModule.cronJobs ?? []),
 ];

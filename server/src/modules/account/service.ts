@@ -2,7 +2,8 @@ import type { User, UserPatch } from '@tickover/contracts/account';
 
 import type { ServerContext } from '../../context';
 import { enqueueJob } from '../../jobs/job';
-import { deleteUserSessions } from '../auth/queries';
+import { deleteSignInCode, deleteUserSessions } from '../auth/queries';
+import { resetAllRateLimits } from '../rateLimits/service';
 import { rescheduleReminders } from '../reminders/scheduler';
 import { lockActiveVehicles } from '../vehicles/queries';
 import { removeLockedVehicle } from '../vehicles/service';
@@ -33,7 +34,12 @@ export async function patchAccount(context: ServerContext, userId: string, patch
 
 /** Ends all access and frees the email address at once. `purgeAccountJob` deletes the data. */
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
+  const { email } = await getUser(context.database, userId);
+
   await context.database.transaction(async (transaction) => {
+    // Signing in locks the code before the user, so the same order avoids a deadlock.
+    await deleteSignInCode(transaction, email);
+    await resetAllRateLimits(transaction, email);
     await lockUser(transaction, userId);
     for (const vehicle of await lockActiveVehicles(transaction, userId)) {
       await removeLockedVehicle(context, transaction, vehicle);

@@ -73,10 +73,6 @@ export async function deleteOrphan(database: Queryable, storageKey: string): Pro
   await database.delete(orphanedFiles).where(eq(orphanedFiles.storageKey, storageKey));
 }
 
-export async function isOrphan(database: Queryable, storageKey: string): Promise<boolean> {
-  return (await database.$count(orphanedFiles, eq(orphanedFiles.storageKey, storageKey))) > 0;
-}
-
 export function listExpiredOrphans(database: Queryable, now: Date, limit: number) {
   return database
     .select({ storageKey: orphanedFiles.storageKey })

@@ -9,7 +9,7 @@ import type { Transaction } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
 import { assertNotDeleted } from '../tombstones/queries';
 import { detectFormat, encodeImage, openSource, type FileSource } from './encodeFile';
-import { deleteOrphan, findFile, insertFile, insertOrphans, isOrphan, listFiles } from './queries';
+import { deleteOrphan, findFile, insertFile, insertOrphans, listFiles } from './queries';
 import { purgeOrphan } from './service';
 import { getOwnerStorageKey } from './storageKeys';
 import type { FileRow } from './tables';
@@ -99,6 +99,7 @@ export async function storeFile(context: ServerContext, newFile: NewFile): Promi
       return file;
     });
   } finally {
-    if (await isOrphan(database, storageKey)) await purgeOrphan(context, storageKey);
+    const storedFile = await findFile(database, id);
+    if (storedFile?.storageKey !== storageKey) await purgeOrphan(context, storageKey);
   }
 }

@@ -1,17 +1,17 @@
-import { eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../../database/connection';
 import { getOnlyRow } from '../../database/rows';
-import { rateLimitCounters } from './tables';
+import { rateLimitCounters, type CounterKey } from './tables';
 
 /** Counts one request atomically. An absent or expired counter restarts at 1 and lasts until `expiresAt`. */
-export async function incrementCounter(database: Queryable, key: string, now: Date, expiresAt: Date) {
+export async function incrementCounter(database: Queryable, key: CounterKey, now: Date, expiresAt: Date) {
   const isExpired = lte(rateLimitCounters.expiresAt, now);
   const rows = await database
     .insert(rateLimitCounters)
-    .values({ key, requestCount: 1, expiresAt })
+    .values({ ...key, requestCount: 1, expiresAt })
     .onConflictDoUpdate({
-      target: rateLimitCounters.key,
+      target: [rateLimitCounters.subjectHash, rateLimitCounters.limitName],
       set: {
         requestCount: sql`case when ${isExpired} then 1 else ${rateLimitCounters.requestCount} + 1 end`,
         expiresAt: sql`case when ${isExpired} then excluded.expires_at else ${rateLimitCounters.expiresAt} end`,
@@ -21,8 +21,16 @@ export async function incrementCounter(database: Queryable, key: string, now: Da
   return getOnlyRow(rows);
 }
 
-export async function deleteCounter(database: Queryable, key: string): Promise<void> {
-  await database.delete(rateLimitCounters).where(eq(rateLimitCounters.key, key));
+export async function deleteCounter(database: Queryable, key: CounterKey): Promise<void> {
+  await database
+    .delete(rateLimitCounters)
+    .where(
+      and(eq(rateLimitCounters.subjectHash, key.subjectHash), eq(rateLimitCounters.limitName, key.limitName)),
+    );
+}
+
+export async function deleteSubjectCounters(database: Queryable, subjectHash: string): Promise<void> {
+  await database.delete(rateLimitCounters).where(eq(rateLimitCounters.subjectHash, subjectHash));
 }
 
 export async function deleteExpiredCounters(database: Queryable, now: Date): Promise<void> {

@@ -2,9 +2,11 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
 import type { ServerContext } from '../../context';
+import type { Queryable } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
 import { hashText } from '../../utils/tokens';
-import { deleteCounter, incrementCounter } from './queries';
+import { deleteCounter, deleteSubjectCounters, incrementCounter } from './queries';
+import type { CounterKey } from './tables';
 
 /** A fixed window that starts at a subject's first request, shared by every API process. */
 export interface RateLimit {
@@ -13,8 +15,8 @@ export interface RateLimit {
   windowMinutes: number;
 }
 
-function buildCounterKey(limit: RateLimit, subject: string): string {
-  return `${limit.name}:${hashText(subject)}`;
+function buildCounterKey(limit: RateLimit, subject: string): CounterKey {
+  return { subjectHash: hashText(subject), limitName: limit.name };
 }
 
 /**
@@ -48,4 +50,8 @@ export async function resetRateLimit(
   subject: string,
 ): Promise<void> {
   await deleteCounter(context.database, buildCounterKey(limit, subject));
+}
+
+export async function resetAllRateLimits(database: Queryable, subject: string): Promise<void> {
+  await deleteSubjectCounters(database, hashText(subject));
 }

@@ -1,9 +1,16 @@
-import { integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import { instant } from '../../database/columns';
 
-export const rateLimitCounters = pgTable('rate_limit_counters', {
-  key: text().primaryKey(),
-  requestCount: integer().notNull(),
-  expiresAt: instant().notNull(),
-});
+export const rateLimitCounters = pgTable(
+  'rate_limit_counters',
+  {
+    subjectHash: text().notNull(),
+    limitName: text().notNull(),
+    requestCount: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.subjectHash, table.limitName] })],
+);
+
+export type CounterKey = Pick<typeof rateLimitCounters.$inferSelect, 'subjectHash' | 'limitName'>;

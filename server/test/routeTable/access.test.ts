@@ -1,0 +1,117 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { describe, expect } from 'vitest';
+
+import { expectError } from '../responses';
+import { it } from './fixtures';
+import { ROUTE_NAMES, ROUTES } from './routes';
+import { sendRequest } from './sendRequest';
+import { buildValidRequests } from './validRequests';
+
+const PUBLIC_ROUTES = [
+  'GET /health',
+  'GET /v1/openapi.json',
+  'POST /v1/auth/codes',
+  'POST /v1/auth/tokens',
+  'POST /v1/app-store/notifications',
+  'GET /p/:token',
+  'GET /booking-requests/:token',
+  'POST /booking-requests/:token',
+  'GET /unsubscribe/:token',
+  'POST /unsubscribe/:token',
+];
+const ROUTES_WITH_PUBLIC_IDS = ['GET /v1/providers/:id', 'GET /v1/providers/:id/slots'];
+
+/** These succeed for any unknown ID in this position, and so for another user's. */
+const IGNORED_IDS = {
+  'POST /v1/vehicles/:id/records': 'motTestId',
+  'PUT /v1/vehicles/:id/records/:recordId': 'motTestId',
+  'PUT /v1/vehicles/:id/listing': 'listingPhotoId',
+  'DELETE /v1/vehicles/:id/obd-sessions/:sessionId': 'obdSessionId',
+  'DELETE /v1/saved-listings/:id': 'otherListingId',
+};
+
+const NEW_ID = '00000000-0000-4000-8000-000000000001';
+
+const ROUTES_WITH_PRIVATE_IDS = ROUTES.filter(({ fields }) => JSON.stringify(fields).includes('"uuid"'))
+  .map(({ name }) => name)
+  .filter((name) => !ROUTES_WITH_PUBLIC_IDS.includes(name));
+
+/** Each ID of the route's request on its own, and then all of them together. */
+function listIdCombinations(routeName, account): string[][] {
+  const requestText = JSON.stringify(buildValidRequests(account)[routeName]);
+  const idNames = Object.keys(account.ids).filter((idName) => requestText.includes(account.ids[idName]));
+  return [...idNames.map((idName) => [idName]), idNames];
+}
+
+function buildRequestWithForeignIds(routeName, account, otherAccount, idNames: string[]) {
+  const foreignIds = { ...otherAccount.ids, otherListingId: otherAccount.ids.ownListingId };
+  const ids = {
+    ...account.ids,
+    ...Object.fromEntries(idNames.map((idName) => [idName, foreignIds[idName]])),
+  };
+  return buildValidRequests({ ...account, ids })[routeName];
+}
+
+/** Gives each of the other account's IDs as the client-generated ID, if the route takes one. */
+function buildRequestsWithReusedIds(routeName, account, otherAccount) {
+  const requests = Object.values(otherAccount.ids).map((id) => buildValidRequests(account, id)[routeName]);
+  return requests.filter(
+    (request) => !isDeepStrictEqual(request, buildValidRequests(account, NEW_ID)[routeName]),
+  );
+}
+
+async function exportAccount(context, { token }) {
+  const response = await sendRequest(context, 'GET /v1/account/export', {}, token);
+  expect(response.statusCode).toBe(200);
+  return response.json();
+}
+
+describe.for(ROUTE_NAMES.filter((name) => !PUBLIC_ROUTES.includes(name)))('%s', (routeName) => {
+  it.for([undefined, 'unknown'])('refuses the token %s', async (token, { sharedContext, account }) => {
+    const response = await sendRequest(
+      sharedContext,
+      routeName,
+      buildValidRequests(account)[routeName],
+      token,
+    );
+
+    expectError(response, 401, 'unauthenticated');
+  });
+});
+
+describe.for(ROUTES_WITH_PRIVATE_IDS)('%s', (routeName) => {
+  // An earlier test's tombstone or counter would refuse a request before its ownership is checked.
+  it.beforeEach(async ({ sharedContext }) => {
+    await sharedContext.database.$client.query('delete from tombstones; delete from rate_limit_counters');
+  });
+
+  it("responds 404 to another user's IDs", async ({ sharedContext, account, otherAccount }) => {
+    for (const idNames of listIdCombinations(routeName, account)) {
+      const request = buildRequestWithForeignIds(routeName, account, otherAccount, idNames);
+
+      const { statusCode } = await sendRequest(sharedContext, routeName, request, account.token);
+
+      const isIgnored = isDeepStrictEqual(idNames, [IGNORED_IDS[routeName]]);
+      expect(statusCode, `idNames=${idNames}`).toBeOneOf(isIgnored ? [200, 201, 204] : [404]);
+    }
+  });
+
+  it("neither reveals nor changes another user's data", async ({ sharedContext, account, otherAccount }) => {
+    const exportBefore = await exportAccount(sharedContext, otherAccount);
+    const requests = [
+      ...listIdCombinations(routeName, account).map((idNames) =>
+        buildRequestWithForeignIds(routeName, account, otherAccount, idNames),
+      ),
+      ...buildRequestsWithReusedIds(routeName, account, otherAccount),
+    ];
+
+    for (const request of requests) {
+      const response = await sendRequest(sharedContext, routeName, request, account.token);
+
+      expect(response.statusCode).toBeLessThan(500);
+      expect(response.body).not.toContain(otherAccount.privateText);
+    }
+    expect(await exportAccount(sharedContext, otherAccount)).toEqual(exportBefore);
+  });
+});
