@@ -29,6 +29,14 @@ describe('errors', () => {
     expectError(response, 400, 'validation_failed');
   });
 
+  it('responds 503 when PostgreSQL drops the connection of a query', async ({ context }) => {
+    context.app.get('/outage', () =>
+      context.database.execute(sql`select pg_terminate_backend(pg_backend_pid())`),
+    );
+
+    expectError(await createClient(context).get('/outage'), 503, 'service_unavailable');
+  });
+
   it('responds 413 to a body over 1 MB', async ({ context }) => {
     const response = await createClient(context).post('/v1/auth/codes', { email: 'x'.repeat(1024 * 1024) });
 

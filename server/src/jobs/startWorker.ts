@@ -4,7 +4,7 @@ import type { ServerContext } from '../context';
 import { serializeError } from '../logger';
 import { serverModules } from '../modules';
 import { deleteExhaustedJobsJob } from './deleteExhaustedJobs';
-import { releaseAbandonedJobsJob } from './releaseAbandonedJobs';
+import { createLivenessEvents, releaseAbandonedJobsJob } from './releaseAbandonedJobs';
 
 const JOB_CONCURRENCY = 8;
 const PINO_LEVEL_BY_QUEUE_LEVEL = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
@@ -49,6 +49,9 @@ export function startWorker(context: ServerContext): Promise<Runner> {
   return run({
     ...buildRunnerOptions(context),
     concurrency: Math.min(JOB_CONCURRENCY, context.config.databasePoolSize),
+    events: createLivenessEvents(context.logger),
+    // Only batched outcomes are retried. An unbatched one that meets an outage is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     // No `queueName`: a crashed worker would keep a named queue locked for four hours.
     parsedCronItems: parseCronItems(
       cronJobs.map(({ name, schedule }) => ({

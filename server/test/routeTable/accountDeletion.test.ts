@@ -32,7 +32,13 @@ it('populates every table that can hold user data', async ({ context }) => {
 });
 
 it("empties every table of the account's rows", async ({ context }) => {
-  await deleteAccount(context, await createPopulatedAccount(context));
+  const account = await createPopulatedAccount(context);
+  // This counter belongs to an IP address, and nothing links it to an account.
+  await context.database.$client.query(
+    "delete from rate_limit_counters where limit_name = 'signInPerClient'",
+  );
+
+  await deleteAccount(context, account);
 
   expect(await listNonEmptyTables(context)).toEqual(RETAINED_TABLES);
 });

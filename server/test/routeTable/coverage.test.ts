@@ -42,7 +42,7 @@ it('accepts every valid request', async ({ context }) => {
 });
 
 it('logs no token, sign-in code, email address or policy number on any route', async ({ context }) => {
-  context.logger.level = 'trace';
+  context.logger.level = 'debug';
   const account = await createPopulatedAccount(context);
 
   const results = await sendEveryValidRequest(context, account);

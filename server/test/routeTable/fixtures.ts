@@ -1,3 +1,4 @@
+import { createClient } from '../client';
 import { it as baseIt } from '../fixtures';
 import { closeTestContext, createTestContext, type TestContext } from '../testContext';
 import { createPopulatedAccount } from './populatedAccount';
@@ -6,6 +7,7 @@ import type { Account } from './validRequests';
 interface Fixtures {
   sharedContext: TestContext;
   account: Account;
+  /** Its listing is withdrawn, so none of its data is public. */
   otherAccount: Account;
 }
 
@@ -24,7 +26,12 @@ export const it = baseIt.extend<Fixtures>({
     { scope: 'file' },
   ],
   otherAccount: [
-    async ({ sharedContext }, provide) => provide(await createPopulatedAccount(sharedContext)),
+    async ({ sharedContext }, provide) => {
+      const account = await createPopulatedAccount(sharedContext);
+      const client = createClient(sharedContext, account.token);
+      await client.put(`/v1/vehicles/${account.ids.vehicleId}/listing/state`, { state: 'withdrawn' });
+      await provide(account);
+    },
     { scope: 'file' },
   ],
 });

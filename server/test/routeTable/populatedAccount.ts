@@ -60,7 +60,7 @@ async function addBooking(context: TestContext, account: Account, send: SendVali
   account.bookingToken = /\/booking-requests\/(\S+)/.exec(requestEmail.text)[1];
 }
 
-/** The account's own listing is a part-exchange offer, which other users cannot see. */
+/** The account's own listing is a part-exchange offer, which its enquiry to a dealer includes. */
 async function addMarketData(context: TestContext, { ids }: Account, send: SendValidRequest) {
   ids.listingPhotoId = randomUUID();
   ids.ownListingId = (await send('PUT /v1/vehicles/:id/listing')).id;
