@@ -18,6 +18,14 @@ export default defineConfig({
       {
         test: { name: 'native', include: ['native/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 180_000 },
       },
+      {
+        test: {
+          name: 'operations',
+          include: ['operations/**/*.test.ts'],
+          testTimeout: 240_000,
+          hookTimeout: 300_000,
+        },
+      },
     ],
   },
 });

@@ -18,8 +18,8 @@ export interface SmtpInbox {
   stop(): Promise<void>;
 }
 
-/** Starts an SMTP server on a free loopback port that keeps what it receives in memory. */
-export async function startSmtpInbox(onEmail?: (email: ReceivedEmail) => void): Promise<SmtpInbox> {
+/** Starts an SMTP server on a loopback port, by default a free one, that keeps what it receives in memory. */
+export async function startSmtpInbox(onEmail?: (email: ReceivedEmail) => void, port = 0): Promise<SmtpInbox> {
   const emails: ReceivedEmail[] = [];
 
   const smtpServer = new SMTPServer({
@@ -39,7 +39,7 @@ export async function startSmtpInbox(onEmail?: (email: ReceivedEmail) => void): 
   });
   smtpServer.on('error', (error) => console.warn(`SMTP inbox connection failed: ${error.message}`));
 
-  const listener = smtpServer.listen(0, '127.0.0.1');
+  const listener = smtpServer.listen(port, '127.0.0.1');
   await once(listener, 'listening');
 
   return {

@@ -3,7 +3,7 @@ import { parseEnvironment } from './config';
 import { closeContext } from './createContext';
 import { migrateDatabase } from './database/migrate';
 import { createProductionContext } from './productionContext';
-import { waitForShutdownSignal } from './shutdown';
+import { closeApp, waitForShutdownSignal } from './shutdown';
 
 const environment = parseEnvironment(process.env);
 const context = createProductionContext(environment);
@@ -13,5 +13,5 @@ const app = await buildApp(context);
 await app.listen({ host: environment.HOST, port: environment.PORT });
 
 await waitForShutdownSignal();
-await app.close();
+await closeApp(app);
 await closeContext(context);

@@ -1,3 +1,5 @@
+import { accessSync, constants, mkdirSync } from 'node:fs';
+
 import { STORES } from '@tickover/contracts/billing';
 
 import type { Environment } from './config';
@@ -47,7 +49,18 @@ function createGooglePlayAdapter({ googlePlay }: Environment) {
   });
 }
 
+/** Fails at start rather than at the first upload. */
+function prepareFileDirectory(directory: string): void {
+  try {
+    mkdirSync(directory, { recursive: true });
+    accessSync(directory, constants.W_OK);
+  } catch (error) {
+    throw new Error(`FILE_DIRECTORY is not writable: path=${directory}`, { cause: error });
+  }
+}
+
 export function createProductionContext(environment: Environment): ServerContext {
+  prepareFileDirectory(environment.FILE_DIRECTORY);
   return createContext({
     config: {
       databaseUrl: environment.DATABASE_URL,

@@ -10,6 +10,7 @@ await migrateDatabase(context.database);
 
 const worker = await startWorker(context);
 const stopAfterSignal = waitForShutdownSignal().then(() => worker.stop());
+context.logger.info('Worker started');
 
 // `worker.promise` also settles after a fatal queue error; the process then exits, to be restarted.
 await Promise.race([worker.promise, stopAfterSignal]);

@@ -173,3 +173,12 @@ describe('deleteExpiredSignInCodesJob', () => {
     expect(await findTablesContaining(context, EMAIL)).toEqual([]);
   });
 });
+
+it('sends a code after any number of requests that failed in an SMTP outage', async ({ context }) => {
+  const postCodeRequest = () => createClient(context).post('/v1/auth/codes', { email: 'sam@example.com' });
+  const sendEmail = vi.spyOn(context.mailer, 'sendEmail').mockRejectedValue(new Error('ECONNREFUSED'));
+  for (let index = 0; index < 6; index += 1) await postCodeRequest();
+  sendEmail.mockRestore();
+
+  expect((await postCodeRequest()).statusCode).toBe(202);
+});

@@ -14,7 +14,7 @@ import { ApiError } from '../../http/apiError';
 import { generateToken, hashText } from '../../utils/tokens';
 import { toUser } from '../account/mappers';
 import { findOrCreateUser } from '../account/queries';
-import { enforceRateLimit, resetRateLimit, type RateLimit } from '../rateLimits/service';
+import { enforceRateLimit, resetRateLimit, uncountRequest, type RateLimit } from '../rateLimits/service';
 import { buildSignInEmail } from './emails';
 import {
   deleteSession,
@@ -46,20 +46,22 @@ export async function sendSignInCode(context: ServerContext, email: string): Pro
   await enforceRateLimit(context, CODES_PER_ADDRESS_LIMIT, email);
 
   const code = generateCode();
+  // Sent inline: a job would store the code in its payload and hide a failure from the waiting user.
+  try {
+    await context.mailer.sendEmail(buildSignInEmail(email, code));
+  } catch (error) {
+    context.logger.error({ err: error }, 'Sign-in email failed');
+    // No code has been stored, so this gives no further guesses.
+    await uncountRequest(context, CODES_PER_ADDRESS_LIMIT, email);
+    throw new ApiError(503, 'service_unavailable', 'The mail server did not accept the sign-in email');
+  }
+
   await saveSignInCode(context.database, {
     email,
     codeHash: hashCode(context, { email, code }),
     failedAttemptCount: 0,
     expiresAt: addMinutes(context.clock.now(), SIGN_IN_CODE_LIFETIME_MINUTES),
   });
-
-  // Sent inline: a job would store the code in its payload and hide a failure from the waiting user.
-  try {
-    await context.mailer.sendEmail(buildSignInEmail(email, code));
-  } catch (error) {
-    context.logger.error({ err: error }, 'Sign-in email failed');
-    throw new ApiError(503, 'service_unavailable', 'The mail server did not accept the sign-in email');
-  }
 }
 
 /** The row lock serializes parallel attempts, so each failure is counted and a code succeeds only once. */

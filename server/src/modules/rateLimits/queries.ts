@@ -21,12 +21,19 @@ export async function incrementCounter(database: Queryable, key: CounterKey, now
   return getOnlyRow(rows);
 }
 
-export async function deleteCounter(database: Queryable, key: CounterKey): Promise<void> {
+function matchCounter({ subjectHash, limitName }: CounterKey) {
+  return and(eq(rateLimitCounters.subjectHash, subjectHash), eq(rateLimitCounters.limitName, limitName));
+}
+
+export async function decrementCounter(database: Queryable, key: CounterKey): Promise<void> {
   await database
-    .delete(rateLimitCounters)
-    .where(
-      and(eq(rateLimitCounters.subjectHash, key.subjectHash), eq(rateLimitCounters.limitName, key.limitName)),
-    );
+    .update(rateLimitCounters)
+    .set({ requestCount: sql`${rateLimitCounters.requestCount} - 1` })
+    .where(matchCounter(key));
+}
+
+export async function deleteCounter(database: Queryable, key: CounterKey): Promise<void> {
+  await database.delete(rateLimitCounters).where(matchCounter(key));
 }
 
 export async function deleteSubjectCounters(database: Queryable, subjectHash: string): Promise<void> {

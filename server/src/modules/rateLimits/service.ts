@@ -5,7 +5,7 @@ import type { ServerContext } from '../../context';
 import type { Queryable } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
 import { hashText } from '../../utils/tokens';
-import { deleteCounter, deleteSubjectCounters, incrementCounter } from './queries';
+import { decrementCounter, deleteCounter, deleteSubjectCounters, incrementCounter } from './queries';
 import type { CounterKey } from './tables';
 
 /** A fixed window that starts at a subject's first request, shared by every API process. */
@@ -42,6 +42,15 @@ export async function enforceRateLimit(
       'retry-after': String(retryAfterSeconds),
     },
   );
+}
+
+/** Reverses `enforceRateLimit` for a request that failed through no fault of its sender. */
+export async function uncountRequest(
+  context: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await decrementCounter(context.database, buildCounterKey(limit, subject));
 }
 
 export async function resetRateLimit(

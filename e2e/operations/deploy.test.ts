@@ -1,0 +1,288 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+
+import { REPOSITORY_DIRECTORY } from '../support/paths';
+import { buildFileForm, createClient, createImage, createOwner } from './support/client';
+import { startInfrastructure } from './support/infrastructure';
+import { runQuery } from './support/postgresCluster';
+
+const GUIDE = await readFile(path.join(REPOSITORY_DIRECTORY, 'docs/deployment.md'), 'utf8');
+const [API_COMMAND, WORKER_COMMAND] = getGuideScript('Run').split('\n');
+const DEALER = {
+  id: 'kennet',
+  name: 'Kennet Cars',
+  email: 'sales@kennet.example',
+  phone: '0118 496 0142',
+  address: '14 Wharf Road',
+  postcode: 'RG2 0AU',
+};
+
+let infrastructure;
+let releaseDirectory;
+let serverDirectory;
+let api;
+
+/** The first shell block under a heading of the guide. */
+function getGuideScript(heading) {
+  return GUIDE.split(`\n## ${heading}\n`)[1].match(/```sh\n(.*?)\n```/s)[1];
+}
+
+/** Drops the variables that npm gives a script, which would point a nested npm at the checkout. */
+async function runScript(script, variables = {}, workingDirectory = serverDirectory) {
+  const shellVariables = Object.entries(process.env).filter(
+    ([name]) => !/^npm_(package|config_(local_prefix|workspace))/.test(name),
+  );
+  const env = { ...Object.fromEntries(shellVariables), DATABASE_URL: undefined, ...variables };
+  const { stdout } = await promisify(execFile)('bash', ['-euc', script], { cwd: workingDirectory, env });
+  return stdout;
+}
+
+function startProcess(command, variables = {}) {
+  return infrastructure.startProcess(command, variables, serverDirectory);
+}
+
+/** Fills in the `.env` that the install step copied. */
+async function writeSettings(directory, variables) {
+  const template = await readFile(path.join(serverDirectory, '.env'), 'utf8');
+  const settings = template.replace(/^(?:# )?(\w+)=.*/gm, (line, name) =>
+    name in variables ? `${name}='${variables[name]}'` : line,
+  );
+  await mkdir(directory, { recursive: true });
+  await writeFile(path.join(directory, '.env'), settings);
+}
+
+function runOperatorCommand(name, variables = {}) {
+  const commandLines = getGuideScript('Operator commands').split('\n');
+  return runScript(
+    commandLines.find((line) => line.includes(`dist/${name}.js`)),
+    variables,
+  );
+}
+
+/** Returns the listing's ID. */
+async function importDealerStock(client, registration) {
+  await writeFile(path.join(serverDirectory, 'dealer.json'), JSON.stringify(DEALER));
+  await writeFile(
+    path.join(serverDirectory, 'stock.csv'),
+    `registration,make,model,year,mileage,price,fuel,gearbox,photos\n${registration},Kia,Ceed,2019,40000,9995,Petrol,Manual,1.jpg`,
+  );
+  await mkdir(path.join(serverDirectory, 'photos'), { recursive: true });
+  await createImage().toFile(path.join(serverDirectory, 'photos/1.jpg'));
+  await runOperatorCommand('importDealerStock');
+  return (await client.get('/v1/listings')).data.items[0].id;
+}
+
+/** Slows the register for this test, and resolves when its next request arrives. */
+function delayRegister() {
+  const { behaviour, httpServer } = infrastructure.register;
+  behaviour.delayMs = 1_000;
+  onTestFinished(() => void (behaviour.delayMs = 0));
+  return once(httpServer, 'request');
+}
+
+beforeAll(async () => {
+  infrastructure = await startInfrastructure();
+  releaseDirectory = path.join(infrastructure.directory, 'release');
+  serverDirectory = path.join(releaseDirectory, 'server');
+
+  await runScript(getGuideScript('Install'), { RELEASE: releaseDirectory }, REPOSITORY_DIRECTORY);
+  await writeSettings(serverDirectory, {
+    ...infrastructure.variables,
+    DATA_DIRECTORY: path.join(infrastructure.directory, 'data'),
+  });
+  [api] = await Promise.all([startProcess(API_COMMAND), startProcess(WORKER_COMMAND)]);
+});
+
+afterAll(() => infrastructure.stop());
+
+describe('the release', () => {
+  it('holds no development or phone package', async () => {
+    const packageNames = await readdir(path.join(releaseDirectory, 'node_modules'));
+
+    expect(
+      packageNames.filter((name) => /^(tsx|vitest|esbuild|drizzle-kit|smtp-server|expo|react)$/.test(name)),
+    ).toEqual([]);
+  });
+
+  it('emails a due reminder for a vehicle from the register', async () => {
+    const { vehicle } = await createOwner(infrastructure, api);
+
+    await runQuery(
+      infrastructure.variables.DATABASE_URL,
+      "update reminders set next_attempt_at = now() where vehicle_id = $1 and kind = 'mot' and lead_days = 7",
+      [vehicle.id],
+    );
+
+    await expect
+      .poll(() => infrastructure.mailServer.emails.at(-1).subject, { timeout: 70_000 })
+      .toMatch(/^MOT .*AB12 CDE/);
+  });
+
+  it('finds a postcode district in the bundled data', async () => {
+    const { client } = await createOwner(infrastructure, api);
+
+    expect((await client.get('/v1/postcodes/RG1')).data.lat).toBeCloseTo(51.45, 1);
+  });
+
+  it('refuses a purchase while no store is configured', async () => {
+    const { client, vehiclePath } = await createOwner(infrastructure, api);
+
+    const response = await client.post(
+      `${vehiclePath}/purchases`,
+      { code: 'history' },
+      { validateStatus: null },
+    );
+
+    expect(response.data.error.code).toBe('not_on_sale');
+  });
+});
+
+describe('starting', () => {
+  it('applies each migration once when four processes start together', async () => {
+    const variables = { DATABASE_URL: await infrastructure.postgres.createDatabase('empty') };
+
+    const processes = await Promise.all(
+      [API_COMMAND, API_COMMAND, WORKER_COMMAND, WORKER_COMMAND].map((command) =>
+        startProcess(command, variables),
+      ),
+    );
+    await Promise.all(processes.map((backendProcess) => backendProcess.stop('SIGKILL')));
+
+    const fileNames = await readdir(path.join(serverDirectory, 'migrations'));
+    const appliedMigrations = await runQuery(
+      variables.DATABASE_URL,
+      'select from drizzle.__drizzle_migrations',
+    );
+    expect(appliedMigrations).toHaveLength(fileNames.filter((name) => name.endsWith('.sql')).length);
+  });
+
+  it('names the missing variable of a partly configured store', async () => {
+    await expect(startProcess(API_COMMAND, { APP_STORE_BUNDLE_ID: 'uk.co.tickover.app' })).rejects.toThrow(
+      'APP_STORE_ROOT_CERTIFICATE: required but not set',
+    );
+  });
+
+  it('names a file directory that cannot be written', async () => {
+    const variables = { FILE_DIRECTORY: path.join(serverDirectory, 'package.json/files') };
+
+    await expect(startProcess(API_COMMAND, variables)).rejects.toThrow('FILE_DIRECTORY is not writable');
+  });
+});
+
+describe('SIGTERM', { timeout: 30_000 }, () => {
+  it('lets the API finish a request in progress, then exits with 0', async () => {
+    const stoppingApi = await startProcess(API_COMMAND);
+    const { client, vehiclePath } = await createOwner(infrastructure, stoppingApi);
+    const registerRequest = delayRegister();
+    const pendingResponse = client.post(`${vehiclePath}/sync`, {});
+    await registerRequest;
+
+    const [response, exitCode] = await Promise.all([pendingResponse, stoppingApi.stop('SIGTERM')]);
+
+    expect({ status: response.status, exitCode }).toEqual({ status: 200, exitCode: 0 });
+  });
+
+  it('lets the worker finish a job in progress, then exits with 0', async () => {
+    const variables = { DATABASE_URL: await infrastructure.postgres.createDatabase('shutdown') };
+    const [otherApi, worker] = await Promise.all([
+      startProcess(API_COMMAND, variables),
+      startProcess(WORKER_COMMAND, variables),
+    ]);
+    const { client, vehicle, vehiclePath } = await createOwner(infrastructure, otherApi);
+    const registerRequest = delayRegister();
+    await Promise.all([
+      registerRequest,
+      runQuery(
+        variables.DATABASE_URL,
+        "update vehicles set next_sync_at = '2020-01-01' returning graphile_worker.add_job('syncDueVehicles')",
+      ),
+    ]);
+
+    expect(await worker.stop('SIGTERM')).toBe(0);
+    expect((await client.get(vehiclePath)).data.lastSyncedAt).not.toBe(vehicle.lastSyncedAt);
+  });
+});
+
+it('fails the health check only while PostgreSQL is stopped', async () => {
+  const getHealthStatus = async () => (await fetch(`${api.url}/health`)).status;
+
+  await infrastructure.postgres.stop('fast');
+  const statusDuringOutage = await getHealthStatus();
+  await infrastructure.postgres.start();
+
+  expect([statusDuringOutage, await getHealthStatus()]).toEqual([503, 200]);
+});
+
+describe('operator commands', () => {
+  it('are all in the guide', async () => {
+    const fileNames = await readdir(path.join(serverDirectory, 'dist'));
+
+    expect(fileNames.filter((name) => name.endsWith('.js') && !GUIDE.includes(`dist/${name}`))).toEqual([]);
+  });
+
+  it('load the directory', async () => {
+    const { client } = await createOwner(infrastructure, api);
+    const partnersDirectory = path.join(infrastructure.directory, 'data/partners');
+    await mkdir(partnersDirectory, { recursive: true });
+    await writeFile(
+      path.join(partnersDirectory, 'partners.csv'),
+      'id,kind,name,postcode,phone\nG1,garage,Calder Motors,RG1 1AA,01632 960001',
+    );
+
+    await runOperatorCommand('importDirectory');
+
+    const { data } = await client.get('/v1/providers?kind=garage&lat=51.455&lng=-0.97');
+    expect(data.items).toMatchObject([{ name: 'Calder Motors' }]);
+  });
+
+  it('list the reports of imported stock', async () => {
+    const { client } = await createOwner(infrastructure, api);
+    const listingId = await importDealerStock(client, 'MA19AAA');
+
+    await client.post(`/v1/listings/${listingId}/reports`, { reason: 'sold' });
+
+    expect(await runOperatorCommand('listListingReports')).toContain(listingId);
+  });
+
+  it('take a listing down', async () => {
+    const { client } = await createOwner(infrastructure, api);
+    const listingId = await importDealerStock(client, 'MA19BBB');
+
+    await runOperatorCommand('takeDownListing', { LISTING_ID: listingId });
+
+    expect((await client.get('/v1/listings')).data.items).toEqual([]);
+  });
+});
+
+it('restores a backup into a new database and file directory', async () => {
+  const { token, client, recordPath } = await createOwner(infrastructure, api);
+  const photo = await client.put(
+    `${recordPath}/receipts/${randomUUID()}`,
+    buildFileForm(await createImage().jpeg().toBuffer()),
+  );
+  const backupVariables = { BACKUP: path.join(infrastructure.directory, 'backup') };
+  const restoreDirectory = path.join(infrastructure.directory, 'restored');
+  const variables = {
+    DATABASE_URL: await infrastructure.postgres.createDatabase('restored'),
+    FILE_DIRECTORY: path.join(restoreDirectory, 'files'),
+  };
+  await writeSettings(restoreDirectory, variables);
+
+  await runScript(getGuideScript('Back up'), backupVariables);
+  await runScript(getGuideScript('Restore'), backupVariables, restoreDirectory);
+
+  const [restoredApi] = await Promise.all([
+    startProcess(API_COMMAND, variables),
+    startProcess(WORKER_COMMAND, variables),
+  ]);
+  const restoredClient = createClient(restoredApi, token);
+  for (const url of ['/v1/vehicles', '/v1/reminders', recordPath, `/v1/files/${photo.data.id}`]) {
+    expect((await restoredClient.get(url)).data, url).toEqual((await client.get(url)).data);
+  }
+});
