@@ -50,7 +50,7 @@ export function startWorker(context: ServerContext): Promise<Runner> {
     ...buildRunnerOptions(context),
     concurrency: Math.min(JOB_CONCURRENCY, context.config.databasePoolSize),
     events: createLivenessEvents(context.logger),
-    // Only batched outcomes are retried. An unbatched one that meets an outage is an unhandled rejection.
+    // Without batching, an outcome that cannot be stored is an unhandled rejection, which ends the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     // No `queueName`: a crashed worker would keep a named queue locked for four hours.
     parsedCronItems: parseCronItems(

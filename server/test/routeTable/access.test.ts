@@ -3,7 +3,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { describe, expect } from 'vitest';
 
 import { expectError } from '../responses';
-import { it } from './fixtures';
+import { it as baseIt } from './fixtures';
+import { createPopulatedAccount } from './populatedAccount';
 import { ROUTE_NAMES, ROUTES } from './routes';
 import { sendRequest } from './sendRequest';
 import { buildValidRequests } from './validRequests';
@@ -36,6 +37,14 @@ const NEW_ID = '00000000-0000-4000-8000-000000000001';
 const ROUTES_WITH_PRIVATE_IDS = ROUTES.filter(({ fields }) => JSON.stringify(fields).includes('"uuid"'))
   .map(({ name }) => name)
   .filter((name) => !ROUTES_WITH_PUBLIC_IDS.includes(name));
+
+const it = baseIt.extend({
+  // Separate from `account`, because it ends up with rows of its own under the other account's IDs.
+  idReusingAccount: [
+    async ({ sharedContext }, provide) => provide(await createPopulatedAccount(sharedContext)),
+    { scope: 'file' },
+  ],
+});
 
 /** Each ID of the route's request on its own, and then all of them together. */
 function listIdCombinations(routeName, account): string[][] {
@@ -97,7 +106,11 @@ describe.for(ROUTES_WITH_PRIVATE_IDS)('%s', (routeName) => {
     }
   });
 
-  it("neither reveals nor changes another user's data", async ({ sharedContext, account, otherAccount }) => {
+  it("neither reveals nor changes another user's data", async ({
+    sharedContext,
+    idReusingAccount: account,
+    otherAccount,
+  }) => {
     const exportBefore = await exportAccount(sharedContext, otherAccount);
     const requests = [
       ...listIdCombinations(routeName, account).map((idNames) =>

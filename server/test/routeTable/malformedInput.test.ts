@@ -51,7 +51,7 @@ async function findFailingReads(context, account): Promise<string[]> {
 }
 
 describe('malformed input causes no 5xx', () => {
-  it.for(READ_ROUTES.map((route) => [route.name, route]))(
+  it.for([...READ_ROUTES, ...DELETE_ROUTES].map((route) => [route.name, route]))(
     'in %s',
     async ([, route], { sharedContext, account }) => {
       expect(await findServerErrors(sharedContext, route, account)).toEqual([]);
@@ -67,10 +67,4 @@ describe('malformed input causes no 5xx', () => {
       expect(await findFailingReads(sharedContext, account)).toEqual([]);
     },
   );
-
-  it.for(DELETE_ROUTES.map((route) => [route.name, route]))('in %s', async ([, route], { sharedContext }) => {
-    expect(await findServerErrors(sharedContext, route, await createPopulatedAccount(sharedContext))).toEqual(
-      [],
-    );
-  });
 });

@@ -117,7 +117,7 @@ export function* generateMalformedRequests({ name, fields }: Route, buildValidRe
   for (const file of validRequest.file ? listMalformedFiles(validRequest.file) : []) {
     yield { request: { ...buildValidRequest(), file }, description: describeValue(file) };
   }
-  for (const rawBody of name.startsWith('GET') ? [] : RAW_BODIES) {
+  for (const rawBody of /^(GET|DELETE)/.test(name) ? [] : RAW_BODIES) {
     yield { request: { ...buildValidRequest(), rawBody }, description: describeValue(rawBody) };
   }
 }

@@ -42,9 +42,9 @@ async function addPlanData({ ids }: Account, send: SendValidRequest) {
   await send('DELETE /v1/files/:id', { params: { id: deletedPhoto.id } });
 }
 
-/** The valuation fails, so that the purchase can be retried. */
+/** The recall check fails, so that the purchase can be retried. */
 async function addPassport(context: TestContext, account: Account, send: SendValidRequest) {
-  context.checkProvider.behaviours.set(account.registration, { failingCodes: ['valuation'] });
+  context.checkProvider.behaviours.set(account.registration, { failingCodes: ['recall'] });
   const purchase = await send('POST /v1/vehicles/:id/purchases', { body: { code: 'passport' } });
   account.ids.purchaseId = purchase.id;
   await send('POST /v1/purchases/receipts');

@@ -123,7 +123,7 @@ export function buildValidRequests(
     'POST /v1/subscription/receipts': { body: planReceipt },
     'POST /v1/app-store/notifications': { body: { signedPayload: planReceipt.token } },
     'GET /v1/vehicles/:id/checks': vehicle,
-    'POST /v1/vehicles/:id/purchases': { ...vehicle, body: { code: 'history' } },
+    'POST /v1/vehicles/:id/purchases': { ...vehicle, body: { code: 'valuation', isRefresh: true } },
     'POST /v1/purchases/receipts': { body: buildReceipt('tickover.passport', ids.purchaseId) },
     'POST /v1/purchases/:id/retry': { params: { id: ids.purchaseId } },
     'GET /v1/vehicles/:id/passport': vehicle,

@@ -3,6 +3,7 @@ import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
 import { MAX_IMAGE_PIXELS } from '@tickover/contracts/files';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import { ApiError } from '../../http/apiError';
@@ -17,6 +18,9 @@ const IMAGE_SIGNATURE_PATTERN = /^(\xFF\xD8\xFF|\x89PNG|RIFF.{4}WEBP)/s;
 
 // Every input is read once, so the cache would only hold memory and file descriptors.
 sharp.cache(false);
+
+/** A progressive or interlaced image is decoded whole, in up to 400 MB, so only one is decoded at a time. */
+const runExclusively = pLimit(1);
 
 /** A path on this machine, or the bytes. */
 export type FileSource = string | Buffer;
@@ -50,7 +54,7 @@ function throwUnsupportedImage(): never {
 
 export async function encodeImage(source: FileSource): Promise<{ full: Buffer; thumbnail: Buffer }> {
   // Reads only the header, so an oversized image is refused without being decoded.
-  const { width, height } = await sharp(source, { limitInputPixels: false })
+  const { width, height, isProgressive } = await sharp(source, { limitInputPixels: false })
     .metadata()
     .catch(throwUnsupportedImage);
   if (width * height > MAX_IMAGE_PIXELS) {
@@ -58,6 +62,7 @@ export async function encodeImage(source: FileSource): Promise<{ full: Buffer; t
     throw new ApiError(413, 'image_too_large', message);
   }
 
-  const full = await encodeJpeg(source, FULL_DIMENSION_PX).catch(throwUnsupportedImage);
+  const encodeFullSize = () => encodeJpeg(source, FULL_DIMENSION_PX).catch(throwUnsupportedImage);
+  const full = await (isProgressive ? runExclusively(encodeFullSize) : encodeFullSize());
   return { full, thumbnail: await encodeJpeg(full, THUMBNAIL_DIMENSION_PX) };
 }
