@@ -300,9 +300,11 @@ CREATE TABLE "providers" (
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
-	"key" text PRIMARY KEY NOT NULL,
+	"subject_hash" text NOT NULL,
+	"limit_name" text NOT NULL,
 	"request_count" integer NOT NULL,
-	"expires_at" timestamp (3) with time zone NOT NULL
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "rate_limit_counters_subject_hash_limit_name_pk" PRIMARY KEY("subject_hash","limit_name")
 );
 --> statement-breakpoint
 CREATE TABLE "records" (
