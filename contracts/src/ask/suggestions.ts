@@ -16,7 +16,7 @@ export function listSuggestedQuestions(vehicle: Vehicle, today: IsoDate): string
     ['When is my MOT due?', true],
     ['When is the next service?', vehicle.serviceDeadlines.length > 0],
     ['How far will it go on a charge?', vehicle.isPlugIn],
-    ['What have I spent in the last 12 months?', true],
+    ['What have I spent so far?', true],
     ['Is it ULEZ compliant?', !isElectric],
     ['What mpg am I getting?', !isElectric],
     ['Were there any advisories?', vehicle.lastMotResult !== null],

@@ -49,7 +49,8 @@ export function Conversation({ vehicle, routeQuestion }: ConversationProps) {
     .filter((suggestion) => !recentQuestions.includes(suggestion))
     .slice(0, SUGGESTION_COUNT);
   const isEmpty = messages.length === 0 && !pendingQuestion;
-  const hasSuggestionsAbove = isEmpty || Boolean(messages[0]?.suggestions.length);
+  const [newestMessage] = messages;
+  const hidesChips = isEmpty || newestMessage?.isUrgent || Boolean(newestMessage?.suggestions.length);
 
   return (
     <KeyboardAvoidingView
@@ -73,7 +74,7 @@ export function Conversation({ vehicle, routeQuestion }: ConversationProps) {
       </VStack>
       <Composer
         vehicleId={vehicle.id}
-        suggestions={hasSuggestionsAbove ? [] : suggestions}
+        suggestions={hidesChips ? [] : suggestions}
         canAsk={canAsk}
         onAsk={askOrDraftQuestion}
       />

@@ -1,6 +1,6 @@
 import type { AskMessage } from '@tickover/contracts/ask';
 import { formatDate, toIsoDate, type IsoDate } from '@tickover/contracts/common';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
@@ -23,9 +23,14 @@ export function MessageList({ thread, onAsk }: { thread: AskThread; onAsk: (text
   const listRef = useRef<FlatList<AskMessage>>(null);
   const { query, messages, pendingQuestion } = thread;
 
+  const [listHeight, setListHeight] = useState(Infinity);
+  const [newestMessageHeight, setNewestMessageHeight] = useState(0);
+
+  // A reply that is taller than the list is shown from its start.
+  const offset = pendingQuestion ? 0 : Math.max(0, newestMessageHeight - listHeight);
   useEffect(() => {
-    if (pendingQuestion) listRef.current?.scrollToOffset({ offset: 0 });
-  }, [pendingQuestion]);
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }, [offset, pendingQuestion]);
 
   function loadOlderMessages() {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -35,7 +40,13 @@ export function MessageList({ thread, onAsk }: { thread: AskThread; onAsk: (text
     const date = getMessageDate(message);
     const olderMessage = messages[index + 1];
     return (
-      <VStack gap="md" style={styles.message}>
+      <VStack
+        gap="md"
+        style={styles.message}
+        onLayout={
+          index === 0 ? (event) => setNewestMessageHeight(event.nativeEvent.layout.height) : undefined
+        }
+      >
         {(!olderMessage || getMessageDate(olderMessage) !== date) && (
           <Text variant="captionStrong" color="textSecondary" align="center">
             {date === today ? t('today') : formatDate(date)}
@@ -67,6 +78,7 @@ export function MessageList({ thread, onAsk }: { thread: AskThread; onAsk: (text
       ListFooterComponent={
         query.isFetchingNextPage ? <ActivityIndicator accessibilityLabel={t('loadingOlder')} /> : null
       }
+      onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
       onEndReached={loadOlderMessages}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

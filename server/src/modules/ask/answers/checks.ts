@@ -41,7 +41,7 @@ export async function composeCheckAnswer<Code extends CheckCode>(
   const facts = listFacts(check).map(({ label, value }) => `${label}: ${value ?? NOT_RECORDED}`);
   return {
     text: joinParagraphs(
-      formatList(`${headline}. ${detail}`, facts),
+      formatList(`${CHECK_NAMES[code]}: ${headline}. ${detail}`, facts),
       `Checked on ${formatUkDate(check.fetchedAt)}.`,
     ),
     fieldsUsed: [`${code}Check`],
