@@ -102,6 +102,7 @@ export const annualMileageIntent: Intent = {
     'do i do many miles a year',
     'average distance per year',
     'how many miles last year',
+    'insurers want to know my yearly miles',
   ],
   entityNames: ['period'],
   async composeAnswer(data, { period }) {

@@ -103,6 +103,7 @@ export const evRangeCheckIntent: Intent = {
     'whats the range on a full charge',
     'how far does it go in cold weather',
     'real world range',
+    'how far on a full battery in winter',
   ],
   composeAnswer(data) {
     if (data.vehicle.isPlugIn)

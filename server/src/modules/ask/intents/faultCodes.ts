@@ -110,6 +110,9 @@ export const faultCodesIntent: Intent = {
     'why has the engine light come on',
     'whats the latest diagnostic result',
     'has it got any faults logged',
+    'any codes come up',
+    'orange engine light on dash',
+    'did the scan show anything bad',
   ],
   entityNames: ['faultCodes'],
   async composeAnswer(data, { faultCodes }) {

@@ -110,6 +110,7 @@ export const fuelEconomyIntent: Intent = {
     'what sort of mpg does it xxx',
     'am i getting more than 40 mpg',
     'whats my miles per gallon working out at',
+    'is it drinking fuel',
   ],
   entityNames: ['period'],
   async composeAnswer(data, { period }) {

@@ -66,6 +66,10 @@ export const fuelTypeIntent: Intent = {
     'what fuel does it run on',
     'what type of fuel do i put in',
     'is it fully electric',
+    'diesel',
+    'petrol',
+    'it is petrol right',
+    'what do i stick in it petrol or diesel',
   ],
   composeAnswer: ({ vehicle: { fuelType, isPlugIn } }) => ({
     text: joinSentences(

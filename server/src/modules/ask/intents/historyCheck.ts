@@ -81,6 +81,7 @@ export const historyCheckIntent: Intent = {
     'does the history check show any problems',
     'has it been reported as stolen',
     'is its history clear',
+    'ever been stolen or crashed',
   ],
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'history', ({ result }) =>

@@ -74,6 +74,8 @@ export const insurancePolicyIntent: Intent = {
     'other driver wants my insurance details',
     'which company is my policy with',
     'insurance contact no',
+    'give us the insurance phone number',
+    'where am i insured',
   ],
   composeAnswer({ vehicle: { insurerName, insurancePolicyNo, insurerPhone } }) {
     const values = [insurerName, insurancePolicyNo, insurerPhone];

@@ -70,6 +70,7 @@ export const insuranceRenewalIntent: Intent = {
     'whats the expiry on my insurance policy',
     'when do i start looking for new car insurance',
     'how long is it insured for',
+    'is it nearly time to renew the insurance',
   ],
   composeAnswer({ vehicle: { insuranceRenewal }, today }) {
     if (insuranceRenewal === null) {

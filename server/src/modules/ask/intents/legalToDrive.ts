@@ -125,6 +125,9 @@ export const legalToDriveIntent: Intent = {
     'can i use the car legally',
     'is my car allowed on the road today',
     'would i be legal if i drove it tonight',
+    'lending it to a friend is it all legal',
+    'is the car ok legally',
+    'any legal problems with driving it',
   ],
   async composeAnswer(data) {
     const [latestTest] = await data.listMotTests();

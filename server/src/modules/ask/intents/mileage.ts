@@ -73,6 +73,7 @@ export const mileageIntent: Intent = {
     'filling in a form need current mileage',
     'has it done more than 60000 miles',
     'whats the latest recorded mileage',
+    'latest miles',
   ],
   entityNames: ['period'],
   async composeAnswer(data, { period, terms }) {

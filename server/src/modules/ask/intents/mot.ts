@@ -129,6 +129,11 @@ export const motIntent: Intent = {
     'is the mot still running',
     'can u tell me wen my mot is',
     'need to check mot expiry',
+    'been ages since i looked is the mot still alright',
+    'garage asked when my mot runs out and i had no clue',
+    'how long till i have to mot it',
+    'whens the mot on this run til',
+    'has the mot ran out or am i ok',
   ],
   async composeAnswer(data) {
     const [latestTest] = await data.listMotTests();

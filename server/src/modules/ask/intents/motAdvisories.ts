@@ -111,6 +111,9 @@ export const motAdvisoriesIntent: Intent = {
     'any mot advisories i should be aware of',
     'what did they advise last time',
     'how many advisories on the last test',
+    'what advisories came up',
+    'did it get an advisory for the oil leak',
+    'anything mentioned about corrosion on the mots',
   ],
   entityNames: ['period', 'parts'],
   async composeAnswer(data, entities) {

@@ -112,6 +112,13 @@ export const motFailuresIntent: Intent = {
     'did it fail because of the exhaust',
     'has it failed an mot for emissions',
     'why did she fail in 2020',
+    'what has it failed on',
+    'what has it failed on before',
+    'whats it failed on over the years',
+    'did it fail last time round',
+    'whats the reason it got failed',
+    'how many mots has she failed on rust',
+    'any mot fails i should know about',
   ],
   entityNames: ['period', 'parts'],
   async composeAnswer(data, entities) {

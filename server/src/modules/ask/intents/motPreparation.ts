@@ -113,6 +113,10 @@ export const motPreparationIntent: Intent = {
     'will it fail its mot this year',
     'what should i do to prepare it for the test',
     'mot in a fortnight anything need fixing',
+    'any advice before i take it for the mot',
+    'is it gonna fail',
+    'what should be fixed first for mot',
+    'mots due next month what needs looking at',
   ],
   async composeAnswer(data) {
     const [latestTest] = await data.listMotTests();

@@ -94,6 +94,7 @@ export const nextServiceIntent: Intent = {
     'next service date',
     'how long till its due for a service',
     'whens the next cambelt change due',
+    'when should i next get the oil changed',
   ],
   entityNames: ['parts'],
   composeAnswer({ vehicle, today }, { parts }) {

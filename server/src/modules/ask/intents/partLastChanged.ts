@@ -91,6 +91,7 @@ export const partLastChangedIntent: Intent = {
     'how new are the brake pads',
     'when were the rear brakes replaced',
     'last oil change date',
+    'how long since new tyres',
   ],
   entityNames: ['parts'],
   async composeAnswer(data, { parts }) {

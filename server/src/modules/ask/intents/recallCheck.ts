@@ -55,6 +55,7 @@ export const recallCheckIntent: Intent = {
     'has it ever been recalled',
     'are ford recalling my car',
     'do i have any recalls to get done',
+    'recalls due',
   ],
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'recall', ({ result }) =>

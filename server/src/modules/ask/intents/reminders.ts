@@ -77,6 +77,8 @@ export const remindersIntent: Intent = {
     'do you send mot reminders',
     'when will i next get notified',
     'will you remind me when the tax is due',
+    'any reminders set',
+    'when do you remind me',
   ],
   entityNames: ['categories'],
   async composeAnswer(data) {

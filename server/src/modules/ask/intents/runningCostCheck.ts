@@ -74,6 +74,7 @@ export const runningCostCheckIntent: Intent = {
     'what can i expect it to cost per year',
     'five year cost of ownership',
     'how much is it to run for a year',
+    'running costs for next year',
   ],
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'runningCost', ({ result }) => {

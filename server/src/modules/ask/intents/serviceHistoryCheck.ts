@@ -64,6 +64,8 @@ export const serviceHistoryCheckIntent: Intent = {
     'whats recorded in its service history',
     'has it got history with the dealer',
     'is it full dealer service history',
+    'has it been dealer serviced from new',
+    'full history with stamps',
   ],
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'service', ({ result }) =>

@@ -111,6 +111,7 @@ export const specCheckIntent: Intent = {
     'whats the official co2 figure',
     'does it have alloy wheels',
     'what trim did it leave the factory in',
+    'boot size in litres',
   ],
   composeAnswer(data, { terms }) {
     const { engineCapacityCc } = data.vehicle;

@@ -1,10 +1,5 @@
 import { formatDate, formatPence, formatPounds } from '@tickover/contracts/common';
-import {
-  CATEGORY_LABELS,
-  WORK_ITEM_LABELS,
-  type RecordCategory,
-  type WorkItem,
-} from '@tickover/contracts/records';
+import { CATEGORY_LABELS, type RecordCategory, type WorkItem } from '@tickover/contracts/records';
 
 import type { VehicleData } from '../../../services/answerService';
 import { combineAnswers } from '../answers/combineAnswers';
@@ -220,6 +215,10 @@ export const spendingIntent: Intent = {
     'how much has the car cost me this month',
     'what have i spent on tyres',
     'how much did servicing cost in 2024',
+    'how much have i splashed on fuel',
+    'total on repairs',
+    'how much have i spent keeping this thing going',
+    'costs so far this year',
   ],
   entityNames: ['period', 'categories', 'parts'],
   async composeAnswer(data, entities) {

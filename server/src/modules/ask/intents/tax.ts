@@ -82,6 +82,8 @@ export const taxIntent: Intent = {
     'have i got any road tax left on it',
     'whens the tax need renewing on this',
     'whats the date my tax finishes',
+    'not sure the direct debit went through is it taxed',
+    'is it taxed til summer',
   ],
   composeAnswer: (data) => ({
     text: joinSentences(describeTaxDeadline(data), describeStaleRegister(data)),

@@ -88,6 +88,8 @@ export const ulezIntent: Intent = {
     'can i go in the ulez for free',
     'will i pay the ulez charge',
     'can i drive it in the london low emission zone',
+    'will ulez cost me anything',
+    'can i get into london ulez free',
   ],
   composeAnswer: ({ vehicle }) => ({
     text: joinSentences(

@@ -72,6 +72,10 @@ export const valuationCheckIntent: Intent = {
     'how much would a dealer offer',
     'how much could i sell her for',
     'whats the private sale value',
+    'whats the car worth if i sell',
+    'whats my trade in',
+    'what is the xxx value of it now',
+    'what is its xxx value',
   ],
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'valuation', ({ result }) => [

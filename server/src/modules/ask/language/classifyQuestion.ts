@@ -127,7 +127,10 @@ function matchSentences(
 
 /** Danger counts wherever it is mentioned: in context, and beside an out-of-scope subject. */
 function hasDanger(sentences: Sentence[]): boolean {
-  const passages = [listWords(sentences), ...sentences.flatMap(({ clauses }) => clauses)];
+  const passages = [
+    listWords(sentences),
+    ...sentences.flatMap(({ clauses }) => clauses).filter((words) => words.length > 1),
+  ];
   return passages.some((words) => {
     const terms = toTerms(words);
     return isDangerous(terms) || (isDangerCandidate(terms) && findIntent(words) === dangerIntent);

@@ -7,7 +7,7 @@ export interface Sentence {
   clauses: string[][];
 }
 
-const SENTENCE_END = /[.,;:?!\n–—]| - /;
+const SENTENCE_END = /[.,;:?!\n–—]| - | (?:but|because|cos|coz) /;
 /** Where a question starts in text with no punctuation. */
 const QUESTION_OPENING =
   / (?=(?:whens|whats|(?:when|what) (?:is|was|does|did|do|are|were|should)|how (?:much|many|long|old|far)) )/;

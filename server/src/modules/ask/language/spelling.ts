@@ -45,7 +45,12 @@ export function createSpellingCorrector(knownWords: string[]): (word: string) =>
         editCount: measureEditDistance(word, candidate).steps,
       }))
       .filter(({ candidate, editCount }) => editCount <= maxEditCount && candidate.length >= MIN_WORD_LENGTH)
-      .sort((first, second) => first.editCount - second.editCount || second.count - first.count);
+      .sort(
+        (first, second) =>
+          first.editCount - second.editCount ||
+          second.candidate.length - first.candidate.length ||
+          second.count - first.count,
+      );
     return nearest?.candidate ?? splitJoinedWords(word) ?? word;
   };
 }

@@ -55,11 +55,11 @@ export const SYNONYMS: Record<string, string> = {
     economy, economical, fuel consumption, consumption, efficiency, fuel efficiency, thirsty, guzzle,
     guzzler, frugal, miles per kwh, mi kwh, miles kwh, mpkwh, miles per litre, miles per kilowatt hour,
     efficient, per litre, fuel usage, like on fuel, like on petrol, like on diesel, per 100km,
-    hows it on fuel, hows it on petrol, hows it on diesel`,
+    hows it on fuel, hows it on petrol, hows it on diesel, econ, fuel econ`,
   spend: `
     spent, fork out, shell out, splash out, outlay, expenditure, expenses, outgoings, sunk, set me back,
     blown on, paid out, gone on, put into, ploughed into, thrown at, poured into, wasted on, rinsed,
-    swallowed, out of pocket, coughed up, splurged, the damage on, lashed out`,
+    swallowed, out of pocket, coughed up, splurged, the damage on, lashed out, splashed`,
   pay: 'paid',
   runningCost: `
     running cost, cost to run, cost of running, cost of ownership, ownership cost, cost to own,
@@ -191,7 +191,7 @@ export const SYNONYMS: Record<string, string> = {
   before: 'ahead of, prior to, in time for',
   last: 'latest, most recent, recent, previous, last time',
   next: 'upcoming, coming up, coming',
-  annual: 'per year, a year, each year, every year, yearly, per annum',
+  annual: 'per year, a year, each year, every year, yearly, per annum, a yr, per yr, pa',
   monthly: `
     per month, a month, each month, every month, per week, a week, weekly, per day, a day, daily`,
   average: 'avg, typical, usually, normally',
@@ -213,7 +213,7 @@ export const SYNONYMS: Record<string, string> = {
   will: 'gonna, going to, likely, would, might, itll, shell',
   should: 'need, must, ought, have to, got to, gotta, require',
   not: 'wont, dont, doesnt, isnt, arent, cant, cannot, didnt, hasnt, havent, aint',
-  ok: 'okay, alright, all right, good',
+  ok: 'okay, alright, all right, good, gd',
   number: 'num, ref, reference',
   weekday: 'monday, tuesday, wednesday, thursday, friday, saturday, sunday',
   drive: 'drove, driven',
@@ -243,4 +243,5 @@ export const STOP_WORDS = `
   lost track, slipped my mind, meaning to ask, thatll, theyre, thingy, hun, cheeky, wee, little, bit,
   pretty, quite, very, really quick, honestly, literally, supposed, meant, seem, happen to, able, girl,
   the old girl, the old banger, my old banger, heap, wagon, beast, jalopy, motah, blasted, dreaded,
-  poxy, stupid, bleeding hell, effing, sodding, darn, ruddy, at the mo, at the minute`;
+  poxy, stupid, bleeding hell, effing, sodding, darn, ruddy, at the mo, at the minute, daft, dumb,
+  silly, alright mate, right then, no clue, do me a favour, many thanks, very much, if you dont mind`;
