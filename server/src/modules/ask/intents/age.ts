@@ -49,6 +49,7 @@ export const ageIntent: Intent = {
     'how old is my old car',
     'what year does it date from',
     'when was it 1st registered',
+    'when was it first registered with the dvla',
   ],
   composeAnswer({ vehicle: { year, firstRegistered }, today }) {
     if (firstRegistered === null) {

@@ -73,6 +73,7 @@ export const bookingsIntent: Intent = {
     'am i booked in anywhere this week',
     'has the garage got back to me about the booking',
     'whens it going in to the garage',
+    'have i got anything booked at the garage',
   ],
   async composeAnswer(data) {
     const bookings = await data.listUpcomingBookings();

@@ -29,6 +29,7 @@ export const colourIntent: Intent = {
     'what colour do i put on the form',
     'what colour is it according to the dvla',
     'is it classed as blue or grey',
+    'is it registered as red',
   ],
   composeAnswer({ vehicle: { colour } }) {
     if (colour === '') {

@@ -102,6 +102,7 @@ export const dangerIntent: Intent = {
     'pressed the brake and nothing happened',
     'a car just smashed into us',
     'engine cut out in the middle lane',
+    'wheels come off',
   ],
   composeAnswer: () => ({
     text: joinParagraphs(

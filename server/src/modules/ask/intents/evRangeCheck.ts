@@ -104,6 +104,7 @@ export const evRangeCheckIntent: Intent = {
     'how far does it go in cold weather',
     'real world range',
     'how far on a full battery in winter',
+    'how many miles will i get from a full charge',
   ],
   composeAnswer(data) {
     if (data.vehicle.isPlugIn)

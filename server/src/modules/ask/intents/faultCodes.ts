@@ -113,6 +113,7 @@ export const faultCodesIntent: Intent = {
     'any codes come up',
     'orange engine light on dash',
     'did the scan show anything bad',
+    'any codes on the last scan',
   ],
   entityNames: ['faultCodes'],
   async composeAnswer(data, { faultCodes }) {

@@ -70,6 +70,7 @@ export const fuelTypeIntent: Intent = {
     'petrol',
     'it is petrol right',
     'what do i stick in it petrol or diesel',
+    'what fuel should i use in it',
   ],
   composeAnswer: ({ vehicle: { fuelType, isPlugIn } }) => ({
     text: joinSentences(

@@ -82,6 +82,8 @@ export const historyCheckIntent: Intent = {
     'has it been reported as stolen',
     'is its history clear',
     'ever been stolen or crashed',
+    'has it been nicked in the past',
+    'is it cat s or anything',
   ],
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'history', ({ result }) =>

@@ -71,6 +71,7 @@ export const insuranceRenewalIntent: Intent = {
     'when do i start looking for new car insurance',
     'how long is it insured for',
     'is it nearly time to renew the insurance',
+    'when does my policy come up for renewal',
   ],
   composeAnswer({ vehicle: { insuranceRenewal }, today }) {
     if (insuranceRenewal === null) {

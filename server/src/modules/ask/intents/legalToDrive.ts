@@ -128,6 +128,9 @@ export const legalToDriveIntent: Intent = {
     'lending it to a friend is it all legal',
     'is the car ok legally',
     'any legal problems with driving it',
+    'is it legal for the road',
+    'is the car ok to drive legally speaking',
+    'is everything legal with the car',
   ],
   async composeAnswer(data) {
     const [latestTest] = await data.listMotTests();

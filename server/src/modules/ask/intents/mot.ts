@@ -134,6 +134,9 @@ export const motIntent: Intent = {
     'how long till i have to mot it',
     'whens the mot on this run til',
     'has the mot ran out or am i ok',
+    'can you check when my mot is due for me',
+    'i think the mot is soon is it',
+    'does it need an mot this year',
   ],
   async composeAnswer(data) {
     const [latestTest] = await data.listMotTests();

@@ -114,6 +114,8 @@ export const motAdvisoriesIntent: Intent = {
     'what advisories came up',
     'did it get an advisory for the oil leak',
     'anything mentioned about corrosion on the mots',
+    'any advisories from last years test',
+    'did it have an advisory on the exhaust',
   ],
   entityNames: ['period', 'parts'],
   async composeAnswer(data, entities) {

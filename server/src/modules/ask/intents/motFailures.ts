@@ -119,6 +119,9 @@ export const motFailuresIntent: Intent = {
     'whats the reason it got failed',
     'how many mots has she failed on rust',
     'any mot fails i should know about',
+    'has it ever failed',
+    'what did it fail its mot on in 2023',
+    'did it fail on the brakes last time',
   ],
   entityNames: ['period', 'parts'],
   async composeAnswer(data, entities) {

@@ -117,6 +117,7 @@ export const motPreparationIntent: Intent = {
     'is it gonna fail',
     'what should be fixed first for mot',
     'mots due next month what needs looking at',
+    'is it likely to fail next months mot',
   ],
   async composeAnswer(data) {
     const [latestTest] = await data.listMotTests();

@@ -95,6 +95,7 @@ export const nextServiceIntent: Intent = {
     'how long till its due for a service',
     'whens the next cambelt change due',
     'when should i next get the oil changed',
+    'how many miles before the next service is due',
   ],
   entityNames: ['parts'],
   composeAnswer({ vehicle, today }, { parts }) {

@@ -92,6 +92,7 @@ export const partLastChangedIntent: Intent = {
     'when were the rear brakes replaced',
     'last oil change date',
     'how long since new tyres',
+    'when did i last get new tyres put on',
   ],
   entityNames: ['parts'],
   async composeAnswer(data, { parts }) {

@@ -56,6 +56,7 @@ export const recallCheckIntent: Intent = {
     'are ford recalling my car',
     'do i have any recalls to get done',
     'recalls due',
+    'has there ever been a safety recall',
   ],
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'recall', ({ result }) =>

@@ -79,6 +79,8 @@ export const remindersIntent: Intent = {
     'will you remind me when the tax is due',
     'any reminders set',
     'when do you remind me',
+    'is my mot reminder set',
+    'will i get an alert for the tax',
   ],
   entityNames: ['categories'],
   async composeAnswer(data) {

@@ -75,6 +75,7 @@ export const runningCostCheckIntent: Intent = {
     'five year cost of ownership',
     'how much is it to run for a year',
     'running costs for next year',
+    'will it cost a lot to run',
   ],
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'runningCost', ({ result }) => {

@@ -112,6 +112,8 @@ export const specCheckIntent: Intent = {
     'does it have alloy wheels',
     'what trim did it leave the factory in',
     'boot size in litres',
+    'how big is the engine',
+    'whats the 0 to 60 time',
   ],
   composeAnswer(data, { terms }) {
     const { engineCapacityCc } = data.vehicle;

@@ -219,6 +219,10 @@ export const spendingIntent: Intent = {
     'total on repairs',
     'how much have i spent keeping this thing going',
     'costs so far this year',
+    'how much have i spent on it this month',
+    'whats my total fuel spend for last year',
+    'how much cash have i sunk into it',
+    'what did i spend on tyres',
   ],
   entityNames: ['period', 'categories', 'parts'],
   async composeAnswer(data, entities) {

@@ -84,6 +84,8 @@ export const taxIntent: Intent = {
     'whats the date my tax finishes',
     'not sure the direct debit went through is it taxed',
     'is it taxed til summer',
+    'do i need to pay my car tax soon',
+    'has it been declared sorn',
   ],
   composeAnswer: (data) => ({
     text: joinSentences(describeTaxDeadline(data), describeStaleRegister(data)),

@@ -90,6 +90,7 @@ export const ulezIntent: Intent = {
     'can i drive it in the london low emission zone',
     'will ulez cost me anything',
     'can i get into london ulez free',
+    'can i drive it into the clean air zone in bristol for free',
   ],
   composeAnswer: ({ vehicle }) => ({
     text: joinSentences(

@@ -60,7 +60,6 @@ export const valuationCheckIntent: Intent = {
     'how much could i xxx it for',
     'what is my car worth xxx',
     'what is it worth on xxx',
-    'what is the xxx value of my car',
     'how much would i get if i sold it privately',
     'whats the old thing worth now',
     'whats the market value of my car today',
@@ -74,8 +73,8 @@ export const valuationCheckIntent: Intent = {
     'whats the private sale value',
     'whats the car worth if i sell',
     'whats my trade in',
-    'what is the xxx value of it now',
-    'what is its xxx value',
+    'how much is it worth today',
+    'what can i sell it for',
   ],
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'valuation', ({ result }) => [

@@ -14,7 +14,7 @@ export const SYNONYMS: Record<string, string> = {
     breaking the law, road ready, kosher`,
   fail: `
     failure, flunk, not pass, didnt pass, knocked back, didnt it pass, didnt it get through,
-    didnt get through, not get through, hasnt passed, refused, go down on, bombed`,
+    didnt get through, not get through, hasnt passed, refused, go down on, bombed, fale, faled`,
   pass: `
     get through, got through, go through, sail through, scrape through, fly through, get it through,
     get her through`,
@@ -157,6 +157,7 @@ export const SYNONYMS: Record<string, string> = {
   name: 'called',
   old: 'ancient',
   bodyStyle: 'suv, mpv, hatchback, saloon',
+  money: 'cash, dosh, quid, dough, wonga',
 
   // Phrases that contain a subject's word and mean something else
   safetyKit: 'fire extinguisher, smoke alarm, first aid kit, warning triangle',
