@@ -102,6 +102,9 @@ export const scenarios: Scenario[] = [
     await pressButton(page, 'Confirm booking');
     await waitForText(page, 'Booking confirmed');
   }),
+  buildRequestScenario('garage-page-not-found', 'TR1', 'Lee Marwood', (page, garageLink) =>
+    page.goto(garageLink.slice(0, -1)),
+  ),
   buildOwnerScenario('list', [], 'Coming up'),
   buildOwnerScenario('unanswered', [/No reply yet$/], 'Your request'),
   buildOwnerScenario('completed', [/^Repair, /], 'Your request'),

@@ -28,11 +28,13 @@ export const scenarios: Scenario[] = [
       await waitForText(page, 'Opening hours');
     }),
   ]),
-  buildScenario('list-only', 'Fuel', ({ page }) => pressButton(page, 'Hide the map')),
+  buildScenario('list-only', 'Fuel', async ({ page }) => {
+    await pressButton(page, 'Hide the map');
+    await page.getByText('Old price').first().scrollIntoViewIfNeeded();
+  }),
   buildScenario('large-map', 'Fuel', async ({ page }) => {
-    const handle = page.getByRole('button', { name: 'Hide the map' });
-    await handle.dragTo(page.getByRole('tab', { name: 'Help Now' }), { steps: 5 });
-    await page.getByRole('button', { name: 'Shrink the map' }).waitFor();
+    await pressButton(page, 'Hide the map');
+    await pressButton(page, 'Show the map');
     await openFirstResult(page, /^\d+\.9p, /);
   }),
   buildScenario('filter', 'Charging', async ({ page }) => {

@@ -21,7 +21,7 @@ export const providerStrings = {
   } satisfies Record<ConnectorType, string>,
   prompt: {
     title: "See what's near you",
-    message: 'Garages, fuel prices and charge points, wherever you are.',
+    message: 'Compare garages, fuel prices and chargers.',
   },
   filters: {
     label: '{{title}}: {{value}}',
