@@ -67,7 +67,7 @@ export const bookingStrings = {
     noCarMessage: 'The garage needs to know what it will be working on.',
     addCar: 'Add a car',
     noSlotsTitle: 'No slots online',
-    noSlotsMessage: 'The garage may still be able to fit you in.',
+    noSlotsMessage: 'The garage may still fit you in.',
     alreadySent: 'Your first request had already gone through. Cancel it if you want to change it.',
   },
   mot: {
