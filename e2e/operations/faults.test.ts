@@ -103,6 +103,7 @@ beforeAll(async () => {
     ...infrastructure.variables,
     ...APP_STORE_VARIABLES,
     CHECK_PROVIDER_URL: checkProvider.url,
+    SIGN_IN_CLIENT_LIMIT: '1000000',
   };
   const startTwoProcesses = (command) =>
     Promise.all([startProcess(command, variables), startProcess(command, variables)]);
