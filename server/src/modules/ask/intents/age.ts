@@ -50,6 +50,8 @@ export const ageIntent: Intent = {
     'what year does it date from',
     'when was it 1st registered',
     'when was it first registered with the dvla',
+    'how long ago was it made',
+    'what year is the old thing',
   ],
   composeAnswer({ vehicle: { year, firstRegistered }, today }) {
     if (firstRegistered === null) {

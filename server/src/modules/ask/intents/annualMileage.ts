@@ -103,6 +103,10 @@ export const annualMileageIntent: Intent = {
     'average distance per year',
     'how many miles last year',
     'insurers want to know my yearly miles',
+    'how many miles do i knock out a year',
+    'yearly mileage for my quote',
+    'whats a normal years mileage for me',
+    'avg mileage',
   ],
   entityNames: ['period'],
   async composeAnswer(data, { period }) {

@@ -30,6 +30,7 @@ export const colourIntent: Intent = {
     'what colour is it according to the dvla',
     'is it classed as blue or grey',
     'is it registered as red',
+    'what colour would you call it',
   ],
   composeAnswer({ vehicle: { colour } }) {
     if (colour === '') {

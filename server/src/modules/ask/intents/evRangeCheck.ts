@@ -105,6 +105,7 @@ export const evRangeCheckIntent: Intent = {
     'real world range',
     'how far on a full battery in winter',
     'how many miles will i get from a full charge',
+    'does the range drop much in winter',
   ],
   composeAnswer(data) {
     if (data.vehicle.isPlugIn)

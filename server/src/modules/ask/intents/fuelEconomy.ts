@@ -111,6 +111,7 @@ export const fuelEconomyIntent: Intent = {
     'am i getting more than 40 mpg',
     'whats my miles per gallon working out at',
     'is it drinking fuel',
+    'how many mpg did i get last month',
   ],
   entityNames: ['period'],
   async composeAnswer(data, { period }) {

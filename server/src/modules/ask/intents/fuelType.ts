@@ -71,6 +71,7 @@ export const fuelTypeIntent: Intent = {
     'it is petrol right',
     'what do i stick in it petrol or diesel',
     'what fuel should i use in it',
+    'stood at the pump which fuel',
   ],
   composeAnswer: ({ vehicle: { fuelType, isPlugIn } }) => ({
     text: joinSentences(

@@ -84,6 +84,10 @@ export const historyCheckIntent: Intent = {
     'ever been stolen or crashed',
     'has it been nicked in the past',
     'is it cat s or anything',
+    'is it a cut and shut or a write off',
+    'any finance hanging over it',
+    'was it stolen recovered',
+    'has it got a clean hpi',
   ],
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'history', ({ result }) =>

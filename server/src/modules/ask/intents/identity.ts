@@ -48,6 +48,8 @@ export const identityIntent: Intent = {
     'tell me the make',
     'what is the model of my car',
     'can never remember my reg',
+    'pay and display wants my reg',
+    'whats the full model name',
   ],
   composeAnswer: ({ vehicle }) => ({
     text: `It is a ${vehicle.year} ${getVehicleName(vehicle)}, registration ${formatRegistration(vehicle.registration)}.`,

@@ -76,6 +76,9 @@ export const insurancePolicyIntent: Intent = {
     'insurance contact no',
     'give us the insurance phone number',
     'where am i insured',
+    'who did i insure it with in the end',
+    'policy number for the recovery man',
+    'got the insurers number handy',
   ],
   composeAnswer({ vehicle: { insurerName, insurancePolicyNo, insurerPhone } }) {
     const values = [insurerName, insurancePolicyNo, insurerPhone];

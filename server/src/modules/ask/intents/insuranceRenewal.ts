@@ -72,6 +72,9 @@ export const insuranceRenewalIntent: Intent = {
     'how long is it insured for',
     'is it nearly time to renew the insurance',
     'when does my policy come up for renewal',
+    'when do i need to reinsure it',
+    'whens my insurance coming up',
+    'what date does the insurance go to',
   ],
   composeAnswer({ vehicle: { insuranceRenewal }, today }) {
     if (insuranceRenewal === null) {

@@ -53,6 +53,7 @@ export const lastServiceIntent: Intent = {
     'whens the last time it went in for a service',
     'did it have a service last spring',
     'when did i last take it for a service',
+    'how long is it gone since a service',
   ],
   async composeAnswer(data) {
     const completion = await findLastCompletion(data, 'service');

@@ -131,6 +131,8 @@ export const legalToDriveIntent: Intent = {
     'is it legal for the road',
     'is the car ok to drive legally speaking',
     'is everything legal with the car',
+    'off to the coast at the weekend is the car legal',
+    'can i lawfully drive it',
   ],
   async composeAnswer(data) {
     const [latestTest] = await data.listMotTests();

@@ -74,6 +74,8 @@ export const mileageIntent: Intent = {
     'has it done more than 60000 miles',
     'whats the latest recorded mileage',
     'latest miles',
+    'whats the mileage reading now',
+    'buyer wants to know the miles',
   ],
   entityNames: ['period'],
   async composeAnswer(data, { period, terms }) {

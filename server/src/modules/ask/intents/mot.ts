@@ -137,6 +137,11 @@ export const motIntent: Intent = {
     'can you check when my mot is due for me',
     'i think the mot is soon is it',
     'does it need an mot this year',
+    'my brother says the mot must be due by now is he right',
+    'whats the cut off for the mot',
+    'is the mot any time soon',
+    'motd till when',
+    'cant for the life of me remember when the mot is',
   ],
   async composeAnswer(data) {
     const [latestTest] = await data.listMotTests();

@@ -116,6 +116,8 @@ export const motAdvisoriesIntent: Intent = {
     'anything mentioned about corrosion on the mots',
     'any advisories from last years test',
     'did it have an advisory on the exhaust',
+    'did they put any advisories on',
+    'any tyre advisories on record',
   ],
   entityNames: ['period', 'parts'],
   async composeAnswer(data, entities) {

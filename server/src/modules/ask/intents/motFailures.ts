@@ -122,6 +122,9 @@ export const motFailuresIntent: Intent = {
     'has it ever failed',
     'what did it fail its mot on in 2023',
     'did it fail on the brakes last time',
+    'what went wrong at the 2021 mot when it failed',
+    'whats the fail history like',
+    'was it ever failed on the suspension',
   ],
   entityNames: ['period', 'parts'],
   async composeAnswer(data, entities) {

@@ -118,6 +118,10 @@ export const motPreparationIntent: Intent = {
     'what should be fixed first for mot',
     'mots due next month what needs looking at',
     'is it likely to fail next months mot',
+    'bricking it about the mot what needs doing',
+    'what do i want to be fixing before mot day',
+    'has it got a hope of passing its mot',
+    'whats it likely to need for the next test',
   ],
   async composeAnswer(data) {
     const [latestTest] = await data.listMotTests();

@@ -96,6 +96,9 @@ export const nextServiceIntent: Intent = {
     'whens the next cambelt change due',
     'when should i next get the oil changed',
     'how many miles before the next service is due',
+    'is it crying out for a service',
+    'whens the next one due for a service',
+    'how long can i leave the next service',
   ],
   entityNames: ['parts'],
   composeAnswer({ vehicle, today }, { parts }) {

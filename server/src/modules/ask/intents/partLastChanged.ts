@@ -93,6 +93,7 @@ export const partLastChangedIntent: Intent = {
     'last oil change date',
     'how long since new tyres',
     'when did i last get new tyres put on',
+    'has anyone ever done the cambelt',
   ],
   entityNames: ['parts'],
   async composeAnswer(data, { parts }) {

@@ -66,6 +66,8 @@ export const serviceHistoryCheckIntent: Intent = {
     'is it full dealer service history',
     'has it been dealer serviced from new',
     'full history with stamps',
+    'whats the crack with its service history',
+    'has it got all its stamps',
   ],
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'service', ({ result }) =>

@@ -114,6 +114,7 @@ export const specCheckIntent: Intent = {
     'boot size in litres',
     'how big is the engine',
     'whats the 0 to 60 time',
+    'was it specced with a sunroof',
   ],
   composeAnswer(data, { terms }) {
     const { engineCapacityCc } = data.vehicle;

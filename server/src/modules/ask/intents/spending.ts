@@ -223,6 +223,8 @@ export const spendingIntent: Intent = {
     'whats my total fuel spend for last year',
     'how much cash have i sunk into it',
     'what did i spend on tyres',
+    'what was my outlay last year',
+    'how much did i pay for my mot',
   ],
   entityNames: ['period', 'categories', 'parts'],
   async composeAnswer(data, entities) {

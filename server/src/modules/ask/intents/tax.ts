@@ -86,6 +86,9 @@ export const taxIntent: Intent = {
     'is it taxed til summer',
     'do i need to pay my car tax soon',
     'has it been declared sorn',
+    'have the dvla got it down as taxed',
+    'whens the road tax want doing',
+    'am i late with the car tax',
   ],
   composeAnswer: (data) => ({
     text: joinSentences(describeTaxDeadline(data), describeStaleRegister(data)),

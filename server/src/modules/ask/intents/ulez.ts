@@ -91,6 +91,7 @@ export const ulezIntent: Intent = {
     'will ulez cost me anything',
     'can i get into london ulez free',
     'can i drive it into the clean air zone in bristol for free',
+    'is it one of the ulez exempt ones',
   ],
   composeAnswer: ({ vehicle }) => ({
     text: joinSentences(

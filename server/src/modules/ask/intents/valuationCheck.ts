@@ -75,6 +75,7 @@ export const valuationCheckIntent: Intent = {
     'whats my trade in',
     'how much is it worth today',
     'what can i sell it for',
+    'how much for it if i sold privately',
   ],
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'valuation', ({ result }) => [

@@ -35,6 +35,7 @@ const SUBJECTLESS_TERMS = splitList(
 const isDangerous = createKeywordMatcher(DECISIVE_DANGER_KEYWORDS);
 const isDangerCandidate = createKeywordMatcher(dangerIntent.keywords);
 const isOutOfScope = createKeywordMatcher(OUT_OF_SCOPE_KEYWORDS);
+const hasVehicleSubject = createKeywordMatcher('mot, tax, ulez, registration, mileage, policy, mpg, recall');
 const correctSpelling = createSpellingCorrector(
   [
     ...INTENTS.flatMap(({ keywords, examples }) => [keywords, ...examples]),
@@ -55,8 +56,9 @@ function hasNoSubject(terms: string[]): boolean {
 function matchFollowUp(words: string[], entities: Entities, previous: IntentMatch): IntentMatch | undefined {
   const { terms } = entities;
   const mergedEntities = mergeEntities(previous.entities, entities);
-  if (hasOnlyEntities(terms, previous.intent.entityNames))
+  if (hasOnlyEntities(terms, previous.intent.entityNames)) {
     return { intent: previous.intent, entities: mergedEntities };
+  }
   if (!hasNoSubject(terms)) return undefined;
 
   const [keyword = ''] = splitList(previous.intent.keywords);
@@ -112,7 +114,9 @@ function matchSentences(
 ): IntentMatch[] {
   const requests = sentences.filter(isRequest);
   const statements = sentences.filter((sentence) => !requests.includes(sentence));
-  if (isOutOfScope(toTerms(listWords(statements)))) return [];
+  // In "I got a parking ticket, what will it cost?", the question takes its subject from the statement.
+  if (isOutOfScope(toTerms(listWords(statements))) && !hasVehicleSubject(toTerms(listWords(requests))))
+    return [];
 
   const matches: IntentMatch[] = [];
   for (const words of requests.flatMap(({ clauses }) => clauses)) {

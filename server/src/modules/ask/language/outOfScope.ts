@@ -16,7 +16,7 @@ export const OUT_OF_SCOPE_KEYWORDS = `
   coffee, milk, route, involve service, symbol, screenwash, adblue, key, jack, dashcam, snow, deliveroo,
   uber, hire, rental, mot centre, near, parking charge, parking cost, how much fine, what fine,
   pay fine, appeal, favourite, reset, relative insured, tax allowance, mileage allowance, food,
-  self assessment, tax year, tesla, bike, tractor, convert`;
+  self assessment, tax year, tesla, bike, tractor, convert, wrench`;
 
 /** Questions that resemble an intent's examples, and must not get its answer. */
 export const OUT_OF_SCOPE_EXAMPLES = [
@@ -643,4 +643,22 @@ export const OUT_OF_SCOPE_EXAMPLES = [
   'whats 15 of 80',
   'is it illegal to beep at night',
   'whats the best satnav app',
+  'how hard should my tyres be',
+  'how do i get the back wiper off',
+  'is the north circular moving',
+  'is it going to freeze tonight',
+  'who won bake off',
+  'wheres a good chippy',
+  'how do i turn the traction control off',
+  'what do they charge for a wheel alignment',
+  'whats an old fiver worth',
+  'how many miles round the isle of wight',
+  'why is the clutch so high',
+  'what week is it',
+  'how do i turn on dark mode',
+  'why is insurance so dear for young drivers',
+  'is it against the law to warm the car up',
+  'whens the next election',
+  'spell necessary',
+  'how much fuel have i got left',
 ];

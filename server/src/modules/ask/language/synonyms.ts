@@ -7,7 +7,7 @@ export const SYNONYMS: Record<string, string> = {
     road tax, roadtax, car tax, vehicle tax, ved, excise duty, road fund licence, road fund, rfl,
     tax disc, untaxed`,
   sorn: 'off the road, off road, sorned, sornd',
-  insurance: 'uninsured, ins, insurance cover',
+  insurance: 'uninsured, ins, insurance cover, reinsure',
   policy: 'insurance policy',
   legal: `
     illegal, road legal, street legal, lawful, legit, roadworthy, road worthy, above board,
@@ -80,9 +80,9 @@ export const SYNONYMS: Record<string, string> = {
     hp agreement, on pcp`,
   hpi: 'history check, provenance, background check',
   accident: 'crash, collision, prang, smash, shunt',
-  spec: 'specification, trim, build sheet',
+  spec: 'specification, trim, build sheet, specced',
   power: `
-    bhp, horsepower, horse power, hp, torque, horses, brake horsepower, brake horse power`,
+    bhp, horsepower, horse power, hp, torque, horses, brake horsepower, brake horse power, ponies`,
   acceleration: `
     0 60, 0 to 60, 0 62, 0 to 62, nought to sixty, top speed, max speed, how fast, how quick`,
   dimensions: `
@@ -126,7 +126,8 @@ export const SYNONYMS: Record<string, string> = {
     ive been in a crash, just been in an accident, just been in a crash, i have had an accident,
     i have been in an accident, just had a smash, just had a prang, just had a bump, just had a collision,
     drove into me, driven into me, gone into me, went into me, into the back of me, hit me, ran into me,
-    into a ditch, in a ditch, hit a tree, hit a wall, been an accident, been a crash`,
+    into a ditch, in a ditch, hit a tree, hit a wall, been an accident, been a crash, ploughed into us,
+    ploughed into me, smashed into, slammed into, into us, hit us, t boned, head on, pile up`,
   brakeFailure: `
     no brakes, no breaks, brakes have failed, brakes are failing, brakes just failed, breaks have failed,
     breaks are failing, cant brake, my brakes failed, brake failure, lost my brakes, lost the brakes,
@@ -158,6 +159,7 @@ export const SYNONYMS: Record<string, string> = {
   old: 'ancient',
   bodyStyle: 'suv, mpv, hatchback, saloon',
   money: 'cash, dosh, quid, dough, wonga',
+  trouble: 'in bother',
 
   // Phrases that contain a subject's word and mean something else
   safetyKit: 'fire extinguisher, smoke alarm, first aid kit, warning triangle',
@@ -180,6 +182,7 @@ export const SYNONYMS: Record<string, string> = {
   breakdownCover: 'breakdown cover',
   misting: 'steaming up, steamed up, mist up, fog up',
   taxYear: 'tax year',
+  parking: 'pay and display',
 
   // Verbs and qualifiers
   due: `
@@ -245,4 +248,5 @@ export const STOP_WORDS = `
   pretty, quite, very, really quick, honestly, literally, supposed, meant, seem, happen to, able, girl,
   the old girl, the old banger, my old banger, heap, wagon, beast, jalopy, motah, blasted, dreaded,
   poxy, stupid, bleeding hell, effing, sodding, darn, ruddy, at the mo, at the minute, daft, dumb,
-  silly, alright mate, right then, no clue, do me a favour, many thanks, very much, if you dont mind`;
+  silly, alright mate, right then, no clue, do me a favour, many thanks, very much, if you dont mind,
+  the old bus`;
