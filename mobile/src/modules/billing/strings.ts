@@ -5,7 +5,7 @@ export const billingStrings = {
   lockedPrice: 'With {{plan}}, {{price}} a month',
   stores: { appStore: 'the App Store', googlePlay: 'Google Play' },
   plans: {
-    free: { name: 'Free', tagline: 'Free for ever' },
+    free: { name: 'Free', tagline: 'MOT and tax reminders' },
     basic: { name: 'Basic', tagline: 'Help at the roadside' },
     plus: { name: 'Plus', tagline: 'Answers about your car' },
     premium: { name: 'Premium', tagline: 'Everything in Tickover' },

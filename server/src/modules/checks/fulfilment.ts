@@ -19,7 +19,7 @@ async function attemptFetch(
   const { purchaseId, code, registration, mileage } = claimedFetch;
   try {
     const resultJson = await context.checkProvider.fetchCheck({ code, registration, mileage });
-    return { state: 'fulfilled', resultJson, fetchedAt: context.clock.now() };
+    return { state: 'fulfilled', resultJson, registration, fetchedAt: context.clock.now() };
   } catch (error) {
     const failureCount = claimedFetch.failureCount + 1;
     context.logger.warn({ err: error, purchaseId, code, failureCount }, 'Check fetch failed');

@@ -61,11 +61,14 @@ export async function findPurchaseByPayment(
   return purchase;
 }
 
+export type FetchedCheck = OwnedCheck & { registration: string };
+
 const getNewestResultsQuery = definePreparedQuery((database) =>
   database
     .selectDistinctOn([checkFetches.code], {
       resultJson: checkFetches.resultJson,
       fetchedAt: checkFetches.fetchedAt,
+      registration: checkFetches.registration,
     })
     .from(checkFetches)
     .innerJoin(checkPurchases, eq(checkPurchases.id, checkFetches.purchaseId))
@@ -81,11 +84,13 @@ const getNewestResultsQuery = definePreparedQuery((database) =>
 );
 
 /** The newest fulfilled, unrefunded result of each check. The caller checks who owns the vehicle. */
-export async function listOwnedChecks(database: Database, vehicleId: string): Promise<OwnedCheck[]> {
+export async function listOwnedChecks(database: Database, vehicleId: string): Promise<FetchedCheck[]> {
   const rows = await getNewestResultsQuery(database).execute({ vehicleId });
   return rows
-    .flatMap(({ resultJson, fetchedAt }) =>
-      resultJson && fetchedAt ? { ...resultJson, fetchedAt: fetchedAt.toISOString() } : [],
+    .flatMap(({ resultJson, fetchedAt, registration }) =>
+      resultJson && fetchedAt && registration
+        ? { ...resultJson, registration, fetchedAt: fetchedAt.toISOString() }
+        : [],
     )
     .sort((a, b) => CHECK_CODES.indexOf(a.code) - CHECK_CODES.indexOf(b.code));
 }

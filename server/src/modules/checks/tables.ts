@@ -64,6 +64,8 @@ export const checkFetches = pgTable(
     /** Not `jsonb`, which refuses some valid JSON, such as a lone surrogate in the provider's text. */
     resultJson: json().$type<CheckData>(),
     fetchedAt: instant(),
+    /** What `resultJson` was fetched for. A plate transfer changes the vehicle's own. */
+    registration: text(),
   },
   (table) => [
     uniqueIndex('check_fetches_purchase_code_index').on(table.purchaseId, table.code),

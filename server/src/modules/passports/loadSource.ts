@@ -1,8 +1,7 @@
-import type { OwnedCheck } from '@tickover/contracts/checks';
 import type { PassportRecord } from '@tickover/contracts/passports';
 
 import type { Database } from '../../database/connection';
-import { listOwnedChecks } from '../checks/queries';
+import { listOwnedChecks, type FetchedCheck } from '../checks/queries';
 import { listMotTests } from '../vehicles/queries';
 import type { MotTestRow } from '../vehicles/tables';
 import { listMaintenanceRecords, MAX_LISTED_RECORDS, type PassportVehicle } from './queries';
@@ -10,7 +9,7 @@ import { listMaintenanceRecords, MAX_LISTED_RECORDS, type PassportVehicle } from
 /** Everything that a Passport is compiled from. `contentVersion` in queries.ts must cover all of it. */
 export interface PassportSource {
   vehicle: PassportVehicle;
-  checks: OwnedCheck[];
+  checks: FetchedCheck[];
   /** Newest first; the same for `records`. */
   motTests: MotTestRow[];
   records: PassportRecord[];

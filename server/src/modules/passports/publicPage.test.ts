@@ -176,6 +176,27 @@ describe('summary', () => {
   });
 });
 
+describe('after a change of registration', () => {
+  async function createOwnerWithNewRegistration(context) {
+    const owner = await createPassportOwner(context);
+    context.vehicleRegister.moveRecord('EV22TKO', 'A1');
+    await owner.client.put(`${owner.vehiclePath}/registration`, { registration: 'A1' });
+    return owner;
+  }
+
+  it('gives no all-clear', async ({ context }) => {
+    const owner = await createOwnerWithNewRegistration(context);
+
+    expect((await owner.getJson('/passport')).summary.verdict.headline).toBe('8 clear, 1 not confirmed');
+  });
+
+  it('names the registration that each check was fetched for', async ({ context }) => {
+    const owner = await createOwnerWithNewRegistration(context);
+
+    expect(await getPageText(context, owner, 'recall')).toContain('Checked 8 Jan 2027 as EV22 TKO');
+  });
+});
+
 describe('sections', () => {
   it('dates each check by its newest fetch, in UK time', async ({ context }) => {
     const owner = await createPassportOwner(context);

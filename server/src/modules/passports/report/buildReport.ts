@@ -50,24 +50,25 @@ function listKeyFigures({ vehicle, checks, motTests }: PassportSource): Figure[]
   ];
 }
 
-function listSections({ vehicle, checks, motTests, records, hasOlderRecords }: PassportSource): Section[] {
+function listSections(passportSource: PassportSource): Section[] {
+  const { vehicle, motTests, records, hasOlderRecords } = passportSource;
   const source = `Checked ${formatUkDate(vehicle.lastSyncedAt)}`;
   return [
-    buildCheckSection(checks, 'history'),
-    buildCheckSection(checks, 'recall'),
+    buildCheckSection(passportSource, 'history'),
+    buildCheckSection(passportSource, 'recall'),
     { id: 'mileage', title: 'Mileage', source, ...buildMileageSection(vehicle, motTests) },
     { id: 'mot', title: 'MOT history', source, ...buildMotSection(motTests) },
-    buildCheckSection(checks, 'service'),
+    buildCheckSection(passportSource, 'service'),
     {
       id: 'records',
       title: 'Owner’s records',
       source: 'Supplied by the owner',
       ...buildRecordsSection(records, hasOlderRecords),
     },
-    buildCheckSection(checks, 'valuation'),
-    buildCheckSection(checks, 'runningCost'),
-    ...(vehicle.isPlugIn ? [buildCheckSection(checks, 'evRange')] : []),
-    buildCheckSection(checks, 'spec'),
+    buildCheckSection(passportSource, 'valuation'),
+    buildCheckSection(passportSource, 'runningCost'),
+    ...(vehicle.isPlugIn ? [buildCheckSection(passportSource, 'evRange')] : []),
+    buildCheckSection(passportSource, 'spec'),
   ];
 }
 

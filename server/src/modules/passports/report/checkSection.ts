@@ -1,12 +1,8 @@
 import type { CheckCode } from '@tickover/contracts/billing';
-import {
-  CHECK_NAMES,
-  findOwnedCheck,
-  getCheckVerdict,
-  type OwnedCheck,
-  type Verdict,
-} from '@tickover/contracts/checks';
+import { CHECK_NAMES, getCheckVerdict, type OwnedCheck, type Verdict } from '@tickover/contracts/checks';
+import { formatRegistration } from '@tickover/contracts/vehicles';
 
+import type { PassportSource } from '../loadSource';
 import { buildEvRangeSection, buildRunningCostSection, buildValuationSection } from './estimateSections';
 import { formatUkDate } from './format';
 import type { Section, SectionContent } from './model';
@@ -42,11 +38,13 @@ function buildResultContent(check: OwnedCheck): SectionContent {
   }
 }
 
-export function buildCheckSection(checks: OwnedCheck[], code: CheckCode): Section {
+export function buildCheckSection({ vehicle, checks }: PassportSource, code: CheckCode): Section {
   const title = CHECK_NAMES[code];
-  const check = findOwnedCheck(checks, code);
+  const check = checks.find((candidate) => candidate.code === code);
   if (!check) return { id: code, title, source: 'Not checked', verdict: UNFETCHED_VERDICT };
 
-  const source = `Checked ${formatUkDate(check.fetchedAt)}`;
+  const registrationText =
+    check.registration === vehicle.registration ? '' : ` as ${formatRegistration(check.registration)}`;
+  const source = `Checked ${formatUkDate(check.fetchedAt)}${registrationText}`;
   return { id: code, title, source, verdict: getCheckVerdict(check), ...buildResultContent(check) };
 }

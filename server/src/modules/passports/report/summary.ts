@@ -8,7 +8,7 @@ import {
 } from '@tickover/contracts/checks';
 import { formatCount, formatDate } from '@tickover/contracts/common';
 import type { Finding, PassportSummary } from '@tickover/contracts/passports';
-import { getMotReadings } from '@tickover/contracts/vehicles';
+import { formatRegistration, getMotReadings } from '@tickover/contracts/vehicles';
 
 import { toUkDate } from '../../../utils/ukTime';
 import type { PassportSource } from '../loadSource';
@@ -56,12 +56,20 @@ export function buildSummary({ vehicle, checks, motTests }: PassportSource): Pas
     { label: 'MOT', ...describeMotStatus(vehicle, syncDate) },
     { label: 'Tax', ...describeTaxStatus(vehicle, syncDate) },
   ];
+  const historyCheck = checks.find(({ code }) => code === 'history');
   if (vehicle.hasRegisterMismatch) {
     findings.push({ label: 'Registration', tone: 'warning', value: 'May have changed' });
   }
+  // The register cannot distinguish a plate transfer from another vehicle of the same model and month.
+  if (historyCheck && historyCheck.registration !== vehicle.registration) {
+    findings.push({
+      label: 'History checked as',
+      tone: 'neutral',
+      value: formatRegistration(historyCheck.registration),
+    });
+  }
 
-  const historyCheck = findOwnedCheck(checks, 'history');
   const historyDate = historyCheck ? `checked ${formatUkDate(historyCheck.fetchedAt)}` : 'not checked';
-  const detail = `History ${historyDate}. MOT and tax as of ${formatDate(syncDate)}.`;
+  const detail = `History ${historyDate}.\nMOT and tax as of ${formatDate(syncDate)}.`;
   return { verdict: { ...getOverallResult(findings), detail }, findings };
 }
