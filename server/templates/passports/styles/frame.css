@@ -197,7 +197,7 @@ h1 {
 }
 .findings {
   display: grid;
-  grid-template-columns: 1fr 1fr;
+  grid-template-columns: repeat(auto-fit, minmax(9.25rem, 1fr));
   gap: 0.5rem;
 }
 .findings li {
