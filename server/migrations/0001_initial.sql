@@ -79,7 +79,8 @@ CREATE TABLE "check_fetches" (
 	"failure_count" integer DEFAULT 0 NOT NULL,
 	"next_attempt_at" timestamp (3) with time zone NOT NULL,
 	"result_json" json,
-	"fetched_at" timestamp (3) with time zone
+	"fetched_at" timestamp (3) with time zone,
+	"registration" text
 );
 --> statement-breakpoint
 CREATE TABLE "check_purchases" (
