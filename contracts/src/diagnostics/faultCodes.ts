@@ -4,6 +4,7 @@ import { FAULT_URGENCIES, type FaultUrgency } from './catalogue/faultCodeGroup';
 export interface FaultCodeDescription {
   code: string;
   title: string;
+  /** The name of the code's number range, which can fit a listed code poorly: P0217 (overheating) is "Fuel and air". */
   system: string;
   isManufacturerSpecific: boolean;
   meaning: string;
@@ -26,7 +27,7 @@ const SYSTEM_PATTERNS: [RegExp, string][] = [
   [/^P[012][012]/, 'Fuel and air'],
   [/^P[012]3/, 'Ignition'],
   [/^P[012]4/, 'Emissions control'],
-  [/^P[01]5/, 'Speed and idle control'],
+  [/^P[01]5/, 'Speed, idle or auxiliary control'],
   [/^P[012]6/, 'Engine computer'],
   [/^P([01][789]|27)/, 'Gearbox'],
   [/^P0[A-E]/, 'Hybrid or electric drive'],

@@ -20,6 +20,10 @@ jest.mock('./components/Dial', () => ({ Dial: jest.fn(jest.requireActual('./comp
 
 const SESSIONS_PATH = `/v1/vehicles/${VEHICLE_ID}/obd-sessions`;
 const ENGINE_STATE = { rpm: 1_840, speedKph: 50, coolantTemperatureC: 89, voltage: 14.2 };
+const TWO_VEHICLES = [
+  buildVehicle(),
+  buildVehicle({ id: 'other', make: 'Kia', model: 'Niro', registration: 'EV22TKO' }),
+];
 const MISFIRE_TITLE = 'P0301 · Cylinder 1 misfire';
 
 function buildSession(date, restingVoltage) {
@@ -141,13 +145,26 @@ describe('pairing', () => {
   });
 
   it('asks an owner of two vehicles to confirm before it connects', async () => {
-    const otherVehicle = buildVehicle({ id: 'other', make: 'Kia', model: 'Niro', registration: 'EV22TKO' });
-    const { adapter } = await renderDiagnostics({ vehicles: [buildVehicle(), otherVehicle] });
+    const { adapter } = await renderDiagnostics({ vehicles: TWO_VEHICLES });
 
     await pairAdapter();
 
     expect(await screen.findByText('Is it plugged into this car?')).toBeOnTheScreen();
     expect(adapter.isConnected).toBe(false);
+  });
+
+  it('asks an owner of two vehicles to confirm again after the connection is lost', async () => {
+    const { adapter } = await renderDiagnostics({ vehicles: TWO_VEHICLES });
+    await pairAdapter();
+    await pressButton('Yes, connect');
+    await advanceTimers(1_500);
+    adapter.isInRange = false;
+    await act(async () => adapter.dropLink());
+    await advanceTimers(8_000);
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Is it plugged into this car?')).toBeOnTheScreen();
   });
 
   it('connects to the remembered adapter after a restart', async () => {

@@ -1,7 +1,7 @@
 export const accidentStrings = {
   title: 'Accident record',
   progress: '{{doneCount}} of {{stepCount}} steps recorded',
-  intro: 'Skip anything you like. It all saves on this phone as you go.',
+  intro: 'Skip anything you like. It all saves as you go.',
   stepTitle: 'Step {{position}} of {{stepCount}}',
   stepDone: '{{title}}, recorded',
   continue: 'Next: {{title}}',
@@ -44,7 +44,7 @@ export const accidentStrings = {
     location: {
       title: 'When and where',
       question: 'When and where was it?',
-      hint: "These start as now and here. Change them if you're recording it later.",
+      hint: "Check both, especially if you've left the scene.",
     },
     police: {
       title: 'Police',

@@ -58,7 +58,7 @@ export function ConnectionFlow({ vehicle, startsWithScan }: { vehicle: Vehicle; 
       {state.step === 'failed' && (
         <ConnectionFailureState
           failure={state.failure}
-          onRetry={() => retryAttempt(state.adapter)}
+          onRetry={() => retryAttempt(state.failure, state.adapter)}
           onClose={disconnectAdapter}
         >
           {state.failure === 'ignitionOff' && <ElectricVehicleNotice vehicle={vehicle} />}

@@ -90,6 +90,12 @@ export function useObdConnection(vehicle: Vehicle) {
     if (isVehicleConfirmed) await startAttempt(adapter);
   }
 
+  function retryAttempt(failure: ConnectionFailure, adapter: ObdAdapter | null) {
+    // The adapter may have been moved to another vehicle since the connection was lost.
+    if (failure === 'connectionLost' && adapter) void selectAdapter(adapter);
+    else void startAttempt(adapter);
+  }
+
   function disconnectAdapter() {
     attemptRef.current?.abort();
     setState({ step: 'idle' });
@@ -100,7 +106,7 @@ export function useObdConnection(vehicle: Vehicle) {
     attemptCount,
     startScan: () => void startAttempt(null),
     selectAdapter: (adapter: ObdAdapter) => void selectAdapter(adapter),
-    retryAttempt: (adapter: ObdAdapter | null) => void startAttempt(adapter),
+    retryAttempt,
     disconnectAdapter,
   };
 }

@@ -70,7 +70,7 @@ export function FaultCodeScreen({ route }: StaticScreenProps<FaultCodeParams>) {
         <HeroCard>
           <VStack gap="xs">
             <Text variant="value" color="onGradientAccent" selectable>
-              {code} · {fault.system}
+              {code}
             </Text>
             <Text role="heading" variant="title" color="onGradient">
               {fault.title}

@@ -11,7 +11,7 @@ import { isNetworkError } from '../../../services/http/ApiError';
 import { usePostcodeLocation } from '../../postcodes/hooks/usePostcodeLocation';
 import { formatDistance } from '../../postcodes/services/formatDistance';
 import { useNearbyRecovery } from '../hooks/useNearbyRecovery';
-import { getCoordinates } from '../services/describeIncident';
+import { getCoordinates, isPositionApproximate } from '../services/describeIncident';
 import type { RecoveryProvider } from '../services/helpNowService';
 import { CallRow } from './CallRow';
 
@@ -68,9 +68,9 @@ export function NearbyRecoveryList({ incident }: { incident: Incident }) {
   const { t } = useTranslation('helpNow', { keyPrefix: 'recovery' });
   const postcodeQuery = usePostcodeLocation(incident.postcode);
   const origin = getCoordinates(incident) ?? postcodeQuery.data;
+  const isApproximate = postcodeQuery.data?.isApproximate ?? isPositionApproximate(incident);
 
-  if (origin)
-    return <ProviderRows origin={origin} isApproximate={postcodeQuery.data?.isApproximate ?? false} />;
+  if (origin) return <ProviderRows origin={origin} isApproximate={isApproximate} />;
   if (incident.postcode === null) return <Notice tone="neutral" message={t('needsLocation')} />;
   return <SearchState query={postcodeQuery} />;
 }

@@ -155,7 +155,7 @@ const styles = StyleSheet.create({
     margin: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.card,
-    backgroundColor: fixedColors.scrim,
+    backgroundColor: fixedColors.navy,
   },
   shutter: {
     width: SHUTTER_SIZE,
