@@ -17,7 +17,7 @@ export const sellingStrings = {
   },
   sell: {
     heading: 'Sell your {{name}}',
-    message: 'For sale or part-exchange, free.',
+    message: "It's free to list in the Market.",
     start: 'List my car',
     benefits: {
       prefilled: 'Details and MOT history filled in for you',
@@ -51,7 +51,7 @@ export const sellingStrings = {
     editTitle: 'Edit listing',
     photos: 'Photos',
     photoCount: '{{count}} of {{limit}}',
-    photosHint: 'The first is the cover. We remove location data from every photo.',
+    photosHint: 'The first is the cover. We remove their location data.',
     changeCover: 'Change cover photo',
     coverTitle: 'Which comes first?',
     cover: 'Cover',

@@ -22,6 +22,7 @@ export const marketStrings = {
     clearSearch: 'Clear search',
     filters: 'Filters',
     sort: 'Sort by',
+    shortSort: 'Sort',
     sortLabel: 'Sort by: {{sort}}',
     removeFilter: 'Remove filter: {{filter}}',
     resultCount_one: '1 car',

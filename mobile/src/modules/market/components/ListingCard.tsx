@@ -50,17 +50,19 @@ export function ListingCard({ listing }: { listing: ListingSummary }) {
           onPress={openListing}
         >
           <VStack gap="sm" style={styles.details}>
-            <HStack gap="md" align="flex-start">
-              <VStack flex={1}>
-                <Text variant="cardTitle">{title}</Text>
-                <Text color="textMuted" numberOfLines={1}>
-                  {listing.variant || listing.colour}
+            <VStack>
+              <HStack gap="md" align="flex-start">
+                <VStack flex={1}>
+                  <Text variant="cardTitle">{title}</Text>
+                </VStack>
+                <Text variant={isCompact ? 'cardTitle' : 'title'} color="heading" maxFontSizeMultiplier={1.3}>
+                  {price}
                 </Text>
-              </VStack>
-              <Text variant="title" color="heading" maxFontSizeMultiplier={1.3}>
-                {price}
+              </HStack>
+              <Text color="textMuted" numberOfLines={1}>
+                {listing.variant || listing.colour}
               </Text>
-            </HStack>
+            </VStack>
             <HStack canWrap style={styles.facts}>
               <Fact icon="speedometer-outline" text={mileage} />
               <Fact icon={getFuelIcon(listing)} text={fuel} />

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipStrip, HStack, OptionSheet, Text } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useListingCriteria } from '../hooks/useListingCriteria';
 import { useListingCount } from '../hooks/useListings';
 import { listActiveFilters, setFilter } from '../services/listingFilters';
@@ -25,6 +26,7 @@ export function SearchControls({ text, filters, sort, onChangeFilters, onChangeS
   const { t } = useTranslation('market');
   const navigation = useNavigation();
   const colors = useColors();
+  const isCompact = useIsCompactLayout();
   const [isSortSheetVisible, setIsSortSheetVisible] = useState(false);
   const criteria = useListingCriteria(text, filters);
   const count = useListingCount(criteria);
@@ -45,7 +47,7 @@ export function SearchControls({ text, filters, sort, onChangeFilters, onChangeS
           {count === undefined ? '' : t('browse.resultCount', { count, total: formatInteger(count) })}
         </Text>
         <Chip
-          label={t(`sorts.${sort}`)}
+          label={isCompact ? t('browse.shortSort') : t(`sorts.${sort}`)}
           accessibilityLabel={t('browse.sortLabel', { sort: t(`sorts.${sort}`) })}
           trailingIcon="chevron-down"
           onPress={() => setIsSortSheetVisible(true)}
