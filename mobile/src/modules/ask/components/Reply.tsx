@@ -11,13 +11,6 @@ import { ReplyText } from './ReplyText';
 
 function ReplyLink({ link, onPress }: { link: AskLink; onPress: () => void }) {
   const colors = useColors();
-  if (link.target === 'emergencyCall') {
-    return (
-      <View style={styles.emergencyCall}>
-        <Button label={link.label} variant="destructive" icon="call" onPress={onPress} />
-      </View>
-    );
-  }
   return (
     <Touchable
       role="button"
@@ -36,7 +29,9 @@ function ReplyLink({ link, onPress }: { link: AskLink; onPress: () => void }) {
 export function Reply({ message, onAsk }: { message: AskMessage; onAsk: (text: string) => void }) {
   const { t } = useTranslation('ask');
   const openLink = useOpenAskLink(message.vehicleId);
-  const { text, fieldsUsed, links, suggestions, isUrgent } = message;
+  const { text, fieldsUsed, suggestions, isUrgent } = message;
+  const emergencyLink = message.links.find(({ target }) => target === 'emergencyCall');
+  const links = message.links.filter((link) => link !== emergencyLink);
 
   return (
     <ReplyBubble isUrgent={isUrgent}>
@@ -47,6 +42,14 @@ export function Reply({ message, onAsk }: { message: AskMessage; onAsk: (text: s
             {t('thread.urgent')}
           </Text>
         </HStack>
+      )}
+      {emergencyLink && (
+        <Button
+          label={emergencyLink.label}
+          variant="destructive"
+          icon="call"
+          onPress={() => openLink(emergencyLink)}
+        />
       )}
       <ReplyText text={text} />
       {fieldsUsed.length > 0 && (
@@ -85,5 +88,4 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     borderTopWidth: 1,
   },
-  emergencyCall: { marginBottom: spacing.md },
 });
