@@ -123,6 +123,7 @@ beforeAll(async () => {
     }
   } finally {
     await load.stop();
+    for (const message of load.unexpectedErrors.slice(0, 10)) console.error(message);
   }
   console.log({
     ...load.counts,
