@@ -22,7 +22,7 @@ export async function uploadFile(
 ) {
   const { content = await createImage().jpeg().toBuffer(), name = 'Photo.jpg', method = 'PUT' } = options;
   const payload = new FormData();
-  payload.append('file', new Blob([content]), name);
+  payload.append('file', new Blob([Buffer.from(content)]), name);
   return app.inject({ method, url, headers: { authorization: `Bearer ${token}` }, payload });
 }
 
