@@ -1,4 +1,5 @@
 import { useAskStore } from '../modules/ask/askStore';
+import { usePendingPaymentStore } from '../modules/billing/pendingPaymentStore';
 import { useTrialStore } from '../modules/billing/trialStore';
 import { useDiagnosticsStore } from '../modules/diagnostics/diagnosticsStore';
 import { useHelpNowStore } from '../modules/helpNow/helpNowStore';
@@ -14,6 +15,7 @@ const accountStores = [
   useAskStore,
   useDiagnosticsStore,
   useHelpNowStore,
+  usePendingPaymentStore,
   useSearchLocationStore,
   useTrialStore,
   useUploadQueueStore,

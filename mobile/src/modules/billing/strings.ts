@@ -91,6 +91,13 @@ export const billingStrings = {
     storeFailed: "We couldn't finish that in {{store}}. Please try again.",
     recovered: 'Payment received for {{product}}',
   },
+  declinedPayment: {
+    action: 'It was declined',
+    title: 'Was the payment declined?',
+    message: "You'll be able to buy again. If the first payment is still approved later, you'll pay twice.",
+    confirm: 'Yes, it was declined',
+    cancel: 'Keep waiting',
+  },
   unusedPayment: {
     title: "You're due a refund",
     appStore:

@@ -51,6 +51,18 @@ it('shows the new plan after subscribing', async () => {
   expect(await screen.findByRole('radio', { name: /^Premium, your current plan/ })).toBeOnTheScreen();
 });
 
+it('sells no other plan while the payment for one is pending', async () => {
+  const app = await renderApp(createApp());
+  app.services.billing.decidePayment = async () => 'leavePending';
+  await openSubscription();
+  await buyPlan(app.api, 'premium');
+  await screen.findByText(/waiting for approval/);
+
+  await pressControl('radio', /^Basic,/);
+
+  expect(await screen.findByRole('button', { name: 'Subscribe to Basic' })).toBeDisabled();
+});
+
 it('opens no payment sheet for a plan that the server does not sell', async () => {
   const app = await renderApp(createApp());
   app.api.respondWithError('GET /v1/products/availability', 409, 'not_on_sale');

@@ -71,6 +71,20 @@ async function payWithoutReachingServer(app) {
   await screen.findByText(/Your payment went through/);
 }
 
+async function leavePaymentPending(app, label = 'Buy for £9.99') {
+  app.services.billing.decidePayment = async () => 'leavePending';
+  await pressButton(label);
+  await screen.findByText(/waiting for approval/);
+  await advanceTimers(1_000);
+}
+
+async function restartAtHistory(app) {
+  await restartApp(app);
+  await openVehicle();
+  await pressControl('tab', 'Checks');
+  await pressButton(/^Full history/);
+}
+
 describe('the store', () => {
   it('omits EV range for a vehicle that cannot plug in', async () => {
     await openStore();
@@ -125,16 +139,6 @@ describe('buying', () => {
     expect(app.api.getRequests(PURCHASES_ROUTE)).toMatchObject([{ body: { isRefresh } }]);
   });
 
-  it('disables Buy while the payment waits for approval', async () => {
-    const app = await openHistory();
-    app.services.billing.decidePayment = async () => 'leavePending';
-
-    await pressButton('Buy for £9.99');
-
-    await screen.findByText(/waiting for approval/);
-    expect(screen.getByRole('button', { name: 'Buy for £9.99' })).toBeDisabled();
-  });
-
   it('does not report a payment as taken while the server sees it pending', async () => {
     const app = await openHistory();
     app.api.respondWithError(RECEIPTS_ROUTE, 409, 'payment_pending');
@@ -175,6 +179,45 @@ describe('buying', () => {
   });
 });
 
+describe('a pending payment', () => {
+  it('keeps Buy disabled after a restart', async () => {
+    const app = await openHistory();
+    await leavePaymentPending(app);
+
+    await restartAtHistory(app);
+
+    expect(await screen.findByRole('button', { name: 'Buy for £9.99' })).toBeDisabled();
+  });
+
+  it('is cleared when the owner confirms that it was declined', async () => {
+    await leavePaymentPending(await openHistory());
+
+    await pressButton('It was declined');
+    await pressButton('Yes, it was declined');
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Buy for £9.99' })).toBeEnabled());
+  });
+
+  it('is cleared when the store approves it', async () => {
+    const app = await openHistory(buildOwnedHistory());
+    await leavePaymentPending(app, 'Check again for £9.99');
+
+    await app.services.billing.approvePendingPayments();
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Check again for £9.99' })).toBeEnabled());
+  });
+
+  it('expires after three days', async () => {
+    const app = await openHistory();
+    await leavePaymentPending(app);
+
+    app.services.clock.setNow('2027-01-12T12:00:00.000Z');
+    await advanceTimers(60_000);
+
+    expect(screen.getByRole('button', { name: 'Buy for £9.99' })).toBeEnabled();
+  });
+});
+
 describe('an interrupted purchase', () => {
   it('stays unfinished until the server has the receipt', async () => {
     const app = await openHistory();
@@ -199,10 +242,7 @@ describe('an interrupted purchase', () => {
 
   it('completes when the store approves it while the app is open', async () => {
     const app = await openHistory();
-    app.services.billing.decidePayment = async () => 'leavePending';
-    await pressButton('Buy for £9.99');
-    await screen.findByText(/waiting for approval/);
-    await advanceTimers(1_000);
+    await leavePaymentPending(app);
 
     await app.services.billing.approvePendingPayments();
 

@@ -22,6 +22,7 @@ function PaidPlanBar({ currentPlan, plan }: { currentPlan: Plan; plan: PaidPlan 
   const planName = t(`plans.${plan}.name`);
   const successMessage = t(changeType === 'downgrade' ? 'planScheduled' : 'planStarted', { plan: planName });
   const purchase = usePurchase(
+    { code: plan, vehicleId: null },
     (context) => purchasePlan(context, plan),
     () => showToast({ tone: 'success', message: successMessage }),
   );

@@ -1,6 +1,7 @@
 import { onlineManager, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import type { Action } from '../../../components/ui/Button';
 import type { Tone } from '../../../constants/theme';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useLinks } from '../../../hooks/useLinks';
@@ -8,16 +9,17 @@ import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { ApiError } from '../../../services/http/ApiError';
 import { useApi, useServices } from '../../../services/ServicesContext';
 import { confirmAction } from '../../../store/dialogStore';
+import { addPendingPayment, type PurchaseTarget } from '../pendingPaymentStore';
 import type { PurchaseContext } from '../services/deliverReceipt';
 import { restorePurchases, type PurchaseStatus } from '../services/purchaseFlows';
 import { STORE_LINKS } from '../storeLinks';
+import { usePendingPaymentNotice } from './usePendingPaymentNotice';
 
 export const purchaseMutationKey = ['purchase'];
 export const purchaseRecoveryKey = ['purchaseRecovery'];
 
 const NOTICE_TONES = {
   offline: 'warning',
-  pending: 'info',
   undelivered: 'info',
   heldElsewhere: 'warning',
   refused: 'error',
@@ -58,17 +60,19 @@ export interface Purchase {
   /** The store holds a payment for approval, and a second one could be approved as well. */
   isAwaitingApproval: boolean;
   /** Why the last attempt did not complete. */
-  notice: { tone: Tone; message: string } | null;
+  notice: { tone: Tone; message: string; action?: Action } | null;
 }
 
 export function usePurchase(
+  target: PurchaseTarget,
   runFlow: (context: PurchaseContext) => Promise<PurchaseStatus>,
   onPurchased?: () => void,
 ): Purchase {
   const { t } = useTranslation('billing');
-  const { haptics } = useServices();
+  const { clock, haptics } = useServices();
   const context = usePurchaseContext();
   const getPurchaseErrorMessage = usePurchaseErrorMessage();
+  const pendingPaymentNotice = usePendingPaymentNotice(target);
 
   const {
     mutate,
@@ -79,6 +83,7 @@ export function usePurchase(
     mutationKey: purchaseMutationKey,
     mutationFn: async () => (onlineManager.isOnline() ? runFlow(context) : 'offline'),
     onSuccess: (finalStatus) => {
+      if (finalStatus === 'pending') addPendingPayment(target, clock.getNow());
       if (finalStatus === 'undelivered') {
         void context.queryClient.invalidateQueries({ queryKey: purchaseRecoveryKey });
       }
@@ -95,12 +100,15 @@ export function usePurchase(
   }
 
   function getNotice(): Purchase['notice'] {
+    if (pendingPaymentNotice) return pendingPaymentNotice;
     if (error) return { tone: 'error', message: getPurchaseErrorMessage(error) };
-    if (status === undefined || status === 'purchased' || status === 'cancelled') return null;
+    if (status === undefined || status === 'purchased' || status === 'cancelled' || status === 'pending') {
+      return null;
+    }
     return { tone: NOTICE_TONES[status], message: t(`purchase.${status}`) };
   }
 
-  return { startPurchase, isPending, isAwaitingApproval: status === 'pending', notice: getNotice() };
+  return { startPurchase, isPending, isAwaitingApproval: pendingPaymentNotice !== null, notice: getNotice() };
 }
 
 export function useRestorePurchases() {

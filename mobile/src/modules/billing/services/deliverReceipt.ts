@@ -8,6 +8,7 @@ import { hasErrorCode } from '../../../services/http/ApiError';
 import { cachePurchase } from '../../checks/services/checkCache';
 import { submitPurchaseReceipt } from '../../checks/services/checkService';
 import { subscriptionKey } from '../hooks/useSubscription';
+import { removePendingPayment } from '../pendingPaymentStore';
 import { submitSubscriptionReceipt } from './subscriptionService';
 
 export interface PurchaseContext {
@@ -22,16 +23,19 @@ async function submitReceipt(
   { api, queryClient }: PurchaseContext,
   receipt: Receipt,
 ): Promise<CheckPurchase | null> {
-  if (findPaidPlan(receipt.productId)) {
+  const plan = findPaidPlan(receipt.productId);
+  if (plan) {
     const subscription = await submitSubscriptionReceipt(api, receipt);
     // A request that began before the receipt was stored would overwrite the new plan.
     await queryClient.cancelQueries({ queryKey: subscriptionKey });
     queryClient.setQueryData(subscriptionKey, subscription);
+    removePendingPayment({ code: plan, vehicleId: null });
     return null;
   }
 
   const purchase = await submitPurchaseReceipt(api, receipt);
   cachePurchase(queryClient, purchase);
+  removePendingPayment(purchase);
   return purchase;
 }
 
