@@ -1,6 +1,6 @@
 import type { Page } from '@tickover/contracts/common';
 import type { RequestedListingState, SaleListing, SaleListingRequest } from '@tickover/contracts/market';
-import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../database/connection';
@@ -12,44 +12,11 @@ import type { VehicleRow } from '../vehicles/tables';
 import { toSaleListing } from './mappers';
 import { retainListingPhotos } from './photos';
 import { getVehicleListing, listSaleListingRows } from './queries';
-import { buildSearchColumns } from './searchText';
 import { isLive, listings, type ListingRow } from './tables';
-
-function buildVehicleColumns(
-  vehicle: VehicleRow,
-  { variant, gearbox }: Pick<ListingRow, 'variant' | 'gearbox'>,
-) {
-  const { registration, colour, year, fuelType, bodyStyle, engineCapacityCc } = vehicle;
-  const searchColumns = buildSearchColumns({ ...vehicle, variant, gearbox });
-  return { registration, colour, year, fuelType, bodyStyle, engineCapacityCc, ...searchColumns };
-}
+import { buildVehicleColumns, isListedByAnotherSeller } from './vehicleFacts';
 
 async function loadSaleListing(transaction: Transaction, vehicle: VehicleRow): Promise<SaleListing> {
   return toSaleListing(getOnlyRow(await listSaleListingRows(transaction, vehicle.userId, vehicle.id)));
-}
-
-async function assertNotListedByOthers(
-  transaction: Transaction,
-  { id, registration }: VehicleRow,
-): Promise<void> {
-  // Serializes two accounts that publish one registration, so that the second gets 409 and not a constraint error.
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${`listing:${registration}`}))`);
-  const otherListingCount = await transaction.$count(
-    listings,
-    and(
-      isLive,
-      isNull(listings.dealerId),
-      eq(listings.registration, registration),
-      ne(listings.vehicleId, id),
-    ),
-  );
-  if (otherListingCount > 0) {
-    throw new ApiError(
-      409,
-      'vehicle_already_listed',
-      `Another live listing exists: registration=${registration}`,
-    );
-  }
 }
 
 /** A vehicle has at most one listing, so the list is a single page. */
@@ -72,10 +39,6 @@ export async function saveSaleListing(
 
   return context.database.transaction(async (transaction) => {
     const vehicle = await lockOwnedVehicle(transaction, userId, vehicleId);
-    // A save copies the registration, which can have changed since the listing was published.
-    const liveCount = await transaction.$count(listings, and(eq(listings.vehicleId, vehicleId), isLive));
-    if (liveCount > 0) await assertNotListedByOthers(transaction, vehicle);
-
     const content = { ...request, ...buildVehicleColumns(vehicle, request), lat, lng };
     const savedRows = await transaction
       .insert(listings)
@@ -96,7 +59,13 @@ async function publishListing(
   if (listing.takenDownAt !== null) {
     throw new ApiError(409, 'listing_taken_down', `The operator took the listing down: id=${listing.id}`);
   }
-  await assertNotListedByOthers(transaction, vehicle);
+  if (await isListedByAnotherSeller(transaction, vehicle)) {
+    throw new ApiError(
+      409,
+      'vehicle_already_listed',
+      `Another live listing exists: registration=${vehicle.registration}`,
+    );
+  }
 
   // Publishing again keeps `listedAt`, so that a seller cannot move a listing to the top of the results.
   const listedAt = listing.state === 'draft' ? now : listing.listedAt;

@@ -12,6 +12,7 @@ import type { Queryable, Transaction } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
 import { toUkDate } from '../../utils/ukTime';
 import { lockUser } from '../account/queries';
+import { refreshVehicleListing } from '../market/vehicleFacts';
 import { enforceRateLimit, type RateLimit } from '../rateLimits/service';
 import { refreshDeadlines } from '../schedule/refreshDeadlines';
 import { toVehicle, toVehicleDetail } from './mappers';
@@ -114,7 +115,7 @@ export async function patchVehicle(
   const { make, model, colour, bodyStyle, mileage, ...ownerOnlyFields } = patch;
 
   return context.database.transaction(async (transaction) => {
-    await lockOwnedVehicle(transaction, userId, vehicleId);
+    const stored = await lockOwnedVehicle(transaction, userId, vehicleId);
     // Drizzle leaves a column unchanged when its value is undefined.
     const vehicle = await updateVehicle(transaction, vehicleId, {
       ...ownerOnlyFields,
@@ -126,6 +127,7 @@ export async function patchVehicle(
       mileageDate: mileage === undefined ? undefined : toUkDate(now),
       mileageRecordId: mileage === undefined ? undefined : null,
     });
+    await refreshVehicleListing(transaction, stored, vehicle);
     return loadVehicleDetail(transaction, await refreshDeadlines(transaction, vehicle, now));
   });
 }

@@ -1,5 +1,6 @@
 import type { Transaction } from '../../../database/connection';
 import { getNextUkInstant, toUkDate } from '../../../utils/ukTime';
+import { refreshVehicleListing } from '../../market/vehicleFacts';
 import { refreshDeadlines } from '../../schedule/refreshDeadlines';
 import { insertVehicle, saveMotTests, updateVehicle } from '../queries';
 import type { VehicleRow } from '../tables';
@@ -63,6 +64,7 @@ export async function updateVehicleFromRecord(
   now: Date,
 ): Promise<VehicleRow> {
   const vehicle = await updateVehicle(transaction, stored.id, mergeSyncedColumns(stored, record, now));
+  await refreshVehicleListing(transaction, stored, vehicle);
   await saveMotTests(transaction, vehicle.id, record.motTests);
   return refreshDeadlines(transaction, vehicle, now);
 }
