@@ -308,6 +308,12 @@ CREATE TABLE "rate_limit_counters" (
 	CONSTRAINT "rate_limit_counters_subject_hash_limit_name_pk" PRIMARY KEY("subject_hash","limit_name")
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_import_rows" (
+	"vehicle_id" uuid NOT NULL,
+	"fingerprint" text NOT NULL,
+	CONSTRAINT "deleted_import_rows_vehicle_id_fingerprint_pk" PRIMARY KEY("vehicle_id","fingerprint")
+);
+--> statement-breakpoint
 CREATE TABLE "records" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"vehicle_id" uuid NOT NULL,
@@ -325,8 +331,8 @@ CREATE TABLE "records" (
 	"is_full_tank" boolean DEFAULT false NOT NULL,
 	"has_missed_fill" boolean DEFAULT false NOT NULL,
 	"import_fingerprint" text,
-	CONSTRAINT "records_litres_check" CHECK ((category = 'fuel') = coalesce(litres > 0, false)),
-	CONSTRAINT "records_kwh_check" CHECK ((category = 'charging') = coalesce(kwh > 0, false))
+	CONSTRAINT "records_litres_check" CHECK (litres is null or (category = 'fuel' and litres > 0)),
+	CONSTRAINT "records_kwh_check" CHECK (kwh is null or (category = 'charging' and kwh > 0))
 );
 --> statement-breakpoint
 CREATE TABLE "reminders" (
@@ -441,6 +447,7 @@ ALTER TABLE "saved_listings" ADD CONSTRAINT "saved_listings_user_id_users_id_fk"
 ALTER TABLE "saved_listings" ADD CONSTRAINT "saved_listings_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passport_shares" ADD CONSTRAINT "passport_shares_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passport_shares" ADD CONSTRAINT "passport_shares_purchase_id_check_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."check_purchases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_import_rows" ADD CONSTRAINT "deleted_import_rows_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

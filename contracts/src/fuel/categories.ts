@@ -9,6 +9,7 @@ export function listFuelCategories(
   return vehicle.isPlugIn ? ['fuel', 'charging'] : ['fuel'];
 }
 
-export function getFuelCategory(fuelEntry: { kwh: number | null }): FuelCategory {
+export function getFuelCategory(fuelEntry: { category?: FuelCategory; kwh: number | null }): FuelCategory {
+  if (fuelEntry.category) return fuelEntry.category;
   return fuelEntry.kwh === null ? 'fuel' : 'charging';
 }

@@ -57,6 +57,23 @@ it('excludes an interval that has a missed fill', () => {
   expect(calculateEconomy(fills, PETROL)).toMatchObject({ average: 40, distanceMiles: 400 });
 });
 
+it('excludes the interval around a fill with no quantity as missed', () => {
+  const fills = buildFills([{ mileage: 1_000 }, { mileage: 1_200, quantity: null }, { mileage: 1_600 }]);
+
+  expect(calculateEconomy(fills, PETROL).recentIntervals).toMatchObject([
+    { distanceMiles: 600, status: 'missedFill' },
+  ]);
+});
+
+it('excludes a fill with no quantity from the average unit price', () => {
+  const fills = buildFills([
+    { mileage: 1_000, quantity: 40 },
+    { mileage: 1_400, quantity: null },
+  ]);
+
+  expect(calculateEconomy(fills, PETROL).averageUnitPricePence).toBe(150);
+});
+
 it.each([
   ['an unflagged gap of 12,201 miles', [1_000, 1_400, 13_601, 14_001]],
   ['both intervals beside a mistyped mileage', [1_000, 1_400, 18_000, 2_200, 2_600]],

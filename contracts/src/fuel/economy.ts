@@ -19,8 +19,8 @@ export interface Fill {
   id: string;
   date: IsoDate;
   mileage: number | null;
-  /** In litres or kWh. */
-  quantity: number;
+  /** In litres or kWh. Null when only the cost was logged. */
+  quantity: number | null;
   costGbpPence: number | null;
   isFullTank: boolean;
   hasMissedFill: boolean;
@@ -46,11 +46,11 @@ function compareFills(first: Fill, second: Fill): number {
   return (
     (first.mileage ?? 0) - (second.mileage ?? 0) ||
     Number(first.isFullTank) - Number(second.isFullTank) ||
-    second.quantity - first.quantity
+    (second.quantity ?? 0) - (first.quantity ?? 0)
   );
 }
 
-/** A full fill with no mileage cannot end an interval, so it counts as a partial one. */
+/** A fill with no mileage counts as a partial one, and a fill with no quantity as a missed one. */
 function buildIntervals(fills: Fill[], { category, isPlugInHybrid }: EconomyOptions): EconomyInterval[] {
   const rules = ECONOMY_RULES[category];
   const maxEconomy = isPlugInHybrid ? rules.plugInHybridMax : rules.max;
@@ -60,6 +60,10 @@ function buildIntervals(fills: Fill[], { category, isPlugInHybrid }: EconomyOpti
   let hasMissedFill = false;
 
   for (const fill of [...fills].sort(compareFills)) {
+    if (fill.quantity === null) {
+      hasMissedFill = true;
+      continue;
+    }
     quantity += fill.quantity;
     hasMissedFill ||= fill.hasMissedFill;
     if (!fill.isFullTank || fill.mileage === null) continue;
@@ -96,9 +100,10 @@ function markOutliers(intervals: EconomyInterval[]): EconomyInterval[] {
 }
 
 function calculateAverageUnitPrice(fills: Fill[]): number | null {
-  const pricedFills = fills.filter((fill) => fill.costGbpPence !== null);
+  const pricedFills = fills.filter((fill) => fill.costGbpPence !== null && fill.quantity !== null);
   if (pricedFills.length === 0) return null;
-  return sumBy(pricedFills, (fill) => fill.costGbpPence ?? 0) / sumBy(pricedFills, (fill) => fill.quantity);
+  const totalGbpPence = sumBy(pricedFills, (fill) => fill.costGbpPence ?? 0);
+  return totalGbpPence / sumBy(pricedFills, (fill) => fill.quantity ?? 0);
 }
 
 /** Total distance over total fuel between full fills. `fills` are of one category, in any order. */

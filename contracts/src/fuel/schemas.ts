@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { isoDateSchema } from '../common';
-import { commonRecordInputSchema } from '../records';
+import { commonRecordInputSchema, FUEL_CATEGORIES } from '../records';
+import { getFuelCategory } from './categories';
 
 /** In litres or kWh. */
 export const fuelQuantitySchema = z.number().min(0.01).max(1_000);
@@ -9,14 +10,20 @@ export const fuelQuantitySchema = z.number().min(0.01).max(1_000);
 /** Body of `POST /v1/vehicles/:id/fuel-entries` and `PUT /v1/vehicles/:id/fuel-entries/:recordId`. */
 export const fuelEntryInputSchema = commonRecordInputSchema
   .extend({
+    /** Needed only for a charge with no `kwh`. */
+    category: z.enum(FUEL_CATEGORIES).optional(),
     litres: fuelQuantitySchema.nullable().default(null),
     kwh: fuelQuantitySchema.nullable().default(null),
     isFullTank: z.boolean(),
     hasMissedFill: z.boolean().default(false),
   })
   .refine(
-    ({ litres, kwh }) => (litres === null) !== (kwh === null),
-    'Expected exactly one of litres and kwh',
+    (entry) => (getFuelCategory(entry) === 'fuel' ? entry.kwh === null : entry.litres === null),
+    'Expected litres only for fuel, and kwh only for charging',
+  )
+  .refine(
+    ({ litres, kwh, costGbpPence }) => (litres ?? kwh ?? costGbpPence) !== null,
+    'Expected litres, kwh or costGbpPence',
   );
 export type FuelEntryInput = z.infer<typeof fuelEntryInputSchema>;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { isoDateSchema } from '../common';
-import { EXPENSE_CATEGORIES, vehicleRecordSchema } from '../records';
+import { RECORD_CATEGORIES, vehicleRecordSchema } from '../records';
 
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 20_000;
@@ -37,7 +37,7 @@ export const importSettingsSchema = z.object({
   /** Decides a cost such as `1,234`. */
   decimalSeparator: z.enum(['point', 'comma']),
   /** For rows that do not show their category. */
-  defaultCategory: z.enum(EXPENSE_CATEGORIES),
+  defaultCategory: z.enum(RECORD_CATEGORIES),
   /** Selects the rows of one vehicle in a file that has several. */
   vehicleName: z.string(),
 });
@@ -104,6 +104,8 @@ export const importPreviewSchema = z.object({
   sampleRecords: z.array(vehicleRecordSchema),
   /** Rows that the vehicle already has. */
   duplicateCount: z.int(),
+  /** Rows that were imported before, and whose records the owner has deleted. */
+  deletedCount: z.int(),
   /** One for each row that is skipped. */
   problems: z.array(importProblemSchema),
 });

@@ -31,9 +31,9 @@ export const vehicleRecordSchema = z.object({
   workItems: z.array(z.enum(WORK_ITEMS)),
   fixedAdvisories: z.array(fixedAdvisorySchema),
   notes: z.string(),
-  /** Set only when `category` is `fuel`. */
+  /** Null unless `category` is `fuel` and the amount was logged. */
   litres: z.number().nullable(),
-  /** Set only when `category` is `charging`. */
+  /** Null unless `category` is `charging` and the amount was logged. */
   kwh: z.number().nullable(),
   /** For a charge: the battery reached the owner's usual level. */
   isFullTank: z.boolean(),

@@ -28,6 +28,15 @@ async function addVehicleData({ ids, registration }: Account, send: SendValidReq
   await send('PUT /v1/vehicles/:id/schedule-items/:task');
 }
 
+async function addDeletedImportRow({ ids }: Account, send: SendValidRequest) {
+  await send('POST /v1/vehicles/:id/imports');
+  const { items } = await send('GET /v1/vehicles/:id/records');
+  const importedRecord = items.find(({ id }) => id !== ids.recordId && id !== ids.fuelEntryId);
+  await send('DELETE /v1/vehicles/:id/records/:recordId', {
+    params: { id: ids.vehicleId, recordId: importedRecord.id },
+  });
+}
+
 async function addPlanData({ ids }: Account, send: SendValidRequest) {
   await send('POST /v1/subscription/trial');
   await send('POST /v1/subscription/receipts');
@@ -101,6 +110,7 @@ export async function createPopulatedAccount(context: TestContext): Promise<Acco
 
   context.vehicleRegister.saveRecord(registration);
   await addVehicleData(account, send);
+  await addDeletedImportRow(account, send);
   await addPlanData(account, send);
   await addPassport(context, account, send);
   await addBooking(context, account, send);

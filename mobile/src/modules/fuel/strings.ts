@@ -46,6 +46,7 @@ export const fuelStrings = {
   categoryLabel: 'Fuel or charging',
   form: {
     total: 'Total',
+    amountRequired: 'Enter this or the total',
     amountsHint: "Enter any two amounts and we'll work out the third.",
     hasMissedHint: 'Keeps this one out of your average',
   },
@@ -63,7 +64,7 @@ export const fuelStrings = {
     trendSummary: 'Economy, from {{firstValue}} on {{firstDate}} to {{lastValue}} on {{lastDate}}',
     interval: '{{miles}} on {{quantity}}',
     notCounted: 'Not counted',
-    missedFill: 'An entry before this one was missed',
+    missedFill: 'An earlier entry was missed or has no amount',
     implausible: 'Check the mileage, or a missed entry',
   },
 };

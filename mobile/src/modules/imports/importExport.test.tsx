@@ -19,6 +19,7 @@ function buildPreview(overrides = {}) {
     dateRange: { from: '2024-02-01', to: '2024-03-01' },
     sampleRecords: [],
     duplicateCount: 0,
+    deletedCount: 0,
     problems: [],
     ...overrides,
   };
@@ -66,6 +67,15 @@ describe('importing', () => {
     await pressButton('See all');
 
     expect(await screen.findByText("Cost “5k” isn't a number")).toBeOnTheScreen();
+  });
+
+  it('says that the rows of deleted records are left out', async () => {
+    const { api } = await openTransferScreen();
+    api.respond(PREVIEW_ROUTE, buildPreview({ deletedCount: 1 }));
+
+    await chooseFile();
+
+    expect(await screen.findByText('1 row is a record you deleted, so it is left out.')).toBeOnTheScreen();
   });
 
   it('cannot be confirmed while a question needs an answer', async () => {

@@ -37,6 +37,8 @@ export const importStrings = {
     dateRange: '{{from}} to {{to}}',
     duplicates_one: '1 row is already in your records, so it is left out.',
     duplicates_other: '{{formattedCount}} rows are already in your records, so they are left out.',
+    deleted_one: '1 row is a record you deleted, so it is left out.',
+    deleted_other: '{{formattedCount}} rows are records you deleted, so they are left out.',
     currency: 'Amounts are read as pounds. Nothing is saved yet.',
   },
   questions: {

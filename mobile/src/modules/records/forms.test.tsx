@@ -115,6 +115,24 @@ describe('fuel entry form', () => {
     expect(await waitForRequestBody(app, NEW_FUEL_ENTRY_ROUTE)).toMatchObject({ kwh: 9.5, litres: null });
   });
 
+  it('saves a total with no litres', async () => {
+    const app = await renderForm('Add fuel');
+    await fillField('Total', '45');
+
+    await pressButton('Save');
+
+    const body = await waitForRequestBody(app, NEW_FUEL_ENTRY_ROUTE);
+    expect(body).toMatchObject({ category: 'fuel', litres: null, costGbpPence: 45_00 });
+  });
+
+  it('asks for the litres or the total when both are blank', async () => {
+    await renderForm('Add fuel');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Enter this or the total')).toBeOnTheScreen();
+  });
+
   it("updates the vehicle's mileage when the owner asks", async () => {
     const app = await renderForm('Add fuel');
     await fillField('Mileage', '54310');

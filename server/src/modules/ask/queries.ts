@@ -54,7 +54,7 @@ export function listNewestFills(
   { category, from, to, limit }: CostPeriod & { category: FuelCategory; limit: number },
 ): Promise<Fill[]> {
   const { id, date, mileage, costGbpPence, isFullTank, hasMissedFill, litres, kwh } = records;
-  const quantity = sql<number>`coalesce(${litres}, ${kwh})`;
+  const quantity = sql<number | null>`coalesce(${litres}, ${kwh})`;
   return database
     .select({ id, date, mileage, quantity, costGbpPence, isFullTank, hasMissedFill })
     .from(records)

@@ -32,6 +32,7 @@ const record = fc
   .oneof(
     fc.record({ ...fillFields, category: fc.constant('fuel'), litres: quantity }),
     fc.record({ ...fillFields, category: fc.constant('charging'), kwh: quantity }),
+    fc.record({ ...fillFields, category: fc.constantFrom('fuel', 'charging'), costGbpPence: fc.nat(200_00) }),
     fc.record({
       ...commonFields,
       category: fc.constantFrom(...EXPENSE_CATEGORIES),

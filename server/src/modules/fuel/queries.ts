@@ -11,7 +11,7 @@ export function listFills(database: Queryable, vehicleId: string, category: Fuel
       id: records.id,
       date: records.date,
       mileage: records.mileage,
-      quantity: sql<number>`coalesce(${records.litres}, ${records.kwh})`,
+      quantity: sql<number | null>`coalesce(${records.litres}, ${records.kwh})`,
       costGbpPence: records.costGbpPence,
       isFullTank: records.isFullTank,
       hasMissedFill: records.hasMissedFill,

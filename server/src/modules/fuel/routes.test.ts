@@ -46,13 +46,24 @@ it("keeps a plug-in hybrid's litres and kWh apart", async ({ context }) => {
   expect(await getJson('/fuel-economy')).toMatchObject({ averageMpg: 200, averageMilesPerKwh: 4 });
 });
 
-it.for([{ litres: 0 }, { litres: null }, { kwh: 20 }, { litres: 1e300 }])(
-  'refuses %j',
-  async (fields, { context }) => {
-    const { client, vehiclePath } = await createVehicleOwner(context);
+it('stores a charge that has only a cost', async ({ context }) => {
+  const { createFuelEntry } = await createVehicleOwner(context, 'PH69EVV');
 
-    const response = await client.post(`${vehiclePath}/fuel-entries`, { ...FIRST_FILL, ...fields });
+  const record = await createFuelEntry({ category: 'charging', costGbpPence: 12_00 });
 
-    expectError(response, 400, 'validation_failed');
-  },
-);
+  expect(record).toMatchObject({ category: 'charging', kwh: null, costGbpPence: 12_00 });
+});
+
+it.for([
+  { litres: 0 },
+  { litres: null, costGbpPence: null },
+  { kwh: 20 },
+  { category: 'charging' },
+  { litres: 1e300 },
+])('refuses %j', async (fields, { context }) => {
+  const { client, vehiclePath } = await createVehicleOwner(context);
+
+  const response = await client.post(`${vehiclePath}/fuel-entries`, { ...FIRST_FILL, ...fields });
+
+  expectError(response, 400, 'validation_failed');
+});

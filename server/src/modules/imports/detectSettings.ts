@@ -4,7 +4,7 @@ import { parseDate } from './cells/parseDate';
 import { detectDecimalSeparator, isAmbiguousNumber } from './cells/parseNumber';
 import { findCategory } from './cells/parseWords';
 import { isBarePriceHeader, normalizeHeader } from './table/headers';
-import { listFieldCells, type MappedTable } from './table/table';
+import { isFuelLog, listFieldCells, type MappedTable } from './table/table';
 
 /** What a file shows about one setting. */
 export interface Detection<Value> {
@@ -78,9 +78,9 @@ function detectQuantityUnit(table: MappedTable): Detections['quantityUnit'] {
 
 function detectPriceField(table: MappedTable, isCostOverridden: boolean): Detections['priceField'] {
   const header = table.headers[table.fields.indexOf('cost')] ?? '';
-  const isFuelLog = table.fields.includes('quantity') || table.fields.includes('kwh');
+  const hasQuantity = table.fields.includes('quantity') || table.fields.includes('kwh');
   const isBarePrice = isBarePriceHeader(header) && !table.fields.includes('unitPrice');
-  if (!isFuelLog || !isBarePrice || isCostOverridden) return { value: 'cost', status: 'unused' };
+  if (!hasQuantity || !isBarePrice || isCostOverridden) return { value: 'cost', status: 'unused' };
   if (table.format === 'fuelly') return { value: 'unitPrice', status: 'unused' };
   return weighEvidence<ImportSettings['priceField']>([], 'cost', listFieldCells(table, 'cost')[0]);
 }
@@ -95,8 +95,15 @@ function detectCostSeparator(table: MappedTable): Detections['decimalSeparator']
   return detection.status === 'detected' ? { ...detection, status: 'unused' } : detection;
 }
 
-function detectDefaultCategory({ format, fields, rows }: MappedTable): Detections['defaultCategory'] {
-  const value = format === 'lubeLogger' ? 'service' : 'other';
+function proposeDefaultCategory(table: MappedTable): ImportSettings['defaultCategory'] {
+  if (isFuelLog(table)) return table.fields.includes('quantity') ? 'fuel' : 'charging';
+  if (/\b(fuel|petrol|diesel)\b/.test(getUnitText(table, 'cost'))) return 'fuel';
+  return table.format === 'lubeLogger' ? 'service' : 'other';
+}
+
+function detectDefaultCategory(table: MappedTable): Detections['defaultCategory'] {
+  const { fields, rows } = table;
+  const value = proposeDefaultCategory(table);
   for (const { cells } of rows) {
     const getCell = (field: ImportField) => cells[fields.indexOf(field)] ?? '';
     const hasCategory =

@@ -35,3 +35,9 @@ export function excludeDuplicates(records: RecordFields[], storedRecords: Record
   }
   return newRecords;
 }
+
+/** True while any of `storedRecords` came from one of the file's `records`. */
+export function hasImportedRecord(records: RecordFields[], storedRecords: RecordRow[]): boolean {
+  const importFingerprints = new Set(storedRecords.map(({ importFingerprint }) => importFingerprint));
+  return records.some((record) => importFingerprints.has(getFingerprint(record)));
+}

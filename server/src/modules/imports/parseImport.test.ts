@@ -150,6 +150,7 @@ describe('questions', () => {
     ['Fuel amount', '10', { quantityUnit: 'kwh' }, { category: 'charging', kwh: 10 }],
     ['Litres,Price', '10,139.9', { priceField: 'unitPrice' }, { costGbpPence: 13_99 }],
     ['Cost', '5', { defaultCategory: 'tax' }, { category: 'tax' }],
+    ['Cost', '5', { defaultCategory: 'fuel' }, { category: 'fuel' }],
     ['Cost,Outlay', '5,6', { columns: ['auto', 'auto', 'cost'] }, { costGbpPence: 6_00 }],
   ])('reads %s of %s with the options %j', (header, row, options, expected) => {
     expect(parseRow(header, row, options).records).toMatchObject([expected]);
@@ -168,7 +169,11 @@ describe('rows', () => {
     ['Work done', 'Two front tyres', { category: 'tyres', notes: 'Two front tyres' }],
     ['Work done', 'Refurbish 17" wheel', { notes: 'Refurbish 17" wheel' }],
     ['Type,Cost', 'Parking,4', { category: 'other', notes: 'Parking' }],
-    ['Type,Cost', 'Petrol,45', { category: 'other', costGbpPence: 45_00, notes: 'Petrol' }],
+    ['Type,Cost', 'Petrol,45', { category: 'fuel', costGbpPence: 45_00, litres: null }],
+    ['Description,Cost', 'Rapid charge,18', { category: 'charging', costGbpPence: 18_00, kwh: null }],
+    ['Litres,Cost', ',45', { category: 'fuel', costGbpPence: 45_00, litres: null }],
+    ['kWh,Cost', ',12', { category: 'charging', costGbpPence: 12_00, kwh: null }],
+    ['Fuel cost', '45', { category: 'fuel', costGbpPence: 45_00 }],
   ])('reads %s of %s as %j', (header, row, expected) => {
     expect(parseRow(header, row).records).toMatchObject([expected]);
   });
@@ -190,7 +195,8 @@ describe('rows', () => {
     ['Mileage', '99999999999', 'outOfRange', 'mileage'],
     ['Cost', '-20', 'negative', 'cost'],
     ['Cost', '1e30', 'outOfRange', 'cost'],
-    ['Litres,Cost', ',45', 'missing', 'quantity'],
+    ['Mileage,Litres,Cost', '50100,,', 'missing', 'quantity'],
+    ['Litres,Cost,Notes', ',45,MOT', 'missing', 'quantity'],
     ['Litres,Full', '40,maybe', 'invalidFlag', 'isFullTank'],
     ['Garage', 'x'.repeat(121), 'tooLong', 'garage'],
     ['Mileage,Cost', '47,671,20', 'extraCells', 'ignored'],

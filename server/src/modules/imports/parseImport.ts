@@ -1,6 +1,5 @@
 import type { IsoDate } from '@tickover/contracts/common';
 import type {
-  ImportField,
   ImportOptions,
   ImportPreview,
   ImportProblem,
@@ -16,7 +15,7 @@ import { resolveSettings } from './resolveSettings';
 import { RowReader } from './RowReader';
 import { mapColumns } from './table/mapColumns';
 import { readTable } from './table/readTable';
-import { listFieldCells, shortenCell, type MappedTable } from './table/table';
+import { isFuelLog, listFieldCells, shortenCell, type MappedTable } from './table/table';
 
 interface VehicleFacts {
   today: IsoDate;
@@ -33,7 +32,6 @@ function buildRecordContext(
   settings: ImportSettings,
   facts: VehicleFacts,
 ): RecordContext {
-  const hasAnyField = (...fields: ImportField[]) => fields.some((field) => table.fields.includes(field));
   const advisoryEntries = facts.motTests.flatMap((motTest) =>
     motTest.defects.map(
       ({ text }) => [formatAdvisory(motTest, text), { motTestId: motTest.id, text }] as const,
@@ -43,7 +41,7 @@ function buildRecordContext(
     settings,
     today: facts.today,
     isOwnExport: table.format === 'tickover',
-    isFuelLog: hasAnyField('quantity', 'kwh') && !hasAnyField('category', 'description'),
+    isFuelLog: isFuelLog(table),
     isFullByDefault: !listFieldCells(table, 'isFullTank').some(
       (text) => parseFlag(text) ?? /^full/i.test(text),
     ),

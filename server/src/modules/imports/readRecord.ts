@@ -11,7 +11,9 @@ import {
   costSchema,
   garageSchema,
   isFuelCategory,
+  type ExpenseCategory,
   type FixedAdvisory,
+  type RecordCategory,
 } from '@tickover/contracts/records';
 
 import { toRecordFields, type RecordFields } from '../records/mappers';
@@ -32,7 +34,6 @@ export interface RecordContext {
   today: IsoDate;
   /** The app's own export is read back exactly, with no rule for hand-typed values. */
   isOwnExport: boolean;
-  /** True when the file has a column for amounts of fuel and none that could describe another cost. */
   isFuelLog: boolean;
   /** False when the file marks its full fills, so that an unmarked one is partial. */
   isFullByDefault: boolean;
@@ -124,12 +125,7 @@ function readIsFullTank(reader: RowReader, { isFullByDefault }: RecordContext): 
   return reader.readFlag('isFullTank') ?? (isFullByDefault && !reader.readFlag('isPartialFill'));
 }
 
-function readFill(
-  reader: RowReader,
-  context: RecordContext,
-  { amount, unit }: Quantity,
-  costPence: number | null,
-) {
+function readFillAmounts(reader: RowReader, { amount, unit }: Quantity, costPence: number | null) {
   const isGallons = unit === 'ukGallons' || unit === 'usGallons';
   const quantity = isGallons ? Number((amount * LITRES_PER_GALLON[unit]).toFixed(3)) : amount;
   reader.validateValue(quantity, fuelQuantitySchema, reader.readText('kwh') ? 'kwh' : 'quantity');
@@ -142,6 +138,11 @@ function readFill(
       ? { category: 'charging' as const, kwh: quantity }
       : { category: 'fuel' as const, litres: quantity }),
     costGbpPence: costPence ?? derivedCostPence,
+  };
+}
+
+function readFillDetails(reader: RowReader, context: RecordContext) {
+  return {
     isFullTank: readIsFullTank(reader, context),
     hasMissedFill: reader.readFlag('hasMissedFill') ?? false,
     noteLines: [reader.readText('description'), reader.readText('notes')],
@@ -149,15 +150,9 @@ function readFill(
 }
 
 /** Text that fits no field, such as the type "Parking", is kept in the notes. */
-function readExpense(reader: RowReader, context: RecordContext, costGbpPence: number | null) {
-  if (context.isFuelLog) reader.reportProblem('missing', 'quantity');
-
+function readExpenseDetails(reader: RowReader, context: RecordContext, category: ExpenseCategory) {
   const typeText = reader.readText('category');
   const description = reader.readText('description');
-  const namedCategory =
-    findCategory(typeText || description) ?? (typeText ? 'other' : context.settings.defaultCategory);
-  // The fuel log needs an amount, so fuel without one counts only as spending.
-  const category = isFuelCategory(namedCategory) ? 'other' : namedCategory;
   const isTypeRedundant = typeText.toLowerCase() === CATEGORY_LABELS[category].toLowerCase();
 
   const workText = reader.readText('workItems');
@@ -167,7 +162,6 @@ function readExpense(reader: RowReader, context: RecordContext, costGbpPence: nu
 
   return {
     category,
-    costGbpPence,
     workItems: workItems ?? findWorkItems(description),
     fixedAdvisories: [...new Set(advisoryLabels)].flatMap(
       (label) => context.advisoriesByLabel.get(label) ?? [],
@@ -182,15 +176,40 @@ function readExpense(reader: RowReader, context: RecordContext, costGbpPence: nu
   };
 }
 
+function readCategory(reader: RowReader, { defaultCategory }: ImportSettings): RecordCategory {
+  const typeText = reader.readText('category');
+  if (typeText) return findCategory(typeText) ?? 'other';
+  return findCategory(reader.readText('description')) ?? defaultCategory;
+}
+
+function hasExpenseNote(reader: RowReader): boolean {
+  const category = findCategory(reader.readText('notes'));
+  return category !== undefined && !isFuelCategory(category);
+}
+
+function readFillOrExpense(reader: RowReader, context: RecordContext) {
+  const costGbpPence = readCostPence(reader, context.settings);
+  const quantity = readQuantity(reader, context.settings.quantityUnit, costGbpPence);
+  if (quantity) {
+    return { ...readFillAmounts(reader, quantity, costGbpPence), ...readFillDetails(reader, context) };
+  }
+
+  // In a fuel log, a row with a note such as "MOT" may not be a fill.
+  if (context.isFuelLog && (costGbpPence === null || hasExpenseNote(reader))) {
+    reader.reportProblem('missing', 'quantity');
+  }
+  const category = readCategory(reader, context.settings);
+  if (!isFuelCategory(category)) return { costGbpPence, ...readExpenseDetails(reader, context, category) };
+  // A fill needs a quantity or a cost.
+  if (costGbpPence === null) return readExpenseDetails(reader, context, 'other');
+  return { category, costGbpPence, ...readFillDetails(reader, context) };
+}
+
 /** Returns null when the row has a problem, which `reader` then holds. */
 export function readRecord(reader: RowReader, context: RecordContext): RecordFields | null {
   const date = readDate(reader, context);
   const mileage = readMileage(reader, context);
-  const costPence = readCostPence(reader, context.settings);
-  const quantity = readQuantity(reader, context.settings.quantityUnit, costPence);
-  const { noteLines, ...details } = quantity
-    ? readFill(reader, context, quantity, costPence)
-    : readExpense(reader, context, costPence);
+  const { noteLines, ...details } = readFillOrExpense(reader, context);
   const garage = reader.validateValue(reader.readText('garage'), garageSchema, 'garage');
   const notes = reader.validateValue(noteLines.filter(Boolean).join('\n'), notesSchema, 'notes');
 

@@ -15,7 +15,8 @@ async function createImporter(context) {
   const postFile = (path, content) =>
     uploadFile(context, owner.client, owner.vehiclePath + path, { content, method: 'POST' });
   const listRecords = async () => (await owner.getJson('/records')).items;
-  return { ...owner, postFile, listRecords };
+  const deleteRecord = ({ id }) => owner.client.delete(`${owner.vehiclePath}/records/${id}`);
+  return { ...owner, postFile, listRecords, deleteRecord };
 }
 
 describe('POST /v1/vehicles/:id/import-previews', () => {
@@ -46,6 +47,16 @@ describe('POST /v1/vehicles/:id/import-previews', () => {
       newCount: 0,
       duplicateCount: 2,
     });
+  });
+
+  it('counts the rows of deleted records apart from duplicates', async ({ context }) => {
+    const { postFile, listRecords, deleteRecord } = await createImporter(context);
+    await postFile('/imports', SHEET);
+    await deleteRecord((await listRecords())[0]);
+
+    const response = await postFile('/import-previews', SHEET);
+
+    expect(response.json()).toMatchObject({ newCount: 0, duplicateCount: 1, deletedCount: 1 });
   });
 });
 
@@ -89,6 +100,26 @@ describe('POST /v1/vehicles/:id/imports', () => {
     const response = await postFile('/imports', SHEET);
 
     expect(response.json()).toEqual({ importedCount: 0 });
+  });
+
+  it('does not add a row again after its record was deleted', async ({ context }) => {
+    const { postFile, listRecords, deleteRecord } = await createImporter(context);
+    await postFile('/imports', SHEET);
+    await deleteRecord((await listRecords())[0]);
+
+    const response = await postFile('/imports', SHEET);
+
+    expect(response.json()).toEqual({ importedCount: 0 });
+  });
+
+  it("adds every row again after all of the file's records were deleted", async ({ context }) => {
+    const { postFile, listRecords, deleteRecord } = await createImporter(context);
+    await postFile('/imports', SHEET);
+    for (const record of await listRecords()) await deleteRecord(record);
+
+    const response = await postFile('/imports', SHEET);
+
+    expect(response.json()).toEqual({ importedCount: 2 });
   });
 
   it('keeps two identical rows of one file', async ({ context }) => {

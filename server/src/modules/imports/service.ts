@@ -3,12 +3,14 @@ import { randomUUID } from 'node:crypto';
 import type { ImportOptions, ImportPreview, ImportResult } from '@tickover/contracts/imports';
 
 import type { ServerContext } from '../../context';
+import type { Queryable } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
 import { toUkDate } from '../../utils/ukTime';
-import { listAllRecords } from '../records/queries';
+import type { RecordFields } from '../records/mappers';
+import { listAllRecords, listDeletedFingerprints } from '../records/queries';
 import { createRecords } from '../records/service';
 import { getOwnedVehicle, listMotTests, lockOwnedVehicle } from '../vehicles/queries';
-import { excludeDuplicates, getFingerprint } from './excludeDuplicates';
+import { excludeDuplicates, getFingerprint, hasImportedRecord } from './excludeDuplicates';
 import { parseImport, type ParsedImport } from './parseImport';
 
 const SAMPLE_RECORD_COUNT = 3;
@@ -29,16 +31,37 @@ async function parseRequest(
   return parseImport(request.content, request.options, { today: toUkDate(clock.now()), motTests });
 }
 
+/** Excludes duplicates, and deleted rows unless the owner deleted every record that the file added. */
+async function selectNewRecords(database: Queryable, vehicleId: string, records: RecordFields[]) {
+  const storedRecords = await listAllRecords(database, vehicleId);
+  const deletedFingerprints = new Set(await listDeletedFingerprints(database, vehicleId));
+  const missingRecords = excludeDuplicates(records, storedRecords);
+  const excludesDeletedRows = deletedFingerprints.size > 0 && hasImportedRecord(records, storedRecords);
+  const newRecords = excludesDeletedRows
+    ? missingRecords.filter((record) => !deletedFingerprints.has(getFingerprint(record)))
+    : missingRecords;
+
+  return {
+    newRecords,
+    duplicateCount: records.length - missingRecords.length,
+    deletedCount: missingRecords.length - newRecords.length,
+  };
+}
+
 export async function previewImport(context: ServerContext, request: ImportRequest): Promise<ImportPreview> {
   const { records, ...description } = await parseRequest(context, request);
-  const newRecords = excludeDuplicates(records, await listAllRecords(context.database, request.vehicleId));
+  const { newRecords, ...excludedCounts } = await selectNewRecords(
+    context.database,
+    request.vehicleId,
+    records,
+  );
   const oldest = newRecords.at(0);
   const newest = newRecords.at(-1);
 
   return {
     ...description,
+    ...excludedCounts,
     newCount: newRecords.length,
-    duplicateCount: records.length - newRecords.length,
     totalGbpPence: newRecords.reduce((total, { costGbpPence }) => total + (costGbpPence ?? 0), 0),
     dateRange: oldest && newest ? { from: oldest.date, to: newest.date } : null,
     sampleRecords: newRecords
@@ -58,7 +81,7 @@ export async function importRecords(context: ServerContext, request: ImportReque
   return context.database.transaction(async (transaction) => {
     // The lock makes a concurrent import of the same file see these records.
     const vehicle = await lockOwnedVehicle(transaction, request.userId, request.vehicleId);
-    const newRecords = excludeDuplicates(records, await listAllRecords(transaction, vehicle.id));
+    const { newRecords } = await selectNewRecords(transaction, vehicle.id, records);
     const valuesList = newRecords.map((record) => ({ ...record, importFingerprint: getFingerprint(record) }));
     return { importedCount: await createRecords(transaction, vehicle, valuesList, context.clock.now()) };
   });

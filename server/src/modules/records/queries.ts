@@ -5,7 +5,7 @@ import { and, arrayContains, desc, eq, getTableColumns, inArray, lte, sql } from
 import type { Queryable } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
 import { vehicles } from '../vehicles/tables';
-import { records, type RecordRow } from './tables';
+import { deletedImportRows, records, type RecordRow } from './tables';
 
 export const NEWEST_FIRST = [desc(records.date), desc(records.sequenceNumber)];
 
@@ -84,4 +84,12 @@ export async function listFixedAdvisories(
   return rows.flatMap(({ advisories, ...record }) =>
     advisories.map((advisory) => ({ ...advisory, ...record })),
   );
+}
+
+export async function listDeletedFingerprints(database: Queryable, vehicleId: string): Promise<string[]> {
+  const rows = await database
+    .select()
+    .from(deletedImportRows)
+    .where(eq(deletedImportRows.vehicleId, vehicleId));
+  return rows.map(({ fingerprint }) => fingerprint);
 }

@@ -134,7 +134,7 @@ export async function removeRecord(
   await database.transaction(async (transaction) => {
     const vehicle = await lockOwnedVehicle(transaction, userId, params.id);
     const stored = await getRecord(transaction, vehicle.id, params.recordId);
-    await deleteRecord(transaction, stored.id);
+    await deleteRecord(transaction, stored);
     await deleteFilesOfParents(transaction, 'record', [stored.id]);
 
     const updatedVehicle = await clearCopiedMileage(transaction, vehicle, stored.id);

@@ -11,6 +11,7 @@ import {
   jsonb,
   pgTable,
   pgView,
+  primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -56,9 +57,21 @@ export const records = pgTable(
     index('records_mileage_index')
       .on(table.vehicleId, table.date, table.mileage)
       .where(sql`mileage is not null`),
-    check('records_litres_check', sql`(category = 'fuel') = coalesce(litres > 0, false)`),
-    check('records_kwh_check', sql`(category = 'charging') = coalesce(kwh > 0, false)`),
+    check('records_litres_check', sql`litres is null or (category = 'fuel' and litres > 0)`),
+    check('records_kwh_check', sql`kwh is null or (category = 'charging' and kwh > 0)`),
   ],
+);
+
+/** The `importFingerprint` of each deleted record, so that importing its file again does not restore it. */
+export const deletedImportRows = pgTable(
+  'deleted_import_rows',
+  {
+    vehicleId: uuid()
+      .notNull()
+      .references(() => vehicles.id, { onDelete: 'cascade' }),
+    fingerprint: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.vehicleId, table.fingerprint] })],
 );
 
 /** Every dated odometer reading: records and fills, MOT tests, and the owner's own figure. */
@@ -75,5 +88,5 @@ export const mileageReadings = pgView('mileage_readings', {
 `);
 
 export type RecordRow = typeof records.$inferSelect;
-/** Only `category` and `date` are required, with `litres` for `fuel` and `kwh` for `charging`. */
+/** Only `category` and `date` are required. */
 export type RecordValues = Omit<typeof records.$inferInsert, 'vehicleId' | 'sequenceNumber'>;

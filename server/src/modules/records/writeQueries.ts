@@ -19,7 +19,7 @@ import { tombstones } from '../tombstones/tables';
 import { isRequestedVehicle } from '../vehicles/queries';
 import { vehicles } from '../vehicles/tables';
 import { toRecordFields, type RecordFields } from './mappers';
-import { records, type RecordRow, type RecordValues } from './tables';
+import { deletedImportRows, records, type RecordRow, type RecordValues } from './tables';
 
 /** `insert ... select` takes a value for every column, in the table's order. */
 function buildSelectList(getValue: (key: string, column: Column) => SQLWrapper): SQL {
@@ -108,6 +108,14 @@ export async function updateRecord(
   );
 }
 
-export async function deleteRecord(transaction: Transaction, recordId: string): Promise<void> {
-  await transaction.delete(records).where(eq(records.id, recordId));
+export async function deleteRecord(
+  transaction: Transaction,
+  { id, vehicleId, importFingerprint }: RecordRow,
+): Promise<void> {
+  await transaction.delete(records).where(eq(records.id, id));
+  if (importFingerprint === null) return;
+  await transaction
+    .insert(deletedImportRows)
+    .values({ vehicleId, fingerprint: importFingerprint })
+    .onConflictDoNothing();
 }

@@ -23,7 +23,7 @@ function isRecordOfBooking(
   { parentId, isDeleted, body }: PendingChange<RecordBody>,
   booking: Booking,
 ): boolean {
-  if (isDeleted || parentId !== booking.vehicleId || !('category' in body)) return false;
+  if (isDeleted || parentId !== booking.vehicleId) return false;
   return body.date === booking.date && body.category === RECORD_CATEGORY_BY_SERVICE[booking.serviceType];
 }
 

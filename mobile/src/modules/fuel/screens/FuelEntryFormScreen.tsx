@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { getFuelCategory, listFuelCategories } from '@tickover/contracts/fuel';
+import { listFuelCategories } from '@tickover/contracts/fuel';
 import type { FuelCategory, VehicleRecord } from '@tickover/contracts/records';
 import type { Vehicle } from '@tickover/contracts/vehicles';
 import { FormProvider, useWatch } from 'react-hook-form';
@@ -103,7 +103,11 @@ export function FuelEntryFormScreen({
       vehicleId={vehicleId}
       recordId={recordId}
       renderScreen={(record) => (
-        <FuelEntryForm vehicle={vehicle} record={record} initialCategory={getFuelCategory(record)} />
+        <FuelEntryForm
+          vehicle={vehicle}
+          record={record}
+          initialCategory={record.category === 'charging' ? 'charging' : 'fuel'}
+        />
       )}
     />
   );

@@ -3,6 +3,7 @@ import { fuelQuantitySchema, type FuelEntryInput } from '@tickover/contracts/fue
 import { FUEL_CATEGORIES, type FuelCategory, type VehicleRecord } from '@tickover/contracts/records';
 import { z } from 'zod';
 
+import { i18n } from '../../../i18n/i18n';
 import { allowBlank, numberField } from '../../../utils/formFields';
 import { createCommonFormSchema, toCommonFormValues } from '../../records/services/recordForm';
 import { deriveAmount } from './fuelAmounts';
@@ -12,13 +13,18 @@ export function createFuelEntryFormSchema(today: IsoDate) {
   return createCommonFormSchema(today)
     .extend({
       category: z.enum(FUEL_CATEGORIES),
-      quantity: numberField.pipe(fuelQuantitySchema),
+      quantity: allowBlank(numberField.pipe(fuelQuantitySchema)),
       unitPrice: allowBlank(numberField),
       isFullTank: z.boolean(),
       hasMissedFill: z.boolean(),
     })
+    .refine(({ quantity, cost }) => quantity !== null || cost !== null, {
+      path: ['quantity'],
+      error: i18n.t('form.amountRequired', { ns: 'fuel' }),
+    })
     .transform(({ category, quantity, unitPrice, cost, ...values }): FuelEntryInput => ({
       ...values,
+      category,
       costGbpPence: cost,
       litres: category === 'fuel' ? quantity : null,
       kwh: category === 'charging' ? quantity : null,

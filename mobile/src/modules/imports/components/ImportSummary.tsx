@@ -7,7 +7,7 @@ import { getCountOptions } from '../services/getCountOptions';
 
 export function ImportSummary({ fileName, preview }: { fileName: string; preview: ImportPreview }) {
   const { t } = useTranslation('imports');
-  const { format, newCount, totalGbpPence, dateRange, duplicateCount, problems } = preview;
+  const { format, newCount, totalGbpPence, dateRange, duplicateCount, deletedCount, problems } = preview;
 
   return (
     <>
@@ -51,6 +51,9 @@ export function ImportSummary({ fileName, preview }: { fileName: string; preview
       </HeroCard>
       {duplicateCount > 0 && (
         <Notice tone="info" message={t('summary.duplicates', getCountOptions(duplicateCount))} />
+      )}
+      {deletedCount > 0 && (
+        <Notice tone="info" message={t('summary.deleted', getCountOptions(deletedCount))} />
       )}
     </>
   );

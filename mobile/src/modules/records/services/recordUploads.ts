@@ -13,7 +13,7 @@ export type RecordBody = RecordInput | FuelEntryInput;
 
 /** The record that the server will store for `body`. */
 export function buildRecord(vehicleId: string, id: string, body: RecordBody): VehicleRecord {
-  if ('category' in body) {
+  if ('workItems' in body) {
     return { ...body, id, vehicleId, litres: null, kwh: null, isFullTank: false, hasMissedFill: false };
   }
   return { ...body, id, vehicleId, category: getFuelCategory(body), workItems: [], fixedAdvisories: [] };

@@ -44,10 +44,10 @@ export function readFuelioTable(rows: Row[]): Table {
   const fills = readSection(rows, 'log').map(({ rowNumber, values }): SectionRow => {
     const fuelTypes = [values.fueltype, vehicle[`tank${values.tanknumber ?? 1}type`]];
     const isCharge = fuelTypes.some((fuelType) => ELECTRICITY_TYPE_PATTERN.test(fuelType ?? ''));
-    const quantities = isCharge ? { fuel: '', kwh: values.fuel } : {};
+    const fillValues = isCharge ? { type: 'Charging', fuel: '', kwh: values.fuel } : { type: 'Fuel' };
     // Fuelio writes 0 for a price that was not entered.
     const cost = Number(values.price) === 0 ? '' : values.price;
-    return { rowNumber, values: { ...values, ...quantities, date: values.data ?? values.date, cost } };
+    return { rowNumber, values: { ...values, ...fillValues, date: values.data ?? values.date, cost } };
   });
 
   // Templates and income are not spending.

@@ -36,3 +36,9 @@ export function shortenCell(text: string): string {
   const line = text.slice(0, MAX_QUOTED_LENGTH).replace(/\s+/g, ' ');
   return text.length > MAX_QUOTED_LENGTH ? `${line}…` : line;
 }
+
+/** True when the file has a column for amounts of fuel and none that could describe another cost. */
+export function isFuelLog({ fields }: MappedTable): boolean {
+  const hasQuantity = fields.includes('quantity') || fields.includes('kwh');
+  return hasQuantity && !fields.includes('category') && !fields.includes('description');
+}
