@@ -14,9 +14,12 @@ const MAX_JOB_DURATION_MINUTES = 3;
 export function createLivenessEvents(logger: Logger): WorkerEvents {
   const events: WorkerEvents = new EventEmitter();
   events.on('pool:listen:success', ({ client, workerPool }) => {
-    client
-      .query("select set_config('application_name', $1, false)", [workerPool.id])
-      .catch((error: unknown) => logger.warn({ err: error }, 'Setting application_name failed'));
+    // Waits for graphile-worker's LISTEN, because pg deprecates overlapping queries on one client.
+    client.once('drain', () => {
+      client
+        .query("select set_config('application_name', $1, false)", [workerPool.id])
+        .catch((error: unknown) => logger.warn({ err: error }, 'Setting application_name failed'));
+    });
   });
   return events;
 }
