@@ -1,12 +1,15 @@
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
 import { Icon } from './Icon';
-import { DividedList } from './Row';
+import { RowDivider } from './Row';
 import type { Option } from './SegmentedControl';
-import { Sheet, type SheetProps } from './Sheet';
+import { SheetFrame, useSheetPadding, type SheetProps } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Fills the tallest phone, so that the sheet opens at its final height. */
+const INITIAL_ROW_COUNT = 20;
 
 interface OptionSheetProps<Value extends string> extends Omit<SheetProps, 'children'> {
   options: Option<Value>[];
@@ -17,6 +20,7 @@ interface OptionSheetProps<Value extends string> extends Omit<SheetProps, 'child
 /** A sheet that selects one option and closes. */
 export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>) {
   const { options, value, onChange, ...sheetProps } = props;
+  const sheetPadding = useSheetPadding();
 
   function selectOption(option: Option<Value>) {
     sheetProps.onClose();
@@ -24,11 +28,13 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
   }
 
   return (
-    <Sheet {...sheetProps}>
-      <DividedList>
-        {options.map((option) => (
+    <SheetFrame {...sheetProps}>
+      {/* Unlike FlashList, FlatList takes the height of a short list. */}
+      <FlatList
+        data={options}
+        keyExtractor={(option) => option.value}
+        renderItem={({ item: option }) => (
           <Touchable
-            key={option.value}
             role="radio"
             aria-label={option.label}
             aria-checked={option.value === value}
@@ -38,9 +44,14 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
             <Text variant="row">{option.label}</Text>
             {option.value === value && <Icon name="checkmark-circle" size={22} />}
           </Touchable>
-        ))}
-      </DividedList>
-    </Sheet>
+        )}
+        ItemSeparatorComponent={RowDivider}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={sheetPadding}
+      />
+    </SheetFrame>
   );
 }
 

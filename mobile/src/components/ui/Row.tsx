@@ -106,14 +106,18 @@ export function DetailRow({ label, value }: { label: string; value: string | nul
   );
 }
 
+export function RowDivider() {
+  const colors = useColors();
+  return <Divider width={1} color={colors.divider} />;
+}
+
 /** Draws a divider between its children, for use inside a Card or a Sheet. */
 export function DividedList({ children }: { children: ReactNode }) {
-  const colors = useColors();
   return (
     <View style={styles.list}>
       {Children.map(Children.toArray(children), (child, index) => (
         <Fragment>
-          {index > 0 && <Divider width={1} color={colors.divider} />}
+          {index > 0 && <RowDivider />}
           {child}
         </Fragment>
       ))}

@@ -18,8 +18,14 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet. Its children are mounted only while it is visible. */
-export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
+/** The gutter of a sheet's scrolling content, clear of the home bar. */
+export function useSheetPadding() {
+  const insets = useSafeAreaInsets();
+  return { paddingHorizontal: spacing.lg, paddingBottom: insets.bottom + spacing.lg };
+}
+
+/** A bottom sheet whose child does its own scrolling. The child is mounted only while the sheet is visible. */
+export function SheetFrame({ isVisible, title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -49,15 +55,22 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
             </Text>
             <IconButton icon="close" accessibilityLabel={t('actions.close')} onPress={onClose} />
           </HStack>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-          >
-            {children}
-          </ScrollView>
+          {children}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+/** A bottom sheet that scrolls its children. */
+export function Sheet({ children, ...frameProps }: SheetProps) {
+  const sheetPadding = useSheetPadding();
+  return (
+    <SheetFrame {...frameProps}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, sheetPadding]}>
+        {children}
+      </ScrollView>
+    </SheetFrame>
   );
 }
 
@@ -65,5 +78,5 @@ const styles = StyleSheet.create({
   overlay: { flex: 1, justifyContent: 'flex-end' },
   sheet: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   header: { paddingTop: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.sm },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { gap: spacing.md, paddingTop: spacing.xs },
 });

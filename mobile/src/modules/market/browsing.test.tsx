@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage, VEHICLE_ID } from '../../../test/builders';
+import { buildPage, buildVehicle, VEHICLE_ID } from '../../../test/builders';
 import { buildListing, buildSaleListing, respondWithListings } from '../../../test/market';
 import {
   advanceTimers,
@@ -9,6 +9,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  respondWithVehicles,
 } from '../../../test/renderApp';
 import { setFilter } from './services/listingFilters';
 
@@ -166,6 +167,31 @@ describe('a listing', () => {
       reason: 'sold',
       details: '',
     });
+  });
+});
+
+describe('a long list', () => {
+  it('renders only the first of 100 makes in the option sheet', async () => {
+    const makes = Array.from({ length: 100 }, (_, index) => ({ name: `Make ${index}`, models: [] }));
+    await renderMarket((api) => api.respond('GET /v1/listings/makes', buildPage(makes)));
+    await pressButton('Filters');
+
+    await pressButton('Make: Any');
+
+    expect(await screen.findByText('Make 0')).toBeOnTheScreen();
+    expect(screen.queryByText('Make 99')).toBeNull();
+  });
+
+  it('renders only the first of 100 vehicles to sell', async () => {
+    const vehicles = Array.from({ length: 100 }, (_, index) =>
+      buildVehicle({ id: `vehicle-${index}`, model: `Model ${index}` }),
+    );
+    await renderMarket((api) => respondWithVehicles(api, vehicles));
+
+    await pressButton('List my car');
+
+    expect(await screen.findByRole('button', { name: /^Ford Model 0, / })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Ford Model 99, / })).toBeNull();
   });
 });
 

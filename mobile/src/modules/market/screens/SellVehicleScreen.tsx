@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import type { SaleListing } from '@tickover/contracts/market';
 import { formatRegistration, getVehicleName, type Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -13,8 +15,10 @@ import {
   ScrollContent,
   Text,
   Touchable,
+  useContentPadding,
   VehicleDrawing,
 } from '../../../components/ui';
+import { spacing } from '../../../constants/theme';
 import { useVehicles } from '../../vehicles/hooks/useVehicles';
 import { SaleVehicleCard } from '../components/SaleVehicleCard';
 import { useSaleListings } from '../hooks/useSaleListings';
@@ -37,6 +41,7 @@ function VehicleOption({ vehicle, listings }: { vehicle: Vehicle; listings: Sale
         ', ',
       )}
       onPress={openVehicle}
+      style={styles.item}
     >
       <SaleVehicleCard vehicle={vehicle} trailing={badge && <Pill {...badge} />} />
     </Touchable>
@@ -46,6 +51,7 @@ function VehicleOption({ vehicle, listings }: { vehicle: Vehicle; listings: Sale
 export function SellVehicleScreen() {
   const { t } = useTranslation('market', { keyPrefix: 'chooseVehicle' });
   const navigation = useNavigation();
+  const contentPadding = useContentPadding();
   const vehiclesQuery = useVehicles();
   const { data: listings } = useSaleListings();
   const vehicles = vehiclesQuery.data;
@@ -54,28 +60,39 @@ export function SellVehicleScreen() {
   return (
     <Screen>
       <Header title={t('title')} />
-      <ScrollContent>
-        {!vehicles && <QueryState query={vehiclesQuery} />}
-        {vehicles?.length === 0 && (
-          <MessageState
-            picture={<VehicleDrawing vehicle={{ bodyStyle: 'saloon', colour: 'green' }} width={280} />}
-            title={t('emptyTitle')}
-            message={t('emptyMessage')}
-            action={{ label: t('emptyAction'), onPress: openAddVehicle }}
-          />
-        )}
-        {vehicles && vehicles.length > 0 && (
-          <>
+      {vehicles?.length ? (
+        <FlashList
+          data={vehicles}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <VehicleOption vehicle={item} listings={listings} />}
+          ListHeaderComponent={
             <Text role="heading" variant="title">
               {t('heading')}
             </Text>
-            {vehicles.map((vehicle) => (
-              <VehicleOption key={vehicle.id} vehicle={vehicle} listings={listings} />
-            ))}
-            <Button label={t('add')} icon="add" variant="text" onPress={openAddVehicle} />
-          </>
-        )}
-      </ScrollContent>
+          }
+          ListHeaderComponentStyle={styles.item}
+          ListFooterComponent={<Button label={t('add')} icon="add" variant="text" onPress={openAddVehicle} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={contentPadding}
+        />
+      ) : (
+        <ScrollContent>
+          {vehicles ? (
+            <MessageState
+              picture={<VehicleDrawing vehicle={{ bodyStyle: 'saloon', colour: 'green' }} width={280} />}
+              title={t('emptyTitle')}
+              message={t('emptyMessage')}
+              action={{ label: t('emptyAction'), onPress: openAddVehicle }}
+            />
+          ) : (
+            <QueryState query={vehiclesQuery} />
+          )}
+        </ScrollContent>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  item: { marginBottom: spacing.md },
+});
