@@ -2,6 +2,7 @@ import { useAskStore } from '../modules/ask/askStore';
 import { usePendingPaymentStore } from '../modules/billing/pendingPaymentStore';
 import { useTrialStore } from '../modules/billing/trialStore';
 import { useDiagnosticsStore } from '../modules/diagnostics/diagnosticsStore';
+import { useSessionChartsStore } from '../modules/diagnostics/sessionChartsStore';
 import { useHelpNowStore } from '../modules/helpNow/helpNowStore';
 import { useSearchLocationStore } from '../modules/postcodes/searchLocationStore';
 import { useUploadQueueStore } from '../modules/uploads/uploadQueueStore';
@@ -14,6 +15,7 @@ const accountStores = [
   useLocalAccountStore,
   useAskStore,
   useDiagnosticsStore,
+  useSessionChartsStore,
   useHelpNowStore,
   usePendingPaymentStore,
   useSearchLocationStore,

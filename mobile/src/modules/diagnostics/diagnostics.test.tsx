@@ -15,6 +15,7 @@ import {
 import { VEHICLE_TABS } from '../../navigation/vehicleTabs';
 import { systemClock } from '../../services/device/clock';
 import { Dial } from './components/Dial';
+import { saveSessionCharts, useSessionChartsStore } from './sessionChartsStore';
 
 jest.mock('./components/Dial', () => ({ Dial: jest.fn(jest.requireActual('./components/Dial').Dial) }));
 
@@ -71,6 +72,17 @@ async function renderConnected() {
   await pairAdapter();
   await advanceTimers(1_500);
   return app;
+}
+
+async function openRecording(name) {
+  await pressButton(/^Recordings/);
+  await pressButton(name);
+}
+
+async function restartOffline(app) {
+  await setOnline(app, false);
+  await restartApp(app);
+  await openDiagnostics();
 }
 
 function getUploadedSessions({ api }) {
@@ -372,10 +384,44 @@ describe('recordings', () => {
     await setOnline(await renderConnected(), false);
 
     await pressButton('Stop and save');
-    await pressButton(/^Recordings/);
-    await pressButton(/2 fault codes$/);
+    await openRecording(/2 fault codes$/);
 
     expect(await screen.findByText('Steady at 1,840')).toBeOnTheScreen();
+  });
+
+  it('shows the charts of a recording that was opened before, offline after a restart', async () => {
+    const session = buildSession('2027-01-06', 12.3);
+    const readings = [{ t: session.startedAt, pid: '0C', value: 900 }];
+    const app = await renderDiagnostics({ sessions: [session] });
+    app.api.respond(`GET ${SESSIONS_PATH}/${session.id}`, { ...session, readings });
+    await openRecording(/10 min/);
+    await screen.findByText('Steady at 900');
+
+    await restartOffline(app);
+    await openRecording(/10 min/);
+
+    expect(await screen.findByText('Steady at 900')).toBeOnTheScreen();
+  });
+
+  it('shows the charts of a recording that this phone uploaded, offline after a restart', async () => {
+    const app = await renderConnected();
+    app.api.respond(`GET ${SESSIONS_PATH}`, () =>
+      buildPage(getUploadedSessions(app).map(({ id }) => ({ ...buildSession('2027-01-06', 12.3), id }))),
+    );
+    await pressButton('Stop and save');
+
+    await restartOffline(app);
+    await openRecording(/10 min/);
+
+    expect(await screen.findByText('Steady at 1,840')).toBeOnTheScreen();
+  });
+
+  it('evicts the oldest stored charts after 20 recordings', async () => {
+    await renderDiagnostics();
+
+    for (let index = 0; index <= 20; index++) saveSessionCharts(`session-${index}`, []);
+
+    expect(useSessionChartsStore.getState().entries.at(-1).sessionId).toBe('session-1');
   });
 
   it('charts a trend from the oldest recording to the newest', async () => {
@@ -393,8 +439,7 @@ describe('recordings', () => {
     const { api } = await renderDiagnostics({ sessions: [session] });
     api.respond(`GET ${SESSIONS_PATH}/${session.id}`, { ...session, readings: [] });
     api.leavePending(`DELETE ${SESSIONS_PATH}/${session.id}`);
-    await pressButton(/^Recordings/);
-    await pressButton(/10 min/);
+    await openRecording(/10 min/);
 
     await pressButton('Delete recording');
     await pressButton('Delete');

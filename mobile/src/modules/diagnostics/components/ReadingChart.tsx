@@ -1,13 +1,11 @@
-import { GAUGE_PIDS, type ObdReading } from '@tickover/contracts/diagnostics';
+import { GAUGE_PIDS } from '@tickover/contracts/diagnostics';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CardHeader, Text, TrendChart, type IconName } from '../../../components/ui';
+import type { SessionChart } from '../services/buildSessionCharts';
 import { formatAxisValue, formatDisplayValue, toDisplayValue } from '../services/formatReading';
 import { formatElapsedTime } from '../services/formatSession';
 import type { GaugeName } from '../services/gauges';
-import { reducePoints } from '../services/reducePoints';
-
-const MAX_POINT_COUNT = 90;
 
 const GAUGE_ICONS: Record<GaugeName, IconName> = {
   rpm: 'sync-outline',
@@ -16,24 +14,15 @@ const GAUGE_ICONS: Record<GaugeName, IconName> = {
   voltage: 'battery-half-outline',
 };
 
-interface ReadingChartProps {
-  name: GaugeName;
-  startedAt: string;
-  readings: ObdReading[];
-}
-
 /** One gauge over the length of a session. */
-export function ReadingChart({ name, startedAt, readings }: ReadingChartProps) {
+export function ReadingChart({ chart }: { chart: SessionChart }) {
   const { t } = useTranslation('diagnostics');
+  const { name } = chart;
   const pid = GAUGE_PIDS[name];
-  const startTimeMs = Date.parse(startedAt);
-  const points = readings
-    .filter((reading) => reading.pid === pid)
-    .map((reading) => ({
-      label: formatElapsedTime((Date.parse(reading.t) - startTimeMs) / 1_000),
-      value: toDisplayValue(pid, reading.value),
-    }));
-  if (points.length === 0) return null;
+  const points = chart.points.map(({ elapsedSeconds, value }) => ({
+    label: formatElapsedTime(elapsedSeconds),
+    value: toDisplayValue(pid, value),
+  }));
 
   const formatValue = (value: number) => formatDisplayValue(pid, value);
   const values = points.map(({ value }) => value);
@@ -59,7 +48,7 @@ export function ReadingChart({ name, startedAt, readings }: ReadingChartProps) {
       />
       {!isSteady && (
         <TrendChart
-          points={reducePoints(points, MAX_POINT_COUNT)}
+          points={points}
           summary={t('recording.chartSummary', { title, range })}
           formatValue={formatAxisValue}
         />

@@ -1,9 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import {
-  calculateStatistics,
-  type ObdSession,
-  type ObdSessionSummary,
-} from '@tickover/contracts/diagnostics';
+import { calculateStatistics, type ObdSessionSummary } from '@tickover/contracts/diagnostics';
+import { useEffect } from 'react';
 
 import { TRANSIENT_QUERY } from '../../../services/http/queryCache';
 import { useApi } from '../../../services/ServicesContext';
@@ -11,6 +8,8 @@ import { usePendingChanges } from '../../uploads/hooks/usePendingChanges';
 import { applyPendingChanges } from '../../uploads/services/pendingChanges';
 import { getVehicleKey } from '../../vehicles/services/vehicleCache';
 import type { UnsavedSession } from '../diagnosticsStore';
+import { saveSessionCharts, useSessionChartsStore } from '../sessionChartsStore';
+import { buildSessionCharts } from '../services/buildSessionCharts';
 import { fetchObdSession, fetchObdSessions } from '../services/obdSessionService';
 import { getObdSessionsKey, SESSION_UPLOAD_KIND } from '../services/sessionUploads';
 
@@ -43,17 +42,27 @@ export function useObdSessions(vehicleId: string) {
   return { sessions, query };
 }
 
-/** Readings are large, so they are left out of the persisted cache. A queued session supplies its own. */
-export function useObdReadings({ id, vehicleId }: ObdSessionSummary) {
+/** A session's charts: from the phone's bounded store, the upload queue or else the server. */
+export function useSessionCharts({ id, vehicleId }: ObdSessionSummary) {
   const api = useApi();
-  const queuedSession = useQueuedSessions(vehicleId, 0).find(({ entityId }) => entityId === id);
+  const storedEntry = useSessionChartsStore(({ entries }) =>
+    entries.find(({ sessionId }) => sessionId === id),
+  );
+  const queuedChange = useQueuedSessions(vehicleId, 0).find(({ entityId }) => entityId === id);
   const query = useQuery({
     ...TRANSIENT_QUERY,
-    queryKey: [...getVehicleKey(vehicleId), 'obdSession', id],
-    queryFn: () => fetchObdSession(api, vehicleId, id),
-    select: (session: ObdSession) => session.readings,
+    queryKey: [...getVehicleKey(vehicleId), 'obdSessionCharts', id],
+    queryFn: async () => buildSessionCharts(await fetchObdSession(api, vehicleId, id)),
     staleTime: Infinity,
-    enabled: queuedSession === undefined,
+    enabled: !storedEntry && !queuedChange,
   });
-  return { readings: query.data ?? queuedSession?.body.readings, query };
+
+  useEffect(() => {
+    if (query.data) saveSessionCharts(id, query.data);
+  }, [id, query.data]);
+
+  if (storedEntry) return { charts: storedEntry.charts, query };
+  if (queuedChange && !queuedChange.isDeleted)
+    return { charts: buildSessionCharts(queuedChange.body), query };
+  return { charts: query.data, query };
 }

@@ -19,11 +19,11 @@ import { UploadsNotice } from '../../uploads/components/UploadsNotice';
 import { useUploadQueue } from '../../uploads/hooks/useUploadQueue';
 import { ReadingChart } from '../components/ReadingChart';
 import { SavedFaultsCard } from '../components/SavedFaultsCard';
-import { useObdReadings } from '../hooks/useObdSessions';
+import { useSessionCharts } from '../hooks/useObdSessions';
 import { formatReading } from '../services/formatReading';
 import { formatSessionLength } from '../services/formatSession';
-import { GAUGE_NAMES } from '../services/gauges';
 import { buildUploadTarget } from '../services/sessionUploads';
+import { deleteSessionCharts } from '../sessionChartsStore';
 
 /** Takes the summary itself as its parameter, because a session never changes. */
 export function ObdSessionScreen({ route }: StaticScreenProps<{ session: ObdSessionSummary }>) {
@@ -33,7 +33,7 @@ export function ObdSessionScreen({ route }: StaticScreenProps<{ session: ObdSess
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const { queueDelete } = useUploadQueue();
-  const { readings, query } = useObdReadings(session);
+  const { charts, query } = useSessionCharts(session);
 
   async function confirmDeletion() {
     const isConfirmed = await confirmAction({
@@ -46,6 +46,7 @@ export function ObdSessionScreen({ route }: StaticScreenProps<{ session: ObdSess
     if (!isConfirmed) return;
 
     queueDelete(buildUploadTarget(session));
+    deleteSessionCharts(session.id);
     navigation.goBack();
     showSuccess(t('recording.deleted'));
   }
@@ -72,10 +73,8 @@ export function ObdSessionScreen({ route }: StaticScreenProps<{ session: ObdSess
         ) : (
           <Notice tone="neutral" message={t('recording.notRead')} />
         )}
-        {readings ? (
-          GAUGE_NAMES.map((name) => (
-            <ReadingChart key={name} name={name} startedAt={session.startedAt} readings={readings} />
-          ))
+        {charts ? (
+          charts.map((chart) => <ReadingChart key={chart.name} chart={chart} />)
         ) : (
           <QueryState query={query} layout="cards" />
         )}

@@ -6,6 +6,8 @@ import { enqueueUpload } from '../../uploads/services/uploadQueue';
 import type { UploadTarget } from '../../uploads/uploadQueueStore';
 import { getVehicleKey } from '../../vehicles/services/vehicleCache';
 import { useDiagnosticsStore, type UnsavedSession } from '../diagnosticsStore';
+import { saveSessionCharts } from '../sessionChartsStore';
+import { buildSessionCharts } from './buildSessionCharts';
 import { getObdSessionsPath } from './obdSessionService';
 
 export const SESSION_UPLOAD_KIND = 'obdSession';
@@ -33,5 +35,6 @@ export function buildUploadTarget({
 export function queueSession({ vehicleId, session }: UnsavedSession): void {
   const target = buildUploadTarget({ ...session, vehicleId });
   enqueueUpload({ ...target, method: 'POST', url: getObdSessionsPath(vehicleId), body: session });
+  saveSessionCharts(session.id, buildSessionCharts(session));
   useDiagnosticsStore.setState({ checkpoint: null });
 }
