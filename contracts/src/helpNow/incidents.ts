@@ -41,6 +41,10 @@ const incidentDetailsSchema = z.strictObject({
   accuracyMetres: z.number().nullable(),
   postcode: lineSchema.nullable(),
   locationNote: lineSchema,
+  /** False until the user has typed or accepted the time of `occurredAt`, which starts as the phone's. */
+  isTimeConfirmed: z.boolean(),
+  /** False until the user has given or accepted the position or postcode as where the incident happened. */
+  isLocationConfirmed: z.boolean(),
   hasInjuries: z.boolean().nullable(),
   injuryDetails: paragraphSchema,
   driverName: lineSchema,
@@ -70,6 +74,8 @@ export const EMPTY_INCIDENT_DETAILS: IncidentDetails = {
   accuracyMetres: null,
   postcode: null,
   locationNote: '',
+  isTimeConfirmed: false,
+  isLocationConfirmed: false,
   hasInjuries: null,
   injuryDetails: '',
   driverName: '',

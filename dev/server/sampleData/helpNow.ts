@@ -72,6 +72,8 @@ export async function createSampleIncidents(context: ServerContext, { owner }: S
       vehicle: incidentVehicleSchema.parse(vehicle),
       startedAt,
       occurredAt: startedAt,
+      isTimeConfirmed: true,
+      isLocationConfirmed: true,
     });
   }
 

@@ -107,7 +107,7 @@ export const scenarios: Scenario[] = [
   buildFlowScenario('recovery-change-location', [startBreakdown, 'Change location'], 'Remove location'),
   buildFlowScenario('notify', [startBreakdown, /^Notify contacts/], 'maps.google.com'),
   buildOwnerScenario('accident-advice', [/^After an accident/], 'Give your details'),
-  buildFlowScenario('checklist', [startAccident], '1 of 9 steps'),
+  buildFlowScenario('checklist', [startAccident], '0 of 9 steps'),
   buildFlowScenario('injuries', [startAccident, 'Injuries', reportInjury], 'Who is hurt'),
   buildFlowScenario('photos', [startAccident, (page) => takeAccidentPhotos(page, 2)], /^Taken /),
   buildFlowScenario('camera', [startAccident, 'Photos', 'Take photos', 'Take photo'], '1 photo saved'),

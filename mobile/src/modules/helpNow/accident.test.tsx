@@ -172,14 +172,16 @@ describe("an accident's location", () => {
     let resolvePosition;
     app.services.locator.result = new Promise((resolve) => (resolvePosition = resolve));
     await openChecklist(app);
-    await pressButton('When and where');
+    await pressButton(/^When and where/);
     await fillField('Postcode', 'rg11aa');
     await pressButton('Use this postcode');
 
     await act(async () => resolvePosition({ status: 'found', position: HOME_POSITION }));
     await advanceTimers(UPLOAD_DELAY_MS);
 
-    expect([...app.serverIncidents.values()]).toMatchObject([{ postcode: 'RG1 1AA', lat: null }]);
+    expect([...app.serverIncidents.values()]).toMatchObject([
+      { postcode: 'RG1 1AA', lat: null, isLocationConfirmed: true },
+    ]);
   });
 
   it('can be removed', async () => {
@@ -191,6 +193,39 @@ describe("an accident's location", () => {
     await advanceTimers(UPLOAD_DELAY_MS);
 
     expect([...app.serverIncidents.values()]).toMatchObject([{ lat: null, lng: null, accuracyMetres: null }]);
+  });
+});
+
+describe("the phone's time and position", () => {
+  it('are flagged in the report when their step was skipped', async () => {
+    await openChecklist();
+
+    await pressButton('Finish and see report');
+
+    expect(await screen.findByText('Time and place not confirmed')).toBeOnTheScreen();
+  });
+
+  it('count as a recorded step after a confirmation', async () => {
+    await openChecklist();
+    await pressButton('When and where, Not confirmed yet');
+
+    await pressButton('Confirm time and place');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'When and where, recorded' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Time (24-hour)', '0001', 'Place not confirmed'],
+    ['Date', '06/01/2027', 'Time and place not confirmed'],
+  ])('are flagged, after %s is set to %s, as "%s"', async (label, text, expectedTitle) => {
+    await openReport(createHelpNowApp(buildIncident(HOME_POSITION)));
+    await pressButton('Check now');
+
+    await fillField(label, text);
+    await pressButton('Done');
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 });
 

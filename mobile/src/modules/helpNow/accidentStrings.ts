@@ -131,6 +131,21 @@ export const accidentStrings = {
     phone: 'Phone number of witness {{position}}',
     add: 'Add another witness',
   },
+  unconfirmed: {
+    hint: 'Not confirmed yet',
+    timeAndLocation: {
+      message: 'This is when and where you started this record. Change it, or confirm it below.',
+      confirm: 'Confirm time and place',
+    },
+    time: {
+      message: 'The time is when you started this record. Change it, or confirm it below.',
+      confirm: 'Confirm time',
+    },
+    location: {
+      message: 'The place is where you made this record. Change it, or confirm it below.',
+      confirm: 'Confirm place',
+    },
+  },
   time: {
     date: 'Date',
     time: 'Time (24-hour)',

@@ -43,6 +43,18 @@ export const reportStrings = {
     policeReference: 'Reference',
     contacts: 'Notified',
   },
+  unconfirmed: {
+    titles: {
+      timeAndLocation: 'Time and place not confirmed',
+      time: 'Time not confirmed',
+      location: 'Place not confirmed',
+    },
+    message: 'The report and its PDF say so until you confirm.',
+    action: 'Check now',
+    dateTime: '{{dateTime}} (not confirmed)',
+    timeNote: 'Not confirmed: the time this record was started',
+    locationNote: 'Not confirmed: where this record was made',
+  },
   yes: 'Yes',
   no: 'No',
   takenAt: 'Taken {{time}}',

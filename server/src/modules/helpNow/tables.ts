@@ -30,6 +30,8 @@ export const incidents = pgTable(
     accuracyMetres: doublePrecision(),
     postcode: text(),
     locationNote: text().notNull().default(''),
+    isTimeConfirmed: boolean().notNull().default(false),
+    isLocationConfirmed: boolean().notNull().default(false),
     hasInjuries: boolean(),
     injuryDetails: text().notNull().default(''),
     driverName: text().notNull().default(''),

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, FormTextField, HStack, Notice } from '../../../components/ui';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { LocationFailureNotice } from '../../postcodes/components/LocationFailureNotice';
-import { useIncidentLocator } from '../hooks/useIncidentLocator';
+import { useIncidentLocator, type LocationPurpose } from '../hooks/useIncidentLocator';
 import { describeLocation, isPositionApproximate } from '../services/describeIncident';
 import { LocationCard } from './LocationCard';
 
@@ -36,8 +36,7 @@ function TypedPostcodeForm({ onSubmit }: { onSubmit: (postcode: string) => void 
 
 interface LocationPanelProps {
   incident: Incident;
-  /** `current`: where recovery should come now. `recorded`: where the incident happened. */
-  purpose: 'current' | 'recorded';
+  purpose: LocationPurpose;
   /** Drawn under a known location, on the navy card. */
   children?: ReactNode;
 }
@@ -45,9 +44,10 @@ interface LocationPanelProps {
 /** An incident's location in large type, or the ways to set it. */
 export function LocationPanel({ incident, purpose, children }: LocationPanelProps) {
   const { t } = useTranslation(['helpNow', 'postcodes', 'common']);
-  const { savePosition, savePostcode, isAtScene, isLocating, positionResult } = useIncidentLocator(incident, {
-    shouldLocateOnMount: purpose === 'current',
-  });
+  const { savePosition, savePostcode, isAtScene, isLocating, positionResult } = useIncidentLocator(
+    incident,
+    purpose,
+  );
   const [isEditing, setIsEditing] = useState(false);
   const [wasUpdated, setWasUpdated] = useState(false);
   const mayBeOutdated = purpose === 'current' && incident.kind === 'breakdown' && !isAtScene && !wasUpdated;

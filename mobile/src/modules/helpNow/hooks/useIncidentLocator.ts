@@ -12,18 +12,19 @@ import { isStartedWithin } from './useIncidents';
 const AT_SCENE_MINUTES = 15;
 const NO_LOCATION = { lat: null, lng: null, accuracyMetres: null, postcode: null };
 
-/** Sets an incident's location. With `shouldLocateOnMount`, a recent incident that has none gets the phone's position. */
-export function useIncidentLocator(
-  incident: Incident,
-  { shouldLocateOnMount }: { shouldLocateOnMount: boolean },
-) {
+/** `current`: where the user is now. `recorded`: where the incident happened. */
+export type LocationPurpose = 'current' | 'recorded';
+
+/** Sets an incident's location. For the `current` purpose, a recent incident that has none gets the phone's position. */
+export function useIncidentLocator(incident: Incident, purpose: LocationPurpose) {
   const locateDevice = useLocateDevice();
   const isAtScene = isStartedWithin(incident, AT_SCENE_MINUTES, useNow());
   const hasLocation = describeLocation(incident) !== null;
+  const isLocationConfirmed = purpose === 'recorded';
 
   function saveResult(result: PositionResult, onSaved?: () => void) {
     if (result.status !== 'found') return;
-    editIncident(incident, { ...NO_LOCATION, ...result.position });
+    editIncident(incident, { ...NO_LOCATION, ...result.position, isLocationConfirmed });
     onSaved?.();
   }
 
@@ -35,7 +36,7 @@ export function useIncidentLocator(
   function savePostcode(postcode: string | null) {
     // Drops a position that is still pending, which would replace the postcode.
     locateDevice.reset();
-    editIncident(incident, { ...NO_LOCATION, postcode });
+    editIncident(incident, { ...NO_LOCATION, postcode, isLocationConfirmed });
   }
 
   // Another screen can save a location while the position is pending.
@@ -43,7 +44,7 @@ export function useIncidentLocator(
     if (!hasLocation) saveResult(result);
   });
   const locateIfUnknown = useEffectEvent(() => {
-    if (!shouldLocateOnMount || !isAtScene || hasLocation) return;
+    if (purpose !== 'current' || !isAtScene || hasLocation) return;
     locateDevice.mutate(undefined, { onSuccess: (result) => saveResultIfUnknown(result) });
   });
   useEffect(() => locateIfUnknown(), []);

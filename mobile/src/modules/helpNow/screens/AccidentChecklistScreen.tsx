@@ -28,7 +28,7 @@ function AccidentChecklist({ incident }: { incident: Incident }) {
   const navigation = useNavigation();
   const nextStep = useHelpNowStore((state) => state.nextAccidentStep);
   const finishAccident = useFinishAccident(incident.id);
-  useIncidentLocator(incident, { shouldLocateOnMount: true });
+  useIncidentLocator(incident, 'current');
 
   const stepCount = ACCIDENT_STEPS.length;
   const doneCount = ACCIDENT_STEPS.filter((step) => isStepRecorded(incident, step)).length;
@@ -44,7 +44,8 @@ function AccidentChecklist({ incident }: { incident: Incident }) {
         icon={isRecorded ? 'checkmark' : STEP_ICONS[step]}
         tone={isRecorded ? 'success' : 'info'}
         title={title}
-        accessibilityLabel={isRecorded ? t('stepDone', { title }) : title}
+        subtitle={step === 'location' && !isRecorded ? t('unconfirmed.hint') : undefined}
+        accessibilityLabel={isRecorded ? t('stepDone', { title }) : undefined}
         onPress={() => openStep(step)}
       />
     );

@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { formatDateTime } from '@tickover/contracts/common';
 import type { Incident } from '@tickover/contracts/helpNow';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,11 +24,13 @@ import { HelpNowHeader } from '../components/HelpNowHeader';
 import { InsurerRow } from '../components/InsurerRow';
 import { MissingIncidentScreen } from '../components/MissingIncidentScreen';
 import { PhotoGrid } from '../components/PhotoGrid';
+import { UnconfirmedDetailsNotice } from '../components/UnconfirmedDetailsNotice';
 import { VehicleLine } from '../components/VehicleLine';
 import { useIncident } from '../hooks/useIncidents';
 import { useOtherVehicle } from '../hooks/useOtherVehicle';
 import { useShareReport } from '../hooks/useShareReport';
 import { STEP_ICONS } from '../services/accidentSteps';
+import { describeOccurredAt } from '../services/describeIncident';
 import { listReportSections, type ReportSection } from '../services/reportSections';
 
 interface SectionCardProps {
@@ -81,10 +82,11 @@ function IncidentReport({ storedIncident }: { storedIncident: Incident }) {
             <Text role="heading" variant="title" color="onGradient">
               {t(`kinds.${incident.kind}`)}
             </Text>
-            <Text color="onGradientSecondary">{formatDateTime(incident.occurredAt)}</Text>
+            <Text color="onGradientSecondary">{describeOccurredAt(incident)}</Text>
           </VStack>
           {incident.vehicle && <VehicleLine vehicle={incident.vehicle} />}
         </HeroCard>
+        <UnconfirmedDetailsNotice incident={incident} />
         <UploadsNotice entityId={incident.id} />
         {incident.kind === 'accident' && garageVehicle && (
           <RowGroup>

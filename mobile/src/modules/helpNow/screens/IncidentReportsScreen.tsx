@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { formatDateTime } from '@tickover/contracts/common';
 import type { Incident } from '@tickover/contracts/helpNow';
 import { getVehicleName } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
@@ -26,14 +25,14 @@ import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { UploadPill } from '../../uploads/components/UploadPill';
 import { HelpNowHeader } from '../components/HelpNowHeader';
 import { useIncidents, useIncidentsQuery } from '../hooks/useIncidents';
-import { KIND_ICONS } from '../services/describeIncident';
+import { describeOccurredAt, KIND_ICONS } from '../services/describeIncident';
 
 function IncidentCard({ incident }: { incident: Incident }) {
   const { t } = useTranslation('helpNow');
   const navigation = useNavigation();
   const { id, kind, vehicle, photos } = incident;
   const title = t(`kinds.${kind}`);
-  const time = formatDateTime(incident.occurredAt);
+  const time = describeOccurredAt(incident);
   const facts = [
     vehicle && getVehicleName(vehicle),
     photos.length > 0 && t('accident.photos.count', { count: photos.length }),

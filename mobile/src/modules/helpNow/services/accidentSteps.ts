@@ -1,6 +1,7 @@
 import type { Incident } from '@tickover/contracts/helpNow';
 
 import type { IconName } from '../../../components/ui';
+import { getUnconfirmedDetails } from './unconfirmedDetails';
 
 /** Ordered so that what can leave the scene is recorded first. */
 export const ACCIDENT_STEPS = [
@@ -42,7 +43,7 @@ export function isStepRecorded(incident: Incident, step: AccidentStep): boolean 
     ],
     ownDetails: [incident.driverName, incident.driverPhone],
     witnesses: incident.witnesses,
-    location: [incident.lat !== null, incident.postcode, incident.locationNote],
+    location: [getUnconfirmedDetails(incident) === null],
     police: [incident.policeReference],
     notes: [incident.notes],
   };

@@ -5,6 +5,7 @@ import { formatRegistration, getVehicleName } from '@tickover/contracts/vehicles
 
 import type { IconName } from '../../../components/ui';
 import { i18n } from '../../../i18n/i18n';
+import { isTimeUnconfirmed } from './unconfirmedDetails';
 
 /** Five decimal places of a degree are about a metre. */
 const DEGREE_DECIMAL_PLACES = 5;
@@ -17,6 +18,11 @@ export const KIND_ICONS: Record<IncidentKind, IconName> = {
   breakdown: 'construct-outline',
   accident: 'camera-outline',
 };
+
+export function describeOccurredAt(incident: Incident): string {
+  const dateTime = formatDateTime(incident.occurredAt);
+  return isTimeUnconfirmed(incident) ? t('report.unconfirmed.dateTime', { dateTime }) : dateTime;
+}
 
 export function getCoordinates({ lat, lng }: Incident): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };

@@ -30,6 +30,24 @@ describe('buildReportHtml', () => {
     expect(buildReportHtml(incident, [], new Date())).not.toContain('Sore neck');
   });
 
+  it.each([
+    '8 Jan 2027, 09:05\nNot confirmed: the time this record was started',
+    '52.00000 north, 1.00000 west\nNot confirmed: where this record was made',
+  ])('labels an unconfirmed value as %j', (expected) => {
+    const incident = buildIncident({ occurredAt: LOCAL_MORNING, lat: 52, lng: -1 });
+
+    expect(buildReportHtml(incident, [], new Date())).toContain(expected);
+  });
+
+  it.each([{ isTimeConfirmed: true, isLocationConfirmed: true }, { kind: 'breakdown' }])(
+    'states the time and location without a label for %j',
+    (overrides) => {
+      const incident = buildIncident({ lat: 52, lng: -1, ...overrides });
+
+      expect(buildReportHtml(incident, [], new Date())).not.toContain('Not confirmed');
+    },
+  );
+
   it('marks the position of a photo that could not be read', () => {
     const html = buildReportHtml(buildIncident(), [{ ...buildIncidentPhoto(), dataUri: null }], new Date());
 

@@ -10,6 +10,7 @@ import {
   describeNotification,
   describeVehicle,
 } from './describeIncident';
+import { isLocationUnconfirmed, isTimeUnconfirmed } from './unconfirmedDetails';
 
 const t = i18n.getFixedT(null, 'helpNow', 'report');
 
@@ -25,9 +26,17 @@ export interface ReportSection {
 }
 
 function listLocationRows(incident: Incident): ReportRow[] {
-  const locationLines = [describeLocation(incident), describeAccuracy(incident)];
+  const timeLines = [
+    formatDateTime(incident.occurredAt),
+    isTimeUnconfirmed(incident) && t('unconfirmed.timeNote'),
+  ];
+  const locationLines = [
+    describeLocation(incident),
+    describeAccuracy(incident),
+    isLocationUnconfirmed(incident) && t('unconfirmed.locationNote'),
+  ];
   return [
-    { label: t('labels.occurredAt'), value: formatDateTime(incident.occurredAt) },
+    { label: t('labels.occurredAt'), value: timeLines.filter(Boolean).join('\n') },
     { label: t('labels.location'), value: locationLines.filter(Boolean).join('\n') },
     { label: t('labels.locationNote'), value: incident.locationNote },
   ];

@@ -3,9 +3,10 @@ import { formatTime, parseTime } from '@tickover/contracts/helpNow';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DateField, FieldRow, TextField } from '../../../../components/ui';
+import { Button, Card, DateField, FieldRow, Notice, TextField } from '../../../../components/ui';
 import { useServices } from '../../../../services/ServicesContext';
 import { editIncident } from '../../services/incidentUploads';
+import { getUnconfirmedDetails } from '../../services/unconfirmedDetails';
 import { LocationPanel } from '../LocationPanel';
 import { IncidentTextField, type StepProps } from './IncidentTextField';
 
@@ -13,9 +14,10 @@ import { IncidentTextField, type StepProps } from './IncidentTextField';
 function OccurredAtFields({ incident }: StepProps) {
   const { t } = useTranslation(['helpNow', 'common']);
   const { clock } = useServices();
+  const [initialTime] = useState(formatTime(incident.occurredAt));
   const [texts, setTexts] = useState({
     date: formatNumericDate(toIsoDate(new Date(incident.occurredAt))),
-    time: formatTime(incident.occurredAt),
+    time: initialTime,
   });
   const [errors, setErrors] = useState<Partial<typeof texts>>({});
 
@@ -29,7 +31,9 @@ function OccurredAtFields({ incident }: StepProps) {
     const occurredAt = new Date(`${date}T${time}:00`);
     if (occurredAt > clock.getNow()) return setErrors({ time: t('accident.time.future') });
     setErrors({});
-    editIncident(incident, { occurredAt: occurredAt.toISOString() });
+    // After a change to the date alone, the time is still the phone's.
+    const isTimeConfirmed = incident.isTimeConfirmed || newTexts.time !== initialTime;
+    editIncident(incident, { occurredAt: occurredAt.toISOString(), isTimeConfirmed });
   }
 
   return (
@@ -54,13 +58,24 @@ function OccurredAtFields({ incident }: StepProps) {
 }
 
 export function LocationStep({ incident }: StepProps) {
+  const { t } = useTranslation('helpNow', { keyPrefix: 'accident.unconfirmed' });
+  const unconfirmedDetails = getUnconfirmedDetails(incident);
+
   return (
     <>
+      {unconfirmedDetails && <Notice tone="warning" message={t(`${unconfirmedDetails}.message`)} />}
       <Card>
         <OccurredAtFields incident={incident} />
         <IncidentTextField incident={incident} name="locationNote" />
       </Card>
       <LocationPanel incident={incident} purpose="recorded" />
+      {unconfirmedDetails && (
+        <Button
+          label={t(`${unconfirmedDetails}.confirm`)}
+          icon="checkmark"
+          onPress={() => editIncident(incident, { isTimeConfirmed: true, isLocationConfirmed: true })}
+        />
+      )}
     </>
   );
 }
