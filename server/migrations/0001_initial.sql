@@ -168,6 +168,8 @@ CREATE TABLE "incidents" (
 	"accuracy_metres" double precision,
 	"postcode" text,
 	"location_note" text DEFAULT '' NOT NULL,
+	"is_time_confirmed" boolean DEFAULT false NOT NULL,
+	"is_location_confirmed" boolean DEFAULT false NOT NULL,
 	"has_injuries" boolean,
 	"injury_details" text DEFAULT '' NOT NULL,
 	"driver_name" text DEFAULT '' NOT NULL,
