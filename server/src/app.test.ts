@@ -1,12 +1,24 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, vi } from 'vitest';
 
-import { createClient, expectError, it, terminateConnections } from '../test';
+import { createClient, createSignedInClient, expectError, it, terminateConnections } from '../test';
 
 it('forbids HTTP caches to store a JSON response', async ({ context }) => {
   const response = await createClient(context).get('/health');
 
   expect(response.headers['cache-control']).toBe('no-store');
+});
+
+it('accepts a request with a JSON content type and no body', async ({ context }) => {
+  const { token } = await createSignedInClient(context);
+
+  const response = await context.app.inject({
+    method: 'DELETE',
+    url: '/v1/account',
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+  });
+
+  expect(response.statusCode).toBe(204);
 });
 
 describe('errors', () => {

@@ -5,6 +5,7 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import type { ServerContext } from './context';
 import { compileSerializer } from './http/compileSerializer';
 import { handleError, handleNotFound } from './http/errorHandlers';
+import { registerJsonParser } from './http/jsonParser';
 import { registerOpenApi } from './http/openApi';
 import { RequestLogController } from './http/requestLogController';
 import type { App } from './http/types';
@@ -28,6 +29,7 @@ export async function buildApp(context: ServerContext, extendApp?: (app: App) =>
   app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
+  registerJsonParser(app);
   await app.register(helmet);
   // iOS and Android otherwise keep responses in an HTTP cache that signing out does not clear.
   app.addHook('onRequest', (_request, reply, done) => {
