@@ -15,6 +15,7 @@ function buildMoreScenario(name: string, buttonNames: RegExp[], expectedText: st
 
 export const scenarios: Scenario[] = [
   buildMoreScenario('more', [], 'Signed in as'),
+  { ...buildMoreScenario('more-new-user', [], 'Signed in as'), login: 'newUser' },
   buildMoreScenario('settings', [/^Settings/], 'When should we remind you?'),
   buildMoreScenario('sign-out', [/^Settings/, /^Sign out/], 'Sign out?'),
   buildMoreScenario('delete-account', [/^Settings/, /^Delete account/], 'Delete your account?'),

@@ -1,9 +1,15 @@
+import { expect } from '@playwright/test';
 import type { Page } from 'playwright-core';
 
 import { fillField, pressButton, waitForText } from '../../support/actions';
 import { setOffline } from '../../support/phone';
 import { createUniqueEmail } from '../../support/users';
 import type { Scenario } from '../scenario';
+
+async function showNextPage(page: Page, title: string): Promise<void> {
+  await pressButton(page, 'Next');
+  await expect(page.getByRole('heading', { name: title })).toBeInViewport({ ratio: 1 });
+}
 
 async function openSignIn(page: Page): Promise<void> {
   await pressButton(page, 'Skip');
@@ -20,6 +26,19 @@ export const scenarios: Scenario[] = [
     name: 'introduction',
     login: 'signedOut',
     steps: ({ page }) => waitForText(page, 'Just type your reg'),
+  },
+  {
+    name: 'introduction-reminders',
+    login: 'signedOut',
+    steps: ({ page }) => showNextPage(page, "We'll remind you in time"),
+  },
+  {
+    name: 'introduction-history',
+    login: 'signedOut',
+    steps: async ({ page }) => {
+      await showNextPage(page, "We'll remind you in time");
+      await showNextPage(page, 'Know your car inside out');
+    },
   },
   {
     name: 'sign-in',

@@ -21,7 +21,7 @@ export const accountStrings = {
     notifications: 'Notifications',
     notificationsHint: 'Reminders on your phone',
     emails: 'Emails',
-    emailsHint: 'Reminders to {{email}}',
+    emailsHint: 'Reminders in your inbox',
     appearanceSection: 'Appearance',
     theme: 'Theme',
     themes: { system: 'System', light: 'Light', dark: 'Dark' },

@@ -50,7 +50,7 @@ export function ReminderSettings({ account }: { account: User }) {
         <SwitchRow
           icon="mail-outline"
           title={t('emails')}
-          subtitle={t('emailsHint', { email: account.email })}
+          subtitle={t('emailsHint')}
           value={settings.emailRemindersEnabled}
           onChange={(emailRemindersEnabled) => updateSettings({ emailRemindersEnabled })}
         />

@@ -32,12 +32,14 @@ export function MoreScreen() {
       <ScrollContent>
         <Card>
           <HStack gap="md">
-            <IconTile name="person-outline" size={52} isRound />
+            <IconTile name="person-outline" size={44} isRound />
             <VStack flex={1}>
               <Text variant="caption" color="textMuted">
                 {t('signedInAs')}
               </Text>
-              <Text variant="cardTitle">{email}</Text>
+              <Text variant="row" numberOfLines={1} ellipsizeMode="middle">
+                {email}
+              </Text>
             </VStack>
           </HStack>
         </Card>

@@ -94,8 +94,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   topBar: { paddingTop: spacing.sm, paddingLeft: spacing.xl, paddingRight: spacing.md },
   skip: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
-  page: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.xl },
-  picture: { minHeight: 300, justifyContent: 'center' },
+  page: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  picture: { flexGrow: 1, justifyContent: 'center' },
   message: { fontSize: 17, lineHeight: 24 },
   footer: { padding: spacing.xl },
   dot: {
