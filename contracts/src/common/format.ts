@@ -11,6 +11,11 @@ export function formatDate(date: IsoDate): string {
   return format(parseISO(date), 'd MMM yyyy');
 }
 
+/** `2027-01-28` → `28 Jan` */
+export function formatDayAndMonth(date: IsoDate): string {
+  return format(parseISO(date), 'd MMM');
+}
+
 /** `2027-01-28` → `28/01/2027`, the inverse of `parseUkDate`. */
 export function formatNumericDate(date: IsoDate): string {
   return format(parseISO(date), 'dd/MM/yyyy');

@@ -25,6 +25,7 @@ export * from './OptionSheet';
 export * from './PickerField';
 export * from './Pill';
 export * from './ProgressBar';
+export * from './PromptCard';
 export * from './QueryState';
 export * from './Row';
 export * from './Screen';

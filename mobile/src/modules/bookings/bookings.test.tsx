@@ -3,13 +3,15 @@ import { Platform } from 'react-native';
 
 import { buildPage, buildVehicle, VEHICLE_ID } from '../../../test/builders';
 import { buildBooking, buildProvider, createAppWithProvider, PROVIDER_ID } from '../../../test/directory';
-import { respondWithRecords } from '../../../test/records';
+import { buildServiceDeadline, respondWithRecords } from '../../../test/records';
 import {
+  advanceTimers,
   createTestApp,
   fillField,
   pressButton,
   pressControl,
   renderApp,
+  respondWithVehicles,
   restartApp,
   setOnline,
 } from '../../../test/renderApp';
@@ -140,14 +142,75 @@ describe('the booking form', () => {
 
     expect(await screen.findByText('Add your car to book')).toBeOnTheScreen();
   });
+
+  it('resumes after the car is added', async () => {
+    const app = createAppWithProvider();
+    app.api.respond(SLOTS_ROUTE, buildPage(SLOTS));
+    app.api.respond('GET /v1/vehicle-lookups/AB18CDE', buildVehicle());
+    app.api.respond('POST /v1/vehicles', buildVehicle());
+    await openFormFromServices(app);
+    await pressButton('Add a car');
+    await fillField('Registration', 'AB18CDE');
+    await pressButton('Find my car');
+    respondWithVehicles(app.api, [buildVehicle()]);
+
+    await pressButton('Add to my garage');
+
+    expect(await screen.findByRole('button', { name: 'Request booking' })).toBeOnTheScreen();
+  });
 });
 
-it('names the existing booking when Book is pressed for the same work again', async () => {
-  const app = createAppWithProvider(buildProvider(), [buildVehicle({ motDue: '2027-01-28' })]);
-  app.api.respond('GET /v1/bookings', buildPage([buildBooking({ state: 'confirmed' })]));
-  await renderApp(app);
+describe('a due alert', () => {
+  const PAST_BOOKING = { state: 'confirmed', slot: '2027-01-04T09:00:00.000Z', date: '2027-01-04' };
+  const MOT_DUE = { motDue: '2027-01-28' };
+  const SERVICE_DUE = { serviceDeadlines: [buildServiceDeadline({ dueDate: '2027-01-20' })] };
 
-  await pressButton(/^Book.* MOT/);
+  function renderGarage(vehicleOverrides, bookingOverrides) {
+    const app = createTestApp({ vehicles: [buildVehicle(vehicleOverrides)] });
+    app.api.respond('GET /v1/bookings', buildPage([buildBooking(bookingOverrides)]));
+    return renderApp(app);
+  }
+
+  it.each([
+    ['MOT requested: 18 Jan, 09:00', MOT_DUE, { state: 'requested' }],
+    ['MOT booked: 18 Jan, 09:00', MOT_DUE, { state: 'confirmed' }],
+    ['Service booked: 18 Jan, 09:00', SERVICE_DUE, { state: 'confirmed', serviceType: 'service' }],
+    [/^Service done on 4 Jan\?/, SERVICE_DUE, { ...PAST_BOOKING, serviceType: 'service' }],
+  ])('shows %s', async (message, vehicleOverrides, bookingOverrides) => {
+    await renderGarage(vehicleOverrides, bookingOverrides);
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  it('opens its booking', async () => {
+    await renderGarage(MOT_DUE, {});
+
+    await pressButton('View booking: MOT');
+
+    expect(await screen.findByText('Your request')).toBeOnTheScreen();
+  });
+
+  it.each([{ state: 'cancelled' }, { serviceType: 'tyres' }, { vehicleId: 'vehicle-2' }, PAST_BOOKING])(
+    'still offers an MOT after a booking with %j',
+    async (bookingOverrides) => {
+      await renderGarage(MOT_DUE, bookingOverrides);
+      await screen.findByText('Ford Fiesta');
+
+      await advanceTimers(1_000);
+
+      expect(screen.getByRole('button', { name: 'Book an MOT' })).toBeOnTheScreen();
+    },
+  );
+});
+
+it('names the existing booking when Book is pressed before the bookings have loaded', async () => {
+  const app = createAppWithProvider(buildProvider(), [buildVehicle({ motDue: '2027-01-28' })]);
+  app.api.failWithNetworkError('GET /v1/bookings');
+  await renderApp(app);
+  await screen.findByText('Ford Fiesta');
+  app.api.respond('GET /v1/bookings', buildPage([buildBooking({ state: 'confirmed' })]));
+
+  await pressButton('Book an MOT');
 
   expect(
     await screen.findByRole('button', { name: 'MOT already booked, Mon 18 Jan 2027 at 09:00' }),

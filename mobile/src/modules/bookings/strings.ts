@@ -29,6 +29,15 @@ export const bookingStrings = {
     findGarage: 'Find a garage',
   },
   existing: { requested: '{{service}} already requested', confirmed: '{{service}} already booked' },
+  summary: {
+    requested: '{{service}} requested: {{date}}, {{time}}',
+    confirmed: '{{service}} booked: {{date}}, {{time}}',
+    completed: '{{service}} done on {{date}}? Add it to your records',
+    view: 'View',
+    viewLabel: 'View booking: {{service}}',
+    addRecord: 'Add',
+    addRecordLabel: 'Add to records: {{service}}',
+  },
   actions: { call: 'Call the garage', addRecord: 'Add to records', rebook: 'Book again' },
   detail: {
     title: 'Booking',

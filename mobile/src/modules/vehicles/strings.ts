@@ -48,6 +48,7 @@ export const vehicleStrings = {
     since: 'Since {{date}}',
     insuranceUnset: 'Add date',
     insuranceUnsetDetail: 'For a reminder',
+    insuranceUnsetShortDetail: 'Not set',
     insurancePassed: 'Renewed?',
   },
   alerts: {
@@ -259,7 +260,8 @@ export const vehicleStrings = {
   remove: {
     action: 'Remove this car',
     title: 'Remove {{name}}?',
-    message: 'Its reminders will stop. Add the same registration again and its record comes back.',
+    message:
+      'Its reminders will stop, and any bookings, listing or Passport link will end. Add the same registration again and its record comes back.',
     confirm: 'Remove car',
     pending: 'Removing…',
     done: 'Car removed',

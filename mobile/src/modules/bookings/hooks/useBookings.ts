@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { RECORD_CATEGORY_BY_SERVICE, type Booking, type BookingRequest } from '@tickover/contracts/bookings';
 
 import { TRANSIENT_QUERY } from '../../../services/http/queryCache';
@@ -7,17 +7,10 @@ import { useApi } from '../../../services/ServicesContext';
 import { RECORD_UPLOAD_KIND, type RecordBody } from '../../records/services/recordUploads';
 import { usePendingChanges } from '../../uploads/hooks/usePendingChanges';
 import type { PendingChange } from '../../uploads/services/pendingChanges';
+import { bookingListKey, cacheBooking } from '../services/bookingCache';
 import { cancelBooking, fetchBookings, fetchSlots, requestBooking } from '../services/bookingService';
 
-const bookingListKey = ['bookings'];
 const slotsKey = ['bookingSlots'];
-
-function cacheBooking(queryClient: QueryClient, booking: Booking): void {
-  queryClient.setQueryData<Booking[]>(bookingListKey, (bookings = []) => [
-    booking,
-    ...bookings.filter(({ id }) => id !== booking.id),
-  ]);
-}
 
 function isRecordOfBooking(
   { parentId, isDeleted, body }: PendingChange<RecordBody>,

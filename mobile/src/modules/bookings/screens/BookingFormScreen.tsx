@@ -19,7 +19,10 @@ function NoVehicleState() {
         icon="car-outline"
         title={t('noCarTitle')}
         message={t('noCarMessage')}
-        action={{ label: t('addCar'), onPress: () => navigation.navigate('AddVehicle') }}
+        action={{
+          label: t('addCar'),
+          onPress: () => navigation.navigate('AddVehicle', { shouldReturn: true }),
+        }}
       />
     </ScrollContent>
   );

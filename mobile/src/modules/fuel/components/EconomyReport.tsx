@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDate, formatMiles, formatPence } from '@tickover/contracts/common';
+import { formatDate, formatDayAndMonth, formatMiles, formatPence } from '@tickover/contracts/common';
 import type { EconomyInterval, EconomySummary } from '@tickover/contracts/fuel';
 import type { FuelCategory } from '@tickover/contracts/records';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ import {
   TrendChart,
   VStack,
 } from '../../../components/ui';
-import { CATEGORY_APPEARANCES, formatDayAndMonth } from '../../records/services/describeRecord';
+import { CATEGORY_APPEARANCES } from '../../records/services/describeRecord';
 import { formatEconomy, formatQuantity } from '../services/formatFuel';
 
 const SHOWN_INTERVAL_COUNT = 16;

@@ -55,7 +55,7 @@ export function SellVehicleScreen() {
   const vehiclesQuery = useVehicles();
   const { data: listings } = useSaleListings();
   const vehicles = vehiclesQuery.data;
-  const openAddVehicle = () => navigation.navigate('AddVehicle');
+  const openAddVehicle = () => navigation.navigate('AddVehicle', { shouldReturn: true });
 
   return (
     <Screen>

@@ -25,7 +25,6 @@ import { usePassport } from '../../passports/hooks/usePassport';
 import { MissingVehicleScreen } from '../../vehicles/components/MissingVehicleScreen';
 import { useRemoveVehicle } from '../../vehicles/hooks/useVehicleMutations';
 import { useVehicle } from '../../vehicles/hooks/useVehicles';
-import { useInvalidateListings } from '../hooks/useListings';
 
 function Checklist({ vehicle: { insurerPhone } }: { vehicle: Vehicle }) {
   const { t } = useTranslation('market', { keyPrefix: 'sold' });
@@ -78,13 +77,11 @@ export function SoldVehicleScreen({ route }: StaticScreenProps<{ vehicleId: stri
   const { showSuccess, showError } = useFeedback();
   const vehicle = useVehicle(vehicleId);
   const removeVehicle = useRemoveVehicle(vehicleId);
-  const invalidateListings = useInvalidateListings();
   if (!vehicle) return <MissingVehicleScreen />;
 
   function handleRemoved() {
     navigation.navigate('MainTabs', { screen: 'Garage' }, { pop: true });
     showSuccess(t('done'));
-    void invalidateListings();
   }
 
   async function confirmSale(name: string) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDate, formatMiles, formatPounds } from '@tickover/contracts/common';
+import { formatDate, formatDayAndMonth, formatMiles, formatPounds } from '@tickover/contracts/common';
 import { isFuelCategory, type VehicleRecord } from '@tickover/contracts/records';
 import type { MotTest } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { spacing } from '../../../constants/theme';
 import { formatEconomy } from '../../fuel/services/formatFuel';
 import { UploadPill } from '../../uploads/components/UploadPill';
 import { useUnsentUploads } from '../../uploads/hooks/usePendingChanges';
-import { CATEGORY_APPEARANCES, formatDayAndMonth, getRecordTitle } from '../services/describeRecord';
+import { CATEGORY_APPEARANCES, getRecordTitle } from '../services/describeRecord';
 
 function formatSubtitle(date: string, mileage: number | null, garage = ''): string {
   const detail = mileage === null ? garage : formatMiles(mileage);

@@ -1,4 +1,3 @@
-import { formatDate, type IsoDate } from '@tickover/contracts/common';
 import {
   CATEGORY_LABELS,
   isFuelCategory,
@@ -35,11 +34,6 @@ export function isGarageWork(category: RecordCategory): boolean {
 export function getPayeeLabel(category: RecordCategory): string {
   if (isFuelCategory(category)) return t(`fuel:${category}.supplier`);
   return isGarageWork(category) ? t('fields.garage') : t('fields.payee');
-}
-
-/** `2027-01-28` → `28 Jan` */
-export function formatDayAndMonth(date: IsoDate): string {
-  return formatDate(date).replace(/ \d{4}$/, '');
 }
 
 /** `38.2 litres`, `Service`, `Wipers and 1 more`, or else the first line of the notes. */

@@ -16,9 +16,9 @@ import {
 } from '../../../components/ui';
 import { toneColors } from '../../../constants/theme';
 import { useToday } from '../../../hooks/useNow';
+import { useStartBooking } from '../../bookings/hooks/useStartBooking';
 import type { RecordPrefill } from '../../records/services/recordForm';
 import { SUGGESTED_WORK_ITEMS } from '../../records/services/suggestedWorkItems';
-import { useBookTask } from '../hooks/useBookTask';
 import {
   describeDuePoint,
   describeDueStatus,
@@ -26,6 +26,7 @@ import {
   describeLastDone,
   getTaskIcon,
 } from '../services/describeSchedule';
+import { getTaskServiceType } from '../services/getTaskServiceType';
 
 /** Only `service` gets the service category, because a record in that category completes the service too. */
 function getRecordPrefill(task: ScheduleTask): RecordPrefill {
@@ -37,7 +38,7 @@ export function ScheduleItemCard({ vehicleId, item }: { vehicleId: string; item:
   const { t } = useTranslation('schedule', { keyPrefix: 'actions' });
   const navigation = useNavigation();
   const today = useToday();
-  const bookTask = useBookTask(vehicleId);
+  const startBooking = useStartBooking();
   const { task, dueDate, lastDoneDate } = item;
   const taskLabel = SCHEDULE_TASK_LABELS[task];
   const { label: status, tone } = describeDueStatus(item, today);
@@ -91,7 +92,7 @@ export function ScheduleItemCard({ vehicleId, item }: { vehicleId: string; item:
               size="small"
               label={t('book')}
               accessibilityLabel={t('bookLabel', { task: taskLabel })}
-              onPress={() => bookTask(task)}
+              onPress={() => startBooking(vehicleId, getTaskServiceType(task))}
             />
           </View>
         )}

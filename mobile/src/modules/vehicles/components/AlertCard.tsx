@@ -1,20 +1,23 @@
-import { countDaysBetween, formatDate } from '@tickover/contracts/common';
+import { countDaysBetween, formatDate, toIsoDate } from '@tickover/contracts/common';
 import { SCHEDULE_TASK_LABELS } from '@tickover/contracts/schedule';
 import { getEarliestMotDate } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Card, HStack, IconTile, Text, VStack } from '../../../components/ui';
-import { spacing } from '../../../constants/theme';
-import { useToday } from '../../../hooks/useNow';
+import { PromptCard } from '../../../components/ui';
+import { useNow } from '../../../hooks/useNow';
+import { BookingSummaryCard } from '../../bookings/components/BookingSummaryCard';
+import { useOpenBookings } from '../../bookings/hooks/useOpenBookings';
 import { describeDuePoint } from '../../schedule/services/describeSchedule';
-import { ALERT_TYPES, type VehicleAlert } from '../services/vehicleAlerts';
-import { AlertAction } from './AlertAction';
+import { useAlertAction } from '../hooks/useAlertAction';
+import { ALERT_TYPES, findAlertBooking, type VehicleAlert } from '../services/vehicleAlerts';
 
-/** One thing that needs doing for a vehicle, with the button that does it. */
+/** One thing that needs doing for a vehicle, with the button that does it or the booking made for it. */
 export function AlertCard({ alert }: { alert: VehicleAlert }) {
   const { t } = useTranslation('vehicles', { keyPrefix: 'alerts' });
-  const today = useToday();
+  const now = useNow();
+  const today = toIsoDate(now);
+  const action = useAlertAction(alert);
+  const booking = findAlertBooking(alert, useOpenBookings(alert.vehicle.id), now);
   const { type, vehicle, dueDate, serviceDeadline } = alert;
   const { tone } = ALERT_TYPES[type];
 
@@ -31,23 +34,17 @@ export function AlertCard({ alert }: { alert: VehicleAlert }) {
     type === 'motDueSoon' && today < earliestMotDate
       ? t('motTooEarly', { date: formatDate(earliestMotDate) })
       : t(`${type}.message`, values);
+  const title = t(`${type}.title`, values);
+  const isOverdue = tone === 'error';
 
+  if (booking) return <BookingSummaryCard booking={booking} title={title} isOverdue={isOverdue} />;
   return (
-    <Card style={styles.card}>
-      <HStack gap="md">
-        <IconTile name={tone === 'error' ? 'warning-outline' : 'calendar-outline'} tone={tone} />
-        <VStack flex={1}>
-          <Text variant="row">{t(`${type}.title`, values)}</Text>
-          <Text variant="caption" color="textMuted">
-            {message}
-          </Text>
-        </VStack>
-        <AlertAction alert={alert} />
-      </HStack>
-    </Card>
+    <PromptCard
+      icon={isOverdue ? 'warning-outline' : 'calendar-outline'}
+      tone={tone}
+      title={title}
+      message={message}
+      action={action}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.md },
-});

@@ -7,7 +7,7 @@ import type { DeadlineDescription } from '../services/describeDeadlines';
 const MIN_COLUMN_WIDTH = 72;
 
 export function DeadlineCountdown({ deadline }: { deadline: DeadlineDescription }) {
-  const { label, tone, status, detail, remainingFraction = 0 } = deadline;
+  const { label, tone, status, detail, shortDetail, remainingFraction = 0 } = deadline;
   const { fontScale } = useWindowDimensions();
 
   return (
@@ -22,7 +22,7 @@ export function DeadlineCountdown({ deadline }: { deadline: DeadlineDescription 
       </VStack>
       <ProgressBar fraction={tone === 'error' ? 1 : remainingFraction} tone={tone} />
       <Text variant="caption" color="textMuted">
-        {detail}
+        {shortDetail ?? detail}
       </Text>
     </VStack>
   );

@@ -4,23 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { OfflineNotice, QueryState, Row, RowGroup, ScrollContent } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useToday } from '../../../hooks/useNow';
 import { useSyncVehicle } from '../hooks/useVehicleMutations';
 import { useVehicleDetail } from '../hooks/useVehicles';
-import { listAlerts } from '../services/vehicleAlerts';
-import { AlertCard } from './AlertCard';
 import { GuidanceRows } from './GuidanceRows';
 import { MileageCard } from './MileageCard';
 import { MotSummaryCard } from './MotSummaryCard';
 import { RemoveVehicleRow } from './RemoveVehicleRow';
 import { SyncNotice } from './SyncNotice';
+import { VehicleAlerts } from './VehicleAlerts';
 import { VehicleFactCards } from './VehicleFactCards';
 import { VehicleTiles } from './VehicleTiles';
 
 export function OverviewTab({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useTranslation('vehicles');
   const navigation = useNavigation();
-  const today = useToday();
   const { showError } = useFeedback();
   const detailQuery = useVehicleDetail(vehicle.id);
   const syncVehicle = useSyncVehicle(vehicle.id);
@@ -30,9 +27,7 @@ export function OverviewTab({ vehicle }: { vehicle: Vehicle }) {
       <OfflineNotice error={detailQuery.error} />
       <SyncNotice vehicle={vehicle} />
       <VehicleTiles vehicle={vehicle} />
-      {listAlerts([vehicle], today).map((alert) => (
-        <AlertCard key={alert.type} alert={alert} />
-      ))}
+      <VehicleAlerts vehicle={vehicle} />
       {detailQuery.data ? (
         <>
           <MileageCard motTests={detailQuery.data.motTests} />

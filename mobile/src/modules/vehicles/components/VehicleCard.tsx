@@ -28,7 +28,12 @@ import { VehicleShortcuts } from './VehicleShortcuts';
 
 const t = i18n.getFixedT(null, 'vehicles');
 
-function getBadge(vehicle: Vehicle, today: IsoDate): { label: string; tone: Tone } {
+interface Badge {
+  label: string;
+  tone: Tone;
+}
+
+function getStatusBadge(vehicle: Vehicle, today: IsoDate): Badge {
   const [alert] = listAlerts([vehicle], today);
   if (alert) {
     const task = alert.serviceDeadline && SCHEDULE_TASK_LABELS[alert.serviceDeadline.task];
@@ -39,6 +44,15 @@ function getBadge(vehicle: Vehicle, today: IsoDate): { label: string; tone: Tone
     return { label: t('garage.datesMissing'), tone: 'neutral' };
   }
   return { label: t('garage.upToDate'), tone: 'success' };
+}
+
+function listBadges(vehicle: Vehicle, now: Date): Badge[] {
+  const statusBadge = getStatusBadge(vehicle, toIsoDate(now));
+  if (!vehicle.hasRegisterMismatch && !isSyncStale(vehicle.lastSyncedAt, now)) return [statusBadge];
+
+  const staleBadge: Badge = { label: t('stale'), tone: 'neutral' };
+  // "Up to date" would contradict the stale badge.
+  return statusBadge.tone === 'success' ? [staleBadge] : [statusBadge, staleBadge];
 }
 
 function formatSummary({ year, fuelType, mileage, mileageIsEstimate }: Vehicle): string {
@@ -57,10 +71,7 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }) {
   const today = toIsoDate(now);
 
   const name = getVehicleName(vehicle);
-  const badges = [getBadge(vehicle, today)];
-  if (vehicle.hasRegisterMismatch || isSyncStale(vehicle.lastSyncedAt, now)) {
-    badges.push({ label: t('stale'), tone: 'neutral' });
-  }
+  const badges = listBadges(vehicle, now);
   const deadlines = [
     describeMot(vehicle, today),
     describeTax(vehicle, today),

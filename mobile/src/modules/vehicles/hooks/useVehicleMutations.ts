@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { VehicleDetail, VehiclePatch } from '@tickover/contracts/vehicles';
 
 import { useApi } from '../../../services/ServicesContext';
+import { useInvalidateListings } from '../../market/hooks/useListings';
 import { cacheVehicle, evictVehicle } from '../services/vehicleCache';
 import {
   addVehicle,
@@ -45,8 +46,13 @@ export function useChangeRegistration(vehicleId: string) {
 export function useRemoveVehicle(vehicleId: string) {
   const api = useApi();
   const queryClient = useQueryClient();
+  const invalidateListings = useInvalidateListings();
   return useMutation({
     mutationFn: () => removeVehicle(api, vehicleId),
-    onSuccess: () => evictVehicle(queryClient, vehicleId),
+    onSuccess: () => {
+      evictVehicle(queryClient, vehicleId);
+      // The server withdraws the listing of a removed vehicle.
+      void invalidateListings();
+    },
   });
 }

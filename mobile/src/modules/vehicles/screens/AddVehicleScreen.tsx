@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -26,7 +26,8 @@ import { useRegistrationInput } from '../hooks/useRegistrationInput';
 import { useAddVehicle, useLookUpVehicle } from '../hooks/useVehicleMutations';
 import { useVehicles } from '../hooks/useVehicles';
 
-export function AddVehicleScreen() {
+/** `shouldReturn` is set by a flow that needs a vehicle, such as a booking, so that it resumes after saving. */
+export function AddVehicleScreen({ route }: StaticScreenProps<{ shouldReturn: boolean } | undefined>) {
   const { t } = useTranslation('vehicles');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -68,7 +69,8 @@ export function AddVehicleScreen() {
     addVehicle.mutate(registration, {
       onSuccess: (vehicle) => {
         showSuccess(t('add.added'));
-        openVehicle(vehicle.id);
+        if (route.params?.shouldReturn) navigation.goBack();
+        else openVehicle(vehicle.id);
       },
       onError: () => haptics.playError(),
     });

@@ -44,6 +44,14 @@ it.each([
   expect(await screen.findByRole('button', { name: new RegExp(`, ${badge},`) })).toBeOnTheScreen();
 });
 
+it('does not label a stale vehicle "Up to date"', async () => {
+  await renderGarage({ lastSyncedAt: '2026-12-31T12:00:00.000Z' });
+
+  await screen.findByText('May be out of date');
+
+  expect(screen.queryByText('Up to date')).toBeNull();
+});
+
 it('leads with the most urgent alert across all vehicles', async () => {
   const vehicles = [
     buildVehicle({ motDue: '2027-01-28' }),

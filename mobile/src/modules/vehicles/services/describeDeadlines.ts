@@ -1,4 +1,10 @@
-import { countDaysBetween, formatDate, getDueStatus, type IsoDate } from '@tickover/contracts/common';
+import {
+  countDaysBetween,
+  formatDate,
+  formatDayAndMonth,
+  getDueStatus,
+  type IsoDate,
+} from '@tickover/contracts/common';
 import {
   getTaxDueStatus,
   isPossiblyMotExempt,
@@ -26,6 +32,8 @@ export interface DeadlineDescription {
   /** `status` where there is more room: "20 days left". */
   longStatus?: string;
   detail?: string;
+  /** `detail` where there is less room: "Due 1 Aug". */
+  shortDetail?: string;
   /** How much of a year's term remains. */
   remainingFraction?: number;
 }
@@ -73,17 +81,27 @@ export function describeTax(vehicle: VehicleLookup, today: IsoDate): DeadlineDes
   }
   if (taxDue === null) return { ...heading, tone: 'success', status: t('taxed') };
 
-  const detail = t('due', { date: formatDate(taxDue) });
-  if (dueStatus === 'overdue') return { ...heading, tone: 'error', status: t('taxDueNow'), detail };
+  const details = {
+    detail: t('due', { date: formatDate(taxDue) }),
+    shortDetail: t('due', { date: formatDayAndMonth(taxDue) }),
+  };
+  if (dueStatus === 'overdue') return { ...heading, ...details, tone: 'error', status: t('taxDueNow') };
 
   const countdown = describeCountdown(taxDue, today);
-  return { ...heading, ...countdown, status: dueStatus === 'valid' ? t('taxed') : countdown.status, detail };
+  const status = dueStatus === 'valid' ? t('taxed') : countdown.status;
+  return { ...heading, ...countdown, ...details, status };
 }
 
 export function describeInsurance({ insuranceRenewal }: Vehicle, today: IsoDate): DeadlineDescription {
   const heading = { icon: 'shield-outline', label: t('insurance') } as const;
   if (insuranceRenewal === null) {
-    return { ...heading, tone: 'neutral', status: t('insuranceUnset'), detail: t('insuranceUnsetDetail') };
+    return {
+      ...heading,
+      tone: 'neutral',
+      status: t('insuranceUnset'),
+      detail: t('insuranceUnsetDetail'),
+      shortDetail: t('insuranceUnsetShortDetail'),
+    };
   }
 
   const detail = formatDate(insuranceRenewal);

@@ -1,6 +1,9 @@
+import { isBookingUpcoming, type Booking } from '@tickover/contracts/bookings';
 import { getDueStatus, type IsoDate } from '@tickover/contracts/common';
 import type { ServiceDeadline } from '@tickover/contracts/schedule';
 import { getTaxDueStatus, type Vehicle } from '@tickover/contracts/vehicles';
+
+import { getTaskServiceType } from '../../schedule/services/getTaskServiceType';
 
 /** A lower priority number is more urgent. Alerts of one priority are ordered by due date. */
 export const ALERT_TYPES = {
@@ -73,4 +76,16 @@ function listVehicleAlerts(vehicle: Vehicle, today: IsoDate): VehicleAlert[] {
 /** Returns what needs the owner's attention across `vehicles`, most urgent first. */
 export function listAlerts(vehicles: Vehicle[], today: IsoDate): VehicleAlert[] {
   return vehicles.flatMap((vehicle) => listVehicleAlerts(vehicle, today)).sort(compareAlerts);
+}
+
+/** Finds the booking for the work that `alert` is about, among its vehicle's open bookings. */
+export function findAlertBooking(alert: VehicleAlert, bookings: Booking[], now: Date): Booking | undefined {
+  if (ALERT_TYPES[alert.type].subject === 'mot') {
+    // Only the register clears an MOT alert, so one that outlasts its booking needs another test.
+    return bookings.find((booking) => booking.serviceType === 'mot' && isBookingUpcoming(booking, now));
+  }
+  if (!alert.serviceDeadline) return undefined;
+
+  const serviceType = getTaskServiceType(alert.serviceDeadline.task);
+  return bookings.find((booking) => booking.serviceType === serviceType);
 }

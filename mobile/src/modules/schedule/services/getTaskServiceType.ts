@@ -1,8 +1,6 @@
 import type { ServiceType } from '@tickover/contracts/providers';
 import type { ScheduleTask } from '@tickover/contracts/schedule';
 
-import { useStartBooking } from '../../bookings/hooks/useStartBooking';
-
 /** Every other task is booked as a repair. */
 const SERVICE_TYPE_BY_TASK: Partial<Record<ScheduleTask, ServiceType>> = {
   service: 'service',
@@ -21,7 +19,6 @@ const SERVICE_TYPE_BY_TASK: Partial<Record<ScheduleTask, ServiceType>> = {
   tyreRotation: 'tyres',
 };
 
-export function useBookTask(vehicleId: string) {
-  const startBooking = useStartBooking();
-  return (task: ScheduleTask) => startBooking(vehicleId, SERVICE_TYPE_BY_TASK[task] ?? 'repair');
+export function getTaskServiceType(task: ScheduleTask): ServiceType {
+  return SERVICE_TYPE_BY_TASK[task] ?? 'repair';
 }
