@@ -4,23 +4,21 @@ import { CATALOGUE, type PurchaseCode, type Store } from '@tickover/contracts/bi
 import { expect } from 'vitest';
 
 import { toFakeReceipt, type FakeTransaction } from '../../dev/fakes/billing/fakeTransaction';
-import { createClient, createSignedInClient, type TestClient } from './client';
+import { createClient, type TestClient } from './client';
+import { createVehicleOwner } from './records';
 import type { TestContext } from './testContext';
-import { createVehicle } from './vehicles';
 
 export { setPlan, setTrialStart } from '../../dev/server/plans';
 export { buyCheck, refundPurchase } from '../../dev/server/purchases';
 
-/** Creates a signed-in user with one vehicle. */
-export async function createOwner(context: TestContext, registration?: string) {
-  const client = await createSignedInClient(context);
-  const vehicle = await createVehicle(client, { registration });
+/** A new user with one vehicle, and functions that read and buy its checks. */
+export async function createCheckBuyer(context: TestContext, registration = 'AB12CDE') {
+  const owner = await createVehicleOwner(context, registration);
   return {
-    client,
-    vehicle,
-    getChecks: async () => (await client.get(`/v1/vehicles/${vehicle.id}/checks`)).json(),
+    ...owner,
+    getChecks: () => owner.getJson('/checks'),
     requestPurchase: (code: PurchaseCode, { isRefresh = false } = {}) =>
-      client.post(`/v1/vehicles/${vehicle.id}/purchases`, { code, isRefresh }),
+      owner.client.post(`${owner.vehiclePath}/purchases`, { code, isRefresh }),
   };
 }
 

@@ -3,7 +3,7 @@ import type { CheckResult } from './results';
 type ForecastYear = NonNullable<CheckResult<'runningCost'>['years']>[number];
 type ForecastCategory = keyof ForecastYear['costsGbpPence'];
 
-const CATEGORY_LABELS = new Map<ForecastCategory, string>([
+const FORECAST_CATEGORY_LABELS = new Map<ForecastCategory, string>([
   ['depreciation', 'Loss in value'],
   ['energy', 'Fuel or charging'],
   ['insurance', 'Insurance'],
@@ -19,7 +19,7 @@ function sumRecorded(amounts: (number | null)[]): number | null {
 
 /** Null when the forecast holds no amount at all. */
 export function summarizeForecast(result: CheckResult<'runningCost'>) {
-  const years = [...(result.years ?? [])].sort((a, b) => a.year - b.year);
+  const years = [...(result.years ?? [])].sort((first, second) => first.year - second.year);
   const amounts = years.flatMap(({ costsGbpPence }) => Object.values(costsGbpPence));
   const totalGbpPence = sumRecorded(amounts);
   if (totalGbpPence === null) return null;
@@ -30,7 +30,7 @@ export function summarizeForecast(result: CheckResult<'runningCost'>) {
     annualGbpPence: Math.round(totalGbpPence / years.length),
     /** False when some amount is not recorded, which makes every total a minimum. */
     isComplete: !amounts.includes(null),
-    categories: [...CATEGORY_LABELS].map(([category, label]) => ({
+    categories: [...FORECAST_CATEGORY_LABELS].map(([category, label]) => ({
       category,
       label,
       totalGbpPence: sumRecorded(years.map(({ costsGbpPence }) => costsGbpPence[category])),

@@ -54,7 +54,7 @@ function getHistoryVerdict(result: CheckResult<'history'>): Verdict {
 }
 
 export function listServicesNewestFirst({ services }: CheckResult<'service'>) {
-  return [...(services ?? [])].sort((a, b) => Date.parse(b.date) - Date.parse(a.date));
+  return [...(services ?? [])].sort((first, second) => Date.parse(second.date) - Date.parse(first.date));
 }
 
 function getServiceVerdict(result: CheckResult<'service'>): Verdict {

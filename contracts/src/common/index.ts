@@ -1,4 +1,5 @@
 export * from './api';
+export * from './arithmetic';
 export * from './dates';
 export * from './fields';
 export * from './format';

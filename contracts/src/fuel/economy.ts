@@ -1,4 +1,4 @@
-import type { IsoDate } from '../common';
+import { roundToTenth, sumBy, type IsoDate } from '../common';
 import type { FuelCategory } from '../records';
 import type { EconomyInterval, EconomySummary } from './schemas';
 
@@ -30,14 +30,6 @@ interface EconomyOptions {
   category: FuelCategory;
   /** Its miles come from two sources, so either economy can be very high and vary widely. */
   isPlugInHybrid: boolean;
-}
-
-function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
-}
-
-function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return items.reduce((total, item) => total + getValue(item), 0);
 }
 
 /** By date before mileage, so that a mistyped mileage spoils only the two intervals beside it. */

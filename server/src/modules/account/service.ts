@@ -18,7 +18,7 @@ export async function getAccount(context: ServerContext, userId: string): Promis
 export async function patchAccount(context: ServerContext, userId: string, patch: UserPatch): Promise<User> {
   if (Object.keys(patch).length === 0) return getAccount(context, userId);
   const reminderLeadDays =
-    patch.reminderLeadDays && [...new Set(patch.reminderLeadDays)].sort((a, b) => b - a);
+    patch.reminderLeadDays && [...new Set(patch.reminderLeadDays)].sort((first, second) => second - first);
 
   return context.database.transaction(async (transaction) => {
     await lockUser(transaction, userId);

@@ -14,7 +14,12 @@ import { ApiError } from '../../http/apiError';
 import { generateToken, hashText } from '../../utils/tokens';
 import { toUser } from '../account/mappers';
 import { findOrCreateUser } from '../account/queries';
-import { enforceRateLimit, resetRateLimit, uncountRequest, type RateLimit } from '../rateLimits/service';
+import {
+  enforceRateLimit,
+  resetRateLimit,
+  decrementRequestCount,
+  type RateLimit,
+} from '../rateLimits/service';
 import { buildSignInEmail } from './emails';
 import {
   deleteSession,
@@ -52,7 +57,7 @@ export async function sendSignInCode(context: ServerContext, email: string): Pro
   } catch (error) {
     context.logger.error({ err: error }, 'Sign-in email failed');
     // No code has been stored, so this gives no further guesses.
-    await uncountRequest(context, CODES_PER_ADDRESS_LIMIT, email);
+    await decrementRequestCount(context, CODES_PER_ADDRESS_LIMIT, email);
     throw new ApiError(503, 'service_unavailable', 'The mail server did not accept the sign-in email');
   }
 

@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
 
 import { createSignedInClient, expectError, it } from '../../../test';
-import { createOwner } from '../../../test/billing';
+import { createCheckBuyer } from '../../../test/billing';
 
 async function requestAvailability(context, store, productId) {
   const client = await createSignedInClient(context);
@@ -28,7 +28,7 @@ describe('with no store', () => {
   it.override({ configOverrides: { stores: [] } });
 
   it('creates no pending purchase', async ({ context }) => {
-    const { requestPurchase } = await createOwner(context);
+    const { requestPurchase } = await createCheckBuyer(context);
 
     expectError(await requestPurchase('history'), 409, 'not_on_sale');
   });

@@ -37,7 +37,7 @@ export function findPeriodInForce(
   const startedPeriods = periods.filter((period) => period.startsAt <= instant);
   const [highestPeriod] = startedPeriods
     .filter((period) => instant < getPeriodEnd(period) && !isSuperseded(period, startedPeriods))
-    .sort((a, b) => comparePlans(b.plan, a.plan));
+    .sort((first, second) => comparePlans(second.plan, first.plan));
   if (highestPeriod) return highestPeriod;
 
   const [newestPeriod] = startedPeriods;

@@ -19,8 +19,13 @@ function findFirstDate(date: IsoDate, predicate: (date: IsoDate) => boolean): Is
   return predicate(date) ? date : findFirstDate(addDaysToDate(date, 1), predicate);
 }
 
-const isMonday = (date: IsoDate) => getWeekdayIndex(date) === 0;
-const isWeekday = (date: IsoDate) => getWeekdayIndex(date) < SATURDAY_INDEX;
+function isMonday(date: IsoDate): boolean {
+  return getWeekdayIndex(date) === 0;
+}
+
+function isWeekday(date: IsoDate): boolean {
+  return getWeekdayIndex(date) < SATURDAY_INDEX;
+}
 
 /** The regular bank holidays of England and Wales, with the substitute of each that falls at a weekend. */
 export function listBankHolidays(year: number): IsoDate[] {

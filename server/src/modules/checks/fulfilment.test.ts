@@ -3,7 +3,7 @@ import { describe, expect, vi } from 'vitest';
 import { createSignedInClient, expectError, it, runJobs } from '../../../test';
 import {
   buyCheck,
-  createOwner,
+  createCheckBuyer,
   sendAppStoreNotification,
   sendPurchaseReceipt,
   startPurchase,
@@ -19,7 +19,7 @@ function setFailingCodes(context, failingCodes) {
 
 /** Pays for a history check and leaves it unfetched. */
 async function payForHistory(context, store) {
-  const owner = await createOwner(context);
+  const owner = await createCheckBuyer(context);
   const transaction = await startPurchase(owner.client, owner.vehicle.id, 'history');
   await sendPurchaseReceipt(owner.client, transaction, store);
   return { ...owner, transaction };
@@ -71,7 +71,7 @@ describe('fetching', () => {
   });
 
   it('preserves the earlier result when a refresh fails', async ({ context }) => {
-    const { vehicle, getChecks } = await createOwner(context);
+    const { vehicle, getChecks } = await createCheckBuyer(context);
     await buyCheck(context, vehicle, 'history');
     context.clock.advanceMinutes(60);
     setFailingCodes(context, ['history']);
@@ -91,7 +91,7 @@ describe('the refund rule', () => {
   ])(
     'leaves $code on $store $state when $failingCodes fail',
     async ({ store, code, failingCodes, state }, { context }) => {
-      const { vehicle, getChecks } = await createOwner(context);
+      const { vehicle, getChecks } = await createCheckBuyer(context);
       setFailingCodes(context, failingCodes);
       await buyCheck(context, vehicle, code, store);
 
@@ -102,7 +102,7 @@ describe('the refund rule', () => {
   );
 
   it('asks Google Play again after a refund fails', async ({ context }) => {
-    const { vehicle } = await createOwner(context);
+    const { vehicle } = await createCheckBuyer(context);
     setFailingCodes(context, ['history']);
     const { paymentId } = await buyCheck(context, vehicle, 'history', 'googlePlay');
     vi.spyOn(context.receiptVerifiers.googlePlay, 'refundOrder').mockRejectedValueOnce(new Error('Outage'));
@@ -121,7 +121,7 @@ describe('the refund rule', () => {
   });
 
   it('refunds a payment that completes after the vehicle was removed', async ({ context }) => {
-    const { client, vehicle } = await createOwner(context);
+    const { client, vehicle } = await createCheckBuyer(context);
     const transaction = await startPurchase(client, vehicle.id, 'history');
     await client.delete(`/v1/vehicles/${vehicle.id}`);
 
@@ -131,7 +131,7 @@ describe('the refund rule', () => {
   });
 
   it('refunds a payment that completes after the registration has moved', async ({ context }) => {
-    const { client, vehicle } = await createOwner(context);
+    const { client, vehicle } = await createCheckBuyer(context);
     const transaction = await startPurchase(client, vehicle.id, 'history');
     context.vehicleRegister.moveRecord('AB12CDE', 'A1');
     await client.post(`/v1/vehicles/${vehicle.id}/sync`);
@@ -151,7 +151,7 @@ describe('the refund rule', () => {
   });
 
   it('refunds a payment that completes after the account was deleted', async ({ context }) => {
-    const { client, vehicle } = await createOwner(context);
+    const { client, vehicle } = await createCheckBuyer(context);
     const transaction = await startPurchase(client, vehicle.id, 'history');
     await client.delete('/v1/account');
 
@@ -188,7 +188,7 @@ describe('a refund that the customer obtains', () => {
   });
 
   it('grants nothing for a receipt that arrives after the notification', async ({ context }) => {
-    const { client, vehicle, getChecks } = await createOwner(context);
+    const { client, vehicle, getChecks } = await createCheckBuyer(context);
     const transaction = await startPurchase(client, vehicle.id, 'history');
     await sendAppStoreNotification(context, { ...transaction, isRefunded: true });
 
@@ -247,7 +247,7 @@ describe('POST /v1/purchases/:id/retry', () => {
     { store: 'appStore', code: 'history' },
     { store: 'googlePlay', code: 'passport' },
   ])('fetches only the failed check of $code on $store', async ({ store, code }, { context }) => {
-    const { client, vehicle } = await createOwner(context);
+    const { client, vehicle } = await createCheckBuyer(context);
     setFailingCodes(context, ['history']);
     const purchase = await buyCheck(context, vehicle, code, store);
     setFailingCodes(context, []);
@@ -263,7 +263,7 @@ describe('POST /v1/purchases/:id/retry', () => {
     { reason: 'is being refunded', failingCodes: ['history'] },
     { reason: 'is fulfilled', failingCodes: [] },
   ])('refuses a purchase that $reason', async ({ failingCodes }, { context }) => {
-    const { client, vehicle } = await createOwner(context);
+    const { client, vehicle } = await createCheckBuyer(context);
     setFailingCodes(context, failingCodes);
     const purchase = await buyCheck(context, vehicle, 'history', 'googlePlay');
 
@@ -271,7 +271,7 @@ describe('POST /v1/purchases/:id/retry', () => {
   });
 
   it('refuses an unpaid purchase', async ({ context }) => {
-    const { client, vehicle } = await createOwner(context);
+    const { client, vehicle } = await createCheckBuyer(context);
     const { referenceId } = await startPurchase(client, vehicle.id, 'history');
 
     expectError(await client.post(`/v1/purchases/${referenceId}/retry`), 404, 'not_found');

@@ -7,12 +7,12 @@ import {
 } from './jobs';
 import { registerCheckRoutes } from './routes';
 import { exportChecks } from './service';
-import { abandonFetches } from './settlement';
+import { failUnfinishedFetches } from './settlement';
 
 export const checksModule: ServerModule = {
   routes: registerCheckRoutes,
   jobs: [startCheckFetchesJob],
   cronJobs: [fetchDueChecksJob, refundDuePaymentsJob, recordVoidedPaymentsJob],
-  onVehicleRemoved: abandonFetches,
+  onVehicleRemoved: failUnfinishedFetches,
   exportUserData: exportChecks,
 };

@@ -92,7 +92,7 @@ export async function listOwnedChecks(database: Database, vehicleId: string): Pr
         ? { ...resultJson, registration, fetchedAt: fetchedAt.toISOString() }
         : [],
     )
-    .sort((a, b) => CHECK_CODES.indexOf(a.code) - CHECK_CODES.indexOf(b.code));
+    .sort((first, second) => CHECK_CODES.indexOf(first.code) - CHECK_CODES.indexOf(second.code));
 }
 
 /** Includes the purchases of removed vehicles. */

@@ -3,7 +3,7 @@ import { describe, expect, vi } from 'vitest';
 import { createSignedInClient, expectError, findTablesContaining, it, runJobs } from '../../../test';
 import {
   buyCheck,
-  createOwner,
+  createCheckBuyer,
   refundPurchase,
   sendAppStoreNotification,
   sendPurchaseReceipt,
@@ -13,11 +13,13 @@ import { PendingPaymentError } from '../../services/receiptVerifier';
 import { findPassportPurchase } from './queries';
 import { exportChecks } from './service';
 
-const listCodes = (items) => items.map(({ code }) => code);
+function listCodes(items) {
+  return items.map(({ code }) => code);
+}
 
 describe('POST /v1/vehicles/:id/purchases', () => {
   it('fetches nothing before the payment', async ({ context }) => {
-    const { client, vehicle, getChecks } = await createOwner(context);
+    const { client, vehicle, getChecks } = await createCheckBuyer(context);
     await startPurchase(client, vehicle.id, 'history');
 
     await runJobs(context);
@@ -26,7 +28,7 @@ describe('POST /v1/vehicles/:id/purchases', () => {
   });
 
   it('reuses the pending purchase after a cancelled payment', async ({ context }) => {
-    const { client, vehicle } = await createOwner(context);
+    const { client, vehicle } = await createCheckBuyer(context);
     const first = await startPurchase(client, vehicle.id, 'history');
 
     const second = await startPurchase(client, vehicle.id, 'history');
@@ -35,13 +37,13 @@ describe('POST /v1/vehicles/:id/purchases', () => {
   });
 
   it('refuses EV range for a vehicle that cannot plug in', async ({ context }) => {
-    const { requestPurchase } = await createOwner(context);
+    const { requestPurchase } = await createCheckBuyer(context);
 
     expectError(await requestPurchase('evRange'), 409, 'check_not_applicable');
   });
 
   it('refuses a vehicle whose registration has moved', async ({ context }) => {
-    const { client, vehicle, requestPurchase } = await createOwner(context);
+    const { client, vehicle, requestPurchase } = await createCheckBuyer(context);
     context.vehicleRegister.moveRecord('AB12CDE', 'A1');
     await client.post(`/v1/vehicles/${vehicle.id}/sync`);
 
@@ -49,14 +51,14 @@ describe('POST /v1/vehicles/:id/purchases', () => {
   });
 
   it('refuses a check that a Passport is still fetching', async ({ context }) => {
-    const { client, vehicle, requestPurchase } = await createOwner(context);
+    const { client, vehicle, requestPurchase } = await createCheckBuyer(context);
     await sendPurchaseReceipt(client, await startPurchase(client, vehicle.id, 'passport'));
 
     expectError(await requestPurchase('history'), 409, 'check_in_progress');
   });
 
   it('refuses a check that can be retried free', async ({ context }) => {
-    const { vehicle, requestPurchase } = await createOwner(context);
+    const { vehicle, requestPurchase } = await createCheckBuyer(context);
     context.checkProvider.behaviours.set('AB12CDE', { failingCodes: ['history'] });
     await buyCheck(context, vehicle, 'history');
 
@@ -64,21 +66,21 @@ describe('POST /v1/vehicles/:id/purchases', () => {
   });
 
   it('refuses an owned check unless the buyer asks for a refresh', async ({ context }) => {
-    const { vehicle, requestPurchase } = await createOwner(context);
+    const { vehicle, requestPurchase } = await createCheckBuyer(context);
     await buyCheck(context, vehicle, 'history');
 
     expectError(await requestPurchase('history'), 409, 'check_already_owned');
   });
 
   it('accepts a refresh of an owned check', async ({ context }) => {
-    const { vehicle, requestPurchase } = await createOwner(context);
+    const { vehicle, requestPurchase } = await createCheckBuyer(context);
     await buyCheck(context, vehicle, 'history');
 
     expect((await requestPurchase('history', { isRefresh: true })).statusCode).toBe(201);
   });
 
   it('refuses a refresh while an older purchase can be retried free', async ({ context }) => {
-    const { vehicle, requestPurchase } = await createOwner(context);
+    const { vehicle, requestPurchase } = await createCheckBuyer(context);
     context.checkProvider.behaviours.set('AB12CDE', { failingCodes: ['history'] });
     await buyCheck(context, vehicle, 'history');
     context.checkProvider.behaviours.delete('AB12CDE');
@@ -89,7 +91,7 @@ describe('POST /v1/vehicles/:id/purchases', () => {
   });
 
   it('refuses a check that is still being fetched after a duplicate payment', async ({ context }) => {
-    const { client, vehicle, requestPurchase } = await createOwner(context);
+    const { client, vehicle, requestPurchase } = await createCheckBuyer(context);
     const transaction = await startPurchase(client, vehicle.id, 'history');
     await sendPurchaseReceipt(client, transaction, 'googlePlay');
     context.clock.advanceMinutes(1);
@@ -99,7 +101,7 @@ describe('POST /v1/vehicles/:id/purchases', () => {
   });
 
   it('refuses a second Passport', async ({ context }) => {
-    const { vehicle, requestPurchase } = await createOwner(context);
+    const { vehicle, requestPurchase } = await createCheckBuyer(context);
     await buyCheck(context, vehicle, 'passport');
 
     expectError(await requestPurchase('passport'), 409, 'passport_already_owned');
@@ -108,7 +110,7 @@ describe('POST /v1/vehicles/:id/purchases', () => {
 
 describe('POST /v1/purchases/receipts', () => {
   it('fulfils the check after the payment', async ({ context }) => {
-    const { client, vehicle, getChecks } = await createOwner(context);
+    const { client, vehicle, getChecks } = await createCheckBuyer(context);
 
     await sendPurchaseReceipt(client, await startPurchase(client, vehicle.id, 'history'));
     await runJobs(context);
@@ -123,7 +125,7 @@ describe('POST /v1/purchases/receipts', () => {
   });
 
   it('makes one purchase from a receipt sent 20 times at once', async ({ context }) => {
-    const { client, vehicle, getChecks } = await createOwner(context);
+    const { client, vehicle, getChecks } = await createCheckBuyer(context);
     const transaction = await startPurchase(client, vehicle.id, 'history');
 
     const responses = await Promise.all(
@@ -135,7 +137,7 @@ describe('POST /v1/purchases/receipts', () => {
   });
 
   it('does not fetch again for a replayed receipt', async ({ context }) => {
-    const { client, vehicle, requestPurchase } = await createOwner(context);
+    const { client, vehicle, requestPurchase } = await createCheckBuyer(context);
     const fetchCheck = vi.spyOn(context.checkProvider, 'fetchCheck');
     const transaction = await startPurchase(client, vehicle.id, 'history');
     await sendPurchaseReceipt(client, transaction);
@@ -149,7 +151,7 @@ describe('POST /v1/purchases/receipts', () => {
   });
 
   it("refuses another user's receipt", async ({ context }) => {
-    const { client, vehicle } = await createOwner(context);
+    const { client, vehicle } = await createCheckBuyer(context);
     const transaction = await startPurchase(client, vehicle.id, 'history');
 
     const response = await sendPurchaseReceipt(await createSignedInClient(context), transaction);
@@ -165,7 +167,7 @@ describe('POST /v1/purchases/receipts', () => {
   });
 
   it("refuses a cheaper product's receipt for a Passport", async ({ context }) => {
-    const { client, vehicle } = await createOwner(context);
+    const { client, vehicle } = await createCheckBuyer(context);
     const transaction = await startPurchase(client, vehicle.id, 'passport');
 
     const response = await sendPurchaseReceipt(client, {
@@ -180,7 +182,7 @@ describe('POST /v1/purchases/receipts', () => {
     { error: new PendingPaymentError('pending'), status: 409, code: 'payment_pending' },
     { error: new Error('timeout'), status: 503, code: 'store_unreachable' },
   ])('responds $code when verification cannot finish', async ({ error, status, code }, { context }) => {
-    const { client, vehicle } = await createOwner(context);
+    const { client, vehicle } = await createCheckBuyer(context);
     vi.spyOn(context.receiptVerifiers.googlePlay, 'verifyReceipt').mockRejectedValue(error);
     const transaction = await startPurchase(client, vehicle.id, 'history');
 
@@ -188,7 +190,7 @@ describe('POST /v1/purchases/receipts', () => {
   });
 
   it('asks for the receipt again when the acknowledgement fails', async ({ context }) => {
-    const { client, vehicle } = await createOwner(context);
+    const { client, vehicle } = await createCheckBuyer(context);
     const transaction = await startPurchase(client, vehicle.id, 'history');
     vi.spyOn(context.receiptVerifiers.googlePlay, 'verifyReceipt').mockResolvedValue({
       ...transaction,
@@ -202,7 +204,7 @@ describe('POST /v1/purchases/receipts', () => {
 
 describe('POST /v1/app-store/notifications', () => {
   it('completes a purchase whose receipt the phone never sent', async ({ context }) => {
-    const { client, vehicle, getChecks } = await createOwner(context);
+    const { client, vehicle, getChecks } = await createCheckBuyer(context);
 
     await sendAppStoreNotification(context, await startPurchase(client, vehicle.id, 'recall'));
     await runJobs(context);
@@ -213,7 +215,7 @@ describe('POST /v1/app-store/notifications', () => {
 
 describe('GET /v1/vehicles/:id/checks', () => {
   it('returns only the newer result of a check that was bought again', async ({ context }) => {
-    const { vehicle, getChecks } = await createOwner(context);
+    const { vehicle, getChecks } = await createCheckBuyer(context);
     await buyCheck(context, vehicle, 'valuation');
     context.clock.advanceMinutes(60);
 
@@ -231,7 +233,7 @@ describe('a Passport', () => {
       codes: ['history', 'service', 'valuation', 'runningCost', 'evRange', 'recall', 'spec'],
     },
   ])('grants every check that applies to $registration', async ({ registration, codes }, { context }) => {
-    const { vehicle, getChecks } = await createOwner(context, registration);
+    const { vehicle, getChecks } = await createCheckBuyer(context, registration);
 
     await buyCheck(context, vehicle, 'passport');
 
@@ -239,7 +241,7 @@ describe('a Passport', () => {
   });
 
   it('fetches an owned check afresh', async ({ context }) => {
-    const { vehicle, getChecks } = await createOwner(context);
+    const { vehicle, getChecks } = await createCheckBuyer(context);
     await buyCheck(context, vehicle, 'history');
     context.clock.advanceMinutes(60);
 
@@ -252,7 +254,7 @@ describe('a Passport', () => {
   });
 
   it('is no longer owned after a refund', async ({ context }) => {
-    const { vehicle } = await createOwner(context);
+    const { vehicle } = await createCheckBuyer(context);
     const purchase = await buyCheck(context, vehicle, 'passport');
 
     await refundPurchase(context, purchase.id);
@@ -263,7 +265,7 @@ describe('a Passport', () => {
 
 describe('ownership', () => {
   it("responds 404 to another user's vehicle and purchase", async ({ context }) => {
-    const { vehicle } = await createOwner(context);
+    const { vehicle } = await createCheckBuyer(context);
     const purchase = await buyCheck(context, vehicle, 'history');
     const otherClient = await createSignedInClient(context);
 
@@ -277,9 +279,9 @@ describe('ownership', () => {
   });
 
   it("exports only the user's own purchases and results", async ({ context }) => {
-    const { vehicle } = await createOwner(context);
+    const { vehicle } = await createCheckBuyer(context);
     await buyCheck(context, vehicle, 'recall');
-    await buyCheck(context, (await createOwner(context)).vehicle, 'history');
+    await buyCheck(context, (await createCheckBuyer(context)).vehicle, 'history');
 
     expect(await exportChecks(context, vehicle.userId)).toMatchObject({
       checkPurchases: [{ code: 'recall' }],
@@ -288,7 +290,7 @@ describe('ownership', () => {
   });
 
   it('deletes the purchases with the account', async ({ context }) => {
-    const { client, vehicle } = await createOwner(context);
+    const { client, vehicle } = await createCheckBuyer(context);
     const purchase = await buyCheck(context, vehicle, 'history');
 
     await client.delete('/v1/account');

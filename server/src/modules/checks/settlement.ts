@@ -29,7 +29,7 @@ export async function settlePurchase(transaction: Transaction, purchaseId: strin
 }
 
 /** The owner cannot see a removed vehicle's results, so what has not been fetched yet fails. */
-export async function abandonFetches(transaction: Transaction, vehicle: VehicleRow): Promise<void> {
+export async function failUnfinishedFetches(transaction: Transaction, vehicle: VehicleRow): Promise<void> {
   for (const purchase of await lockUnsettledPurchases(transaction, vehicle.id)) {
     await updateFetchesInState(transaction, purchase.id, 'fetching', { state: 'failed' });
     await settlePurchase(transaction, purchase.id);

@@ -1,4 +1,4 @@
-import { countDaysBetween, type IsoDate } from '@tickover/contracts/common';
+import { countDaysBetween, roundToTenth, sumBy, type IsoDate } from '@tickover/contracts/common';
 import type { CostPeriod, CostSummary } from '@tickover/contracts/costs';
 import { DAYS_PER_YEAR } from '@tickover/contracts/vehicles';
 
@@ -54,7 +54,7 @@ export async function loadCostSummary(
 ): Promise<CostSummary> {
   const categories = await sumCostsByCategory(database, vehicle.id, period);
   const months = await sumCostsByMonth(database, vehicle.id, period);
-  const totalGbpPence = categories.reduce((total, category) => total + category.totalGbpPence, 0);
+  const totalGbpPence = sumBy(categories, (category) => category.totalGbpPence);
   const range = getLoggedRange(period, await findFirstCostDate(database, vehicle.id), today);
   const distanceMiles = range && (await estimateDistance(database, vehicle, range, today));
 
@@ -64,7 +64,7 @@ export async function loadCostSummary(
     months,
     monthlyAverageGbpPence: range && Math.round((totalGbpPence / range.dayCount) * DAYS_PER_MONTH),
     distanceMiles,
-    costPerMilePence: distanceMiles === null ? null : Math.round((totalGbpPence / distanceMiles) * 10) / 10,
+    costPerMilePence: distanceMiles === null ? null : roundToTenth(totalGbpPence / distanceMiles),
   };
 }
 

@@ -1,10 +1,8 @@
 import type { ServerModule } from '../serverModule';
-import { selectContacts } from './queries';
 import { registerEmergencyContactRoutes } from './routes';
+import { exportContacts } from './service';
 
 export const emergencyContactsModule: ServerModule = {
   routes: registerEmergencyContactRoutes,
-  exportUserData: async ({ database }, userId) => ({
-    emergencyContacts: await selectContacts(database, userId),
-  }),
+  exportUserData: exportContacts,
 };

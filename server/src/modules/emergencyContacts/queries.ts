@@ -27,7 +27,7 @@ const getContactsQuery = definePreparedQuery((database) =>
     .prepare('list_emergency_contacts'),
 );
 
-export function selectContacts(database: Database, userId: string): Promise<EmergencyContact[]> {
+export function listUserContacts(database: Database, userId: string): Promise<EmergencyContact[]> {
   return getContactsQuery(database).execute({ userId });
 }
 

@@ -12,13 +12,13 @@ import {
   countContacts,
   deleteOwnedContact,
   insertContact,
-  selectContacts,
+  listUserContacts,
   updateOwnedContact,
 } from './queries';
 
 /** `MAX_EMERGENCY_CONTACTS` bounds the list, so it is always a single page. */
 export async function listContacts(context: ServerContext, userId: string): Promise<Page<EmergencyContact>> {
-  return { items: await selectContacts(context.database, userId), nextCursor: null };
+  return { items: await listUserContacts(context.database, userId), nextCursor: null };
 }
 
 export function addContact(
@@ -50,4 +50,8 @@ export function patchContact(
 
 export function deleteContact(context: ServerContext, userId: string, contactId: string): Promise<void> {
   return deleteOwnedContact(context.database, userId, contactId);
+}
+
+export async function exportContacts({ database }: ServerContext, userId: string) {
+  return { emergencyContacts: await listUserContacts(database, userId) };
 }

@@ -50,7 +50,7 @@ function importExport(records, importingMotTests) {
 it('imports again unchanged', () => {
   const sortedRecords = fc
     .array(record, { minLength: 1 })
-    .map((records) => records.sort((a, b) => a.date.localeCompare(b.date)));
+    .map((records) => records.sort((first, second) => first.date.localeCompare(second.date)));
 
   fc.assert(
     fc.property(sortedRecords, (records) => {

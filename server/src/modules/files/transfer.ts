@@ -16,7 +16,7 @@ import type { FileRow } from './tables';
 
 /** Allows for the boundaries and part headers, which Content-Length includes. */
 const MULTIPART_OVERHEAD_BYTES = 4096;
-const UPLOAD_RATE_LIMIT: RateLimit = { name: 'fileUpload', maxRequests: 300, windowMinutes: 60 };
+const UPLOADS_PER_USER_LIMIT: RateLimit = { name: 'fileUpload', maxRequests: 300, windowMinutes: 60 };
 
 interface UploadedFile {
   name: string;
@@ -68,7 +68,7 @@ export async function receiveFile(
   request: FastifyRequest,
   options: FileOptions,
 ): Promise<FileRow> {
-  await enforceRateLimit(context, UPLOAD_RATE_LIMIT, request.userId);
+  await enforceRateLimit(context, UPLOADS_PER_USER_LIMIT, request.userId);
   return withUploadedFile(request, MAX_FILE_BYTES, ({ name, temporaryPath }) =>
     storeFile(context, { ...options, userId: request.userId, name, source: temporaryPath }),
   );

@@ -23,13 +23,13 @@ const QUANTITY_UNIT_PATTERNS: [ImportSettings['quantityUnit'], RegExp][] = [
   ['kwh', /\bkwh\b/],
 ];
 
-/** `evidence` holds each value that some part of the file requires. Without an `example`, nothing is affected. */
-function weighEvidence<Value>(
-  evidence: Value[],
+/** `requiredValues` holds each value that some part of the file requires. Without an `example`, nothing is affected. */
+function buildDetection<Value>(
+  requiredValues: Value[],
   proposal: Value,
   example: string | undefined,
 ): Detection<Value> {
-  const [firstValue, ...otherValues] = new Set(evidence);
+  const [firstValue, ...otherValues] = new Set(requiredValues);
   const isDetected = firstValue !== undefined && otherValues.length === 0;
   const value = isDetected ? firstValue : proposal;
   if (example === undefined) return { value, status: 'unused' };
@@ -44,7 +44,7 @@ function getUnitText(table: MappedTable, field: ImportField): string {
 }
 
 function detectDateOrder(table: MappedTable): Detections['dateOrder'] {
-  const evidence: ImportSettings['dateOrder'][] = [];
+  const requiredValues: ImportSettings['dateOrder'][] = [];
   let example: string | undefined;
 
   for (const text of new Set(listFieldCells(table, 'date'))) {
@@ -53,10 +53,10 @@ function detectDateOrder(table: MappedTable): Detections['dateOrder'] {
     if (dayFirstDate === monthFirstDate) continue;
 
     example ??= text;
-    if (monthFirstDate === null) evidence.push('dayFirst');
-    if (dayFirstDate === null) evidence.push('monthFirst');
+    if (monthFirstDate === null) requiredValues.push('dayFirst');
+    if (dayFirstDate === null) requiredValues.push('monthFirst');
   }
-  return weighEvidence(evidence, 'dayFirst', example);
+  return buildDetection(requiredValues, 'dayFirst', example);
 }
 
 function detectDistanceUnit(table: MappedTable): Detections['distanceUnit'] {
@@ -65,15 +65,17 @@ function detectDistanceUnit(table: MappedTable): Detections['distanceUnit'] {
     table.format === 'fuelly' ? normalizeHeader(table.headers.join(' ')) : getUnitText(table, 'mileage');
   const [example] = listFieldCells(table, 'mileage');
 
-  if (/\b(kms?|kilomet(re|er)s)\b/.test(text)) return weighEvidence(['kilometres'], 'miles', example);
-  return weighEvidence(/\b(mi|miles|mile?age)\b/.test(text) ? ['miles'] : [], 'miles', example);
+  if (/\b(kms?|kilomet(re|er)s)\b/.test(text)) return buildDetection(['kilometres'], 'miles', example);
+  return buildDetection(/\b(mi|miles|mile?age)\b/.test(text) ? ['miles'] : [], 'miles', example);
 }
 
 function detectQuantityUnit(table: MappedTable): Detections['quantityUnit'] {
   const text = getUnitText(table, 'quantity');
-  const evidence = QUANTITY_UNIT_PATTERNS.filter(([, pattern]) => pattern.test(text)).map(([unit]) => unit);
+  const requiredValues = QUANTITY_UNIT_PATTERNS.filter(([, pattern]) => pattern.test(text)).map(
+    ([unit]) => unit,
+  );
   const [example] = listFieldCells(table, 'quantity');
-  return weighEvidence(evidence, /\bgal/.test(text) ? 'ukGallons' : 'litres', example);
+  return buildDetection(requiredValues, /\bgal/.test(text) ? 'ukGallons' : 'litres', example);
 }
 
 function detectPriceField(table: MappedTable, isCostOverridden: boolean): Detections['priceField'] {
@@ -82,15 +84,19 @@ function detectPriceField(table: MappedTable, isCostOverridden: boolean): Detect
   const isBarePrice = isBarePriceHeader(header) && !table.fields.includes('unitPrice');
   if (!hasQuantity || !isBarePrice || isCostOverridden) return { value: 'cost', status: 'unused' };
   if (table.format === 'fuelly') return { value: 'unitPrice', status: 'unused' };
-  return weighEvidence<ImportSettings['priceField']>([], 'cost', listFieldCells(table, 'cost')[0]);
+  return buildDetection<ImportSettings['priceField']>([], 'cost', listFieldCells(table, 'cost')[0]);
 }
 
 function detectCostSeparator(table: MappedTable): Detections['decimalSeparator'] {
   const numberCells = (['cost', 'quantity', 'kwh', 'unitPrice'] as const).flatMap((field) =>
     listFieldCells(table, field),
   );
-  const evidence = numberCells.flatMap((text) => detectDecimalSeparator(text) ?? []);
-  const detection = weighEvidence(evidence, 'point', listFieldCells(table, 'cost').find(isAmbiguousNumber));
+  const requiredValues = numberCells.flatMap((text) => detectDecimalSeparator(text) ?? []);
+  const detection = buildDetection(
+    requiredValues,
+    'point',
+    listFieldCells(table, 'cost').find(isAmbiguousNumber),
+  );
   // Other cells prove a detected separator, so there is nothing for the user to correct.
   return detection.status === 'detected' ? { ...detection, status: 'unused' } : detection;
 }

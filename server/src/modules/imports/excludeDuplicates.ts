@@ -1,14 +1,13 @@
-import { hash } from 'node:crypto';
-
 import { isFuelCategory } from '@tickover/contracts/records';
 
+import { hashText } from '../../utils/tokens';
 import type { RecordFields } from '../records/mappers';
 import type { RecordRow } from '../records/tables';
 
 export function getFingerprint(record: RecordFields): string {
   const { category, date, mileage, costGbpPence, litres, kwh, notes } = record;
   const detail = isFuelCategory(category) ? (litres ?? kwh)?.toFixed(2) : notes.split('\n', 1)[0]?.trim();
-  return hash('sha256', [category, date, mileage, costGbpPence, detail].join('|'), 'base64');
+  return hashText([category, date, mileage, costGbpPence, detail].join('|'));
 }
 
 /** Lists each record under its current fingerprint, and under the one that it was imported with. */

@@ -10,12 +10,12 @@ const UK_SHEET = `Date,Mileage,Type,Garage,Litres,Pence per litre,Cost,Notes
 
 const FUELLY_HEADER = 'car_name, odometer, miles, litres, price, fuelup_date, missed_fuelup, partial_fuelup';
 
-function parse(content, options = {}) {
+function parseContent(content, options = {}) {
   return parseImport(Buffer.from(content), options, { today: '2027-01-08', motTests: [] });
 }
 
 function parseRow(header, row, options = {}) {
-  return parse(`Date,${header}\n14/03/2024,${row}`, options);
+  return parseContent(`Date,${header}\n14/03/2024,${row}`, options);
 }
 
 function listUnansweredNames({ questions }) {
@@ -31,7 +31,7 @@ function buildFuelioExport({ vehicle = '1,0,100', fills = '', costs = '' }) {
 
 describe('a UK spreadsheet', () => {
   it('is read with its day-first dates, grouped mileage, pound signs and prices in pence', () => {
-    expect(parse(UK_SHEET).records).toMatchObject([
+    expect(parseContent(UK_SHEET).records).toMatchObject([
       {
         category: 'fuel',
         date: '2024-03-14',
@@ -51,7 +51,7 @@ describe('a UK spreadsheet', () => {
   });
 
   it('needs no answers', () => {
-    expect(listUnansweredNames(parse(UK_SHEET))).toEqual([]);
+    expect(listUnansweredNames(parseContent(UK_SHEET))).toEqual([]);
   });
 
   it.each([
@@ -71,13 +71,13 @@ describe('a UK spreadsheet', () => {
       02.04.2024;48.102;Service;Kennet Motors;;;1.248,75;`,
     ],
   ])('gives the same records with %s', (_, content) => {
-    expect(parse(content)).toMatchObject({ records: parse(UK_SHEET).records, problems: [] });
+    expect(parseContent(content)).toMatchObject({ records: parseContent(UK_SHEET).records, problems: [] });
   });
 });
 
 describe("other apps' exports", () => {
   it("multiplies Fuelly's price by the quantity", () => {
-    const { records } = parse(`${FUELLY_HEADER}\nGolf,50100.0,300,40,1.459,2024-03-14,0,1`);
+    const { records } = parseContent(`${FUELLY_HEADER}\nGolf,50100.0,300,40,1.459,2024-03-14,0,1`);
 
     expect(records).toMatchObject([{ mileage: 50_100, costGbpPence: 58_36, isFullTank: false }]);
   });
@@ -85,7 +85,7 @@ describe("other apps' exports", () => {
   it('reads only the chosen vehicle of a Fuelly export', () => {
     const content = `${FUELLY_HEADER}\nGolf,50100,0,40,1.4,2024-03-14,0,0\npolo,900,0,30,1.4,2024-03-15,0,0`;
 
-    expect(parse(content, { vehicleName: 'Polo' }).records).toMatchObject([{ mileage: 900 }]);
+    expect(parseContent(content, { vehicleName: 'Polo' }).records).toMatchObject([{ mileage: 900 }]);
   });
 
   it("reads Fuelio's fills and costs", () => {
@@ -94,7 +94,7 @@ describe("other apps' exports", () => {
       costs: 'Renewal,2024-04-01,0,31,410.0,0',
     });
 
-    expect(parse(content).records).toMatchObject([
+    expect(parseContent(content).records).toMatchObject([
       { category: 'fuel', mileage: 50_100, litres: 40.125, costGbpPence: 58_54, isFullTank: true },
       { category: 'insurance', mileage: null, costGbpPence: 410_00, notes: 'Renewal' },
     ]);
@@ -104,9 +104,9 @@ describe("other apps' exports", () => {
     ['kilometres and US gallons', '0,1,100', { mileage: 6_214, litres: 37.854 }],
     ['electricity', '1,0,600', { category: 'charging', kwh: 10, litres: null }],
   ])('reads a Fuelio vehicle that uses %s', (_, vehicle, expected) => {
-    expect(parse(buildFuelioExport({ vehicle, fills: '2024-03-14,10000,10,1,5,1' })).records).toMatchObject([
-      expected,
-    ]);
+    expect(
+      parseContent(buildFuelioExport({ vehicle, fills: '2024-03-14,10000,10,1,5,1' })).records,
+    ).toMatchObject([expected]);
   });
 
   it("skips Fuelio's cost templates", () => {
@@ -114,7 +114,7 @@ describe("other apps' exports", () => {
       costs: 'Template,2024-04-01,0,31,1,1\nRenewal,2024-04-01,0,31,410,0',
     });
 
-    expect(parse(content).records).toMatchObject([{ notes: 'Renewal' }]);
+    expect(parseContent(content).records).toMatchObject([{ notes: 'Renewal' }]);
   });
 
   it.each(['FuelConsumed,IsFillToFull,MissedFuelUp', 'FUELCONSUMED,ISFILLTOFULL,MISSEDFUELUP'])(
@@ -137,11 +137,11 @@ describe('questions', () => {
     ['decimalSeparator', 'Date;Cost\n14/03/2024;1,234'],
     ['vehicleName', 'Date,Car,Cost\n14/03/2024,Golf,5\n15/03/2024,Polo,5'],
   ])('asks for %s in %j', (name, content) => {
-    expect(listUnansweredNames(parse(content))).toEqual([name]);
+    expect(listUnansweredNames(parseContent(content))).toEqual([name]);
   });
 
   it('takes the date order from a date that is valid in only one', () => {
-    expect(parse('Date,Cost\n5/8/2020,1\n5/30/2020,1').records[0].date).toBe('2020-05-08');
+    expect(parseContent('Date,Cost\n5/8/2020,1\n5/30/2020,1').records[0].date).toBe('2020-05-08');
   });
 
   it.each([
@@ -179,13 +179,13 @@ describe('rows', () => {
   });
 
   it('treats an unmarked fill as partial when others are marked full', () => {
-    const { records } = parse('Date,Litres,Full?\n14/03/2024,40,x\n15/03/2024,10,');
+    const { records } = parseContent('Date,Litres,Full?\n14/03/2024,40,x\n15/03/2024,10,');
 
     expect(records.map(({ isFullTank }) => isFullTank)).toEqual([true, false]);
   });
 
   it('finds the date, description and cost of a file with no header', () => {
-    expect(parse('14/03/2024,Wipers,£24.00').records).toMatchObject([
+    expect(parseContent('14/03/2024,Wipers,£24.00').records).toMatchObject([
       { date: '2024-03-14', notes: 'Wipers', costGbpPence: 24_00 },
     ]);
   });
@@ -205,7 +205,9 @@ describe('rows', () => {
   });
 
   it('reports a bad date with the row number that a spreadsheet shows', () => {
-    const { problems } = parse('Title\n\nDate,Notes\n14/03/2024,"two\nlines"\n31/06/2025,x\n14/03/2042,x');
+    const { problems } = parseContent(
+      'Title\n\nDate,Notes\n14/03/2024,"two\nlines"\n31/06/2025,x\n14/03/2042,x',
+    );
 
     expect(problems).toEqual([
       { rowNumber: 5, reason: 'invalidDate', field: 'date', value: '31/06/2025' },

@@ -52,7 +52,9 @@ function buildRecordContext(
 /** Keeps the order of the records of one date, in a file that is oldest first or newest first. */
 function sortOldestFirst(records: RecordFields[]): RecordFields[] {
   const isNewestFirst = (records.at(0)?.date ?? '') > (records.at(-1)?.date ?? '');
-  return (isNewestFirst ? records.toReversed() : records).toSorted((a, b) => a.date.localeCompare(b.date));
+  return (isNewestFirst ? records.toReversed() : records).toSorted((first, second) =>
+    first.date.localeCompare(second.date),
+  );
 }
 
 function describeColumns({ headers, fields, rows }: MappedTable): ImportPreview['columns'] {

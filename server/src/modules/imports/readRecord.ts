@@ -2,6 +2,7 @@ import {
   convertKilometresToMiles,
   mileageSchema,
   notesSchema,
+  sumBy,
   type IsoDate,
 } from '@tickover/contracts/common';
 import { fuelQuantitySchema, LITRES_PER_UK_GALLON } from '@tickover/contracts/fuel';
@@ -87,9 +88,9 @@ function readCostPence(reader: RowReader, { decimalSeparator }: ImportSettings):
     .readCells('cost')
     .flatMap((text) => reader.readNumber('cost', decimalSeparator, text) ?? []);
   if (costs.length === 0) return null;
-  const totalPence = costs
-    .map(({ value, unit }) => (unit.startsWith('p') ? Math.round(value) : convertPoundsToPence(value)))
-    .reduce((total, pence) => total + pence);
+  const totalPence = sumBy(costs, ({ value, unit }) =>
+    unit.startsWith('p') ? Math.round(value) : convertPoundsToPence(value),
+  );
   return reader.validateValue(totalPence, costSchema, 'cost');
 }
 

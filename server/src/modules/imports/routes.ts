@@ -16,13 +16,13 @@ import { registerMultipart, withUploadedFile } from '../files/transfer';
 import { enforceRateLimit, type RateLimit } from '../rateLimits/service';
 import { importRecords, previewImport, type ImportRequest } from './service';
 
-const IMPORT_RATE_LIMIT: RateLimit = { name: 'import', maxRequests: 60, windowMinutes: 10 };
+const IMPORTS_PER_USER_LIMIT: RateLimit = { name: 'import', maxRequests: 60, windowMinutes: 10 };
 
 async function readImportRequest(
   context: ServerContext,
   request: FastifyRequest<{ Params: { id: string }; Querystring: ImportOptions }>,
 ): Promise<ImportRequest> {
-  await enforceRateLimit(context, IMPORT_RATE_LIMIT, request.userId);
+  await enforceRateLimit(context, IMPORTS_PER_USER_LIMIT, request.userId);
   const content = await withUploadedFile(request, MAX_IMPORT_BYTES, (file) => readFile(file.temporaryPath));
   return { userId: request.userId, vehicleId: request.params.id, content, options: request.query };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { sumBy } from '@tickover/contracts/common';
 import type { ImportOptions, ImportPreview, ImportResult } from '@tickover/contracts/imports';
 
 import type { ServerContext } from '../../context';
@@ -32,7 +33,7 @@ async function parseRequest(
 }
 
 /** Excludes duplicates, and deleted rows unless the owner deleted every record that the file added. */
-async function selectNewRecords(database: Queryable, vehicleId: string, records: RecordFields[]) {
+async function findNewRecords(database: Queryable, vehicleId: string, records: RecordFields[]) {
   const storedRecords = await listAllRecords(database, vehicleId);
   const deletedFingerprints = new Set(await listDeletedFingerprints(database, vehicleId));
   const missingRecords = excludeDuplicates(records, storedRecords);
@@ -50,7 +51,7 @@ async function selectNewRecords(database: Queryable, vehicleId: string, records:
 
 export async function previewImport(context: ServerContext, request: ImportRequest): Promise<ImportPreview> {
   const { records, ...description } = await parseRequest(context, request);
-  const { newRecords, ...excludedCounts } = await selectNewRecords(
+  const { newRecords, ...excludedCounts } = await findNewRecords(
     context.database,
     request.vehicleId,
     records,
@@ -62,7 +63,7 @@ export async function previewImport(context: ServerContext, request: ImportReque
     ...description,
     ...excludedCounts,
     newCount: newRecords.length,
-    totalGbpPence: newRecords.reduce((total, { costGbpPence }) => total + (costGbpPence ?? 0), 0),
+    totalGbpPence: sumBy(newRecords, (record) => record.costGbpPence ?? 0),
     dateRange: oldest && newest ? { from: oldest.date, to: newest.date } : null,
     sampleRecords: newRecords
       .slice(-SAMPLE_RECORD_COUNT)
@@ -81,7 +82,7 @@ export async function importRecords(context: ServerContext, request: ImportReque
   return context.database.transaction(async (transaction) => {
     // The lock makes a concurrent import of the same file see these records.
     const vehicle = await lockOwnedVehicle(transaction, request.userId, request.vehicleId);
-    const { newRecords } = await selectNewRecords(transaction, vehicle.id, records);
+    const { newRecords } = await findNewRecords(transaction, vehicle.id, records);
     const valuesList = newRecords.map((record) => ({ ...record, importFingerprint: getFingerprint(record) }));
     return { importedCount: await createRecords(transaction, vehicle, valuesList, context.clock.now()) };
   });

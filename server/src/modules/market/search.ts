@@ -56,7 +56,10 @@ export async function listMakes({ database }: ServerContext): Promise<Page<Liste
     .selectDistinct({ make: listings.make, model: listings.model })
     .from(listings)
     .where(isLive);
-  rows.sort((a, b) => nameCollator.compare(a.make, b.make) || nameCollator.compare(a.model, b.model));
+  rows.sort(
+    (first, second) =>
+      nameCollator.compare(first.make, second.make) || nameCollator.compare(first.model, second.model),
+  );
 
   const makeByName = new Map<string, ListedMake>();
   for (const row of rows) {

@@ -45,7 +45,7 @@ export async function enforceRateLimit(
 }
 
 /** Reverses `enforceRateLimit` for a request that failed through no fault of its sender. */
-export async function uncountRequest(
+export async function decrementRequestCount(
   context: ServerContext,
   limit: RateLimit,
   subject: string,

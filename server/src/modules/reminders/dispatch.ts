@@ -7,7 +7,7 @@ import { MAX_CRON_RUN_DURATION_MS } from '../../jobs/job';
 import { toUkDate } from '../../utils/ukTime';
 import { buildReminderEmail } from './emails';
 import { getReminderKey } from './planReminders';
-import { claimDueReminders, finishReminders, recordFailedAttempt, type DueReminder } from './queries';
+import { claimDueReminders, updateReminderStates, recordFailedAttempt, type DueReminder } from './queries';
 import { getReminderWording, type ReminderWording } from './wording';
 
 /** The number of messages in flight, and therefore the most that a crashed run repeats. */
@@ -51,24 +51,16 @@ async function sendEmails(context: ServerContext, reminders: DueReminder[]): Pro
 /** The row locks last until the outcomes commit. After a crash PostgreSQL releases them for another worker. */
 async function dispatchBatch(context: ServerContext, transaction: Transaction) {
   const batch = await claimDueReminders(transaction, context.clock.now(), BATCH_SIZE);
-  const supersededReminders = batch.filter((reminder) => reminder.isSuperseded);
+  const supersededIds = batch.filter((reminder) => reminder.isSuperseded).map(({ id }) => id);
   const currentReminders = batch.filter((reminder) => !reminder.isSuperseded);
 
   // With emails switched off, the phone's notification is the delivery.
   const emailReminders = currentReminders.filter((reminder) => reminder.emailRemindersEnabled);
   const failedReminders = await sendEmails(context, emailReminders);
-  const sentReminders = currentReminders.filter((reminder) => !failedReminders.has(reminder));
+  const sentIds = currentReminders.filter((reminder) => !failedReminders.has(reminder)).map(({ id }) => id);
 
-  await finishReminders(
-    transaction,
-    supersededReminders.map(({ id }) => id),
-    'cancelled',
-  );
-  await finishReminders(
-    transaction,
-    sentReminders.map(({ id }) => id),
-    'sent',
-  );
+  await updateReminderStates(transaction, supersededIds, 'cancelled');
+  await updateReminderStates(transaction, sentIds, 'sent');
   for (const { id, failedAttemptCount } of failedReminders) {
     const delayMinutes = Math.min(2 ** failedAttemptCount, MAX_RETRY_DELAY_MINUTES);
     await recordFailedAttempt(transaction, id, addMinutes(context.clock.now(), delayMinutes));

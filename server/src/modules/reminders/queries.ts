@@ -57,7 +57,7 @@ export async function scheduleReminders(
 }
 
 /** Moves scheduled reminders to a final state. */
-export async function finishReminders(
+export async function updateReminderStates(
   transaction: Transaction,
   reminderIds: string[],
   state: 'sent' | 'cancelled',

@@ -49,7 +49,7 @@ describe('GET /v1/reminders', () => {
 });
 
 describe('/unsubscribe/:token', () => {
-  async function createSubscriber(context) {
+  async function createEmailRecipient(context) {
     const client = await createSignedInClient(context);
     await createVehicle(client);
     context.clock.setTime('2027-01-21T09:00:00Z');
@@ -58,7 +58,7 @@ describe('/unsubscribe/:token', () => {
   }
 
   it('shows a confirmation and changes nothing on GET', async ({ context }) => {
-    const { client, url } = await createSubscriber(context);
+    const { client, url } = await createEmailRecipient(context);
 
     const response = await createClient(context).get(url);
 
@@ -73,7 +73,7 @@ describe('/unsubscribe/:token', () => {
       '--x\r\nContent-Disposition: form-data; name="List-Unsubscribe"\r\n\r\nOne-Click\r\n--x--',
     ],
   ])('switches only emails off on a POST of %s', async ([contentType, payload], { context }) => {
-    const { client, url } = await createSubscriber(context);
+    const { client, url } = await createEmailRecipient(context);
 
     const response = await context.app.inject({
       method: 'POST',

@@ -8,7 +8,7 @@ import type { ServerContext } from '../../context';
 import type { App } from '../../http/types';
 import { sendPage } from '../../rendering/sendPage';
 import type { UserRow } from '../account/tables';
-import { findSubscriber, listUpcomingReminders, listVehicleReminders, unsubscribeUser } from './service';
+import { findEmailRecipient, listUpcomingReminders, listVehicleReminders, unsubscribeUser } from './service';
 
 const tokenParamsSchema = z.object({ token: z.string() });
 
@@ -40,7 +40,7 @@ export async function registerUnsubscribeRoutes(app: App, context: ServerContext
 
   // Mail scanners follow links, so GET must change nothing.
   app.get('/unsubscribe/:token', { schema: { params: tokenParamsSchema } }, async ({ params }, reply) =>
-    sendUnsubscribePage(reply, await findSubscriber(context, params.token)),
+    sendUnsubscribePage(reply, await findEmailRecipient(context, params.token)),
   );
 
   app.post('/unsubscribe/:token', { schema: { params: tokenParamsSchema } }, async ({ params }, reply) =>

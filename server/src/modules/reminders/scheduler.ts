@@ -5,7 +5,7 @@ import { getUser } from '../account/queries';
 import type { VehicleRow } from '../vehicles/tables';
 import { listVehicleDeadlines, type Deadline } from './deadlines';
 import { getReminderKey, planReminders } from './planReminders';
-import { finishReminders, listUncancelledReminders, scheduleReminders } from './queries';
+import { updateReminderStates, listUncancelledReminders, scheduleReminders } from './queries';
 import type { PlannedReminder, ReminderRow } from './tables';
 
 /** A service date that moves by at most this many days is still the same deadline. */
@@ -62,6 +62,6 @@ export async function rescheduleReminders(
     .filter((reminder) => !isAwaitingDelivery(reminder, deadlines, now))
     .map((reminder) => reminder.id);
 
-  await finishReminders(transaction, obsoleteIds, 'cancelled');
+  await updateReminderStates(transaction, obsoleteIds, 'cancelled');
   await scheduleReminders(transaction, vehicle.id, missingReminders);
 }

@@ -44,12 +44,15 @@ export async function listUpcomingReminders(
   return { items, nextCursor: null };
 }
 
-export async function findSubscriber(context: ServerContext, token: string): Promise<UserRow | undefined> {
+export async function findEmailRecipient(
+  context: ServerContext,
+  token: string,
+): Promise<UserRow | undefined> {
   if (!unsubscribeTokenSchema.safeParse(token).success) return undefined;
   return findUserByUnsubscribeToken(context.database, token);
 }
 
 export async function unsubscribeUser(context: ServerContext, token: string): Promise<UserRow | undefined> {
-  const user = await findSubscriber(context, token);
+  const user = await findEmailRecipient(context, token);
   return user && updateUser(context.database, user.id, { emailRemindersEnabled: false });
 }

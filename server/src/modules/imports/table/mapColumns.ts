@@ -43,7 +43,7 @@ function listCandidates(table: Table) {
       return match ? { ...match, index } : [];
     })
     .filter(({ index, field }) => table.format !== 'spreadsheet' || !contradictsField(table, index, field))
-    .sort((a, b) => a.rank - b.rank);
+    .sort((first, second) => first.rank - second.rank);
 }
 
 /** Assigns a field to each column: by `overrides`, else by its header, else by its content. */

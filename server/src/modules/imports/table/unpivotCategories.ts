@@ -1,3 +1,5 @@
+import { sumBy } from '@tickover/contracts/common';
+
 import { findCategory, isBlankOrZero } from '../cells/parseWords';
 import { hasAmounts, isSameAmount, parseAmount } from './columnContent';
 import { matchHeader } from './headers';
@@ -12,7 +14,7 @@ const FILL_FIELDS: unknown[] = ['quantity', 'kwh', 'unitPrice'];
 /** True when every row's amounts add up to its total, so that the total can be dropped. */
 function matchesTotals({ rows }: Table, amountIndexes: number[], totalIndex: number): boolean {
   return rows.every(({ cells }) => {
-    const sum = amountIndexes.reduce((total, index) => total + parseAmount(cells[index]), 0);
+    const sum = sumBy(amountIndexes, (index) => parseAmount(cells[index]));
     return isSameAmount(sum, parseAmount(cells[totalIndex]));
   });
 }

@@ -48,7 +48,9 @@ export function buildServiceSection(result: CheckResult<'service'>): SectionCont
 }
 
 export function buildRecallSection({ recalls }: CheckResult<'recall'>): SectionContent {
-  const outstandingFirst = recalls?.toSorted((a, b) => Number(a.isFixed) - Number(b.isFixed));
+  const outstandingFirst = recalls?.toSorted(
+    (first, second) => Number(first.isFixed) - Number(second.isFixed),
+  );
   return {
     entries: outstandingFirst?.map(({ title, isFixed, reference, date, defect, remedy }) => ({
       tone: isFixed ? 'success' : 'error',

@@ -32,6 +32,7 @@ export function normalizeMotTests(registerTests: RegisterMotTest[]): MotTestValu
   const tests = registerTests.map(normalizeMotTest);
   const testByKey = new Map(tests.map((test) => [`${test.completedAt.getTime()}:${test.result}`, test]));
   return [...testByKey.values()].sort(
-    (a, b) => b.completedAt.getTime() - a.completedAt.getTime() || b.result.localeCompare(a.result),
+    (first, second) =>
+      second.completedAt.getTime() - first.completedAt.getTime() || second.result.localeCompare(first.result),
   );
 }

@@ -1,0 +1,7 @@
+export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+export function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
+}
