@@ -92,7 +92,7 @@ export const billingStrings = {
     recovered: 'Payment received for {{product}}',
   },
   declinedPayment: {
-    action: 'It was declined',
+    action: 'Was it declined?',
     title: 'Was the payment declined?',
     message: "You'll be able to buy again. If the first payment is still approved later, you'll pay twice.",
     confirm: 'Yes, it was declined',

@@ -192,7 +192,7 @@ describe('a pending payment', () => {
   it('is cleared when the owner confirms that it was declined', async () => {
     await leavePaymentPending(await openHistory());
 
-    await pressButton('It was declined');
+    await pressButton('Was it declined?');
     await pressButton('Yes, it was declined');
 
     await waitFor(() => expect(screen.getByRole('button', { name: 'Buy for £9.99' })).toBeEnabled());
