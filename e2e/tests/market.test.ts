@@ -87,6 +87,21 @@ test('a withdrawn listing and its photos are gone for others', async ({ api, pag
   expect(await getStatuses()).toEqual([404, 404]);
 });
 
+test('a removed car leaves the search results already on the screen', async ({ api, page, openApp }) => {
+  await publishListing(api, 'Lancia', 'Delta');
+  await openApp();
+  await searchMarket(page, 'lancia');
+  await expect(page.getByRole('button', { name: /^\d{4} .*, £/ })).toHaveText([/Lancia Delta/]);
+
+  await selectTab(page, 'Garage');
+  await pressButton(page, /^Lancia Delta, /);
+  await pressButton(page, 'Remove this car');
+  await pressButton(page, 'Remove car');
+  await selectTab(page, 'Market');
+
+  await expect(getVisibleText(page, 'No cars match')).toBeVisible();
+});
+
 test('says that a car withdrawn since the search is no longer for sale', async ({ api, page, openApp }) => {
   const seller = await createOtherUser(api);
   const { vehicleId } = await publishListing(seller.api, 'Renault', 'Clio');

@@ -16,7 +16,7 @@ export function Screen({ children }: { children: ReactNode }) {
   return <View style={[styles.screen, { backgroundColor: colors.background }]}>{children}</View>;
 }
 
-/** The gutter of a screen's scrolling content, clear of the home bar. For a FlashList's content container. */
+/** The gutter of a screen's scrolling content, clear of the home bar. For a VirtualList's content. */
 export function useContentPadding(): ViewStyle {
   const insets = useSafeAreaInsets();
   return { padding: spacing.lg, paddingBottom: insets.bottom + spacing.lg };

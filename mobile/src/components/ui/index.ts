@@ -42,3 +42,4 @@ export * from './ToastHost';
 export * from './Touchable';
 export * from './TrendChart';
 export * from './VehicleDrawing';
+export * from './VirtualList';

@@ -8,6 +8,7 @@ import {
   advanceTimers,
   createTestApp,
   fillField,
+  openVehicle,
   pressButton,
   pressControl,
   renderApp,
@@ -299,6 +300,21 @@ describe('Bookings', () => {
     await pressButton('Save');
 
     expect(await screen.findByText("It's in this car's records.")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2026-12-09', 1],
+    ['2026-12-08', 0],
+  ])('for a booking completed on %s, offers %i record on Car Detail', async (date, expectedCount) => {
+    const app = createTestApp({ vehicles: [buildVehicle()] });
+    const booking = { ...COMPLETED_BOOKING, date, slot: `${date}T09:00:00.000Z` };
+    app.api.respond('GET /v1/bookings', buildPage([booking]));
+    await renderApp(app);
+
+    await openVehicle();
+    await advanceTimers(1_000);
+
+    expect(screen.queryAllByRole('button', { name: 'Add to records: MOT' })).toHaveLength(expectedCount);
   });
 
   it('shows saved bookings when the server is unreachable', async () => {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { isBookingUpcoming, type Booking } from '@tickover/contracts/bookings';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
@@ -13,6 +12,7 @@ import {
   ScrollContent,
   SectionLabel,
   useContentPadding,
+  VirtualList,
   VStack,
 } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
@@ -57,7 +57,7 @@ export function BookingsScreen() {
     <Screen>
       <Header title={t('title')} />
       {bookings.length > 0 ? (
-        <FlashList
+        <VirtualList
           data={[...upcoming, ...past]}
           keyExtractor={({ id }) => id}
           renderItem={({ item: booking }) => (

@@ -1,5 +1,4 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { formatDateTime } from '@tickover/contracts/common';
 import type { ObdSessionSummary } from '@tickover/contracts/diagnostics';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import {
   Screen,
   ScrollContent,
   useContentPadding,
+  VirtualList,
   VStack,
 } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
@@ -62,7 +62,7 @@ export function ObdSessionsScreen({ route }: StaticScreenProps<{ vehicleId: stri
     <Screen>
       <Header title={t('title')} />
       {sessions.length > 0 ? (
-        <FlashList
+        <VirtualList
           data={sessions}
           keyExtractor={(session) => session.id}
           renderItem={({ item }) => <SessionRow session={item} />}

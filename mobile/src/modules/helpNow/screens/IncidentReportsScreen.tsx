@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { Incident } from '@tickover/contracts/helpNow';
 import { getVehicleName } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +17,7 @@ import {
   Text,
   Touchable,
   useContentPadding,
+  VirtualList,
   VStack,
 } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
@@ -78,7 +78,7 @@ export function IncidentReportsScreen() {
     <Screen>
       <HelpNowHeader title={t('title')} />
       {incidents.length > 0 ? (
-        <FlashList
+        <VirtualList
           data={incidents}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <IncidentCard incident={item} />}

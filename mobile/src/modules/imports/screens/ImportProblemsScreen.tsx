@@ -1,10 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ImportProblem } from '@tickover/contracts/imports';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Header, Notice, Screen, useContentPadding } from '../../../components/ui';
+import { Header, Notice, Screen, useContentPadding, VirtualList } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
 import { CardSegment } from '../../records/components/CardSegment';
 import { ProblemRow } from '../components/ProblemList';
@@ -16,7 +15,7 @@ export function ImportProblemsScreen({ route }: StaticScreenProps<{ problems: Im
   return (
     <Screen>
       <Header title={t('title')} />
-      <FlashList
+      <VirtualList
         data={problems}
         keyExtractor={({ rowNumber }) => String(rowNumber)}
         contentContainerStyle={contentPadding}

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ListingCriteria, ListingSort } from '@tickover/contracts/market';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
 
-import { Notice, QueryState, ScrollContent } from '../../../components/ui';
+import { Notice, QueryState, ScrollContent, VirtualList } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
@@ -39,7 +38,7 @@ export function SearchResults({ criteria, sort, emptyState }: SearchResultsProps
   }
 
   return (
-    <FlashList
+    <VirtualList
       // A new search starts at the top, even when its results are cached.
       key={JSON.stringify([criteria, sort])}
       data={listings}

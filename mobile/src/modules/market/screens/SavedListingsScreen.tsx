@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
@@ -10,6 +9,7 @@ import {
   Screen,
   ScrollContent,
   useContentPadding,
+  VirtualList,
 } from '../../../components/ui';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { ListingCard } from '../components/ListingCard';
@@ -27,7 +27,7 @@ export function SavedListingsScreen() {
     <Screen>
       <Header title={t('title')} />
       {savedQuery.data?.length ? (
-        <FlashList
+        <VirtualList
           data={savedQuery.data}
           keyExtractor={(listing) => listing.id}
           renderItem={({ item }) => <ListingCard listing={item} />}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { SaleListing } from '@tickover/contracts/market';
 import { formatRegistration, getVehicleName, type Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import {
   Touchable,
   useContentPadding,
   VehicleDrawing,
+  VirtualList,
 } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
 import { useVehicles } from '../../vehicles/hooks/useVehicles';
@@ -61,7 +61,7 @@ export function SellVehicleScreen() {
     <Screen>
       <Header title={t('title')} />
       {vehicles?.length ? (
-        <FlashList
+        <VirtualList
           data={vehicles}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <VehicleOption vehicle={item} listings={listings} />}

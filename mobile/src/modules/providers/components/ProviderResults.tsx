@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 
@@ -8,6 +8,7 @@ import {
   QueryState,
   ScrollContent,
   useContentPadding,
+  VirtualList,
   VStack,
 } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
@@ -79,7 +80,7 @@ export function ProviderResults({ location, onOpenProvider, ...filterProps }: Pr
       {results.length === 0 ? (
         <ScrollContent>{query.data ? <NoResults {...filterProps} /> : <LoadingState />}</ScrollContent>
       ) : (
-        <FlashList
+        <VirtualList
           // A different search starts at the top.
           key={JSON.stringify([filters, location.postcode])}
           ref={listRef}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
 import type { RecordCategory } from '@tickover/contracts/records';
 import type { Vehicle } from '@tickover/contracts/vehicles';
@@ -14,6 +13,7 @@ import {
   OfflineNotice,
   QueryState,
   SectionLabel,
+  VirtualList,
   VStack,
 } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
@@ -119,7 +119,7 @@ export function RecordsTab({ vehicle }: { vehicle: Vehicle }) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}

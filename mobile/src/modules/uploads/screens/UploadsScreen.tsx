@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import {
   ScrollContent,
   SectionLabel,
   useContentPadding,
+  VirtualList,
 } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -42,7 +42,7 @@ export function UploadsScreen() {
           />
         </ScrollContent>
       ) : (
-        <FlashList
+        <VirtualList
           data={items}
           keyExtractor={(item) => (typeof item === 'string' ? item : String(item.sequence))}
           getItemType={(item) => typeof item}

@@ -5,6 +5,7 @@ import { buildServiceDeadline } from '../../../../test/records';
 import {
   advanceTimers,
   createTestApp,
+  openVehicle,
   pressButton,
   renderApp,
   respondWithVehicles,
@@ -99,6 +100,22 @@ it('moves a passed insurance date on a year with one tap', async () => {
   await pressButton('Yes, renewed for a year');
 
   expect(await screen.findByText('4 Jan 2028')).toBeOnTheScreen();
+});
+
+it('ignores a late layout event from a row that no longer exists', async () => {
+  const vehicles = [buildVehicle(), buildVehicle({ id: 'vehicle-2', make: 'Kia', model: 'Niro' })];
+  const { api } = await renderApp(createTestApp({ vehicles }));
+  api.respond(`DELETE /v1/vehicles/${VEHICLE_ID}`);
+  let cell = await screen.findByText('Kia Niro');
+  while (!cell.props.onLayout) cell = cell.parent;
+  const { onLayout } = cell.props;
+
+  await openVehicle();
+  await pressButton('Remove this car');
+  await pressButton('Remove car');
+  await screen.findByText('1 car');
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 320, height: 300 } } })).not.toThrow();
 });
 
 it('loads after a retry of a failed request', async () => {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import {
   ScrollContent,
   TabHeader,
   VehicleDrawing,
+  VirtualList,
   VStack,
 } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
@@ -56,7 +56,7 @@ export function GarageScreen() {
         }
       />
       {vehicles.length > 0 ? (
-        <FlashList
+        <VirtualList
           data={vehiclesByUrgency}
           keyExtractor={(vehicle) => vehicle.id}
           renderItem={({ item }) => (
