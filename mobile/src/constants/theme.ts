@@ -107,7 +107,7 @@ export const shadows = {
   overlay: '0 8px 24px rgba(0, 0, 0, 0.2)',
 };
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radii = { control: 12, card: 16, vehicleCard: 20, sheet: 24, round: 999 };
 

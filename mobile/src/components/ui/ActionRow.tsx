@@ -1,8 +1,7 @@
 import type { ComponentProps } from 'react';
-import { ActivityIndicator } from 'react-native';
 
-import { useColors } from '../../hooks/useColors';
 import { Row } from './Row';
+import { Spinner } from './Spinner';
 
 interface ActionRowProps extends Pick<ComponentProps<typeof Row>, 'icon' | 'tone' | 'title' | 'subtitle'> {
   isPending: boolean;
@@ -13,13 +12,6 @@ interface ActionRowProps extends Pick<ComponentProps<typeof Row>, 'icon' | 'tone
 
 /** A row that starts a request. It keeps its height and cannot be pressed until the request ends. */
 export function ActionRow({ isPending, pendingSubtitle, onPress, ...rowProps }: ActionRowProps) {
-  const colors = useColors();
   if (!isPending) return <Row {...rowProps} onPress={onPress} />;
-  return (
-    <Row
-      {...rowProps}
-      subtitle={pendingSubtitle}
-      trailing={<ActivityIndicator color={colors.primary} aria-hidden />}
-    />
-  );
+  return <Row {...rowProps} subtitle={pendingSubtitle} trailing={<Spinner />} />;
 }

@@ -76,8 +76,6 @@ export const billingStrings = {
     done: 'Your purchases are restored',
     nothing: 'We found nothing to restore in {{store}}',
   },
-  terms: 'Terms of use',
-  privacy: 'Privacy policy',
   renewalTerms:
     'Paid plans are charged through {{store}} and renew each month at the price shown, unless you cancel at least 24 hours before renewal. After cancelling, you keep your plan until the month you paid for ends.',
   purchase: {

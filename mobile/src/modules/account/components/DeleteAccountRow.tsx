@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '../../../components/ui';
+import { ActionRow } from '../../../components/ui';
 import { confirmAction } from '../../../store/dialogStore';
 import { useSubscriptionWarning } from '../../billing/hooks/useSubscription';
 import { useDeleteAccount } from '../hooks/useDeleteAccount';
@@ -21,13 +21,14 @@ export function DeleteAccountRow() {
     if (isConfirmed) deleteAccount.mutate();
   }
 
-  if (deleteAccount.isPending) return <Row icon="trash-outline" tone="error" title={t('pending')} />;
   return (
-    <Row
+    <ActionRow
       icon="trash-outline"
       tone="error"
       title={t('action')}
       subtitle={t('hint')}
+      pendingSubtitle={t('pending')}
+      isPending={deleteAccount.isPending}
       onPress={() => void confirmDeletion()}
     />
   );

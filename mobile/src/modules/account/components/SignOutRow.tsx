@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '../../../components/ui';
+import { ActionRow } from '../../../components/ui';
 import { confirmAction } from '../../../store/dialogStore';
 import { useSignOut } from '../../auth/hooks/useSignOut';
 import { useUnsentUploads } from '../../uploads/hooks/usePendingChanges';
@@ -23,6 +23,13 @@ export function SignOutRow() {
     if (isConfirmed) signOut.mutate();
   }
 
-  if (signOut.isPending) return <Row icon="log-out-outline" title={t('pending')} />;
-  return <Row icon="log-out-outline" title={t('action')} onPress={() => void confirmSignOut()} />;
+  return (
+    <ActionRow
+      icon="log-out-outline"
+      title={t('action')}
+      pendingSubtitle={t('pending')}
+      isPending={signOut.isPending}
+      onPress={() => void confirmSignOut()}
+    />
+  );
 }

@@ -6,20 +6,18 @@ import {
   Header,
   HeroCard,
   Logo,
-  Row,
   RowGroup,
   Screen,
   ScrollContent,
   Text,
 } from '../../../components/ui';
-import { useLinks } from '../../../hooks/useLinks';
 import { useServices } from '../../../services/ServicesContext';
 import { DataCreditsCard } from '../../providers/components/DataCreditsCard';
+import { LegalLinkRow } from '../components/LegalLinkRow';
 
 export function AboutScreen() {
   const { t } = useTranslation('account', { keyPrefix: 'about' });
   const { config } = useServices();
-  const { openUrl } = useLinks();
 
   return (
     <Screen>
@@ -35,18 +33,8 @@ export function AboutScreen() {
           </Text>
         </HeroCard>
         <RowGroup>
-          <Row
-            icon="lock-closed-outline"
-            title={t('privacy')}
-            isExternalLink
-            onPress={() => openUrl(config.privacyUrl)}
-          />
-          <Row
-            icon="document-text-outline"
-            title={t('terms')}
-            isExternalLink
-            onPress={() => openUrl(config.termsUrl)}
-          />
+          <LegalLinkRow page="privacy" />
+          <LegalLinkRow page="terms" />
         </RowGroup>
         <Card>
           <CardHeader icon="information-circle-outline" title={t('noticeTitle')} />

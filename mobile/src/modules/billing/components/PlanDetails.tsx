@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionRow, Notice, Row, RowGroup, SectionLabel, Text } from '../../../components/ui';
-import { useLinks } from '../../../hooks/useLinks';
 import { useServices } from '../../../services/ServicesContext';
+import { LegalLinkRow } from '../../account/components/LegalLinkRow';
 import { useRestorePurchases } from '../hooks/usePurchase';
 import { PLAN_FEATURES } from '../planFeatures';
 
@@ -23,8 +23,7 @@ function RestoreRow() {
 
 export function PlanDetails() {
   const { t } = useTranslation('billing');
-  const { billing, config } = useServices();
-  const { openUrl } = useLinks();
+  const { billing } = useServices();
 
   return (
     <>
@@ -39,18 +38,8 @@ export function PlanDetails() {
 
       <RowGroup>
         <RestoreRow />
-        <Row
-          icon="document-text-outline"
-          title={t('terms')}
-          isExternalLink
-          onPress={() => openUrl(config.termsUrl)}
-        />
-        <Row
-          icon="lock-closed-outline"
-          title={t('privacy')}
-          isExternalLink
-          onPress={() => openUrl(config.privacyUrl)}
-        />
+        <LegalLinkRow page="terms" />
+        <LegalLinkRow page="privacy" />
       </RowGroup>
       <Text variant="caption" color="textSecondary" align="center">
         {t('renewalTerms', { store: t(`stores.${billing.store}`) })}

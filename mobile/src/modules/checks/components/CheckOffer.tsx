@@ -1,10 +1,8 @@
 import type { CheckCode } from '@tickover/contracts/billing';
 import type { Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
-import { BulletList, Card, CardHeader, MessageState, VehicleDrawing } from '../../../components/ui';
-import { useColors } from '../../../hooks/useColors';
+import { BulletList, Card, CardHeader, MessageState, Spinner, VehicleDrawing } from '../../../components/ui';
 import { CHECK_ICONS } from '../checkIcons';
 import { canBuyCheck, isBeingFetched, type CheckProgress } from '../services/checkProgress';
 import { OfferCard } from './OfferCard';
@@ -19,7 +17,6 @@ interface CheckOfferProps {
 /** What a check's screen shows until it has a result. */
 export function CheckOffer({ vehicle, code, progress }: CheckOfferProps) {
   const { t } = useTranslation('checks');
-  const colors = useColors();
 
   if (isBeingFetched(progress)) {
     return (
@@ -28,7 +25,7 @@ export function CheckOffer({ vehicle, code, progress }: CheckOfferProps) {
         title={t('fetching.title')}
         message={t(progress === 'delayed' ? 'fetching.delayedMessage' : 'fetching.message')}
       >
-        <ActivityIndicator size="large" color={colors.primary} aria-hidden />
+        <Spinner size="large" />
       </MessageState>
     );
   }

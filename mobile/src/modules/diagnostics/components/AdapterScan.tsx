@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import {
   Button,
@@ -9,12 +8,12 @@ import {
   Row,
   RowGroup,
   SectionLabel,
+  Spinner,
   Text,
   VStack,
   type IconName,
 } from '../../../components/ui';
 import type { Tone } from '../../../constants/theme';
-import { useColors } from '../../../hooks/useColors';
 import type { DiscoveredDevice } from '../../../services/device/obdTransport';
 import { useAdapterScan } from '../hooks/useAdapterScan';
 import { rankDevices } from '../services/rankDevices';
@@ -59,7 +58,6 @@ interface AdapterScanProps {
 
 export function AdapterScan({ onSelect, onRestart, onCancel }: AdapterScanProps) {
   const { t } = useTranslation(['diagnostics', 'common']);
-  const colors = useColors();
   const { devices, isScanning } = useAdapterScan();
   const { adapters, otherDevices } = rankDevices(devices);
   const restartAction = { label: t('scan.again'), onPress: onRestart };
@@ -75,7 +73,7 @@ export function AdapterScan({ onSelect, onRestart, onCancel }: AdapterScanProps)
               </Text>
               <Text color="onGradientSecondary">{t('scan.hint')}</Text>
             </VStack>
-            {isScanning && <ActivityIndicator color={colors.onGradient} aria-hidden />}
+            {isScanning && <Spinner color="onGradient" />}
           </HStack>
           {!isScanning && <Button variant="inverse" size="small" {...restartAction} />}
         </HeroCard>

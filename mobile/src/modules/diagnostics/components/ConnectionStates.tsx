@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import {
   Button,
@@ -8,9 +8,9 @@ import {
   MessageState,
   Notice,
   PermissionDeniedState,
+  Spinner,
   type IconName,
 } from '../../../components/ui';
-import { useColors } from '../../../hooks/useColors';
 import type { ConnectionFailure } from '../hooks/useObdConnection';
 
 const FAILURE_ICONS: Record<ConnectionFailure, IconName> = {
@@ -25,11 +25,10 @@ const FAILURE_ICONS: Record<ConnectionFailure, IconName> = {
 
 export function ConnectingState({ onCancel }: { onCancel: () => void }) {
   const { t } = useTranslation(['diagnostics', 'common']);
-  const colors = useColors();
   return (
     <>
       <MessageState icon="bluetooth" title={t('connecting.title')} message={t('connecting.message')}>
-        <ActivityIndicator size="large" color={colors.primary} aria-hidden />
+        <Spinner size="large" />
       </MessageState>
       <Button variant="text" label={t('common:actions.cancel')} onPress={onCancel} />
     </>

@@ -1,9 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, Card, CardHeader, DividedList, HStack, Notice, Pill, Text } from '../../../components/ui';
-import { useColors } from '../../../hooks/useColors';
+import {
+  Button,
+  Card,
+  CardHeader,
+  DividedList,
+  HStack,
+  Notice,
+  Pill,
+  Spinner,
+  Text,
+} from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { confirmAction } from '../../../store/dialogStore';
 import { listCodeKinds, listFaultCodes, type FaultReport } from '../obd/faultReport';
@@ -91,18 +99,13 @@ function FaultReportCard({ vehicleId, session, report }: LiveFaultsCardProps & {
 
 export function LiveFaultsCard({ vehicleId, session }: LiveFaultsCardProps) {
   const { t } = useTranslation('diagnostics', { keyPrefix: 'faults' });
-  const colors = useColors();
   const isReading = useStore(session.store, (state) => state.isReadingFaults);
   const report = useStore(session.store, (state) => state.faultReport);
 
   if (isReading) {
     return (
       <Card>
-        <CardHeader
-          icon="search-outline"
-          title={t('reading')}
-          trailing={<ActivityIndicator color={colors.primary} aria-hidden />}
-        />
+        <CardHeader icon="search-outline" title={t('reading')} trailing={<Spinner />} />
       </Card>
     );
   }

@@ -6,6 +6,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import {
   Header,
+  ListHeader,
   MessageState,
   OfflineNotice,
   QueryState,
@@ -15,7 +16,6 @@ import {
   ScrollContent,
   useContentPadding,
   VirtualList,
-  VStack,
 } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
@@ -67,12 +67,10 @@ export function ObdSessionsScreen({ route }: StaticScreenProps<{ vehicleId: stri
           keyExtractor={(session) => session.id}
           renderItem={({ item }) => <SessionRow session={item} />}
           ListHeaderComponent={
-            <VStack gap="md">
+            <ListHeader>
               <OfflineNotice error={query.error} />
               <UploadsNotice entityId={vehicleId} />
-              {/* Adds the gap below the header only when the header has content. */}
-              <View />
-            </VStack>
+            </ListHeader>
           }
           onEndReached={loadNextPage}
           refreshControl={<RefreshControl {...refreshProps} />}

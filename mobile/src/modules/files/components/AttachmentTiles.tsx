@@ -1,8 +1,8 @@
 import type { StoredFile } from '@tickover/contracts/files';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable, type IconName } from '../../../components/ui';
+import { Icon, Spinner, Text, Touchable, type IconName } from '../../../components/ui';
 import { radii, sizes, spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import type { FileSource } from '../hooks/useFilePicker';
@@ -20,10 +20,9 @@ const SOURCE_ICONS: Record<FileSource, IconName> = {
 };
 
 function TileContent({ icon, label, isBusy }: { icon: IconName; label: string; isBusy: boolean }) {
-  const colors = useColors();
   return (
     <>
-      {isBusy ? <ActivityIndicator color={colors.primary} aria-hidden /> : <Icon name={icon} size={24} />}
+      {isBusy ? <Spinner /> : <Icon name={icon} size={24} />}
       <Text
         variant="captionStrong"
         color="primary"

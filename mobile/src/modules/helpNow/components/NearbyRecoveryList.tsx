@@ -1,10 +1,8 @@
 import type { Incident } from '@tickover/contracts/helpNow';
 import type { Coordinates } from '@tickover/contracts/postcodes';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
-import { Notice, Row, RowGroup } from '../../../components/ui';
-import { useColors } from '../../../hooks/useColors';
+import { Notice, Row, RowGroup, Spinner } from '../../../components/ui';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { isNetworkError } from '../../../services/http/ApiError';
@@ -18,7 +16,6 @@ import { CallRow } from './CallRow';
 /** One line high in every state, so that the nationwide numbers under it stay in view. */
 function SearchState({ query }: { query: { error: Error | null; refetch: () => Promise<unknown> } }) {
   const { t } = useTranslation(['helpNow', 'common']);
-  const colors = useColors();
   const isOnline = useIsOnline();
   const retryAction = { label: t('common:actions.retry'), onPress: () => void query.refetch() };
 
@@ -30,10 +27,7 @@ function SearchState({ query }: { query: { error: Error | null; refetch: () => P
   }
   return (
     <RowGroup>
-      <Row
-        title={t('recovery.searching')}
-        trailing={<ActivityIndicator color={colors.primary} aria-hidden />}
-      />
+      <Row title={t('recovery.searching')} trailing={<Spinner />} />
     </RowGroup>
   );
 }

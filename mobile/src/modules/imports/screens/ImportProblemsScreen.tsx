@@ -3,9 +3,8 @@ import type { ImportProblem } from '@tickover/contracts/imports';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Header, Notice, Screen, useContentPadding, VirtualList } from '../../../components/ui';
+import { CardSegment, Header, Notice, Screen, useContentPadding, VirtualList } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
-import { CardSegment } from '../../records/components/CardSegment';
 import { ProblemRow } from '../components/ProblemList';
 
 export function ImportProblemsScreen({ route }: StaticScreenProps<{ problems: ImportProblem[] }>) {

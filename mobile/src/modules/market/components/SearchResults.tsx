@@ -1,15 +1,21 @@
 import type { ListingCriteria, ListingSort } from '@tickover/contracts/market';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 
-import { Notice, QueryState, ScrollContent, VirtualList } from '../../../components/ui';
+import {
+  ListHeader,
+  Notice,
+  OfflineNotice,
+  QueryState,
+  ScrollContent,
+  Spinner,
+  VirtualList,
+} from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
-import { useColors } from '../../../hooks/useColors';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useInvalidateListings, useListingSearch } from '../hooks/useListings';
 import { ListingCard } from './ListingCard';
-import { OfflineListHeader } from './OfflineListHeader';
 
 interface SearchResultsProps {
   criteria: ListingCriteria;
@@ -19,7 +25,6 @@ interface SearchResultsProps {
 
 export function SearchResults({ criteria, sort, emptyState }: SearchResultsProps) {
   const { t } = useTranslation(['market', 'common']);
-  const colors = useColors();
   const searchQuery = useListingSearch(criteria, sort);
   const invalidateListings = useInvalidateListings();
   const refreshProps = usePullToRefresh(invalidateListings);
@@ -46,12 +51,14 @@ export function SearchResults({ criteria, sort, emptyState }: SearchResultsProps
       renderItem={({ item }) => <ListingCard listing={item} />}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
-      ListHeaderComponent={<OfflineListHeader error={searchQuery.error} />}
+      ListHeaderComponent={
+        <ListHeader>
+          <OfflineNotice error={searchQuery.error} />
+        </ListHeader>
+      }
       ListFooterComponent={
         <>
-          {isFetchingNextPage && (
-            <ActivityIndicator accessibilityLabel={t('browse.loadingMore')} color={colors.primary} />
-          )}
+          {isFetchingNextPage && <Spinner accessibilityLabel={t('browse.loadingMore')} />}
           {isFetchNextPageError && !isFetchingNextPage && (
             <Notice
               tone="error"

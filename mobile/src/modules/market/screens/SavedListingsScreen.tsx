@@ -4,7 +4,9 @@ import { RefreshControl } from 'react-native';
 
 import {
   Header,
+  ListHeader,
   MessageState,
+  OfflineNotice,
   QueryState,
   Screen,
   ScrollContent,
@@ -13,7 +15,6 @@ import {
 } from '../../../components/ui';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { ListingCard } from '../components/ListingCard';
-import { OfflineListHeader } from '../components/OfflineListHeader';
 import { useSavedListings } from '../hooks/useSavedListings';
 
 export function SavedListingsScreen() {
@@ -31,7 +32,11 @@ export function SavedListingsScreen() {
           data={savedQuery.data}
           keyExtractor={(listing) => listing.id}
           renderItem={({ item }) => <ListingCard listing={item} />}
-          ListHeaderComponent={<OfflineListHeader error={savedQuery.error} />}
+          ListHeaderComponent={
+            <ListHeader>
+              <OfflineNotice error={savedQuery.error} />
+            </ListHeader>
+          }
           refreshControl={<RefreshControl {...refreshProps} />}
           contentContainerStyle={contentPadding}
         />

@@ -1,9 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
-import { Button, Notice } from '../../../components/ui';
-import { useColors } from '../../../hooks/useColors';
+import { Button, Notice, Spinner } from '../../../components/ui';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { loadOlderRecords } from '../services/loadOlderRecords';
@@ -11,14 +9,12 @@ import { loadOlderRecords } from '../services/loadOlderRecords';
 /** Drawn below the timeline while `query` has records that the phone does not. */
 export function OlderRecordsState({ query }: { query: UseInfiniteQueryResult }) {
   const { t } = useTranslation(['records', 'common']);
-  const colors = useColors();
   const isOnline = useIsOnline();
   const loadNextPage = () => loadOlderRecords(query);
 
   if (!isOnline)
     return <Notice tone="neutral" icon="cloud-offline-outline" message={t('timeline.olderUnavailable')} />;
-  if (query.isFetching)
-    return <ActivityIndicator accessibilityLabel={t('common:states.loading')} color={colors.primary} />;
+  if (query.isFetching) return <Spinner accessibilityLabel={t('common:states.loading')} />;
   if (query.error) {
     const action = { label: t('common:actions.retry'), onPress: loadNextPage };
     return <Notice tone="error" message={getErrorMessage(query.error)} action={action} />;

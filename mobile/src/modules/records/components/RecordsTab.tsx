@@ -8,6 +8,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import {
   ActionBar,
   Button,
+  CardSegment,
   HStack,
   MessageState,
   OfflineNotice,
@@ -27,7 +28,6 @@ import { useRecords } from '../hooks/useRecords';
 import { buildTimeline, isMotTest, type TimelineItem } from '../services/buildTimeline';
 import { loadOlderRecords } from '../services/loadOlderRecords';
 import { invalidateRecords } from '../services/recordCache';
-import { CardSegment } from './CardSegment';
 import { OlderRecordsState } from './OlderRecordsState';
 import { RecordsSummary } from './RecordsSummary';
 import { RejectedUploadsNotice } from './RejectedUploadsNotice';

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { getVehicleName, type Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '../../../components/ui';
+import { ActionRow } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { confirmAction } from '../../../store/dialogStore';
 import { useRemoveVehicle } from '../hooks/useVehicleMutations';
@@ -29,6 +29,14 @@ export function RemoveVehicleRow({ vehicle }: { vehicle: Vehicle }) {
     if (isConfirmed) removeVehicle.mutate(undefined, { onSuccess: handleRemoved, onError: showError });
   }
 
-  if (removeVehicle.isPending) return <Row icon="trash-outline" tone="error" title={t('pending')} />;
-  return <Row icon="trash-outline" tone="error" title={t('action')} onPress={() => void confirmRemoval()} />;
+  return (
+    <ActionRow
+      icon="trash-outline"
+      tone="error"
+      title={t('action')}
+      pendingSubtitle={t('pending')}
+      isPending={removeVehicle.isPending}
+      onPress={() => void confirmRemoval()}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import {
   IconButton,
+  ListHeader,
   MessageState,
   OfflineNotice,
   QueryState,
@@ -12,7 +13,6 @@ import {
   TabHeader,
   VehicleDrawing,
   VirtualList,
-  VStack,
 } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
 import { useToday } from '../../../hooks/useNow';
@@ -65,13 +65,11 @@ export function GarageScreen() {
             </View>
           )}
           ListHeaderComponent={
-            <VStack gap="md">
+            <ListHeader>
               <OfflineNotice error={vehiclesQuery.error} />
               <RejectedUploadsNotice />
               {alerts[0] && <AlertCard alert={alerts[0]} />}
-              {/* Adds the gap below the header only when the header has content. */}
-              <View />
-            </VStack>
+            </ListHeader>
           }
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={<RefreshControl {...refreshProps} />}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '../../../constants/theme';
-import { useColors } from '../../../hooks/useColors';
+import { radii, spacing } from '../../constants/theme';
+import { useColors } from '../../hooks/useColors';
 
 interface CardSegmentProps {
   isFirst: boolean;
