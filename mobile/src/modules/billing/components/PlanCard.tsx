@@ -7,7 +7,7 @@ import { Card, HStack, Icon, Pill, Text, Touchable, VStack } from '../../../comp
 import { spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { usePrices } from '../hooks/usePrices';
-import { PLAN_FEATURES } from '../planFeatures';
+import { PLAN_FEATURES } from '../services/planFeatures';
 
 interface PlanCardProps {
   plan: Plan;

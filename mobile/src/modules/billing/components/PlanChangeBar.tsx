@@ -7,7 +7,7 @@ import { showToast } from '../../../store/toastStore';
 import { usePrices } from '../hooks/usePrices';
 import { usePurchase } from '../hooks/usePurchase';
 import { purchasePlan } from '../services/purchaseFlows';
-import { STORE_LINKS } from '../storeLinks';
+import { STORE_LINKS } from '../services/storeLinks';
 import { PurchaseBar } from './PurchaseBar';
 
 function getChangeType(currentPlan: Plan, plan: PaidPlan) {

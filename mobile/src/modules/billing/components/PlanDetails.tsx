@@ -4,7 +4,7 @@ import { ActionRow, Notice, Row, RowGroup, SectionLabel, Text } from '../../../c
 import { useServices } from '../../../services/ServicesContext';
 import { LegalLinkRow } from '../../account/components/LegalLinkRow';
 import { useRestorePurchases } from '../hooks/usePurchase';
-import { PLAN_FEATURES } from '../planFeatures';
+import { PLAN_FEATURES } from '../services/planFeatures';
 
 function RestoreRow() {
   const { t } = useTranslation('billing', { keyPrefix: 'restore' });

@@ -5,7 +5,7 @@ import { Button, HeroCard, HStack, Pill, Text, VStack } from '../../../component
 import { useLinks } from '../../../hooks/useLinks';
 import { useNow } from '../../../hooks/useNow';
 import { describeSubscription } from '../services/describeSubscription';
-import { STORE_LINKS } from '../storeLinks';
+import { STORE_LINKS } from '../services/storeLinks';
 
 export function PlanStatusCard({ subscription }: { subscription: Subscription }) {
   const { t } = useTranslation('billing');

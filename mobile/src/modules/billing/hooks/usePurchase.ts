@@ -12,7 +12,7 @@ import { confirmAction } from '../../../store/dialogStore';
 import { addPendingPayment, type PurchaseTarget } from '../pendingPaymentStore';
 import type { PurchaseContext } from '../services/deliverReceipt';
 import { restorePurchases, type PurchaseStatus } from '../services/purchaseFlows';
-import { STORE_LINKS } from '../storeLinks';
+import { STORE_LINKS } from '../services/storeLinks';
 import { usePendingPaymentNotice } from './usePendingPaymentNotice';
 
 export const purchaseMutationKey = ['purchase'];

@@ -3,7 +3,7 @@ import type { Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
 
 import { BulletList, Card, CardHeader, MessageState, Spinner, VehicleDrawing } from '../../../components/ui';
-import { CHECK_ICONS } from '../checkIcons';
+import { CHECK_ICONS } from '../services/checkIcons';
 import { canBuyCheck, isBeingFetched, type CheckProgress } from '../services/checkProgress';
 import { OfferCard } from './OfferCard';
 import { RegisterDisclaimer } from './RegisterDisclaimer';

@@ -16,7 +16,7 @@ import { Pill, Row, RowGroup, Text } from '../../../components/ui';
 import { radii, spacing, type Tone } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { usePrices } from '../../billing/hooks/usePrices';
-import { CHECK_ICONS } from '../checkIcons';
+import { CHECK_ICONS } from '../services/checkIcons';
 import { canBuyCheck, getCheckProgress, isBeingFetched } from '../services/checkProgress';
 
 interface CheckRowsProps {

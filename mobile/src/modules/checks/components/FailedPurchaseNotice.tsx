@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, HStack, IconTile, Text, VStack } from '../../../components/ui';
 import { useLinks } from '../../../hooks/useLinks';
-import { STORE_LINKS } from '../../billing/storeLinks';
+import { STORE_LINKS } from '../../billing/services/storeLinks';
 import { useRetryPurchase } from '../hooks/useVehicleChecks';
 
 function getMessageKey(purchase: CheckPurchase) {

@@ -28,11 +28,11 @@ import { PurchaseBar } from '../../billing/components/PurchaseBar';
 import { usePrices } from '../../billing/hooks/usePrices';
 import { MissingVehicleScreen } from '../../vehicles/components/MissingVehicleScreen';
 import { useVehicle } from '../../vehicles/hooks/useVehicles';
-import { CHECK_ICONS } from '../checkIcons';
 import { OfferCard } from '../components/OfferCard';
 import { RegisterDisclaimer } from '../components/RegisterDisclaimer';
 import { useCheckPurchase } from '../hooks/useCheckPurchase';
 import { useStoreChecks } from '../hooks/useVehicleChecks';
+import { CHECK_ICONS } from '../services/checkIcons';
 
 function PassportContents({ vehicle, checks }: { vehicle: Vehicle; checks: OwnedCheck[] }) {
   const { t } = useTranslation('checks');

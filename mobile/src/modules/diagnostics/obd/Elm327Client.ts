@@ -89,8 +89,8 @@ export class Elm327Client {
   async readGauges(): Promise<PidValues> {
     const pids = this.filterSupported(Object.values(GAUGE_PIDS));
     const values = await this.readValues(pids);
-    const isVehicleSilent = pids.length > 0 && values.size === 0;
-    if (isVehicleSilent || pids.includes(GAUGE_PIDS.voltage)) return values;
+    const isVehicleUnresponsive = pids.length > 0 && values.size === 0;
+    if (isVehicleUnresponsive || pids.includes(GAUGE_PIDS.voltage)) return values;
 
     const voltage = await this.request(ADAPTER_VOLTAGE_COMMAND).catch(ignoreUnavailable);
     if (voltage !== null) values.set(GAUGE_PIDS.voltage, voltage);

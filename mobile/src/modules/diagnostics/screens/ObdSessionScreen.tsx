@@ -22,7 +22,7 @@ import { SavedFaultsCard } from '../components/SavedFaultsCard';
 import { useSessionCharts } from '../hooks/useObdSessions';
 import { formatReading } from '../services/formatReading';
 import { formatSessionLength } from '../services/formatSession';
-import { buildUploadTarget } from '../services/sessionUploads';
+import { buildSessionUploadTarget } from '../services/sessionUploads';
 import { deleteSessionCharts } from '../sessionChartsStore';
 
 /** Takes the summary itself as its parameter, because a session never changes. */
@@ -45,7 +45,7 @@ export function ObdSessionScreen({ route }: StaticScreenProps<{ session: ObdSess
     });
     if (!isConfirmed) return;
 
-    queueDelete(buildUploadTarget(session));
+    queueDelete(buildSessionUploadTarget(session));
     deleteSessionCharts(session.id);
     navigation.goBack();
     showSuccess(t('recording.deleted'));

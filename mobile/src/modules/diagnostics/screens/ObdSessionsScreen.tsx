@@ -19,6 +19,7 @@ import {
 } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import { loadNextPage } from '../../../services/http/loadNextPage';
 import { UploadsNotice } from '../../uploads/components/UploadsNotice';
 import { useObdSessions } from '../hooks/useObdSessions';
 import { formatFaultCount, formatSessionLength } from '../services/formatSession';
@@ -54,10 +55,6 @@ export function ObdSessionsScreen({ route }: StaticScreenProps<{ vehicleId: stri
   const { sessions, query } = useObdSessions(vehicleId);
   const refreshProps = usePullToRefresh(query.refetch);
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
   return (
     <Screen>
       <Header title={t('title')} />
@@ -72,7 +69,7 @@ export function ObdSessionsScreen({ route }: StaticScreenProps<{ vehicleId: stri
               <UploadsNotice entityId={vehicleId} />
             </ListHeader>
           }
-          onEndReached={loadNextPage}
+          onEndReached={() => loadNextPage(query)}
           refreshControl={<RefreshControl {...refreshProps} />}
           contentContainerStyle={contentPadding}
         />

@@ -16,7 +16,7 @@ export function getObdSessionsKey(vehicleId: string) {
   return [...getVehicleKey(vehicleId), 'obdSessions'];
 }
 
-export function buildUploadTarget({
+export function buildSessionUploadTarget({
   id,
   vehicleId,
   startedAt,
@@ -33,7 +33,7 @@ export function buildUploadTarget({
 
 /** Moves a finished recording to the upload queue, which replaces its checkpoint. */
 export function queueSession({ vehicleId, session }: UnsavedSession): void {
-  const target = buildUploadTarget({ ...session, vehicleId });
+  const target = buildSessionUploadTarget({ ...session, vehicleId });
   enqueueUpload({ ...target, method: 'POST', url: getObdSessionsPath(vehicleId), body: session });
   saveSessionCharts(session.id, buildSessionCharts(session));
   useDiagnosticsStore.setState({ checkpoint: null });

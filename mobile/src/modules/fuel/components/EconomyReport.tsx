@@ -22,7 +22,7 @@ import {
 import { CATEGORY_APPEARANCES } from '../../records/services/describeRecord';
 import { formatEconomy, formatQuantity } from '../services/formatFuel';
 
-const SHOWN_INTERVAL_COUNT = 16;
+const VISIBLE_INTERVAL_COUNT = 16;
 
 interface EconomyReportProps {
   vehicleId: string;
@@ -99,7 +99,7 @@ function EconomyTiles({ category, summary }: EconomyReportProps) {
 function TrendCard({ category, summary }: EconomyReportProps) {
   const { t } = useTranslation('fuel', { keyPrefix: 'economy' });
   const countedIntervals = summary.recentIntervals.filter(({ status }) => status === 'counted');
-  const intervals = countedIntervals.slice(0, SHOWN_INTERVAL_COUNT).reverse();
+  const intervals = countedIntervals.slice(0, VISIBLE_INTERVAL_COUNT).reverse();
   const first = intervals[0];
   const last = intervals.at(-1);
   if (!first || !last || first === last) return null;
@@ -165,7 +165,7 @@ export function EconomyReport(props: EconomyReportProps) {
       )}
       <SectionLabel>{t(`${category}.recent`)}</SectionLabel>
       <RowGroup>
-        {summary.recentIntervals.slice(0, SHOWN_INTERVAL_COUNT).map((interval) => (
+        {summary.recentIntervals.slice(0, VISIBLE_INTERVAL_COUNT).map((interval) => (
           <IntervalRow key={interval.recordId} interval={interval} {...props} />
         ))}
       </RowGroup>

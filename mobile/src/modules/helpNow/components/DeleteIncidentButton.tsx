@@ -6,7 +6,7 @@ import { Button } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { confirmAction } from '../../../store/dialogStore';
 import { useUploadQueue } from '../../uploads/hooks/useUploadQueue';
-import { buildUploadTarget, getUploadLabel, queueDrafts } from '../services/incidentUploads';
+import { buildIncidentUploadTarget, getUploadLabel, queueDrafts } from '../services/incidentUploads';
 
 export function DeleteIncidentButton({ incident }: { incident: Incident }) {
   const { t } = useTranslation(['helpNow', 'common']);
@@ -27,7 +27,10 @@ export function DeleteIncidentButton({ incident }: { incident: Incident }) {
     navigation.goBack();
     // Queued first, so that `queueDelete` drops the incident's draft with its other uploads.
     queueDrafts();
-    queueDelete({ ...buildUploadTarget(incident.id, getUploadLabel(incident)), files: incident.photos });
+    queueDelete({
+      ...buildIncidentUploadTarget(incident.id, getUploadLabel(incident)),
+      files: incident.photos,
+    });
     showSuccess(t('report.delete.done'));
   }
 

@@ -58,7 +58,7 @@ export function useIncidents(): Incident[] {
         ({ file, body }) => file && { ...file, subject: body.subject },
       ),
     }))
-    .sort((a, b) => Date.parse(b.occurredAt) - Date.parse(a.occurredAt));
+    .sort((first, second) => Date.parse(second.occurredAt) - Date.parse(first.occurredAt));
 }
 
 export function useIncident(incidentId: string | null): Incident | undefined {

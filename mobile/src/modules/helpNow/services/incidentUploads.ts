@@ -15,7 +15,7 @@ export function getUploadLabel({ kind, occurredAt }: Pick<Incident, 'kind' | 'oc
 }
 
 /** Has no `parentId`, so that removing the vehicle keeps the upload. */
-export function buildUploadTarget(incidentId: string, label: string): UploadTarget {
+export function buildIncidentUploadTarget(incidentId: string, label: string): UploadTarget {
   return {
     kind: INCIDENT_UPLOAD_KIND,
     entityId: incidentId,
@@ -27,7 +27,7 @@ export function buildUploadTarget(incidentId: string, label: string): UploadTarg
 }
 
 export function queueNewIncident(incident: NewIncident & { id: string }): void {
-  const target = buildUploadTarget(incident.id, getUploadLabel(incident));
+  const target = buildIncidentUploadTarget(incident.id, getUploadLabel(incident));
   enqueueUpload({ ...target, method: 'POST', url: '/v1/incidents', body: incident });
 }
 
@@ -46,7 +46,7 @@ export function editIncident(incident: Incident, patch: IncidentPatch): void {
 
 export function queueDrafts(): void {
   for (const [incidentId, { uploadLabel, patch }] of Object.entries(useHelpNowStore.getState().drafts)) {
-    enqueueUpload({ ...buildUploadTarget(incidentId, uploadLabel), method: 'PATCH', body: patch });
+    enqueueUpload({ ...buildIncidentUploadTarget(incidentId, uploadLabel), method: 'PATCH', body: patch });
   }
   useHelpNowStore.setState({ drafts: {} });
 }

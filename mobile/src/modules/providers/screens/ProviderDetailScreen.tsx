@@ -21,8 +21,8 @@ import { useLinks } from '../../../hooks/useLinks';
 import { useSearchLocation } from '../../postcodes/hooks/useSearchLocation';
 import { formatDistance } from '../../postcodes/services/formatDistance';
 import { ContactRows } from '../components/ContactRows';
-import { OfferCard } from '../components/OfferCard';
 import { OpeningHoursCard } from '../components/OpeningHoursCard';
+import { ProviderOfferCard } from '../components/ProviderOfferCard';
 import { useProvider } from '../hooks/useProviders';
 import { PROVIDER_ICONS } from '../services/describeResults';
 import { getDirectionsUrl } from '../services/getDirectionsUrl';
@@ -93,7 +93,7 @@ export function ProviderDetailScreen({ route }: StaticScreenProps<ProviderParams
           <>
             <ProviderHero provider={provider} />
             <ContactRows provider={provider} />
-            <OfferCard provider={provider} />
+            <ProviderOfferCard provider={provider} />
           </>
         )}
         {query.data ? (

@@ -7,7 +7,7 @@ import { Row, RowGroup } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { confirmAction } from '../../../store/dialogStore';
 import { useUploadQueue } from '../../uploads/hooks/useUploadQueue';
-import { buildUploadTarget } from '../services/recordUploads';
+import { buildRecordUploadTarget } from '../services/recordUploads';
 
 export function DeleteRecordRow({ record, receipts }: { record: VehicleRecord; receipts: StoredFile[] }) {
   const { t } = useTranslation('records', { keyPrefix: 'remove' });
@@ -26,7 +26,7 @@ export function DeleteRecordRow({ record, receipts }: { record: VehicleRecord; r
     if (!isConfirmed) return;
 
     navigation.goBack();
-    queueDelete({ ...buildUploadTarget(record), files: receipts });
+    queueDelete({ ...buildRecordUploadTarget(record), files: receipts });
     showSuccess(t('done'));
   }
 

@@ -20,13 +20,13 @@ import {
 import { spacing } from '../../../constants/theme';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import { loadNextPage } from '../../../services/http/loadNextPage';
 import { useEconomyByRecordId } from '../../fuel/hooks/useFuelEconomy';
 import { useVehicleDetail } from '../../vehicles/hooks/useVehicles';
 import { useAddActions } from '../hooks/useAddActions';
 import { useRecordOverview } from '../hooks/useRecordOverview';
 import { useRecords } from '../hooks/useRecords';
 import { buildTimeline, isMotTest, type TimelineItem } from '../services/buildTimeline';
-import { loadOlderRecords } from '../services/loadOlderRecords';
 import { invalidateRecords } from '../services/recordCache';
 import { OlderRecordsState } from './OlderRecordsState';
 import { RecordsSummary } from './RecordsSummary';
@@ -74,8 +74,8 @@ export function RecordsTab({ vehicle }: { vehicle: Vehicle }) {
     setCategory(undefined);
   }
 
-  function loadNextPage() {
-    if (!query.isError) loadOlderRecords(query);
+  function loadOlderRecords() {
+    if (!query.isError) loadNextPage(query);
   }
 
   function renderItem({ item }: { item: TimelineItem }) {
@@ -139,7 +139,7 @@ export function RecordsTab({ vehicle }: { vehicle: Vehicle }) {
           </VStack>
         }
         ListFooterComponent={<View style={styles.footer}>{renderFooter()}</View>}
-        onEndReached={loadNextPage}
+        onEndReached={loadOlderRecords}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

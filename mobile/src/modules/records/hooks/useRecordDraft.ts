@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../services/ServicesContext';
 import { useDraftFiles } from '../../files/hooks/useDraftFiles';
 import { useUploadQueue } from '../../uploads/hooks/useUploadQueue';
-import { buildRecord, buildUploadTarget, type RecordBody } from '../services/recordUploads';
+import { buildRecord, buildRecordUploadTarget, type RecordBody } from '../services/recordUploads';
 import { getRecordOverviewKey, useReceipts } from './useRecordOverview';
 
 /** Holds a form's record ID and receipts. `saveRecord` queues both, so it returns at once, online or not. */
@@ -18,7 +18,7 @@ export function useRecordDraft(vehicleId: string, existingRecordId: string | und
 
   function saveRecord(body: RecordBody): void {
     const record = buildRecord(vehicleId, recordId, body);
-    const target = buildUploadTarget(record);
+    const target = buildRecordUploadTarget(record);
     const isFuelEntry = isFuelCategory(record.category);
     const editRoute = { name: isFuelEntry ? 'FuelEntryForm' : 'RecordForm', params: { vehicleId, recordId } };
     queueSave({

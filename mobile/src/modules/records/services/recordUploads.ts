@@ -19,7 +19,7 @@ export function buildRecord(vehicleId: string, id: string, body: RecordBody): Ve
   return { ...body, id, vehicleId, category: getFuelCategory(body), workItems: [], fixedAdvisories: [] };
 }
 
-export function buildUploadTarget({ id, vehicleId, category, date }: VehicleRecord): UploadTarget {
+export function buildRecordUploadTarget({ id, vehicleId, category, date }: VehicleRecord): UploadTarget {
   return {
     kind: RECORD_UPLOAD_KIND,
     entityId: id,

@@ -4,7 +4,7 @@ import type { Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
 
 import { HeroCard, HStack, IconTile, NumberPlate, Text } from '../../../../components/ui';
-import { CHECK_ICONS, TONE_ICONS } from '../../checkIcons';
+import { CHECK_ICONS, TONE_ICONS } from '../../services/checkIcons';
 import { RegisterDisclaimer } from '../RegisterDisclaimer';
 import { EvRangeResult } from './EvRangeResult';
 import { HistoryResult } from './HistoryResult';

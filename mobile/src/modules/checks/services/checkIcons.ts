@@ -1,7 +1,7 @@
 import type { PurchaseCode } from '@tickover/contracts/billing';
 import type { CheckTone } from '@tickover/contracts/checks';
 
-import type { IconName } from '../../components/ui';
+import type { IconName } from '../../../components/ui';
 
 export const CHECK_ICONS: Record<PurchaseCode, IconName> = {
   history: 'shield-checkmark-outline',

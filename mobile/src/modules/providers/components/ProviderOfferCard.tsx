@@ -105,7 +105,7 @@ function ConnectorsCard({ connectors }: { connectors: Connector[] }) {
 }
 
 /** What the provider sells, with prices. */
-export function OfferCard({ provider }: { provider: Provider }) {
+export function ProviderOfferCard({ provider }: { provider: Provider }) {
   if (provider.kind === 'fuel') return <FuelPricesCard prices={provider.fuelPrices} />;
   if (provider.kind === 'charging') return <ConnectorsCard connectors={provider.connectors} />;
   return <ServicesCard services={provider.services} />;
