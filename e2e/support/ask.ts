@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import type { Page } from 'playwright-core';
 
-import { fillField, openVehicle, pressButton, selectTab } from './actions';
+import { fillField, openVehicleTab, pressButton } from './actions';
 import { setPlan } from './billing';
 import { addVehicle } from './vehicles';
 
@@ -14,8 +14,7 @@ export async function addPlusVehicle(api: AxiosInstance) {
 
 /** Opens a vehicle's Ask tab from the Garage. */
 export async function openAskTab(page: Page, plateText = 'AB18 CDE'): Promise<void> {
-  await openVehicle(page, plateText);
-  await selectTab(page, 'Ask');
+  await openVehicleTab(page, plateText, 'Ask');
 }
 
 export async function sendQuestion(page: Page, text: string): Promise<void> {

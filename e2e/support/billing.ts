@@ -6,7 +6,7 @@ import type { Plan, PurchaseCode, Store } from '@tickover/contracts/billing';
 import type { CheckPurchase } from '@tickover/contracts/checks';
 import type { Vehicle } from '@tickover/contracts/vehicles';
 
-import { openVehicle, pressButton, selectTab, waitForText } from './actions';
+import { openVehicleTab, pressButton, selectOption, waitForText } from './actions';
 
 /** Sets the plan of the account that `api` is signed in to. Call it before the app starts. */
 export async function setPlan(api: AxiosInstance, plan: Plan, trialStartedAt?: string): Promise<void> {
@@ -16,7 +16,7 @@ export async function setPlan(api: AxiosInstance, plan: Plan, trialStartedAt?: s
 
 /** Buys a plan on the Subscription screen, through the fake store's payment sheet. */
 export async function buyPlan(page: Page, planName: 'Basic' | 'Plus' | 'Premium'): Promise<void> {
-  await page.getByRole('radio', { name: new RegExp(`^${planName},`) }).click();
+  await selectOption(page, new RegExp(`^${planName},`));
   await pressButton(page, new RegExp(` to ${planName}$`));
   await pressButton(page, /^Pay £/);
 }
@@ -34,7 +34,6 @@ export async function buyCheck(
 
 /** Opens a vehicle's Checks tab from the Garage. */
 export async function openChecksStore(page: Page, plateText: string): Promise<void> {
-  await openVehicle(page, plateText);
-  await selectTab(page, 'Checks');
+  await openVehicleTab(page, plateText, 'Checks');
   await waitForText(page, 'Single checks');
 }

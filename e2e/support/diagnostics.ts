@@ -1,10 +1,9 @@
 import type { Page } from 'playwright-core';
 
-import { openVehicle, pressButton, selectTab } from './actions';
+import { openVehicleTab, pressButton } from './actions';
 
 export async function openDiagnostics(page: Page, plateText = 'AB18 CDE'): Promise<void> {
-  await openVehicle(page, plateText);
-  await selectTab(page, 'Diagnostics');
+  await openVehicleTab(page, plateText, 'Diagnostics');
 }
 
 /** Scans from the Diagnostics tab and selects the simulated adapter. */

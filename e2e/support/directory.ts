@@ -7,7 +7,7 @@ import type { Page as ApiPage } from '@tickover/contracts/common';
 import type { PostcodeLocation } from '@tickover/contracts/postcodes';
 import type { NearbyProvider } from '@tickover/contracts/providers';
 
-import { pressButton, selectTab } from './actions';
+import { pressButton, selectOption, selectTab } from './actions';
 import { ACTION_TIMEOUT_MS, configureFakes } from './phone';
 import { addVehicle } from './vehicles';
 
@@ -26,7 +26,7 @@ export async function respondWithNoItems(page: Page, urlPattern: string): Promis
 /** Opens the Services tab at the fake position, which is in Reading. */
 export async function openServices(page: Page, segment: 'Garages' | 'Fuel' | 'Charging'): Promise<void> {
   await selectTab(page, 'Services');
-  await page.getByRole('radio', { name: segment }).click();
+  await selectOption(page, segment);
   await pressButton(page, 'Use my location');
 }
 

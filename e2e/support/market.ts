@@ -6,7 +6,7 @@ import type { SaleListing, SaleListingRequest } from '@tickover/contracts/market
 import type { VehicleDetail } from '@tickover/contracts/vehicles';
 import { renderScene } from '@tickover/dev/server/sampleData/listings/scenes';
 
-import { fillField, pressButton, selectTab } from './actions';
+import { fillField, pressButton, selectOption, selectTab } from './actions';
 import { addVehicle } from './vehicles';
 
 /** A registration can have one live listing, so each seller gets a random one. */
@@ -39,10 +39,6 @@ export async function publishListing(api: AxiosInstance, make: string, model: st
   await api.putForm(`${path}/photos/${randomUUID()}`, { file: await renderScene('city', vehicle) });
   const response = await api.put<SaleListing>(`${path}/state`, { state: 'live' });
   return response.data;
-}
-
-export async function selectOption(page: Page, name: string): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).click();
 }
 
 export async function searchMarket(page: Page, text: string): Promise<void> {

@@ -4,7 +4,7 @@ import type { Page } from 'playwright-core';
 import type { Passport } from '@tickover/contracts/passports';
 import type { VehicleDetail } from '@tickover/contracts/vehicles';
 
-import { openVehicle, pressButton, selectTab } from './actions';
+import { openVehicleTab, pressButton } from './actions';
 import { buyCheck } from './billing';
 import { addVehicle } from './vehicles';
 
@@ -27,7 +27,6 @@ export async function createShareUrl(api: AxiosInstance, registration: string): 
 
 /** Opens the Passport from the Garage. */
 export async function openPassport(page: Page, plateText: string): Promise<void> {
-  await openVehicle(page, plateText);
-  await selectTab(page, 'Checks');
+  await openVehicleTab(page, plateText, 'Checks');
   await pressButton(page, 'Open Passport');
 }

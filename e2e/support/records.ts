@@ -1,11 +1,10 @@
 import type { Page } from 'playwright-core';
 
-import { fillField, openVehicle, pressButton, selectTab } from './actions';
+import { fillField, openVehicleTab, pressButton } from './actions';
 
 /** `plateText` is spaced as on the plate: `AB18 CDE`. */
 export async function openRecordsTab(page: Page, plateText: string): Promise<void> {
-  await openVehicle(page, plateText);
-  await selectTab(page, 'Records');
+  await openVehicleTab(page, plateText, 'Records');
 }
 
 /** Opens the fuel entry form from the Records tab and fills it in, without saving. */

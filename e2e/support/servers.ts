@@ -35,10 +35,10 @@ export async function startServers() {
     previewUrl: buildPreviewUrl(staticServer.origin, devServer.url),
   };
 
-  async function stop(): Promise<void> {
+  async function stopServers(): Promise<void> {
     await Promise.all([devServer.stop(), staticServer.stop()]);
     await dropDatabase(databaseName);
   }
 
-  return { urls, stop };
+  return { urls, stop: stopServers };
 }

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { fillField, pressButton } from '../support/actions';
+import { fillField, pressButton, selectTab } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { startIncidentFlow, takeAccidentPhotos } from '../support/helpNow';
 import { getVisibleText, restartApp, setOffline, waitForStoredText } from '../support/phone';
@@ -25,7 +25,7 @@ test('acceptance 9: shows the 999 banner first, and local recovery above nationw
   await addVehicle(api, 'AB18CDE');
   await openApp();
 
-  await page.getByRole('tab', { name: 'Help Now' }).click();
+  await selectTab(page, 'Help Now');
   await expect(page.getByRole('heading').first()).toHaveText('In an emergency call 999 first');
   await startIncidentFlow(page, 'Breakdown');
 

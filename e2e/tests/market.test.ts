@@ -1,4 +1,4 @@
-import { fillField, pressButton, selectTab } from '../support/actions';
+import { fillField, pressButton, selectOption, selectTab } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import {
   addVehicleToSell,
@@ -6,7 +6,6 @@ import {
   openSellTab,
   publishListing,
   searchMarket,
-  selectOption,
 } from '../support/market';
 import { getVisibleText } from '../support/phone';
 import { createApiClient, createSession, createUniqueEmail } from '../support/users';

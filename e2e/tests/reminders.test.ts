@@ -9,7 +9,9 @@ import { addVehicle } from '../support/vehicles';
 const MOT_DUE_IN_20_DAYS = 'AB12CDE';
 
 function getLeadDays(reminders, dueDate) {
-  return reminders.map(({ sendAt }) => countDaysBetween(sendAt.slice(0, 10), dueDate)).sort((a, b) => b - a);
+  return reminders
+    .map(({ sendAt }) => countDaysBetween(sendAt.slice(0, 10), dueDate))
+    .sort((first, second) => second - first);
 }
 
 async function listMotNotifications(page) {

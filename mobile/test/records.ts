@@ -5,7 +5,7 @@ import type { ScheduleItem, ServiceDeadline } from '@tickover/contracts/schedule
 
 import { buildPage, buildVehicle, VEHICLE_ID } from './builders';
 import type { FakeApi } from './FakeApi';
-import { createTestApp, openVehicle, pressControl } from './renderApp';
+import { createTestApp } from './renderApp';
 
 export const VEHICLE_PATH = `/v1/vehicles/${VEHICLE_ID}`;
 
@@ -82,9 +82,4 @@ export function createAppWithRecords(records: VehicleRecord[] = [], vehicle = bu
   const app = createTestApp({ vehicles: [vehicle] });
   respondWithRecords(app.api, records);
   return app;
-}
-
-export async function openRecordsTab(): Promise<void> {
-  await openVehicle();
-  await pressControl('tab', 'Records');
 }

@@ -92,3 +92,13 @@ export async function fillField(label: string, text: string): Promise<void> {
 export async function openVehicle(): Promise<void> {
   await pressButton(/^Ford Fiesta, /);
 }
+
+export async function openVehicleTab(tabName: string): Promise<void> {
+  await openVehicle();
+  await pressControl('tab', tabName);
+}
+
+export async function openMoreRow(rowName: string | RegExp): Promise<void> {
+  await pressControl('tab', 'More');
+  await pressButton(rowName);
+}

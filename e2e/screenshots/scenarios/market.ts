@@ -1,13 +1,7 @@
 import type { Page, Route } from 'playwright-core';
 
-import { fillField, pressButton, selectTab, waitForText } from '../../support/actions';
-import {
-  addVehicleToSell,
-  fillListingForm,
-  openSellTab,
-  searchMarket,
-  selectOption,
-} from '../../support/market';
+import { fillField, pressButton, selectOption, selectTab, waitForText } from '../../support/actions';
+import { addVehicleToSell, fillListingForm, openSellTab, searchMarket } from '../../support/market';
 import { getVisibleText, setOffline } from '../../support/phone';
 import type { Scenario } from '../scenario';
 

@@ -5,7 +5,7 @@ import { buildPage, buildVehicle, NOW, VEHICLE_ID } from '../../../test/builders
 import {
   createTestApp,
   fillField,
-  openVehicle,
+  openVehicleTab,
   pressButton,
   pressControl,
   renderApp,
@@ -37,11 +37,6 @@ function acceptQuestions(api) {
   api.respond(QUESTION_ROUTE, ({ body }) => buildMessage({ id: body.id, question: body.text }));
 }
 
-async function openAskTab() {
-  await openVehicle();
-  await pressControl('tab', 'Ask');
-}
-
 async function renderAsk({ plan = 'plus', messages = [] } = {}) {
   const app = createTestApp({ vehicles: [buildVehicle()] });
   app.services.httpAdapter = jest.fn(app.api.adapter);
@@ -49,7 +44,7 @@ async function renderAsk({ plan = 'plus', messages = [] } = {}) {
   app.api.respond(THREAD_ROUTE, buildPage(messages));
   acceptQuestions(app.api);
   await renderApp(app);
-  await openAskTab();
+  await openVehicleTab('Ask');
   return app;
 }
 
@@ -99,7 +94,7 @@ it('retries an unanswered question under the same ID, after a restart', async ()
   app.api.failWithNetworkError(QUESTION_ROUTE);
   await sendQuestion();
   await restartApp(app);
-  await openAskTab();
+  await openVehicleTab('Ask');
   acceptQuestions(app.api);
 
   await pressButton('Retry');

@@ -4,6 +4,7 @@ import { buildSubscription, buyPlan, respondWithSubscription } from '../../../te
 import { buildUser } from '../../../test/builders';
 import {
   createTestApp,
+  openMoreRow,
   pressButton,
   pressControl,
   renderApp,
@@ -14,7 +15,7 @@ import {
 const RECEIPTS_ROUTE = 'POST /v1/subscription/receipts';
 const RENEWING_PLUS = { plan: 'plus', renewalPlan: 'plus' };
 
-function createApp(subscription = {}) {
+function createAppWithSubscription(subscription = {}) {
   const app = createTestApp();
   respondWithSubscription(app.api, subscription);
   return app;
@@ -27,24 +28,19 @@ async function subscribeInStore({ services }) {
   services.billing.purchaseRequests.length = 0;
 }
 
-async function openSubscription() {
-  await pressControl('tab', 'More');
-  await pressButton(/^Subscription/);
-}
-
 it("shows the store's price instead of the list price", async () => {
-  const app = createApp();
+  const app = createAppWithSubscription();
   app.services.billing.displayPrices.set('tickover.plan.plus', '£5.49');
   await renderApp(app);
 
-  await openSubscription();
+  await openMoreRow(/^Subscription/);
 
   expect(await screen.findByRole('radio', { name: /^Plus, £5.49 a month/ })).toBeOnTheScreen();
 });
 
 it('shows the new plan after subscribing', async () => {
-  const app = await renderApp(createApp());
-  await openSubscription();
+  const app = await renderApp(createAppWithSubscription());
+  await openMoreRow(/^Subscription/);
 
   await buyPlan(app.api, 'premium');
 
@@ -52,9 +48,9 @@ it('shows the new plan after subscribing', async () => {
 });
 
 it('sells no other plan while the payment for one is pending', async () => {
-  const app = await renderApp(createApp());
+  const app = await renderApp(createAppWithSubscription());
   app.services.billing.decidePayment = async () => 'leavePending';
-  await openSubscription();
+  await openMoreRow(/^Subscription/);
   await buyPlan(app.api, 'premium');
   await screen.findByText(/waiting for approval/);
 
@@ -64,9 +60,9 @@ it('sells no other plan while the payment for one is pending', async () => {
 });
 
 it('opens no payment sheet for a plan that the server does not sell', async () => {
-  const app = await renderApp(createApp());
+  const app = await renderApp(createAppWithSubscription());
   app.api.respondWithError('GET /v1/products/availability', 409, 'not_on_sale');
-  await openSubscription();
+  await openMoreRow(/^Subscription/);
 
   await buyPlan(app.api, 'premium');
 
@@ -75,11 +71,11 @@ it('opens no payment sheet for a plan that the server does not sell', async () =
 });
 
 it("replaces the store's subscription on a plan change", async () => {
-  const app = createApp(RENEWING_PLUS);
+  const app = createAppWithSubscription(RENEWING_PLUS);
   app.api.respond(RECEIPTS_ROUTE, buildSubscription(RENEWING_PLUS));
   await subscribeInStore(app);
   await renderApp(app);
-  await openSubscription();
+  await openMoreRow(/^Subscription/);
 
   await pressControl('radio', /^Basic,/);
   await pressButton('Switch to Basic');
@@ -91,8 +87,8 @@ it("replaces the store's subscription on a plan change", async () => {
 });
 
 it('starts no second subscription when the plan renews on another store account', async () => {
-  const app = await renderApp(createApp({ ...RENEWING_PLUS, store: 'googlePlay' }));
-  await openSubscription();
+  const app = await renderApp(createAppWithSubscription({ ...RENEWING_PLUS, store: 'googlePlay' }));
+  await openMoreRow(/^Subscription/);
 
   await buyPlan(app.api, 'premium');
 
@@ -102,11 +98,11 @@ it('starts no second subscription when the plan renews on another store account'
 
 it("does not revive this store's cancelled plan while the other store renews one", async () => {
   const googlePlan = { ...RENEWING_PLUS, store: 'googlePlay' };
-  const app = createApp(googlePlan);
+  const app = createAppWithSubscription(googlePlan);
   app.api.respond(RECEIPTS_ROUTE, buildSubscription(googlePlan));
   await subscribeInStore(app);
   await renderApp(app);
-  await openSubscription();
+  await openMoreRow(/^Subscription/);
 
   await pressControl('radio', /^Premium,/);
   await pressButton('Upgrade to Premium');
@@ -116,11 +112,11 @@ it("does not revive this store's cancelled plan while the other store renews one
 });
 
 it("does not change another Tickover account's subscription", async () => {
-  const app = createApp();
+  const app = createAppWithSubscription();
   app.api.respondWithError(RECEIPTS_ROUTE, 409, 'receipt_owned_by_another_account');
   await subscribeInStore(app);
   await renderApp(app);
-  await openSubscription();
+  await openMoreRow(/^Subscription/);
 
   await pressButton('Subscribe to Plus');
 
@@ -129,8 +125,8 @@ it("does not change another Tickover account's subscription", async () => {
 });
 
 it("restores the store account's subscription", async () => {
-  const app = await renderApp(createApp());
-  await openSubscription();
+  const app = await renderApp(createAppWithSubscription());
+  await openMoreRow(/^Subscription/);
   app.api.respond(RECEIPTS_ROUTE, buildSubscription(RENEWING_PLUS));
   await subscribeInStore(app);
 
@@ -140,8 +136,8 @@ it("restores the store account's subscription", async () => {
 });
 
 it('opens the store that bills the plan to manage it', async () => {
-  const app = await renderApp(createApp({ ...RENEWING_PLUS, store: 'googlePlay' }));
-  await openSubscription();
+  const app = await renderApp(createAppWithSubscription({ ...RENEWING_PLUS, store: 'googlePlay' }));
+  await openMoreRow(/^Subscription/);
 
   await pressButton('Manage or cancel');
 
@@ -149,21 +145,20 @@ it('opens the store that bills the plan to manage it', async () => {
 });
 
 it('keeps the cached plan offline after its renewal date', async () => {
-  const app = await renderApp(createApp(RENEWING_PLUS));
+  const app = await renderApp(createAppWithSubscription(RENEWING_PLUS));
   await waitFor(() => expect(app.api.getRequests('GET /v1/subscription')).not.toHaveLength(0));
   await setOnline(app, false);
   app.services.clock.setNow('2027-03-01T12:00:00Z');
 
   await restartApp(app);
-  await openSubscription();
+  await openMoreRow(/^Subscription/);
 
   expect(await screen.findByRole('radio', { name: /^Plus, your current plan/ })).toBeOnTheScreen();
 });
 
 it('warns that deleting the account does not cancel the subscription', async () => {
-  await renderApp(createApp(RENEWING_PLUS));
-  await pressControl('tab', 'More');
-  await pressButton(/^Settings/);
+  await renderApp(createAppWithSubscription(RENEWING_PLUS));
+  await openMoreRow(/^Settings/);
 
   await pressButton(/^Delete account/);
 

@@ -8,6 +8,7 @@ import {
   advanceTimers,
   createTestApp,
   fillField,
+  openMoreRow,
   openVehicle,
   pressButton,
   pressControl,
@@ -226,8 +227,7 @@ describe('Bookings', () => {
   });
 
   async function openBookings() {
-    await pressControl('tab', 'More');
-    await pressButton(/^Bookings/);
+    await openMoreRow(/^Bookings/);
   }
 
   async function renderBookings(...bookings) {

@@ -4,9 +4,8 @@ import { buildVehicle, NOW, VEHICLE_ID } from '../../../test/builders';
 import {
   advanceTimers,
   createTestApp,
-  openVehicle,
+  openVehicleTab,
   pressButton,
-  pressControl,
   renderApp,
   restartApp,
   setOnline,
@@ -54,8 +53,7 @@ async function openStore(vehicleChecks = {}) {
   app.api.respond(PURCHASES_ROUTE, buildPurchase('pending'));
   acceptReceipts(app.api);
   await renderApp(app);
-  await openVehicle();
-  await pressControl('tab', 'Checks');
+  await openVehicleTab('Checks');
   return app;
 }
 
@@ -80,8 +78,7 @@ async function leavePaymentPending(app, label = 'Buy for £9.99') {
 
 async function restartAtHistory(app) {
   await restartApp(app);
-  await openVehicle();
-  await pressControl('tab', 'Checks');
+  await openVehicleTab('Checks');
   await pressButton(/^Full history/);
 }
 

@@ -5,7 +5,7 @@ import { buildPage, buildVehicle, NOW, VEHICLE_ID } from '../../../test/builders
 import {
   advanceTimers,
   createTestApp,
-  openVehicle,
+  openVehicleTab,
   pressButton,
   pressControl,
   renderApp,
@@ -41,11 +41,6 @@ function buildSession(date, restingVoltage) {
   };
 }
 
-async function openDiagnostics() {
-  await openVehicle();
-  await pressControl('tab', 'Diagnostics');
-}
-
 async function renderDiagnostics({ plan = 'premium', vehicles = [buildVehicle()], sessions = [] } = {}) {
   const app = createTestApp({ vehicles });
   // Staleness needs a clock that advances with the fake timers.
@@ -58,7 +53,7 @@ async function renderDiagnostics({ plan = 'premium', vehicles = [buildVehicle()]
   adapter.vehicle.fixedState = ENGINE_STATE;
 
   await renderApp(app);
-  await openDiagnostics();
+  await openVehicleTab('Diagnostics');
   return { ...app, adapter };
 }
 
@@ -82,7 +77,7 @@ async function openRecording(name) {
 async function restartOffline(app) {
   await setOnline(app, false);
   await restartApp(app);
-  await openDiagnostics();
+  await openVehicleTab('Diagnostics');
 }
 
 function getUploadedSessions({ api }) {
@@ -181,7 +176,7 @@ describe('pairing', () => {
 
   it('connects to the remembered adapter after a restart', async () => {
     await restartApp(await renderConnected());
-    await openDiagnostics();
+    await openVehicleTab('Diagnostics');
 
     await pressButton('Connect');
 

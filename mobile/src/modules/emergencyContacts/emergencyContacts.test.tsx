@@ -5,39 +5,34 @@ import { buildContact } from '../../../test/helpNow';
 import {
   createTestApp,
   fillField,
+  openMoreRow,
   pressButton,
-  pressControl,
   renderApp,
   restartApp,
   setOnline,
 } from '../../../test/renderApp';
 
-async function launchWithContact() {
+async function renderWithContact() {
   const app = createTestApp();
   app.api.respond('GET /v1/emergency-contacts', buildPage([buildContact()]));
   return renderApp(app);
 }
 
-async function openContacts() {
-  await pressControl('tab', 'More');
-  await pressButton(/^Emergency contacts/);
-}
-
 it('calls a contact after an offline cold start', async () => {
-  const app = await launchWithContact();
+  const app = await renderWithContact();
   await setOnline(app, false);
   await restartApp(app);
 
-  await openContacts();
+  await openMoreRow(/^Emergency contacts/);
   await pressButton('Call Priya Shah');
 
   expect(app.services.linkOpener.openedUrls).toEqual(['tel:07700900123']);
 });
 
 it('lists an added contact', async () => {
-  const { api } = await launchWithContact();
+  const { api } = await renderWithContact();
   api.respond('POST /v1/emergency-contacts', ({ body }) => buildContact({ ...body, id: 'contact-2' }));
-  await openContacts();
+  await openMoreRow(/^Emergency contacts/);
 
   await pressButton('Add a contact');
   await fillField('Name', 'Dad');
@@ -48,8 +43,8 @@ it('lists an added contact', async () => {
 });
 
 it('refuses an incomplete phone number with an inline error', async () => {
-  await launchWithContact();
-  await openContacts();
+  await renderWithContact();
+  await openMoreRow(/^Emergency contacts/);
 
   await pressButton('Edit Priya Shah');
   await fillField('Phone number', '07700');
@@ -59,9 +54,9 @@ it('refuses an incomplete phone number with an inline error', async () => {
 });
 
 it('lists an edited contact', async () => {
-  const { api } = await launchWithContact();
+  const { api } = await renderWithContact();
   api.respond('PATCH /v1/emergency-contacts/contact-1', ({ body }) => buildContact(body));
-  await openContacts();
+  await openMoreRow(/^Emergency contacts/);
 
   await pressButton('Edit Priya Shah');
   await fillField('Relationship (optional)', 'Wife');
@@ -71,9 +66,9 @@ it('lists an edited contact', async () => {
 });
 
 it('deletes a contact after a confirmation', async () => {
-  const { api } = await launchWithContact();
+  const { api } = await renderWithContact();
   api.respond('DELETE /v1/emergency-contacts/contact-1');
-  await openContacts();
+  await openMoreRow(/^Emergency contacts/);
 
   await pressButton('Edit Priya Shah');
   await pressButton('Delete contact');

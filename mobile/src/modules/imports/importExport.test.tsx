@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createAppWithRecords, openRecordsTab, VEHICLE_PATH } from '../../../test/records';
-import { pressButton, pressControl, renderApp, setOnline } from '../../../test/renderApp';
+import { createAppWithRecords, VEHICLE_PATH } from '../../../test/records';
+import { openVehicleTab, pressButton, pressControl, renderApp, setOnline } from '../../../test/renderApp';
 
 const PREVIEW_ROUTE = `POST ${VEHICLE_PATH}/import-previews`;
 const IMPORT_ROUTE = `POST ${VEHICLE_PATH}/imports`;
@@ -29,7 +29,7 @@ async function openTransferScreen() {
   const app = await renderApp(createAppWithRecords());
   app.api.respond(PREVIEW_ROUTE, buildPreview());
   app.api.respond(IMPORT_ROUTE, { importedCount: 2 });
-  await openRecordsTab();
+  await openVehicleTab('Records');
   await pressButton('Import and export');
   return app;
 }

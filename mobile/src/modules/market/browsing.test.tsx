@@ -6,6 +6,7 @@ import {
   advanceTimers,
   createTestApp,
   fillField,
+  openMoreRow,
   pressButton,
   pressControl,
   renderApp,
@@ -230,8 +231,7 @@ describe('an enquiry', () => {
 it('says in the Shop which adapters work', async () => {
   await renderApp();
 
-  await pressControl('tab', 'More');
-  await pressButton(/^Shop/);
+  await openMoreRow(/^Shop/);
 
   expect(await screen.findByText(/Bluetooth Low Energy/)).toBeOnTheScreen();
 });

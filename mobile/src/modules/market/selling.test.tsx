@@ -6,7 +6,7 @@ import { buildSaleListing } from '../../../test/market';
 import {
   createTestApp,
   fillField,
-  openVehicle,
+  openVehicleTab,
   pressButton,
   pressControl,
   renderApp,
@@ -27,8 +27,7 @@ async function renderSellTab(initialListing = undefined) {
   app.api.respond(`GET ${VEHICLE_PATH}/checks`, { checks: [], purchases: [] });
 
   await renderApp(app);
-  await openVehicle();
-  await pressControl('tab', 'Sell');
+  await openVehicleTab('Sell');
   return app;
 }
 

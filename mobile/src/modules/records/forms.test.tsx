@@ -2,9 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getFakeId } from '../../../../dev/fakes/FakeIdGenerator';
 import { buildMotTest, buildPage, buildVehicle } from '../../../test/builders';
-import { buildRecord, createAppWithRecords, openRecordsTab, VEHICLE_PATH } from '../../../test/records';
+import { buildRecord, createAppWithRecords, VEHICLE_PATH } from '../../../test/records';
 import {
   fillField,
+  openVehicleTab,
   pressButton,
   pressControl,
   renderApp,
@@ -28,7 +29,7 @@ async function renderForm(shortcutLabel, vehicleOverrides = {}) {
 
 async function renderRecordDetail(record) {
   const app = await renderApp(createAppWithRecords([record]));
-  await openRecordsTab();
+  await openVehicleTab('Records');
   await pressButton(/, 2 Nov 2026/);
   return app;
 }
@@ -168,7 +169,7 @@ describe('upload queue', () => {
     await pressButton('Save');
 
     await restartApp(app);
-    await openRecordsTab();
+    await openVehicleTab('Records');
 
     expect(await screen.findByRole('button', { name: /^40 litres/ })).toHaveTextContent(/Waiting/);
   });
@@ -189,7 +190,7 @@ describe('upload queue', () => {
     app.api.respond(NEW_RECORD_ROUTE, {});
     app.api.respond(recordsRoute, { items: FULL_PAGE, nextCursor: 'next' });
     await renderApp(app);
-    await openRecordsTab();
+    await openVehicleTab('Records');
     await pressButton('Add record');
     app.api.failWithNetworkError(recordsRoute);
     await pressButton('Save');

@@ -8,11 +8,11 @@ import {
   buildRecordOverview,
   buildScheduleItem,
   createAppWithRecords,
-  openRecordsTab,
   VEHICLE_PATH,
 } from '../../../test/records';
 import {
   fillField,
+  openVehicleTab,
   pressButton,
   pressControl,
   renderApp,
@@ -25,7 +25,7 @@ const SERVICE_ROW = { name: 'Service, 2 Nov 2026, £189.00' };
 
 async function renderRecordsTab(app = createAppWithRecords([buildRecord()])) {
   await renderApp(app);
-  await openRecordsTab();
+  await openVehicleTab('Records');
   return app;
 }
 
@@ -43,7 +43,7 @@ describe('timeline', () => {
     app.api.failWithNetworkError(RECORDS_ROUTE);
 
     await restartApp(app);
-    await openRecordsTab();
+    await openVehicleTab('Records');
 
     expect(await screen.findByRole('button', SERVICE_ROW)).toBeOnTheScreen();
   });

@@ -4,16 +4,12 @@ import { buildPage, buildReminder, buildUser, buildVehicle } from '../../../../t
 import {
   advanceTimers,
   createTestApp,
+  openMoreRow,
   pressButton,
   pressControl,
   renderApp,
   restartApp,
 } from '../../../../test/renderApp';
-
-async function openFromMore(rowName) {
-  await pressControl('tab', 'More');
-  await pressButton(rowName);
-}
 
 async function renderSettings() {
   const app = createTestApp({ vehicles: [buildVehicle()] });
@@ -21,7 +17,7 @@ async function renderSettings() {
   app.api.respond('PATCH /v1/account', ({ body }) => buildUser(body));
   app.api.respond('DELETE /v1/auth/tokens/current');
   await renderApp(app);
-  await openFromMore(/^Settings/);
+  await openMoreRow(/^Settings/);
   return app;
 }
 
@@ -125,7 +121,7 @@ it('returns to sign-in after the account is deleted', async () => {
 
 it('opens the configured privacy policy from About', async () => {
   const { services } = await renderApp();
-  await openFromMore(/^About/);
+  await openMoreRow(/^About/);
 
   await pressControl('link', 'Privacy policy');
 

@@ -3,9 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildVehicle, NOW, VEHICLE_ID } from '../../../../test/builders';
 import {
   createTestApp,
-  openVehicle,
+  openVehicleTab,
   pressButton,
-  pressControl,
   renderApp,
   restartApp,
   setOnline,
@@ -29,8 +28,7 @@ const UNSHARED_PASSPORT = {
 const SHARED_PASSPORT = { ...UNSHARED_PASSPORT, shared: true, shareUrl: SHARE_URL };
 
 async function openPassport() {
-  await openVehicle();
-  await pressControl('tab', 'Checks');
+  await openVehicleTab('Checks');
   await pressButton('Open Passport');
 }
 
