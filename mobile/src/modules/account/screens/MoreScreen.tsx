@@ -21,6 +21,8 @@ import { EmergencyContactsRow } from '../../emergencyContacts/components/Emergen
 import { ShopRow } from '../../shop/components/ShopRow';
 import { UploadsNotice } from '../../uploads/components/UploadsNotice';
 
+const ZERO_WIDTH_SPACE = '\u200B';
+
 export function MoreScreen() {
   const { t } = useTranslation('account', { keyPrefix: 'more' });
   const navigation = useNavigation();
@@ -37,9 +39,8 @@ export function MoreScreen() {
               <Text variant="caption" color="textMuted">
                 {t('signedInAs')}
               </Text>
-              <Text variant="row" numberOfLines={1} ellipsizeMode="middle">
-                {email}
-              </Text>
+              {/* A long address wraps before the @, and not inside a word. */}
+              <Text variant="row">{email?.replace('@', `${ZERO_WIDTH_SPACE}@`)}</Text>
             </VStack>
           </HStack>
         </Card>
