@@ -63,6 +63,7 @@ export function ColumnChart({ columns, summary, formatValue }: ColumnChartProps)
           yAxisLabelWidth={Y_AXIS_WIDTH}
           yAxisTextStyle={labelStyle}
           xAxisLabelTextStyle={labelStyle}
+          yAxisLabelContainerStyle={styles.axisLabel}
           yAxisThickness={0}
           xAxisColor={colors.divider}
           rulesType="solid"
@@ -75,4 +76,5 @@ export function ColumnChart({ columns, summary, formatValue }: ColumnChartProps)
 
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT, pointerEvents: 'none' },
+  axisLabel: { alignItems: 'flex-start' },
 });

@@ -45,10 +45,27 @@ function CardSkeleton() {
   );
 }
 
-/** A skeleton of the content that is loading: groups of `rows`, or picture `cards`. */
-export function LoadingState({ layout = 'rows' }: { layout?: 'rows' | 'cards' }) {
+function MessagesSkeleton() {
+  return (
+    <VStack gap="md">
+      <Card style={styles.question}>
+        <Block height={12} />
+      </Card>
+      <Card style={styles.reply}>
+        <Block height={12} />
+        <Block height={12} />
+        <Block width="60%" height={12} />
+      </Card>
+    </VStack>
+  );
+}
+
+const SKELETONS = { rows: RowsSkeleton, cards: CardSkeleton, messages: MessagesSkeleton };
+
+/** A skeleton of the content that is loading: groups of `rows`, picture `cards` or chat `messages`. */
+export function LoadingState({ layout = 'rows' }: { layout?: keyof typeof SKELETONS }) {
   const { t } = useTranslation();
-  const Skeleton = layout === 'rows' ? RowsSkeleton : CardSkeleton;
+  const Skeleton = SKELETONS[layout];
   return (
     <VStack accessible role="progressbar" aria-label={t('states.loading')} gap="md">
       <Skeleton />
@@ -59,4 +76,6 @@ export function LoadingState({ layout = 'rows' }: { layout?: 'rows' | 'cards' })
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
+  question: { alignSelf: 'flex-end', width: '60%' },
+  reply: { width: '85%' },
 });

@@ -31,6 +31,8 @@ interface NoticeProps {
 export function Notice({ tone, title, message, icon = TONE_ICONS[tone], action }: NoticeProps) {
   const colors = useColors();
   const { foreground, fill } = toneColors[tone];
+  // The info foreground is also the link colour.
+  const messageColor = tone === 'info' ? 'heading' : foreground;
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
@@ -47,7 +49,7 @@ export function Notice({ tone, title, message, icon = TONE_ICONS[tone], action }
             {title}
           </Text>
         ) : null}
-        {message ? <Text color={foreground}>{message}</Text> : null}
+        {message ? <Text color={messageColor}>{message}</Text> : null}
         {action && (
           <Touchable
             role="button"

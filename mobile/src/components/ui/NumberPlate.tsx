@@ -86,11 +86,11 @@ const styles = StyleSheet.create({
   },
   country: { fontFamily: PLATE_FONT_FAMILY, fontSize: 9, color: fixedColors.onGradient },
   registration: {
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     paddingVertical: 3,
     fontFamily: PLATE_FONT_FAMILY,
     fontSize: 17,
-    letterSpacing: 1,
+    letterSpacing: 0.5,
     color: fixedColors.plateText,
   },
   largePlate: { borderWidth: 2, borderRadius: radii.control },

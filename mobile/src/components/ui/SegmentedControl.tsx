@@ -11,7 +11,7 @@ export interface Option<Value extends string> {
 }
 
 const APPEARANCES = {
-  page: { track: 'divider', label: 'textSecondary', selectedFill: 'card', selectedLabel: 'heading' },
+  page: { track: 'input', label: 'textSecondary', selectedFill: 'accent', selectedLabel: 'onGradient' },
   header: { track: 'onGradientFill', label: 'onGradient', selectedFill: 'onGradient', selectedLabel: 'navy' },
 } as const;
 
@@ -32,7 +32,11 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
-      style={[styles.track, { backgroundColor: colors[appearance.track] }]}
+      style={[
+        styles.track,
+        { backgroundColor: colors[appearance.track] },
+        variant === 'page' && { borderWidth: 1, borderColor: colors.divider },
+      ]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

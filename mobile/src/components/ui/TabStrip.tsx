@@ -1,11 +1,15 @@
-import { useRef } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
+import { Icon } from './Icon';
 import type { Option } from './SegmentedControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const SCROLL_EVENT_INTERVAL_MS = 50;
 
 interface TabStripProps<Value extends string> {
   tabs: Option<Value>[];
@@ -13,15 +17,35 @@ interface TabStripProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
+/** Fades the end of the strip under an arrow, to show that more tabs follow. */
+function OverflowIndicator() {
+  const { card } = useColors();
+  const transparentCard = `${card}00`;
+  return (
+    <LinearGradient
+      colors={[transparentCard, card, card]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 0 }}
+      style={styles.overflowIndicator}
+    >
+      <Icon name="chevron-forward" size={16} color="textMuted" />
+    </LinearGradient>
+  );
+}
+
 /** Underlined tabs that scroll sideways when they do not fit. */
 export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStripProps<Value>) {
   const colors = useColors();
   const scrollRef = useRef<ScrollView>(null);
+  const [stripWidth, setStripWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(0);
 
-  function revealSelectedTab() {
-    const selectedIndex = tabs.findIndex((tab) => tab.value === value);
-    if (selectedIndex > tabs.length / 2) scrollRef.current?.scrollToEnd({ animated: false });
-  }
+  const maxScrollOffset = Math.max(0, contentWidth - stripWidth);
+  const isSelectedInSecondHalf = tabs.findIndex((tab) => tab.value === value) >= tabs.length / 2;
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: isSelectedInSecondHalf ? maxScrollOffset : 0, animated: false });
+  }, [isSelectedInSecondHalf, maxScrollOffset]);
 
   return (
     <View style={[styles.strip, { backgroundColor: colors.card, borderColor: colors.divider }]}>
@@ -30,7 +54,10 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
         role="tablist"
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={revealSelectedTab}
+        onLayout={(event) => setStripWidth(event.nativeEvent.layout.width)}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        onScroll={(event) => setScrollOffset(event.nativeEvent.contentOffset.x)}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         contentContainerStyle={styles.content}
       >
         {tabs.map((tab) => {
@@ -52,6 +79,7 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
           );
         })}
       </ScrollView>
+      {maxScrollOffset - scrollOffset > spacing.xl && <OverflowIndicator />}
     </View>
   );
 }
@@ -68,5 +96,16 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   label: { fontSize: 13 },
+  overflowIndicator: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: sizes.touchTarget,
+    paddingRight: spacing.xs,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   indicator: { position: 'absolute', left: 6, right: 6, bottom: 0, height: 2, borderRadius: 1 },
 });

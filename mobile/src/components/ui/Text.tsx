@@ -4,6 +4,13 @@ import { typography, type ColorName } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 
 const MAX_FONT_SCALE = 2;
+const NO_BREAK_SPACE = '\u00A0';
+/** A day and month (`28 Jan`) or a registration (`AB18 CDE`). */
+const UNBREAKABLE_PATTERN = /\b(?:\d{1,2} [A-Z][a-z]{2}|[A-Z]{2}\d{2} [A-Z]{3})\b/g;
+
+function insertNoBreakSpaces(text: string): string {
+  return text.replace(UNBREAKABLE_PATTERN, (match) => match.replace(' ', NO_BREAK_SPACE));
+}
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -11,13 +18,18 @@ interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
 }
 
-export function Text({ variant = 'body', color = 'text', align, style, ...textProps }: TextProps) {
+export function Text({ variant = 'body', color = 'text', align, style, children, ...textProps }: TextProps) {
   const colors = useColors();
+  // Selectable text keeps ordinary spaces, because it is pasted into other apps' forms.
+  const content =
+    typeof children === 'string' && !textProps.selectable ? insertNoBreakSpaces(children) : children;
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
       {...textProps}
-    />
+    >
+      {content}
+    </NativeText>
   );
 }

@@ -95,6 +95,7 @@ export function TrendChart({ points, summary, formatValue, startsAtZero = false 
             )}
             yAxisLabelWidth={Y_AXIS_WIDTH}
             yAxisTextStyle={{ fontSize: typography.caption.fontSize, color: colors.textMuted }}
+            yAxisLabelContainerStyle={styles.axisLabel}
             yAxisThickness={0}
             xAxisColor={colors.divider}
             rulesType="solid"
@@ -119,6 +120,7 @@ export function TrendChart({ points, summary, formatValue, startsAtZero = false 
 
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT, pointerEvents: 'none' },
+  axisLabel: { alignItems: 'flex-start' },
   marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderWidth: 2, borderRadius: radii.round },
   label: { position: 'absolute', bottom: 0, width: LABEL_WIDTH, textAlign: 'center' },
 });
