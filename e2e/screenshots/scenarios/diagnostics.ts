@@ -9,6 +9,7 @@ import { openDiagnostics, pairAdapter } from '../../support/diagnostics';
 import { configureFakes } from '../../support/phone';
 import { addVehicle } from '../../support/vehicles';
 import type { Scenario } from '../scenario';
+import { scrollToText } from '../scrollToText';
 
 const FIND_BUTTON = 'Find my adapter';
 const PAIRING_BUTTONS = [FIND_BUTTON, /^OBDII Link/];
@@ -40,7 +41,7 @@ function buildScenario(
     steps: async ({ page }) => {
       await openDiagnostics(page, plateText);
       for (const button of buttons) await pressButton(page, button);
-      await waitForText(page, expectedText);
+      await scrollToText(page, expectedText);
     },
   };
 }
@@ -118,7 +119,7 @@ export const scenarios: Scenario[] = [
     configure: ({ obdTransport }) => obdTransport.adapter.scriptedResponses.set('03', 'BUFFER FULL'),
     buttons: PAIRING_BUTTONS,
   }),
-  buildInterruptedScenario('stale', /^Coolant\W+stale/, (page) =>
+  buildInterruptedScenario('stale', /no update/, (page) =>
     page.evaluate(() => (window.previewServices.obdTransport.adapter.vehicle.isIgnitionOn = false)),
   ),
   buildInterruptedScenario('connection-lost', 'Connection lost', (page) =>
@@ -131,7 +132,7 @@ export const scenarios: Scenario[] = [
   buildScenario('saved', 'Ready to connect', {
     buttons: [...PAIRING_BUTTONS, 'Read again', 'Stop and save'],
   }),
-  buildScenario('trends', 'Battery at rest', { isOwner: true }),
+  buildScenario('trends', 'A steady fall', { isOwner: true }),
   buildScenario('recordings', '12 min', { isOwner: true, buttons: [/^Recordings/] }),
   buildScenario('recording', 'Engine speed, rpm', { isOwner: true, buttons: [/^Recordings/, /, 6 min/] }),
 ];

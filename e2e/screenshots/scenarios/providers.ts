@@ -2,6 +2,7 @@ import { fillField, pressButton, selectTab, waitForText } from '../../support/ac
 import { denyLocation, openFirstResult, openServices, respondWithNoItems } from '../../support/directory';
 import { setOffline } from '../../support/phone';
 import type { Scenario } from '../scenario';
+import { scrollToText } from '../scrollToText';
 
 type Segment = Parameters<typeof openServices>[1];
 
@@ -30,7 +31,7 @@ export const scenarios: Scenario[] = [
   ]),
   buildScenario('list-only', 'Fuel', async ({ page }) => {
     await pressButton(page, 'Hide the map');
-    await page.getByText('Old price').first().scrollIntoViewIfNeeded();
+    await scrollToText(page, 'Old price');
   }),
   buildScenario('large-map', 'Fuel', async ({ page }) => {
     await pressButton(page, 'Hide the map');

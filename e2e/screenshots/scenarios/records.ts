@@ -95,11 +95,7 @@ export const scenarios: Scenario[] = [
     'Price a litre',
   ),
   buildFlawedHistoryScenario('detail-long-text', [/^Drive battery/], 'Notes'),
-  buildFlawedHistoryScenario(
-    'detail-delete',
-    [/^Drive battery/, 'Delete this record'],
-    'Its receipts go too',
-  ),
+  buildFlawedHistoryScenario('detail-delete', [/^Drive battery/, 'Delete record'], 'Its receipts go too'),
   buildScenario('form', FIESTA, ['Add record'], 'MOT advisories fixed'),
   buildScenario('form-fuel', FIESTA, [(page) => enterFuelEntry(page, FUEL_ENTRY)], 'Last reading'),
   buildScenario('form-fuel-invalid', OUTLANDER, ['Add fuel', 'Save'], 'Fill this in'),

@@ -97,7 +97,7 @@ it('retries an unanswered question under the same ID, after a restart', async ()
   await openVehicleTab('Ask');
   acceptQuestions(app.api);
 
-  await pressButton('Retry');
+  await pressButton('Try again');
   await screen.findByText(REPLY_TEXT);
 
   const [firstRequest, secondRequest] = app.api.getRequests(QUESTION_ROUTE);
@@ -118,7 +118,7 @@ it('explains why an overlong question cannot be sent', async () => {
 
   await fillField('Your question', 'a'.repeat(501));
 
-  expect(screen.getByText('That is 501 characters. Shorten it to 500.')).toBeOnTheScreen();
+  expect(screen.getByText("That's 501 characters. Shorten it to 500.")).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 

@@ -19,7 +19,7 @@ export const askStrings = {
     placeholder: 'Ask about this car',
     send: 'Send',
     offline: "You're offline. Connect to ask a question.",
-    tooLong: 'That is {{length}} characters. Shorten it to {{maxLength}}.',
+    tooLong: "That's {{length}} characters. Shorten it to {{maxLength}}.",
   },
   thread: {
     today: 'Today',
@@ -30,7 +30,7 @@ export const askStrings = {
     dataUsed: 'Data used: {{fields}}',
     noReplyTitle: 'No reply yet',
     noReplyMessage: 'Check your signal, then send it again.',
-    retry: 'Retry',
+    retry: 'Try again',
   },
   fields: {
     registration: 'registration',

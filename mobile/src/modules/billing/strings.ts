@@ -66,7 +66,7 @@ export const billingStrings = {
   },
   planStarted: "You're on {{plan}}",
   planScheduled: '{{plan}} starts at your next renewal',
-  checksSeparate: 'Vehicle checks and the Car Passport are bought separately, on any plan.',
+  checksSeparate: 'Checks and the Car Passport are bought separately, on any plan.',
   manage: 'Manage or cancel',
   cancelInStore: 'Cancel in {{store}}',
   restore: {

@@ -17,5 +17,5 @@ export const costStrings = {
   recordCount_other: '{{count}} records',
   emptyTitle: 'No costs in this period',
   emptyMessage: 'Add what you spend on fuel, servicing and insurance to see where the money goes.',
-  emptyAction: 'Add a record',
+  emptyAction: 'Add record',
 };

@@ -210,7 +210,7 @@ describe('gauges', () => {
     adapter.vehicle.hasVoltagePid = false;
     await advanceTimers(6_000);
 
-    expect(screen.getByText('Battery · stale')).toBeOnTheScreen();
+    expect(screen.getByText('Battery · no update')).toBeOnTheScreen();
   });
 
   it('says what to do when the engine is overheating', async () => {

@@ -7,9 +7,9 @@ export const diagnosticsStrings = {
   benefits: {
     title: "What you'll see",
     items: [
-      'Live revs, speed, coolant and battery',
-      'Fault codes explained in plain English',
-      'Trends that spot a fading battery early',
+      'Live revs, coolant and battery',
+      'Fault codes in plain English',
+      'Trends that spot a fading battery',
     ],
   },
   electric: {
@@ -86,7 +86,7 @@ export const diagnosticsStrings = {
     stop: 'Stop and save',
     saved: 'Recording saved',
     safety: "Don't use this screen while driving.",
-    stale: 'stale',
+    stale: 'no update',
     unsupported: 'not reported',
     noValue: '–',
     otherReadings: 'More readings',
@@ -175,7 +175,7 @@ export const diagnosticsStrings = {
     title: 'Fault code',
     meaning: 'What it means',
     nextStep: 'What to do',
-    generic: 'A standard code, the same on every make',
+    generic: 'The same code on every make',
     manufacturerSpecific: "The manufacturer's own code",
     freezeFrame: 'Snapshot when it happened',
     helpNow: 'Open Help Now',

@@ -10,6 +10,6 @@ export const exportStrings = {
     fileName: 'Tickover data.json',
   },
   preparing: 'Preparing your file…',
-  offline: 'Connect to export.',
+  offline: "You're offline. Connect to export.",
   failed: "We couldn't make that file. Check your signal and try again.",
 };

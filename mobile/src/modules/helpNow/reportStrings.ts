@@ -71,7 +71,7 @@ export const reportStrings = {
   delete: {
     action: 'Delete report',
     title: 'Delete this report?',
-    message: "Its details and photos will be deleted for good. You can't undo this.",
+    message: "Its details and photos will be deleted for good. This can't be undone.",
     done: 'Report deleted',
   },
   pdf: {

@@ -140,6 +140,6 @@ describe('exporting', () => {
 
     await pressButton(/^Export records/);
 
-    expect(await screen.findByText('Connect to export.')).toBeOnTheScreen();
+    expect(await screen.findByText("You're offline. Connect to export.")).toBeOnTheScreen();
   });
 });

@@ -88,7 +88,7 @@ export const sellingStrings = {
     passportHint: 'Buyers can open it for as long as you share it',
     passportUnshared: "Your Passport isn't shared",
     passportUnsharedHint: 'It shows on the listing only once you share it',
-    offline: 'Connect to save your listing.',
+    offline: "You're offline. Connect to save your listing.",
     saveDraft: 'Save and preview',
     saveChanges: 'Save changes',
     saved: 'Listing updated',

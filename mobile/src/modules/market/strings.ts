@@ -47,7 +47,7 @@ export const marketStrings = {
   filters: {
     title: 'Filters',
     reset: 'Reset',
-    offline: 'Connect to search the Market.',
+    offline: "You're offline. Connect to search the Market.",
     any: 'Any',
     make: 'Make',
     model: 'Model',
@@ -112,7 +112,7 @@ export const marketStrings = {
   enquiry: {
     title: 'Message seller',
     name: 'Your name',
-    phone: 'Phone (optional)',
+    phone: 'Phone number (optional)',
     message: 'Message',
     defaultMessage: "Hello, is this car still available? I'd like to come and see it.",
     partExchange: 'Offer a part-exchange',
@@ -121,7 +121,7 @@ export const marketStrings = {
     partExchangeUnlisted: 'Part-exchanging?',
     partExchangeUnlistedHint: 'List your car for part-exchange, then offer it here',
     disclosure: 'Your email address, {{email}}, goes with this message so that the seller can reply.',
-    offline: 'Connect to send a message.',
+    offline: "You're offline. Connect to send a message.",
     send: 'Send message',
     sentAction: 'Back to the car',
     sentTitle: 'Message sent',

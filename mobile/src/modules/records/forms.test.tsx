@@ -177,7 +177,7 @@ describe('upload queue', () => {
   it('removes a record from the timeline when it is deleted offline', async () => {
     const app = await renderRecordDetail(buildRecord());
     await setOnline(app, false);
-    await pressButton('Delete this record');
+    await pressButton('Delete record');
 
     await pressButton('Delete');
 

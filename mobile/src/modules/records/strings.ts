@@ -49,7 +49,7 @@ export const recordStrings = {
     missingMessage: "This record is no longer in the car's history.",
   },
   remove: {
-    action: 'Delete this record',
+    action: 'Delete record',
     title: 'Delete this record?',
     message: "Its receipts go too. This can't be undone.",
     confirm: 'Delete',

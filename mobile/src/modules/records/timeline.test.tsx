@@ -160,7 +160,7 @@ describe('schedule', () => {
     const { api } = await renderSchedule([buildScheduleItem({ task: 'brakeFluid' })]);
     api.respond(`DELETE ${ITEM_PATH}`, buildPage([]));
     await pressButton('Edit reminder: Brake fluid');
-    await pressButton('Remove this reminder');
+    await pressButton('Remove reminder');
 
     await pressButton('Remove');
 

@@ -40,10 +40,10 @@ export const scheduleStrings = {
     mileage: 'Mileage',
     save: 'Save reminder',
     saved: 'Reminder saved',
-    offline: 'Connect to change the schedule.',
+    offline: "You're offline. Connect to change the schedule.",
   },
   remove: {
-    action: 'Remove this reminder',
+    action: 'Remove reminder',
     title: 'Remove this reminder?',
     message: 'Your records of the work are kept.',
     confirm: 'Remove',

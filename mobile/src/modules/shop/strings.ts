@@ -13,7 +13,7 @@ export const shopStrings = {
   incompatible: {
     title: "What won't connect",
     wifi: 'Wi-Fi readers',
-    classic: 'Classic Bluetooth readers, often marked "Android only"',
+    classic: 'Classic Bluetooth readers, often marked “Android only”',
     locked: "Readers that work only with their maker's app",
   },
   plans: 'Live diagnostics is part of Premium',

@@ -65,7 +65,7 @@ export function Conversation({ vehicle, routeQuestion }: ConversationProps) {
             {query.data ? (
               <Welcome vehicle={vehicle} suggestions={suggestions} onAsk={askOrDraftQuestion} />
             ) : (
-              <QueryState query={query} />
+              <QueryState query={query} layout="messages" />
             )}
           </ScrollContent>
         ) : (

@@ -12,6 +12,8 @@ import { QuestionBubble } from './Bubbles';
 import { PendingMessage } from './PendingMessage';
 import { Reply } from './Reply';
 
+const LIST_PADDING = spacing.sm;
+
 function getMessageDate({ createdAt }: AskMessage): IsoDate {
   return toIsoDate(new Date(createdAt));
 }
@@ -27,7 +29,7 @@ export function MessageList({ thread, onAsk }: { thread: AskThread; onAsk: (text
   const [newestMessageHeight, setNewestMessageHeight] = useState(0);
 
   // A reply that is taller than the list is shown from its start.
-  const offset = pendingQuestion ? 0 : Math.max(0, newestMessageHeight - listHeight);
+  const offset = pendingQuestion ? 0 : Math.max(0, newestMessageHeight + LIST_PADDING * 2 - listHeight);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset, animated: false });
   }, [offset, pendingQuestion]);
@@ -88,6 +90,6 @@ export function MessageList({ thread, onAsk }: { thread: AskThread; onAsk: (text
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: spacing.sm },
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: LIST_PADDING },
   message: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Card, Text } from '../../../components/ui';
-import { spacing, type Tone } from '../../../constants/theme';
+import { Card, Text, VStack } from '../../../components/ui';
+import { spacing, toneColors, type Tone } from '../../../constants/theme';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { formatReadingNumber } from '../services/formatReading';
 import { getDialFraction, getVerdict, VERDICT_TONES, type GaugeName } from '../services/gauges';
@@ -32,7 +32,8 @@ export function Gauge({ session, name }: { session: LiveSession; name: GaugeName
   }
 
   const status = getStatus();
-  const caption = [t(`gauges.${name}.label`), status.text].filter(Boolean).join(isCompact ? '\n' : ' · ');
+  const label = t(`gauges.${name}.label`);
+  const caption = [label, status.text].filter(Boolean).join(' · ');
   const figure = reading ? formatReadingNumber(pid, reading.value) : t('live.noValue');
   const unit = t(`gauges.${name}.unit`);
 
@@ -56,9 +57,16 @@ export function Gauge({ session, name }: { session: LiveSession; name: GaugeName
           {unit}
         </Text>
       </Dial>
-      <Text variant="label" align="center">
-        {caption}
-      </Text>
+      <VStack>
+        <Text variant="label" align="center">
+          {isCompact ? label : caption}
+        </Text>
+        {isCompact && status.text ? (
+          <Text variant="captionStrong" color={toneColors[status.tone].foreground} align="center">
+            {status.text}
+          </Text>
+        ) : null}
+      </VStack>
     </Card>
   );
 }

@@ -75,7 +75,6 @@ export function LocationPanel({ incident, purpose, children }: LocationPanelProp
           label={isLocating ? t('location.locating') : t('postcodes:location.useDevice')}
           icon="navigate"
           variant="secondary"
-          size="small"
           isLoading={isLocating}
           onPress={() => savePosition(finishEditing)}
         />

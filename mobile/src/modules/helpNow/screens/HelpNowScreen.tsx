@@ -36,7 +36,7 @@ export function HelpNowScreen() {
     <Screen>
       <EmergencyBanner />
       <ScrollContent>
-        <HStack gap="sm" justify="space-between" canWrap>
+        <HStack gap="xs" justify="space-between" canWrap>
           <Text role="heading" variant="cardTitle">
             {t('home.title')}
           </Text>

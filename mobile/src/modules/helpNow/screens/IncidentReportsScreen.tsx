@@ -58,7 +58,9 @@ function IncidentCard({ incident }: { incident: Incident }) {
         {facts.length > 0 && (
           <HStack gap="sm" canWrap>
             {vehicle && <NumberPlate registration={vehicle.registration} />}
-            <Text color="textSecondary">{facts.join(' · ')}</Text>
+            <Text variant="caption" color="textSecondary">
+              {facts.join(' · ')}
+            </Text>
           </HStack>
         )}
       </Card>
