@@ -76,5 +76,5 @@ export function ColumnChart({ columns, summary, formatValue }: ColumnChartProps)
 
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT, pointerEvents: 'none' },
-  axisLabel: { alignItems: 'flex-start' },
+  axisLabel: { justifyContent: 'flex-start' },
 });

@@ -120,7 +120,7 @@ export function TrendChart({ points, summary, formatValue, startsAtZero = false 
 
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT, pointerEvents: 'none' },
-  axisLabel: { alignItems: 'flex-start' },
+  axisLabel: { justifyContent: 'flex-start' },
   marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderWidth: 2, borderRadius: radii.round },
   label: { position: 'absolute', bottom: 0, width: LABEL_WIDTH, textAlign: 'center' },
 });
