@@ -2,8 +2,9 @@ import type { Page, Route } from 'playwright-core';
 
 import { fillField, pressButton, selectOption, selectTab, waitForText } from '../../support/actions';
 import { addVehicleToSell, fillListingForm, openSellTab, searchMarket } from '../../support/market';
-import { getVisibleText, setOffline } from '../../support/phone';
+import { setOffline } from '../../support/phone';
 import type { Scenario } from '../scenario';
+import { scrollToText } from '../scrollToText';
 
 const BUYER = 'buyer@example.com';
 const OWNER = 'owner@example.com';
@@ -34,7 +35,7 @@ function buildScenario(
     arrange: async ({ api }) => login === 'newUser' && addVehicleToSell(api, 'Seat', 'Leon'),
     steps: async ({ page }) => {
       for (const step of steps) await (typeof step === 'function' ? step(page) : pressButton(page, step));
-      await getVisibleText(page, expectedText).first().scrollIntoViewIfNeeded();
+      await scrollToText(page, expectedText);
     },
   };
 }

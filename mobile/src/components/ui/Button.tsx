@@ -26,6 +26,9 @@ const APPEARANCES: Record<ButtonVariant, ButtonAppearance> = {
   destructiveText: { foreground: 'error' },
 };
 
+/** Keeps the label legible, because it can state why the button is disabled. */
+const DISABLED_APPEARANCE: ButtonAppearance = { foreground: 'textSecondary', fill: 'divider' };
+
 /** What a component needs to draw a button on its caller's behalf. */
 export interface Action {
   label: string;
@@ -46,7 +49,7 @@ interface ButtonProps extends Action {
 export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', size = 'regular', icon, isLoading, isDisabled } = props;
   const colors = useColors();
-  const { foreground, fill, gradient } = APPEARANCES[variant];
+  const { foreground, fill, gradient } = isDisabled ? DISABLED_APPEARANCE : APPEARANCES[variant];
   const surface = { backgroundColor: fill ? colors[fill] : 'transparent' };
   const isRegular = size === 'regular';
 
@@ -58,15 +61,14 @@ export function Button(props: ButtonProps) {
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       radius={radii.control}
-      containerStyle={[
-        variant === 'primary' && isRegular && !isDisabled && styles.raised,
-        isDisabled && styles.disabled,
-      ]}
+      containerStyle={variant === 'primary' && isRegular && !isDisabled && styles.raised}
       buttonStyle={[
         styles.button,
         surface,
         { minHeight: isRegular ? sizes.control : sizes.touchTarget },
-        variant === 'secondary' && isRegular && { borderWidth: 1, borderColor: colors.primary },
+        variant === 'secondary' &&
+          isRegular &&
+          !isDisabled && { borderWidth: 1, borderColor: colors.primary },
       ]}
       disabledStyle={surface}
     >
@@ -84,5 +86,4 @@ const styles = StyleSheet.create({
   button: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   regularLabel: { fontSize: 16, lineHeight: 22 },
   raised: { boxShadow: shadows.mainButton },
-  disabled: { opacity: 0.5 },
 });

@@ -5,11 +5,12 @@ import { useColors } from '../../hooks/useColors';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type IconButtonVariant = 'plain' | 'tinted' | 'header' | 'headerMain';
+type IconButtonVariant = 'plain' | 'tinted' | 'page' | 'header' | 'headerMain';
 
 const APPEARANCES: Record<IconButtonVariant, { foreground: ColorName; fill?: ColorName; radius: number }> = {
   plain: { foreground: 'textSecondary', radius: radii.round },
   tinted: { foreground: 'primary', fill: 'tint', radius: radii.control },
+  page: { foreground: 'primary', fill: 'card', radius: radii.control },
   header: { foreground: 'onGradient', radius: radii.round },
   headerMain: { foreground: 'accent', fill: 'onGradient', radius: radii.round },
 };

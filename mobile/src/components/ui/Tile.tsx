@@ -10,6 +10,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MIN_TILE_WIDTH = 120;
+const COMPACT_ICON_SIZE = 28;
 
 interface TileProps {
   icon: IconName;
@@ -28,11 +29,14 @@ export function Tile({ icon, tone, label, value, caption, onPress }: TileProps) 
 
   const card = (
     <Card style={[styles.card, !isCompact && styles.horizontalCard]}>
-      <IconTile name={icon} tone={tone} />
+      {!isCompact && <IconTile name={icon} tone={tone} />}
       <View style={styles.text}>
-        <Text variant="captionStrong" color="textMuted">
-          {label}
-        </Text>
+        <HStack style={isCompact && styles.compactHeading}>
+          {isCompact && <IconTile name={icon} tone={tone} size={COMPACT_ICON_SIZE} isRound />}
+          <Text variant="captionStrong" color="textMuted">
+            {label}
+          </Text>
+        </HStack>
         <Text variant="value">{value}</Text>
         {caption ? (
           <Text variant="caption" color="textMuted">
@@ -63,7 +67,8 @@ export function TileGrid({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, flexBasis: '40%' },
-  card: { flexGrow: 1, padding: spacing.md, gap: spacing.sm },
+  card: { flexGrow: 1, padding: spacing.md, paddingRight: spacing.xs, gap: spacing.sm },
   horizontalCard: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  compactHeading: { gap: 6, marginBottom: spacing.xs },
   text: { flexShrink: 1 },
 });

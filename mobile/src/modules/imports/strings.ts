@@ -45,7 +45,7 @@ export const importStrings = {
     ambiguousSection: "What the file doesn't say",
     detectedSection: 'How we read this file',
     needsAnswer: 'Choose one',
-    example: 'For example, “{{example}}”',
+    example: 'Like “{{example}}”',
     titles: {
       dateOrder: 'Which comes first in dates?',
       distanceUnit: 'What are odometer readings in?',
@@ -98,7 +98,7 @@ export const importStrings = {
   },
   fields: {
     date: 'Date',
-    mileage: 'Odometer',
+    mileage: 'Mileage',
     cost: 'Cost',
     category: 'Type',
     description: 'Description',

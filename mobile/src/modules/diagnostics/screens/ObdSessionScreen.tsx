@@ -80,7 +80,6 @@ export function ObdSessionScreen({ route }: StaticScreenProps<{ session: ObdSess
         )}
         <Button
           variant="destructiveText"
-          icon="trash-outline"
           label={t('recording.delete')}
           onPress={() => void confirmDeletion()}
         />

@@ -44,7 +44,7 @@ export function TimelineFilters({
         </VStack>
         <IconButton
           icon="download-outline"
-          variant="tinted"
+          variant="page"
           accessibilityLabel={t('transfer.title')}
           onPress={() => navigation.navigate('RecordTransfer', { vehicleId: vehicle.id })}
         />

@@ -33,7 +33,7 @@ import { AttachmentRow } from '../../files/components/AttachmentRow';
 import { useEconomyByRecordId } from '../../fuel/hooks/useFuelEconomy';
 import { formatEconomy } from '../../fuel/services/formatFuel';
 import { UploadsNotice } from '../../uploads/components/UploadsNotice';
-import { DeleteRecordRow } from '../components/DeleteRecordRow';
+import { DeleteRecordButton } from '../components/DeleteRecordButton';
 import { RecordLoader } from '../components/RecordLoader';
 import { useReceipts } from '../hooks/useRecordOverview';
 import { CATEGORY_APPEARANCES, getPayeeLabel, getRecordTitle } from '../services/describeRecord';
@@ -132,7 +132,7 @@ function RecordDetail({ record }: { record: VehicleRecord }) {
             <Text selectable>{notes}</Text>
           </Card>
         )}
-        <DeleteRecordRow record={record} receipts={receipts} />
+        <DeleteRecordButton record={record} receipts={receipts} />
       </ScrollContent>
       <ActionBar>
         <Button

@@ -23,7 +23,7 @@ import { useToday } from '../../../hooks/useNow';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { MissingVehicleScreen } from '../../vehicles/components/MissingVehicleScreen';
 import { useVehicle } from '../../vehicles/hooks/useVehicles';
-import { RemoveScheduleItemRow } from '../components/RemoveScheduleItemRow';
+import { RemoveScheduleItemButton } from '../components/RemoveScheduleItemButton';
 import { useSaveScheduleItem, useSchedule } from '../hooks/useSchedule';
 import { listPresets } from '../services/presets';
 import { createScheduleFormSchema, toScheduleFormValues } from '../services/scheduleForm';
@@ -101,7 +101,7 @@ function ScheduleItemForm({ vehicle, task }: { vehicle: Vehicle; task: ScheduleT
           </Text>
         </Card>
         {initialItem && (
-          <RemoveScheduleItemRow
+          <RemoveScheduleItemButton
             vehicleId={vehicle.id}
             task={task}
             onRemoved={() => closeForm(t('remove.done'))}

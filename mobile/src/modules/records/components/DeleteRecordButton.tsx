@@ -3,13 +3,13 @@ import type { StoredFile } from '@tickover/contracts/files';
 import type { VehicleRecord } from '@tickover/contracts/records';
 import { useTranslation } from 'react-i18next';
 
-import { Row, RowGroup } from '../../../components/ui';
+import { Button } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { confirmAction } from '../../../store/dialogStore';
 import { useUploadQueue } from '../../uploads/hooks/useUploadQueue';
 import { buildRecordUploadTarget } from '../services/recordUploads';
 
-export function DeleteRecordRow({ record, receipts }: { record: VehicleRecord; receipts: StoredFile[] }) {
+export function DeleteRecordButton({ record, receipts }: { record: VehicleRecord; receipts: StoredFile[] }) {
   const { t } = useTranslation('records', { keyPrefix: 'remove' });
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
@@ -30,9 +30,5 @@ export function DeleteRecordRow({ record, receipts }: { record: VehicleRecord; r
     showSuccess(t('done'));
   }
 
-  return (
-    <RowGroup>
-      <Row icon="trash-outline" tone="error" title={t('action')} onPress={() => void confirmDeletion()} />
-    </RowGroup>
-  );
+  return <Button variant="destructiveText" label={t('action')} onPress={() => void confirmDeletion()} />;
 }

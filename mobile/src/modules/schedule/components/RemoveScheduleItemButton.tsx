@@ -1,18 +1,18 @@
 import type { ScheduleTask } from '@tickover/contracts/schedule';
 import { useTranslation } from 'react-i18next';
 
-import { Row, RowGroup } from '../../../components/ui';
+import { Button } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { confirmAction } from '../../../store/dialogStore';
 import { useRemoveScheduleItem } from '../hooks/useSchedule';
 
-interface RemoveScheduleItemRowProps {
+interface RemoveScheduleItemButtonProps {
   vehicleId: string;
   task: ScheduleTask;
   onRemoved: () => void;
 }
 
-export function RemoveScheduleItemRow({ vehicleId, task, onRemoved }: RemoveScheduleItemRowProps) {
+export function RemoveScheduleItemButton({ vehicleId, task, onRemoved }: RemoveScheduleItemButtonProps) {
   const { t } = useTranslation('schedule', { keyPrefix: 'remove' });
   const { showError } = useFeedback();
   const removeItem = useRemoveScheduleItem(vehicleId, task);
@@ -29,8 +29,11 @@ export function RemoveScheduleItemRow({ vehicleId, task, onRemoved }: RemoveSche
   }
 
   return (
-    <RowGroup>
-      <Row icon="trash-outline" tone="error" title={t('action')} onPress={() => void confirmRemoval()} />
-    </RowGroup>
+    <Button
+      variant="destructiveText"
+      label={t('action')}
+      isLoading={removeItem.isPending}
+      onPress={() => void confirmRemoval()}
+    />
   );
 }
