@@ -27,7 +27,9 @@ const APPEARANCES: Record<ButtonVariant, ButtonAppearance> = {
 };
 
 /** Keeps the label legible, because it can state why the button is disabled. */
-const DISABLED_APPEARANCE: ButtonAppearance = { foreground: 'textSecondary', fill: 'divider' };
+function getDisabledAppearance({ fill, gradient }: ButtonAppearance): ButtonAppearance {
+  return { foreground: 'textSecondary', fill: fill || gradient ? 'divider' : undefined };
+}
 
 /** What a component needs to draw a button on its caller's behalf. */
 export interface Action {
@@ -49,7 +51,8 @@ interface ButtonProps extends Action {
 export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', size = 'regular', icon, isLoading, isDisabled } = props;
   const colors = useColors();
-  const { foreground, fill, gradient } = isDisabled ? DISABLED_APPEARANCE : APPEARANCES[variant];
+  const appearance = APPEARANCES[variant];
+  const { foreground, fill, gradient } = isDisabled ? getDisabledAppearance(appearance) : appearance;
   const surface = { backgroundColor: fill ? colors[fill] : 'transparent' };
   const isRegular = size === 'regular';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BulletList } from './BulletList';
 import { Button } from './Button';
 import { Card } from './Card';
-import { HeroCard } from './HeroCard';
+import { IntroductionCard } from './HeroCard';
 import { Icon, type IconName } from './Icon';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
@@ -24,18 +24,14 @@ export function LockedState({ icon, title, priceText, benefits, onUpgrade, child
   const { t } = useTranslation();
   return (
     <VStack gap="md">
-      <HeroCard>
-        <Icon name={icon} size={36} color="onGradientAccent" />
-        <Text role="heading" variant="title" color="onGradient">
-          {title}
-        </Text>
+      <IntroductionCard icon={icon} title={title}>
         <HStack gap="sm">
           <Icon name="lock-closed" size={16} color="plate" />
           <Text variant="row" color="onGradientSecondary">
             {priceText}
           </Text>
         </HStack>
-      </HeroCard>
+      </IntroductionCard>
       <Card>
         <BulletList items={benefits} />
       </Card>

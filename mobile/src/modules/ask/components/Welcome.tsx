@@ -1,7 +1,7 @@
 import type { Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
 
-import { HeroCard, Icon, Row, RowGroup, SectionLabel, Text } from '../../../components/ui';
+import { IntroductionCard, Row, RowGroup, SectionLabel } from '../../../components/ui';
 
 interface WelcomeProps {
   vehicle: Vehicle;
@@ -13,13 +13,11 @@ export function Welcome({ vehicle, suggestions, onAsk }: WelcomeProps) {
   const { t } = useTranslation('ask', { keyPrefix: 'welcome' });
   return (
     <>
-      <HeroCard>
-        <Icon name="chatbubbles-outline" size={36} color="onGradientAccent" />
-        <Text role="heading" variant="title" color="onGradient">
-          {t('title', { name: vehicle.model || vehicle.make })}
-        </Text>
-        <Text color="onGradientSecondary">{t('message')}</Text>
-      </HeroCard>
+      <IntroductionCard
+        icon="chatbubbles-outline"
+        title={t('title', { name: vehicle.model || vehicle.make })}
+        message={t('message')}
+      />
       <SectionLabel>{t('suggestions')}</SectionLabel>
       <RowGroup>
         {suggestions.map((suggestion) => (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { HeroCard, Icon, Row, RowGroup, SectionLabel, Text } from '../../../components/ui';
+import { IntroductionCard, Row, RowGroup, SectionLabel, Text } from '../../../components/ui';
 
 const SOURCES = [
   { name: 'spreadsheet', icon: 'grid-outline' },
@@ -12,13 +12,7 @@ export function ImportIntroduction() {
   const { t } = useTranslation('imports', { keyPrefix: 'introduction' });
   return (
     <>
-      <HeroCard>
-        <Icon name="documents-outline" size={32} color="onGradientAccent" />
-        <Text role="heading" variant="title" color="onGradient">
-          {t('title')}
-        </Text>
-        <Text color="onGradientSecondary">{t('message')}</Text>
-      </HeroCard>
+      <IntroductionCard icon="documents-outline" title={t('title')} message={t('message')} />
       <SectionLabel>{t('section')}</SectionLabel>
       <RowGroup>
         {SOURCES.map(({ name, icon }) => (

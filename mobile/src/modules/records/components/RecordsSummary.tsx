@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
 
-import { Button, HeroCard, Icon, Text, TileGrid, VStack } from '../../../components/ui';
+import { Button, IntroductionCard, TileGrid } from '../../../components/ui';
 import { RecentCostsCard } from '../../costs/components/RecentCostsCard';
 import { EconomyTile } from '../../fuel/components/EconomyTile';
 import { NextServiceTile } from '../../schedule/components/NextServiceTile';
@@ -11,14 +11,11 @@ function NoRecordsCard({ vehicleId }: { vehicleId: string }) {
   const { t } = useTranslation('records');
   const navigation = useNavigation();
   return (
-    <HeroCard>
-      <Icon name="albums-outline" size={32} color="onGradientAccent" />
-      <VStack gap="xs">
-        <Text role="heading" variant="title" color="onGradient">
-          {t('timeline.emptyTitle')}
-        </Text>
-        <Text color="onGradientSecondary">{t('timeline.emptyMessage')}</Text>
-      </VStack>
+    <IntroductionCard
+      icon="albums-outline"
+      title={t('timeline.emptyTitle')}
+      message={t('timeline.emptyMessage')}
+    >
       <Button
         variant="inverse"
         size="small"
@@ -26,7 +23,7 @@ function NoRecordsCard({ vehicleId }: { vehicleId: string }) {
         label={t('transfer.import')}
         onPress={() => navigation.navigate('ImportRecords', { vehicleId })}
       />
-    </HeroCard>
+    </IntroductionCard>
   );
 }
 

@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Header,
-  HeroCard,
-  Icon,
+  IntroductionCard,
   OfflineNotice,
   QueryState,
   Screen,
   ScrollContent,
-  Text,
-  VStack,
 } from '../../../components/ui';
 import { UploadsNotice } from '../../uploads/components/UploadsNotice';
 import { MissingVehicleScreen } from '../../vehicles/components/MissingVehicleScreen';
@@ -21,17 +18,7 @@ import { useSchedule } from '../hooks/useSchedule';
 
 function EmptyScheduleCard() {
   const { t } = useTranslation('schedule');
-  return (
-    <HeroCard>
-      <Icon name="alarm-outline" size={36} color="onGradientAccent" />
-      <VStack gap="xs">
-        <Text role="heading" variant="title" color="onGradient">
-          {t('emptyTitle')}
-        </Text>
-        <Text color="onGradientSecondary">{t('emptyMessage')}</Text>
-      </VStack>
-    </HeroCard>
-  );
+  return <IntroductionCard icon="alarm-outline" title={t('emptyTitle')} message={t('emptyMessage')} />;
 }
 
 export function ScheduleScreen({ route }: StaticScreenProps<{ vehicleId: string }>) {
