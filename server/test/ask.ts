@@ -6,7 +6,7 @@ import { createVehicleOwner } from './records';
 import type { TestContext } from './testContext';
 
 /** A Plus subscriber with one vehicle. */
-export async function createSubscriber(context: TestContext, registration?: string) {
+export async function createAskUser(context: TestContext, registration?: string) {
   const owner = await createVehicleOwner(context, registration);
   await setPlan(context, owner.client.userId, 'plus');
   const threadPath = `${owner.vehiclePath}/ask-messages`;

@@ -97,8 +97,5 @@ export const askRequestSchema = z.strictObject({
 });
 export type AskRequest = z.infer<typeof askRequestSchema>;
 
-/** Query of `GET /v1/vehicles/:id/ask-messages`, which lists newest first. */
-export const askMessageQuerySchema = z.object({ cursor: z.coerce.number().int().positive().optional() });
-
 /** Status 503. */
 export type AskErrorCode = 'answer_unavailable';

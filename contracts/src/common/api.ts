@@ -24,6 +24,9 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
+/** `cursor` is the `nextCursor` of the previous page. */
+export const pageQuerySchema = z.object({ cursor: z.string().optional() });
+
 export function createPageSchema<ItemSchema extends z.ZodType>(itemSchema: ItemSchema) {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }

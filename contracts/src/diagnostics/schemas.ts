@@ -40,14 +40,14 @@ const obdStatisticsSchema = z.object({
 });
 export type ObdStatistics = z.infer<typeof obdStatisticsSchema>;
 
-const startInstantSchema = instantSchema.refine(
+export const obdSessionStartSchema = instantSchema.refine(
   (instant) => Date.parse(instant) >= 0,
   'Instant must not be before the Unix epoch',
 );
 
 const recordedFields = {
   id: z.uuid(),
-  startedAt: startInstantSchema,
+  startedAt: obdSessionStartSchema,
   endedAt: instantSchema,
   readings: z.array(obdReadingSchema).max(MAX_READINGS_PER_SESSION),
   /** False when no read succeeded, in which case an empty `faultCodes` says nothing about the vehicle. */
@@ -79,13 +79,3 @@ export const obdSessionSummarySchema = obdSessionSchema.omit({ readings: true })
 export type ObdSessionSummary = z.infer<typeof obdSessionSummarySchema>;
 
 export const obdSessionParamsSchema = idParamsSchema.extend({ sessionId: z.uuid() });
-
-/** `<startedAt>_<id>` of the last session of the previous page. */
-const cursorSchema = z
-  .string()
-  .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([startInstantSchema, z.uuid()]));
-export type ObdSessionCursor = z.infer<typeof cursorSchema>;
-
-/** Query of `GET /v1/vehicles/:id/obd-sessions`, which lists newest first. */
-export const obdSessionQuerySchema = z.object({ cursor: cursorSchema.optional() });

@@ -130,8 +130,6 @@ export const incidentSchema = z.object({
 });
 export type Incident = z.infer<typeof incidentSchema>;
 
-export const incidentQuerySchema = z.object({ cursor: z.string().optional() });
-
 /** Path and query string of `PUT /v1/incidents/:id/photos/:fileId`. */
 export const incidentPhotoParamsSchema = z.object({ id: z.uuid(), fileId: z.uuid() });
 export const incidentPhotoQuerySchema = fileUploadQuerySchema.extend({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createTextSchema } from '../common';
+import { createTextSchema, pageQuerySchema } from '../common';
 import { coordinatesQuerySchema } from '../postcodes';
 import { BODY_STYLES, FUEL_TYPES } from '../vehicles';
 import { GEARBOXES } from './listings';
@@ -51,7 +51,7 @@ export type ListingCriteria = z.infer<typeof listingCriteriaSchema>;
 /** Query of `GET /v1/listings`. `maxDistanceMiles` and the `nearest` sort require `lat` and `lng`. */
 export const listingSearchSchema = listingCriteriaSchema.extend({
   sort: z.enum(LISTING_SORTS).default('latest'),
-  cursor: z.string().optional(),
+  ...pageQuerySchema.shape,
 });
 export type ListingSearch = z.infer<typeof listingSearchSchema>;
 

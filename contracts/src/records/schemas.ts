@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { createTextSchema, idParamsSchema, isoDateSchema, mileageSchema, notesSchema } from '../common';
+import {
+  createTextSchema,
+  idParamsSchema,
+  isoDateSchema,
+  mileageSchema,
+  notesSchema,
+  pageQuerySchema,
+} from '../common';
 import { storedFileSchema } from '../files';
 import { EXPENSE_CATEGORIES, RECORD_CATEGORIES } from './categories';
 import { WORK_ITEMS } from './workItems';
@@ -75,7 +82,7 @@ const recordFilterSchema = z.object({
 export type RecordFilter = z.infer<typeof recordFilterSchema>;
 
 /** Query of `GET /v1/vehicles/:id/records`, which lists newest first. */
-export const recordQuerySchema = recordFilterSchema.extend({ cursor: z.string().optional() });
+export const recordQuerySchema = recordFilterSchema.extend(pageQuerySchema.shape);
 export type RecordQuery = z.infer<typeof recordQuerySchema>;
 
 /** `GET /v1/vehicles/:id/record-overview`: facts from all of the vehicle's records, which no single page holds. */

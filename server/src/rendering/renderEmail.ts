@@ -28,3 +28,8 @@ export function renderEmail(to: string, content: EmailContent): EmailMessage {
     unsubscribeUrl: content.unsubscribeUrl,
   };
 }
+
+/** `key` must be unique to the message, and the same each time that it is sent. */
+export function buildMessageId(key: string, publicUrl: string): string {
+  return `<${key}@${new URL(publicUrl).hostname}>`;
+}

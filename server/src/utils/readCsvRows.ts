@@ -4,9 +4,9 @@ import { pipeline } from 'node:stream';
 
 import { parse } from 'csv-parse';
 
-const DELIMITERS = [',', ';', '\t', '|'];
+import { buildCsvOptions, CSV_DELIMITERS } from './csvOptions';
+
 const MAX_HEADER_LINE_NUMBER = 20;
-const MAX_ROW_BYTES = 100_000;
 
 export interface CsvFormat<Column extends string> {
   /** Names are matched whatever their letter case, spacing and punctuation. */
@@ -29,12 +29,7 @@ function normalizeColumnName(name: string): string {
 function streamRecords(path: string, delimiter: string, maxLineCount?: number): AsyncIterable<string[]> {
   const parser = parse({
     bom: true,
-    delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    ltrim: delimiter !== '\t',
-    relax_column_count: true,
-    relax_quotes: true,
-    max_record_size: MAX_ROW_BYTES,
+    ...buildCsvOptions(delimiter),
     to_line: maxLineCount,
     // While the header is being located, a wrong delimiter can make valid quoting look malformed.
     skip_records_with_error: maxLineCount !== undefined,
@@ -46,7 +41,7 @@ function streamRecords(path: string, delimiter: string, maxLineCount?: number): 
 /** The header is the first row that has every required column, under any of the delimiters. */
 async function findHeader(path: string, requiredColumns: readonly string[]) {
   let fewestMissingColumns = requiredColumns;
-  for (const delimiter of DELIMITERS) {
+  for (const delimiter of CSV_DELIMITERS) {
     let rowNumber = 0;
     for await (const record of streamRecords(path, delimiter, MAX_HEADER_LINE_NUMBER)) {
       rowNumber += 1;

@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { addDaysToDate, toIsoDate, type IsoDate } from '@tickover/contracts/common';
+import { addDaysToDate, formatDate, toIsoDate, type IsoDate } from '@tickover/contracts/common';
 
 const UK_TIME_ZONE = 'Europe/London';
 const ukTimeFormat = new Intl.DateTimeFormat('en-GB', { timeZone: UK_TIME_ZONE, timeStyle: 'short' });
@@ -25,4 +25,9 @@ export function getNextUkInstant(now: Date, hour: number): Date {
 /** `HH:mm`, as UK clocks show it at `instant`. */
 export function toUkTime(instant: Date): string {
   return ukTimeFormat.format(instant);
+}
+
+/** `28 Jan 2027`, the UK date at `instant`. */
+export function formatUkDate(instant: string | Date): string {
+  return formatDate(toUkDate(new Date(instant)));
 }

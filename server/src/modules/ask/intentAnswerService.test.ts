@@ -2,7 +2,7 @@ import { listSuggestedQuestions } from '@tickover/contracts/ask';
 import { describe, expect } from 'vitest';
 
 import { it } from '../../../test';
-import { createSubscriber } from '../../../test/ask';
+import { createAskUser } from '../../../test/ask';
 import { buyCheck, refundPurchase, setPlan } from '../../../test/billing';
 import { createBookableGarage, SLOT } from '../../../test/bookings';
 
@@ -39,13 +39,13 @@ describe('register data', () => {
     ['AB18CDE', 'What size is the engine?', '998 cc'],
     ['AB18CDE', 'What reminders do I have?', 'MOT due on 28 Jan 2027'],
   ])('%s: "%s"', async ([registration, question, expectedText], { context }) => {
-    const { askQuestion } = await createSubscriber(context, registration);
+    const { askQuestion } = await createAskUser(context, registration);
 
     expect((await askQuestion(question)).text).toContain(expectedText);
   });
 
   it('leaves a fixed advisory out of the work before the MOT', async ({ context }) => {
-    const { vehicle, createRecord, askQuestion } = await createSubscriber(context);
+    const { vehicle, createRecord, askQuestion } = await createAskUser(context);
     const [{ id, advisories }] = vehicle.motTests;
     await createRecord({ fixedAdvisories: [{ motTestId: id, text: advisories[0] }] });
 
@@ -64,7 +64,7 @@ describe("the owner's data", () => {
     ['What did the last service cost?', 'the last bill, on 1 Jun 2026, came to £420.00'],
     ['What mpg am I getting?', 'It averaged 45.5 mpg'],
   ])('"%s"', async ([question, expectedText], { context }) => {
-    const { createRecord, createFuelEntry, askQuestion } = await createSubscriber(context);
+    const { createRecord, createFuelEntry, askQuestion } = await createAskUser(context);
     await createRecord({
       category: 'service',
       date: '2026-06-01',
@@ -79,14 +79,14 @@ describe("the owner's data", () => {
   });
 
   it('gives the policy number', async ({ context }) => {
-    const { client, vehiclePath, askQuestion } = await createSubscriber(context);
+    const { client, vehiclePath, askQuestion } = await createAskUser(context);
     await client.patch(vehiclePath, { insurancePolicyNo: 'PX-1' });
 
     expect((await askQuestion('What is my policy number?')).text).toContain('Policy number: PX-1');
   });
 
   it('gives the next service from the schedule', async ({ context }) => {
-    const { client, vehiclePath, askQuestion } = await createSubscriber(context);
+    const { client, vehiclePath, askQuestion } = await createAskUser(context);
     await client.put(`${vehiclePath}/schedule-items/service`, {
       intervalMonths: 12,
       baselineDate: '2026-06-01',
@@ -96,7 +96,7 @@ describe("the owner's data", () => {
   });
 
   it('lists an upcoming booking', async ({ context }) => {
-    const { client, vehicle, askQuestion } = await createSubscriber(context);
+    const { client, vehicle, askQuestion } = await createAskUser(context);
     const { id: providerId } = await createBookableGarage(context);
     await client.post('/v1/bookings', {
       vehicleId: vehicle.id,
@@ -118,7 +118,7 @@ describe("the owner's data", () => {
     ['What mpg am I getting?', 'newFuelEntry'],
     ['Any fault codes?', 'diagnostics'],
   ])('"%s" with no data links to %s', async ([question, target], { context }) => {
-    const { askQuestion } = await createSubscriber(context);
+    const { askQuestion } = await createAskUser(context);
 
     expect((await askQuestion(question)).links).toMatchObject([{ target }]);
   });
@@ -126,7 +126,7 @@ describe("the owner's data", () => {
 
 describe('checks', () => {
   it.for(CHECK_QUESTIONS)('answers from an owned %s check', async ([code, question], { context }) => {
-    const { vehicle, askQuestion } = await createSubscriber(context, 'EV22TKO');
+    const { vehicle, askQuestion } = await createAskUser(context, 'EV22TKO');
     await buyCheck(context, vehicle, code);
 
     expect((await askQuestion(question)).fieldsUsed).toEqual([`${code}Check`]);
@@ -135,8 +135,8 @@ describe('checks', () => {
   it.for(CHECK_QUESTIONS)(
     "only names the %s check when it is another user's",
     async ([code, question, name], { context }) => {
-      await buyCheck(context, (await createSubscriber(context, 'EV22TKO')).vehicle, code);
-      const { askQuestion } = await createSubscriber(context, 'EV22TKO');
+      await buyCheck(context, (await createAskUser(context, 'EV22TKO')).vehicle, code);
+      const { askQuestion } = await createAskUser(context, 'EV22TKO');
 
       expect(await askQuestion(question)).toMatchObject({
         text: `That needs the ${name} check, which you haven't bought for this car.`,
@@ -146,7 +146,7 @@ describe('checks', () => {
   );
 
   it('does not use a refunded check', async ({ context }) => {
-    const { vehicle, askQuestion } = await createSubscriber(context);
+    const { vehicle, askQuestion } = await createAskUser(context);
     await refundPurchase(context, (await buyCheck(context, vehicle, 'valuation')).id);
 
     expect((await askQuestion('What is it worth?')).fieldsUsed).toEqual(['checkPurchases']);
@@ -155,7 +155,7 @@ describe('checks', () => {
 
 describe('fault codes', () => {
   it('explains a named code and leads to a garage', async ({ context }) => {
-    const { askQuestion } = await createSubscriber(context);
+    const { askQuestion } = await createAskUser(context);
 
     expect(await askQuestion('What does fault code P0301 mean?')).toMatchObject({
       text: expect.stringContaining('P0301: Cylinder 1 misfire'),
@@ -164,7 +164,7 @@ describe('fault codes', () => {
   });
 
   it('reports the codes of the last scan', async ({ context }) => {
-    const { client, vehiclePath, askQuestion } = await createSubscriber(context);
+    const { client, vehiclePath, askQuestion } = await createAskUser(context);
     await setPlan(context, client.userId, 'premium');
     const now = context.clock.now().toISOString();
     await client.post(`${vehiclePath}/obd-sessions`, {
@@ -182,7 +182,7 @@ describe('fault codes', () => {
 });
 
 it('puts safety advice before any other answer', async ({ context }) => {
-  const { askQuestion } = await createSubscriber(context);
+  const { askQuestion } = await createAskUser(context);
 
   expect(await askQuestion("What's my reg? There is smoke coming from the bonnet")).toMatchObject({
     text: expect.stringMatching(/^Stop safely.*999.*Help Now.*AB18 CDE/s),
@@ -192,7 +192,7 @@ it('puts safety advice before any other answer', async ({ context }) => {
 });
 
 it('declines an out-of-scope question with suggestions', async ({ context }) => {
-  const { askQuestion } = await createSubscriber(context);
+  const { askQuestion } = await createAskUser(context);
 
   expect(await askQuestion('What should my tyre pressures be?')).toMatchObject({
     fieldsUsed: [],
@@ -201,7 +201,7 @@ it('declines an out-of-scope question with suggestions', async ({ context }) => 
 });
 
 it('says so when one of two questions is out of scope', async ({ context }) => {
-  const { askQuestion } = await createSubscriber(context);
+  const { askQuestion } = await createAskUser(context);
 
   expect((await askQuestion('What colour is it and what are the tyre pressures?')).text).toBe(
     "It is recorded as red.\n\nI can't answer the rest from this car's data.",
@@ -209,7 +209,7 @@ it('says so when one of two questions is out of scope', async ({ context }) => {
 });
 
 it('carries the subject through several follow-ups', async ({ context }) => {
-  const { askQuestion } = await createSubscriber(context);
+  const { askQuestion } = await createAskUser(context);
   await askQuestion('What have I spent on fuel this year?');
   await askQuestion('and last year?');
 
@@ -221,7 +221,7 @@ it('carries the subject through several follow-ups', async ({ context }) => {
 it.for(['AB18CDE', 'PH69EVV', 'EX14MOT'])(
   'answers every question suggested for %s',
   async (registration, { context }) => {
-    const { vehicle, askQuestion } = await createSubscriber(context, registration);
+    const { vehicle, askQuestion } = await createAskUser(context, registration);
 
     const messages = await Promise.all(listSuggestedQuestions(vehicle, '2027-01-08').map(askQuestion));
 

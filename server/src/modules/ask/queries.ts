@@ -10,13 +10,13 @@ import { records } from '../records/tables';
 import { vehicles } from '../vehicles/tables';
 import { askMessages, type AskMessageRow, type NewAskMessageRow } from './tables';
 
-/** Newest first, starting below the sequence number `cursor`. */
+/** Newest first, starting after `position`. */
 export function listMessages(
   database: Queryable,
   vehicleId: string,
-  { cursor, limit }: { cursor?: number; limit: number },
+  { position, limit }: { position?: Pick<AskMessageRow, 'sequenceNumber'>; limit: number },
 ): Promise<AskMessageRow[]> {
-  const isAfterCursor = cursor === undefined ? undefined : lt(askMessages.sequenceNumber, cursor);
+  const isAfterCursor = position && lt(askMessages.sequenceNumber, position.sequenceNumber);
   return database
     .select()
     .from(askMessages)

@@ -4,7 +4,7 @@ import { describe, expect, vi } from 'vitest';
 
 import { FakeAnswerService } from '../../../../dev/server/fakes/fakeAnswerService';
 import { expectError, findTablesContaining, it, runJobs } from '../../../test';
-import { createSubscriber } from '../../../test/ask';
+import { createAskUser } from '../../../test/ask';
 import { setPlan } from '../../../test/billing';
 import { rateLimitCounters } from '../rateLimits/tables';
 import { exportAskMessages } from './service';
@@ -19,7 +19,7 @@ function installFakeAnswerService(context) {
 
 describe('POST /v1/vehicles/:id/ask-messages', () => {
   it('returns the reply with the fields that it used', async ({ context }) => {
-    const { askQuestion } = await createSubscriber(context);
+    const { askQuestion } = await createAskUser(context);
 
     expect(await askQuestion(QUESTION)).toMatchObject({
       question: QUESTION,
@@ -29,7 +29,7 @@ describe('POST /v1/vehicles/:id/ask-messages', () => {
   });
 
   it('refuses a Basic subscriber', async ({ context }) => {
-    const { client, threadPath } = await createSubscriber(context);
+    const { client, threadPath } = await createAskUser(context);
     await setPlan(context, client.userId, 'basic');
 
     expectError(await client.post(threadPath, { text: QUESTION }), 403, 'plan_required');
@@ -40,13 +40,13 @@ describe('POST /v1/vehicles/:id/ask-messages', () => {
     ['501 characters', 'a'.repeat(501)],
     ['a NUL character', 'mot\0'],
   ])('refuses %s', async ([, text], { context }) => {
-    const { client, threadPath } = await createSubscriber(context);
+    const { client, threadPath } = await createAskUser(context);
 
     expectError(await client.post(threadPath, { text }), 400, 'validation_failed');
   });
 
   it('refuses a question past the hourly limit', async ({ context }) => {
-    const { client, threadPath, askQuestion } = await createSubscriber(context);
+    const { client, threadPath, askQuestion } = await createAskUser(context);
     await askQuestion(QUESTION);
     await context.database.update(rateLimitCounters).set({ requestCount: 300 });
 
@@ -54,7 +54,7 @@ describe('POST /v1/vehicles/:id/ask-messages', () => {
   });
 
   it('stores one message when a slow request is retried', async ({ context }) => {
-    const { client, threadPath } = await createSubscriber(context);
+    const { client, threadPath } = await createAskUser(context);
     const fake = installFakeAnswerService(context);
     const resumeReplies = fake.pauseReplies();
     const request = { id: randomUUID(), text: QUESTION };
@@ -68,7 +68,7 @@ describe('POST /v1/vehicles/:id/ask-messages', () => {
   });
 
   it('stores nothing when the answer service fails', async ({ context }) => {
-    const { client, threadPath } = await createSubscriber(context);
+    const { client, threadPath } = await createAskUser(context);
     installFakeAnswerService(context).isFailing = true;
 
     expectError(await client.post(threadPath, { text: QUESTION }), 503, 'answer_unavailable');
@@ -78,7 +78,7 @@ describe('POST /v1/vehicles/:id/ask-messages', () => {
 
 describe('GET /v1/vehicles/:id/ask-messages', () => {
   it('pages from the newest message to the oldest', async ({ context }) => {
-    const { client, threadPath, askQuestion } = await createSubscriber(context);
+    const { client, threadPath, askQuestion } = await createAskUser(context);
     for (let index = 0; index < 32; index += 1) await askQuestion(`mot ${index}`);
 
     const firstPage = (await client.get(threadPath)).json();
@@ -91,15 +91,15 @@ describe('GET /v1/vehicles/:id/ask-messages', () => {
   });
 
   it('refuses a malformed cursor', async ({ context }) => {
-    const { client, threadPath } = await createSubscriber(context);
+    const { client, threadPath } = await createAskUser(context);
 
     expectError(await client.get(`${threadPath}?cursor=abc`), 400, 'validation_failed');
   });
 });
 
 it("hides another user's thread", async ({ context }) => {
-  const { threadPath } = await createSubscriber(context);
-  const { client } = await createSubscriber(context);
+  const { threadPath } = await createAskUser(context);
+  const { client } = await createAskUser(context);
 
   const responses = await Promise.all([client.get(threadPath), client.post(threadPath, { text: QUESTION })]);
 
@@ -107,15 +107,15 @@ it("hides another user's thread", async ({ context }) => {
 });
 
 it("exports only the user's own messages", async ({ context }) => {
-  const { client, askQuestion } = await createSubscriber(context);
+  const { client, askQuestion } = await createAskUser(context);
   const message = await askQuestion(QUESTION);
-  await (await createSubscriber(context)).askQuestion('Is it taxed?');
+  await (await createAskUser(context)).askQuestion('Is it taxed?');
 
   expect(await exportAskMessages(context, client.userId)).toEqual({ askMessages: [message] });
 });
 
 it('deletes the thread with the account', async ({ context }) => {
-  const { client, askQuestion } = await createSubscriber(context);
+  const { client, askQuestion } = await createAskUser(context);
   const { id } = await askQuestion(QUESTION);
 
   await client.delete('/v1/account');

@@ -1,5 +1,5 @@
-import { askMessageQuerySchema, askMessageSchema, askRequestSchema } from '@tickover/contracts/ask';
-import { createPageSchema, idParamsSchema } from '@tickover/contracts/common';
+import { askMessageSchema, askRequestSchema } from '@tickover/contracts/ask';
+import { createPageSchema, idParamsSchema, pageQuerySchema } from '@tickover/contracts/common';
 
 import type { ServerContext } from '../../context';
 import type { App } from '../../http/types';
@@ -11,7 +11,7 @@ export function registerAskRoutes(app: App, context: ServerContext): void {
     {
       schema: {
         params: idParamsSchema,
-        querystring: askMessageQuerySchema,
+        querystring: pageQuerySchema,
         response: { 200: createPageSchema(askMessageSchema) },
       },
     },

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { AskMessage, AskReply, AskRequest } from '@tickover/contracts/ask';
 import type { Page } from '@tickover/contracts/common';
+import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/apiError';
+import { decodeCursor, toPage } from '../../http/paging';
 import { requireEntitlement } from '../billing/entitlements';
 import { enforceRateLimit, type RateLimit } from '../rateLimits/service';
 import { getOwnedVehicle } from '../vehicles/queries';
@@ -16,6 +18,10 @@ import { createVehicleData } from './vehicleData';
 const PAGE_SIZE = 30;
 const EARLIER_QUESTION_COUNT = 5;
 const QUESTIONS_PER_USER_LIMIT: RateLimit = { name: 'askQuestions', maxRequests: 300, windowMinutes: 60 };
+
+const cursorSchema = z
+  .tuple([z.coerce.number().int().positive()])
+  .transform(([sequenceNumber]) => ({ sequenceNumber }));
 
 async function requestReply(context: ServerContext, vehicle: VehicleRow, text: string): Promise<AskReply> {
   const { database, clock, answerService, logger } = context;
@@ -51,13 +57,16 @@ export async function listAskMessages(
   { database }: ServerContext,
   userId: string,
   vehicleId: string,
-  cursor?: number,
+  cursor?: string,
 ): Promise<Page<AskMessage>> {
   await getOwnedVehicle(database, userId, vehicleId);
-  const rows = await listMessages(database, vehicleId, { cursor, limit: PAGE_SIZE + 1 });
-  const pageRows = rows.slice(0, PAGE_SIZE);
-  const cursorRow = rows.length > PAGE_SIZE ? pageRows.at(-1) : undefined;
-  return { items: pageRows.map(toAskMessage), nextCursor: cursorRow?.sequenceNumber.toString() ?? null };
+  const position = cursor === undefined ? undefined : decodeCursor(cursor, cursorSchema);
+  const rows = await listMessages(database, vehicleId, { position, limit: PAGE_SIZE + 1 });
+  return toPage(rows, {
+    pageSize: PAGE_SIZE,
+    toItem: toAskMessage,
+    getSortValues: (row) => [row.sequenceNumber],
+  });
 }
 
 export async function exportAskMessages({ database }: ServerContext, userId: string) {

@@ -46,3 +46,7 @@ export async function requireEntitlement(
   }
   if (feature === 'helpNow' && history.trialStartedAt === null) await startTrial(context, userId, startedAt);
 }
+
+export async function exportSubscription(context: ServerContext, userId: string) {
+  return { subscription: await getSubscription(context, userId) };
+}

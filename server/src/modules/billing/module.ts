@@ -1,5 +1,5 @@
 import type { ServerModule } from '../serverModule';
-import { getSubscription } from './entitlements';
+import { exportSubscription } from './entitlements';
 import { refreshDueSubscriptionsJob } from './jobs';
 import { registerBillingRoutes, registerStoreNotificationRoutes } from './routes';
 
@@ -7,5 +7,5 @@ export const billingModule: ServerModule = {
   routes: registerBillingRoutes,
   publicRoutes: registerStoreNotificationRoutes,
   cronJobs: [refreshDueSubscriptionsJob],
-  exportUserData: async (context, userId) => ({ subscription: await getSubscription(context, userId) }),
+  exportUserData: exportSubscription,
 };

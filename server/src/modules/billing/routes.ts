@@ -12,6 +12,7 @@ import { createPageSchema } from '@tickover/contracts/common';
 import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
+import { toSinglePage } from '../../http/paging';
 import { noContentSchema } from '../../http/schemas';
 import type { App } from '../../http/types';
 import { assertOnSale } from './availability';
@@ -19,10 +20,9 @@ import { getSubscription, startTrial } from './entitlements';
 import { applyAppStoreNotification, submitPurchaseReceipt, submitSubscriptionReceipt } from './receipts';
 
 export function registerBillingRoutes(app: App, context: ServerContext): void {
-  app.get('/v1/products', { schema: { response: { 200: createPageSchema(productSchema) } } }, () => ({
-    items: PRODUCT_CODES.map((code) => ({ code, ...CATALOGUE[code] })),
-    nextCursor: null,
-  }));
+  app.get('/v1/products', { schema: { response: { 200: createPageSchema(productSchema) } } }, () =>
+    toSinglePage(PRODUCT_CODES.map((code) => ({ code, ...CATALOGUE[code] }))),
+  );
 
   app.get(
     '/v1/products/availability',

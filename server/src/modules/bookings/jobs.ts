@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Job } from '../../jobs/job';
+import { buildMessageId } from '../../rendering/renderEmail';
 
 const payloadSchema = z.object({
   /** Unique to the booking and the event; it becomes the Message-ID. */
@@ -18,5 +19,5 @@ export const sendBookingEmailJob: Job<BookingEmail> = {
   name: 'sendBookingEmail',
   payloadSchema,
   run: ({ mailer, config }, { key, ...message }) =>
-    mailer.sendEmail({ ...message, messageId: `<booking-${key}@${new URL(config.publicUrl).hostname}>` }),
+    mailer.sendEmail({ ...message, messageId: buildMessageId(`booking-${key}`, config.publicUrl) }),
 };

@@ -6,6 +6,7 @@ import type { Page } from '@tickover/contracts/common';
 import type { ServerContext } from '../../context';
 import type { Queryable, Transaction } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
+import { toSinglePage } from '../../http/paging';
 import { enqueueJob } from '../../jobs/job';
 import { generateToken, hashText } from '../../utils/tokens';
 import { getListedProvider } from '../providers/queries';
@@ -69,15 +70,12 @@ export async function listAvailableSlots(
   const { openingHours } = await getBookableGarage(database, providerId);
   const reservedSlots = await listReservedSlots(database, providerId, now);
   const reservedInstants = new Set(reservedSlots.map((slot) => slot.toISOString()));
-  return {
-    items: listSlots(openingHours, now).filter(({ slot }) => !reservedInstants.has(slot)),
-    nextCursor: null,
-  };
+  return toSinglePage(listSlots(openingHours, now).filter(({ slot }) => !reservedInstants.has(slot)));
 }
 
 export async function listBookings(context: ServerContext, userId: string): Promise<Page<Booking>> {
   const rows = await listUserBookings(context.database, userId, MAX_LISTED_BOOKINGS);
-  return { items: rows.map(toBooking), nextCursor: null };
+  return toSinglePage(rows.map(toBooking));
 }
 
 export async function requestBooking(

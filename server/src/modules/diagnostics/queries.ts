@@ -1,4 +1,3 @@
-import type { ObdSessionCursor } from '@tickover/contracts/diagnostics';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../../database/connection';
@@ -23,12 +22,12 @@ function selectNewestFirst(database: Queryable, vehicleId: string, condition?: S
 export function listSessionSummaries(
   database: Queryable,
   vehicleId: string,
-  { cursor, limit }: { cursor?: ObdSessionCursor; limit: number },
+  { position, limit }: { position?: Pick<ObdSessionRow, 'startedAt' | 'id'>; limit: number },
 ): Promise<ObdSessionSummaryRow[]> {
-  if (cursor === undefined) return selectNewestFirst(database, vehicleId).limit(limit);
+  if (position === undefined) return selectNewestFirst(database, vehicleId).limit(limit);
 
-  const [startedAt, id] = cursor;
-  const isAfterCursor = sql`(${obdSessions.startedAt}, ${obdSessions.id}) < (${new Date(startedAt)}, ${id})`;
+  const { startedAt, id } = position;
+  const isAfterCursor = sql`(${obdSessions.startedAt}, ${obdSessions.id}) < (${startedAt}, ${id})`;
   return selectNewestFirst(database, vehicleId, isAfterCursor).limit(limit);
 }
 

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect } from 'vitest';
 
-import { createSignedInClient, createVehicle, expectError, findTablesContaining, it } from '../../../test';
+import { expectError, findTablesContaining, it } from '../../../test';
 import { setPlan } from '../../../test/billing';
+import { createVehicleOwner } from '../../../test/records';
 import { exportObdSessions, findLatestFaultCodes } from './service';
 
 const STARTED_AT = '2027-01-09T09:00:00.000Z';
@@ -26,18 +27,17 @@ function buildSession(overrides = {}) {
   };
 }
 
-async function createOwner(context, plan = 'premium') {
-  const client = await createSignedInClient(context);
+async function createDiagnosticsUser(context, plan = 'premium') {
+  const { client, vehicle, vehiclePath } = await createVehicleOwner(context, 'AB12CDE');
   await setPlan(context, client.userId, plan);
-  const vehicle = await createVehicle(client);
-  const path = `/v1/vehicles/${vehicle.id}/obd-sessions`;
+  const path = `${vehiclePath}/obd-sessions`;
   const createSession = async (overrides) => (await client.post(path, buildSession(overrides))).json();
   return { client, vehicle, path, createSession };
 }
 
 describe('POST /v1/vehicles/:id/obd-sessions', () => {
   it('stores the readings with their statistics', async ({ context }) => {
-    const { client, path, createSession } = await createOwner(context);
+    const { client, path, createSession } = await createDiagnosticsUser(context);
 
     const { id } = await createSession();
 
@@ -49,13 +49,13 @@ describe('POST /v1/vehicles/:id/obd-sessions', () => {
   });
 
   it('refuses a Plus subscriber', async ({ context }) => {
-    const { client, path } = await createOwner(context, 'plus');
+    const { client, path } = await createDiagnosticsUser(context, 'plus');
 
     expectError(await client.post(path, buildSession()), 403, 'plan_required');
   });
 
   it('accepts a session that started before Premium ended', async ({ context }) => {
-    const { client, path } = await createOwner(context);
+    const { client, path } = await createDiagnosticsUser(context);
     context.clock.setTime('2027-01-10T09:00:00Z');
     await setPlan(context, client.userId, 'free');
     context.clock.setTime('2027-01-20T09:00:00Z');
@@ -64,7 +64,7 @@ describe('POST /v1/vehicles/:id/obd-sessions', () => {
   });
 
   it('stores a repeated upload once', async ({ context }) => {
-    const { client, path } = await createOwner(context);
+    const { client, path } = await createDiagnosticsUser(context);
     const session = buildSession();
 
     const responses = await Promise.all([client.post(path, session), client.post(path, session)]);
@@ -74,7 +74,7 @@ describe('POST /v1/vehicles/:id/obd-sessions', () => {
   });
 
   it('does not recreate a deleted session', async ({ context }) => {
-    const { client, path, createSession } = await createOwner(context);
+    const { client, path, createSession } = await createDiagnosticsUser(context);
     const { id } = await createSession();
     await client.delete(`${path}/${id}`);
 
@@ -87,7 +87,7 @@ describe('POST /v1/vehicles/:id/obd-sessions', () => {
     ['an end before the start', { endedAt: '2027-01-01T00:00:00.000Z' }],
     ['the year 0', { startedAt: '0000-01-01T00:00:00.000Z' }],
   ])('refuses %s', async ([, overrides], { context }) => {
-    const { client, path } = await createOwner(context);
+    const { client, path } = await createDiagnosticsUser(context);
 
     expectError(await client.post(path, buildSession(overrides)), 400, 'validation_failed');
   });
@@ -95,7 +95,7 @@ describe('POST /v1/vehicles/:id/obd-sessions', () => {
 
 describe('GET /v1/vehicles/:id/obd-sessions', () => {
   it('lists the newest session first', async ({ context }) => {
-    const { client, path, createSession } = await createOwner(context);
+    const { client, path, createSession } = await createDiagnosticsUser(context);
     const older = await createSession();
     const newer = await createSession({ startedAt: '2027-01-09T10:00:00.000Z' });
 
@@ -103,7 +103,7 @@ describe('GET /v1/vehicles/:id/obd-sessions', () => {
   });
 
   it('pages through sessions that share a start', async ({ context }) => {
-    const { client, path, createSession } = await createOwner(context);
+    const { client, path, createSession } = await createDiagnosticsUser(context);
     await Promise.all(Array.from({ length: 32 }, () => createSession()));
 
     const firstPage = (await client.get(path)).json();
@@ -114,13 +114,13 @@ describe('GET /v1/vehicles/:id/obd-sessions', () => {
   });
 
   it('refuses a malformed cursor', async ({ context }) => {
-    const { client, path } = await createOwner(context);
+    const { client, path } = await createDiagnosticsUser(context);
 
     expectError(await client.get(`${path}?cursor=yesterday_1`), 400, 'validation_failed');
   });
 
   it('still lists sessions after Premium ends', async ({ context }) => {
-    const { client, path, createSession } = await createOwner(context);
+    const { client, path, createSession } = await createDiagnosticsUser(context);
     await createSession();
     await setPlan(context, client.userId, 'free');
 
@@ -129,7 +129,7 @@ describe('GET /v1/vehicles/:id/obd-sessions', () => {
 });
 
 it("erases a deleted session's data", async ({ context }) => {
-  const { client, path, createSession } = await createOwner(context);
+  const { client, path, createSession } = await createDiagnosticsUser(context);
   const { id } = await createSession();
 
   await client.delete(`${path}/${id}`);
@@ -139,9 +139,9 @@ it("erases a deleted session's data", async ({ context }) => {
 });
 
 it("responds with 404 on each route for another user's vehicle", async ({ context }) => {
-  const { path, createSession } = await createOwner(context);
+  const { path, createSession } = await createDiagnosticsUser(context);
   const { id } = await createSession();
-  const { client: otherClient } = await createOwner(context);
+  const { client: otherClient } = await createDiagnosticsUser(context);
 
   const responses = await Promise.all([
     otherClient.get(path),
@@ -154,8 +154,8 @@ it("responds with 404 on each route for another user's vehicle", async ({ contex
 });
 
 it("exports only the user's own sessions", async ({ context }) => {
-  const owner = await createOwner(context);
-  const otherOwner = await createOwner(context);
+  const owner = await createDiagnosticsUser(context);
+  const otherOwner = await createDiagnosticsUser(context);
   const { id } = await owner.createSession();
   await otherOwner.createSession();
 
@@ -166,7 +166,7 @@ it("exports only the user's own sessions", async ({ context }) => {
 
 describe('findLatestFaultCodes', () => {
   it('skips a newer session whose read failed', async ({ context }) => {
-    const { vehicle, createSession } = await createOwner(context);
+    const { vehicle, createSession } = await createDiagnosticsUser(context);
     await createSession();
     await createSession({ startedAt: '2027-01-09T10:00:00.000Z', hasReadFaultCodes: false, faultCodes: [] });
 
@@ -174,7 +174,7 @@ describe('findLatestFaultCodes', () => {
   });
 
   it('separates cleared codes from present ones', async ({ context }) => {
-    const { vehicle, createSession } = await createOwner(context);
+    const { vehicle, createSession } = await createDiagnosticsUser(context);
     await createSession({ faultCodes: ['P0301', 'P0420'], clearedFaultCodes: ['P0301'] });
 
     expect(await findLatestFaultCodes(context.database, vehicle.id)).toMatchObject({

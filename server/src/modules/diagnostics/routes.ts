@@ -1,8 +1,7 @@
-import { createPageSchema, idParamsSchema } from '@tickover/contracts/common';
+import { createPageSchema, idParamsSchema, pageQuerySchema } from '@tickover/contracts/common';
 import {
   newObdSessionSchema,
   obdSessionParamsSchema,
-  obdSessionQuerySchema,
   obdSessionSchema,
   obdSessionSummarySchema,
 } from '@tickover/contracts/diagnostics';
@@ -18,7 +17,7 @@ export function registerDiagnosticsRoutes(app: App, context: ServerContext): voi
     {
       schema: {
         params: idParamsSchema,
-        querystring: obdSessionQuerySchema,
+        querystring: pageQuerySchema,
         response: { 200: createPageSchema(obdSessionSummarySchema) },
       },
     },

@@ -3,16 +3,18 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@tickover/contracts/common';
 import {
   calculateStatistics,
+  obdSessionStartSchema,
   sortByUrgency,
   type NewObdSession,
   type ObdSession,
-  type ObdSessionCursor,
   type ObdSessionSummary,
 } from '@tickover/contracts/diagnostics';
+import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
+import { decodeCursor, toPage } from '../../http/paging';
 import { requireEntitlement } from '../billing/entitlements';
 import { enforceRateLimit, type RateLimit } from '../rateLimits/service';
 import { assertNotDeleted, insertTombstone } from '../tombstones/queries';
@@ -29,6 +31,10 @@ import {
 
 const PAGE_SIZE = 30;
 const UPLOADS_PER_USER_LIMIT: RateLimit = { name: 'obdSessionUploads', maxRequests: 120, windowMinutes: 60 };
+
+const cursorSchema = z
+  .tuple([obdSessionStartSchema, z.uuid()])
+  .transform(([startedAt, id]) => ({ startedAt: new Date(startedAt), id }));
 
 export interface LatestFaultCodes {
   readAt: Date;
@@ -74,14 +80,16 @@ export async function listObdSessions(
   { database }: ServerContext,
   userId: string,
   vehicleId: string,
-  cursor?: ObdSessionCursor,
+  cursor?: string,
 ): Promise<Page<ObdSessionSummary>> {
   await getOwnedVehicle(database, userId, vehicleId);
-  const rows = await listSessionSummaries(database, vehicleId, { cursor, limit: PAGE_SIZE + 1 });
-  const items = rows.slice(0, PAGE_SIZE).map(toObdSessionSummary);
-  const lastItem = items.at(-1);
-  const hasNextPage = lastItem !== undefined && rows.length > PAGE_SIZE;
-  return { items, nextCursor: hasNextPage ? `${lastItem.startedAt}_${lastItem.id}` : null };
+  const position = cursor === undefined ? undefined : decodeCursor(cursor, cursorSchema);
+  const rows = await listSessionSummaries(database, vehicleId, { position, limit: PAGE_SIZE + 1 });
+  return toPage(rows, {
+    pageSize: PAGE_SIZE,
+    toItem: toObdSessionSummary,
+    getSortValues: (row) => [row.startedAt, row.id],
+  });
 }
 
 export async function getObdSession(

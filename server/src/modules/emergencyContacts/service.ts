@@ -7,6 +7,7 @@ import {
 
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/apiError';
+import { toSinglePage } from '../../http/paging';
 import { lockUser } from '../account/queries';
 import {
   countContacts,
@@ -18,7 +19,7 @@ import {
 
 /** `MAX_EMERGENCY_CONTACTS` bounds the list, so it is always a single page. */
 export async function listContacts(context: ServerContext, userId: string): Promise<Page<EmergencyContact>> {
-  return { items: await listUserContacts(context.database, userId), nextCursor: null };
+  return toSinglePage(await listUserContacts(context.database, userId));
 }
 
 export function addContact(

@@ -1,4 +1,4 @@
-import { createPageSchema, idParamsSchema } from '@tickover/contracts/common';
+import { createPageSchema, idParamsSchema, pageQuerySchema } from '@tickover/contracts/common';
 import {
   breakdownCoverResponseSchema,
   breakdownCoverSchema,
@@ -6,7 +6,6 @@ import {
   incidentPhotoParamsSchema,
   incidentPhotoQuerySchema,
   incidentPhotoSchema,
-  incidentQuerySchema,
   incidentSchema,
   newIncidentSchema,
 } from '@tickover/contracts/helpNow';
@@ -22,7 +21,7 @@ import { buildPhotoOptions, createIncident, deleteIncident, listIncidents, patch
 function registerIncidentRoutes(app: App, context: ServerContext): void {
   app.get(
     '/v1/incidents',
-    { schema: { querystring: incidentQuerySchema, response: { 200: createPageSchema(incidentSchema) } } },
+    { schema: { querystring: pageQuerySchema, response: { 200: createPageSchema(incidentSchema) } } },
     ({ userId, query }) => listIncidents(context, userId, query.cursor),
   );
 

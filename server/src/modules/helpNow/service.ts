@@ -13,11 +13,13 @@ import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/apiError';
+import { decodeCursor, toPage } from '../../http/paging';
 import { lockUser } from '../account/queries';
 import { requireEntitlement } from '../billing/entitlements';
 import { deleteFilesOfParents } from '../files/queries';
 import type { FileOptions } from '../files/storeFile';
 import { assertNotDeleted, insertTombstone } from '../tombstones/queries';
+import { findBreakdownCover } from './breakdownCover';
 import { toIncident, toIncidentColumns } from './mappers';
 import { planLookup } from './otherVehicleLookups';
 import {
@@ -38,32 +40,26 @@ const FIRST_PAGE_POSITION: PagePosition = {
   id: '00000000-0000-0000-0000-000000000000',
 };
 
-const cursorPartsSchema = z.tuple([incidentInstantSchema, z.uuid()]);
-
-function decodeCursor(cursor: string): PagePosition {
-  const parts = cursorPartsSchema.safeParse(cursor.split('_')).data;
-  if (!parts) throw new ApiError(400, 'validation_failed', 'querystring/cursor is not a nextCursor value');
-  return { startedAt: new Date(parts[0]).toISOString(), id: parts[1] };
-}
+const cursorSchema = z
+  .tuple([incidentInstantSchema, z.uuid()])
+  .transform(([startedAt, id]): PagePosition => ({ startedAt: new Date(startedAt).toISOString(), id }));
 
 export async function listIncidents(
   { database }: ServerContext,
   userId: string,
   cursor?: string,
 ): Promise<Page<Incident>> {
-  const position = cursor === undefined ? FIRST_PAGE_POSITION : decodeCursor(cursor);
-  const rows = await listIncidentsBefore(database, userId, position, PAGE_SIZE);
+  const position = cursor === undefined ? FIRST_PAGE_POSITION : decodeCursor(cursor, cursorSchema);
+  const rows = await listIncidentsBefore(database, userId, position, PAGE_SIZE + 1);
   const photoRows = await listPhotos(database, rows);
-  const items = rows.map((row) => toIncident(row, photoRows));
-
-  const lastItemOfFullPage = items[PAGE_SIZE - 1];
-  return {
-    items,
-    nextCursor: lastItemOfFullPage ? `${lastItemOfFullPage.startedAt}_${lastItemOfFullPage.id}` : null,
-  };
+  return toPage(rows, {
+    pageSize: PAGE_SIZE,
+    toItem: (row) => toIncident(row, photoRows),
+    getSortValues: (row) => [row.startedAt, row.id],
+  });
 }
 
-export async function listAllIncidents(
+async function listAllIncidents(
   context: ServerContext,
   userId: string,
   cursor?: string,
@@ -154,5 +150,12 @@ export function buildPhotoOptions(
       await lockOwnedIncident(transaction, userId, incidentId);
       await insertPhoto(transaction, { file, subject });
     },
+  };
+}
+
+export async function exportHelpNowData(context: ServerContext, userId: string) {
+  return {
+    incidents: await listAllIncidents(context, userId),
+    breakdownCover: await findBreakdownCover(context, userId),
   };
 }

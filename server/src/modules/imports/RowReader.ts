@@ -1,8 +1,8 @@
 import type { ImportField, ImportProblem } from '@tickover/contracts/imports';
 import type { z } from 'zod';
 
+import { parseNumber, type DecimalSeparator, type ParsedNumber } from '../../utils/parseNumber';
 import { unescapeFormula } from '../exports/recordsCsv';
-import { parseNumber, type DecimalSeparator, type ParsedNumber } from './cells/parseNumber';
 import { isBlank, parseFlag } from './cells/parseWords';
 import type { Row } from './table/readRows';
 import { shortenCell } from './table/table';

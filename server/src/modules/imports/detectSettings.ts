@@ -1,7 +1,7 @@
 import type { ImportField, ImportSettings } from '@tickover/contracts/imports';
 
-import { parseDate } from './cells/parseDate';
-import { detectDecimalSeparator, isAmbiguousNumber } from './cells/parseNumber';
+import { parseDate } from '../../utils/parseDate';
+import { detectDecimalSeparator, isAmbiguousNumber } from '../../utils/parseNumber';
 import { findCategory } from './cells/parseWords';
 import { isBarePriceHeader, normalizeHeader } from './table/headers';
 import { isFuelLog, listFieldCells, type MappedTable } from './table/table';

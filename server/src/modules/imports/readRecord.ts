@@ -17,8 +17,8 @@ import {
   type RecordCategory,
 } from '@tickover/contracts/records';
 
+import { parseDate } from '../../utils/parseDate';
 import { toRecordFields, type RecordFields } from '../records/mappers';
-import { parseDate } from './cells/parseDate';
 import { findCategory } from './cells/parseWords';
 import { findWorkItems, parseWorkItems } from './cells/parseWorkItems';
 import type { NumberField, RowReader } from './RowReader';

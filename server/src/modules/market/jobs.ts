@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
 import type { Job } from '../../jobs/job';
+import { buildMessageId } from '../../rendering/renderEmail';
 import { users } from '../account/tables';
 import { vehicles } from '../vehicles/tables';
 import { buildEnquiryEmail } from './emails';
@@ -38,7 +39,7 @@ async function sendEnquiryEmail(context: ServerContext, { userId, id }: EnquiryK
 
   await context.mailer.sendEmail({
     ...buildEnquiryEmail(row.enquiry, row.listing, { sellerEmail, buyerEmail: row.buyerEmail }),
-    messageId: `<enquiry-${id}@${new URL(context.config.publicUrl).hostname}>`,
+    messageId: buildMessageId(`enquiry-${id}`, context.config.publicUrl),
   });
   await context.database
     .update(listingEnquiries)

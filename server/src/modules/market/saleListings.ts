@@ -6,6 +6,7 @@ import type { ServerContext } from '../../context';
 import type { Transaction } from '../../database/connection';
 import { getOnlyRow } from '../../database/rows';
 import { ApiError } from '../../http/apiError';
+import { toSinglePage } from '../../http/paging';
 import { getPostcodeLocation } from '../postcodes/service';
 import { lockOwnedVehicle } from '../vehicles/queries';
 import type { VehicleRow } from '../vehicles/tables';
@@ -25,7 +26,7 @@ export async function listSaleListings(
   userId: string,
 ): Promise<Page<SaleListing>> {
   const rows = await listSaleListingRows(database, userId);
-  return { items: rows.map(toSaleListing), nextCursor: null };
+  return toSinglePage(rows.map(toSaleListing));
 }
 
 /** Creates the vehicle's listing as a draft, or replaces its content and keeps its state. */

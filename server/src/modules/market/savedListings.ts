@@ -5,6 +5,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
+import { toSinglePage } from '../../http/paging';
 import { lockUser } from '../account/queries';
 import { toListingSummary } from './mappers';
 import { getVisibleListing, summaryColumns, type SummaryRow } from './queries';
@@ -25,7 +26,7 @@ export async function listSavedListings(
   userId: string,
 ): Promise<Page<ListingSummary>> {
   const rows = await listSavedRows(database, userId);
-  return { items: rows.map((row) => toListingSummary(row)), nextCursor: null };
+  return toSinglePage(rows.map((row) => toListingSummary(row)));
 }
 
 export async function addSavedListing(

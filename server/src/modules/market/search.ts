@@ -4,10 +4,11 @@ import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import { buildJsonObject } from '../../database/jsonObject';
+import { toPage, toSinglePage } from '../../http/paging';
 import { toListingSummary } from './mappers';
 import { summaryColumns, type SummaryRow } from './queries';
 import { buildSearchCondition, findOrigin } from './searchConditions';
-import { buildSearchOrder, encodeCursor } from './searchOrder';
+import { buildSearchOrder } from './searchOrder';
 import { isLive, listings } from './tables';
 
 const PAGE_SIZE = 20;
@@ -36,11 +37,11 @@ export async function searchListings(
     .limit(PAGE_SIZE + 1);
 
   const origin = findOrigin(search);
-  const lastRow = rows[PAGE_SIZE - 1];
-  return {
-    items: rows.slice(0, PAGE_SIZE).map(({ summary }) => toListingSummary(summary, origin)),
-    nextCursor: lastRow && rows.length > PAGE_SIZE ? encodeCursor(lastRow.sortKey, lastRow.summary.id) : null,
-  };
+  return toPage(rows, {
+    pageSize: PAGE_SIZE,
+    toItem: (row) => toListingSummary(row.summary, origin),
+    getSortValues: (row) => [row.sortKey, row.summary.id],
+  });
 }
 
 export async function countListings(
@@ -67,5 +68,5 @@ export async function listMakes({ database }: ServerContext): Promise<Page<Liste
     if (row.model !== '') make.models.push(row.model);
     makeByName.set(row.make, make);
   }
-  return { items: [...makeByName.values()], nextCursor: null };
+  return toSinglePage([...makeByName.values()]);
 }

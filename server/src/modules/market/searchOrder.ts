@@ -4,19 +4,20 @@ import { asc, desc, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { buildDistanceOrder } from '../../database/position';
-import { ApiError } from '../../http/apiError';
+import { decodeCursor } from '../../http/paging';
 import { requireOrigin } from './searchConditions';
 import { listings } from './tables';
 
 /** From the year 2000 on, because PostgreSQL rejects some years that ISO 8601 allows. */
 const instantKeySchema = instantSchema.startsWith('2');
+const integerKeySchema = z.coerce.number().pipe(z.int32());
 
 const COLUMN_ORDERS = {
   latest: { key: listings.listedAt, isDescending: true, keySchema: instantKeySchema },
-  priceLow: { key: listings.priceGbpPence, isDescending: false, keySchema: z.int32() },
-  priceHigh: { key: listings.priceGbpPence, isDescending: true, keySchema: z.int32() },
-  mileageLow: { key: listings.mileage, isDescending: false, keySchema: z.int32() },
-  yearHigh: { key: listings.year, isDescending: true, keySchema: z.int32() },
+  priceLow: { key: listings.priceGbpPence, isDescending: false, keySchema: integerKeySchema },
+  priceHigh: { key: listings.priceGbpPence, isDescending: true, keySchema: integerKeySchema },
+  mileageLow: { key: listings.mileage, isDescending: false, keySchema: integerKeySchema },
+  yearHigh: { key: listings.year, isDescending: true, keySchema: integerKeySchema },
 };
 
 function getOrder(search: ListingSearch) {
@@ -24,20 +25,8 @@ function getOrder(search: ListingSearch) {
   return {
     key: buildDistanceOrder(listings.position, requireOrigin(search)),
     isDescending: false,
-    keySchema: z.number(),
+    keySchema: z.coerce.number(),
   };
-}
-
-export function encodeCursor(sortKey: unknown, listingId: string): string {
-  return Buffer.from(JSON.stringify([sortKey, listingId])).toString('base64url');
-}
-
-function decodeCursor(cursor: string, keySchema: z.ZodType) {
-  try {
-    return z.tuple([keySchema, z.uuid()]).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
-  } catch {
-    throw new ApiError(400, 'validation_failed', 'querystring/cursor is not a nextCursor value of this sort');
-  }
 }
 
 /** Keyset paging on the sort key and the ID, which an index serves at the same cost for every page. */
@@ -47,7 +36,7 @@ export function buildSearchOrder(search: ListingSearch) {
 
   let cursorCondition: SQL | undefined;
   if (search.cursor) {
-    const [lastKey, lastId] = decodeCursor(search.cursor, keySchema);
+    const [lastKey, lastId] = decodeCursor(search.cursor, z.tuple([keySchema, z.uuid()]));
     cursorCondition = sql`(${key}, ${listings.id}) ${sql.raw(isDescending ? '<' : '>')} (${lastKey}, ${lastId})`;
   }
   return { sortKey: key, orderBy: [applyDirection(key), applyDirection(listings.id)], cursorCondition };

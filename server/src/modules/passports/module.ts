@@ -1,12 +1,11 @@
 import type { ServerModule } from '../serverModule';
-import { deleteShare, listUserShares } from './queries';
+import { deleteShare } from './queries';
 import { registerPassportRoutes, registerPublicPageRoutes } from './routes';
+import { exportPassportShares } from './service';
 
 export const passportsModule: ServerModule = {
   routes: registerPassportRoutes,
   publicRoutes: registerPublicPageRoutes,
   onVehicleRemoved: (transaction, vehicle) => deleteShare(transaction, vehicle.id),
-  exportUserData: async ({ database }, userId) => ({
-    passportShares: await listUserShares(database, userId),
-  }),
+  exportUserData: exportPassportShares,
 };

@@ -9,7 +9,7 @@ import { findPassportPurchase } from '../checks/queries';
 import { getOwnedVehicle, lockOwnedVehicle } from '../vehicles/queries';
 import { loadSource } from './loadSource';
 import { renderPassport } from './publicPage';
-import { deleteShare, findShareToken, saveShare } from './queries';
+import { deleteShare, findShareToken, listUserShares, saveShare } from './queries';
 import { buildSummary } from './report/summary';
 
 async function getOwnedPassport(database: Database, userId: string, vehicleId: string) {
@@ -84,4 +84,8 @@ export async function getPassportDocument(
 ): Promise<PassportDocument> {
   const { vehicle } = await getOwnedPassport(database, userId, vehicleId);
   return { html: await renderPassport(database, vehicle, toUkDate(clock.now())) };
+}
+
+export async function exportPassportShares({ database }: ServerContext, userId: string) {
+  return { passportShares: await listUserShares(database, userId) };
 }

@@ -9,6 +9,7 @@ import {
 } from '@tickover/contracts/providers';
 
 import type { ServerContext } from '../../context';
+import { toSinglePage } from '../../http/paging';
 import { toProvider, toWeekTime } from './mappers';
 import { getListedProvider, listCheapestForecourts, listNearestProviders } from './queries';
 import type { ProviderRow } from './tables';
@@ -42,7 +43,7 @@ export async function searchProviders(
     .filter(({ distanceMiles }) => distanceMiles <= radiusMiles);
 
   const nationwideProviders = isRecovery ? NATIONWIDE_RECOVERY_PROVIDERS : [];
-  return { items: [...nearbyProviders, ...nationwideProviders], nextCursor: null };
+  return toSinglePage([...nearbyProviders, ...nationwideProviders]);
 }
 
 export async function getProvider(context: ServerContext, providerId: string): Promise<ProviderDetail> {

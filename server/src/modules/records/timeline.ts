@@ -13,30 +13,19 @@ import type { ServerContext } from '../../context';
 import type { Queryable } from '../../database/connection';
 import { buildJsonObject } from '../../database/jsonObject';
 import { definePreparedQuery } from '../../database/preparedQuery';
-import { ApiError } from '../../http/apiError';
+import { decodeCursor, toPage } from '../../http/paging';
 import { getOwnedVehicle, isRequestedVehicle } from '../vehicles/queries';
 import { vehicles } from '../vehicles/tables';
 import { toVehicleRecord } from './mappers';
 import { NEWEST_FIRST } from './queries';
 import { records, type RecordRow } from './tables';
 
-type Position = Pick<RecordRow, 'date' | 'sequenceNumber'>;
+type PagePosition = Pick<RecordRow, 'date' | 'sequenceNumber'>;
 
-const FIRST_PAGE_POSITION: Position = { date: 'infinity', sequenceNumber: 0 };
-const cursorPartsSchema = z.tuple([isoDateSchema, z.coerce.number().int()]);
-
-function encodeCursor({ date, sequenceNumber }: Position): string {
-  return `${date}_${sequenceNumber}`;
-}
-
-function decodeCursor(cursor: string): Position {
-  const result = cursorPartsSchema.safeParse(cursor.split('_'));
-  if (!result.success)
-    throw new ApiError(400, 'validation_failed', 'querystring/cursor is not a nextCursor value');
-
-  const [date, sequenceNumber] = result.data;
-  return { date, sequenceNumber };
-}
+const FIRST_PAGE_POSITION: PagePosition = { date: 'infinity', sequenceNumber: 0 };
+const cursorSchema = z
+  .tuple([isoDateSchema, z.coerce.number().int()])
+  .transform(([date, sequenceNumber]): PagePosition => ({ date, sequenceNumber }));
 
 function buildSearchCondition({ text, categories, workItems }: SearchTerm): SQL | undefined {
   return or(
@@ -72,7 +61,7 @@ export async function listRecords(
   vehicleId: string,
   { category, search = '', cursor }: RecordQuery,
 ): Promise<Page<VehicleRecord>> {
-  const position = cursor === undefined ? FIRST_PAGE_POSITION : decodeCursor(cursor);
+  const position = cursor === undefined ? FIRST_PAGE_POSITION : decodeCursor(cursor, cursorSchema);
   const filter = and(
     category && eq(records.category, category),
     ...parseSearchTerms(search).map(buildSearchCondition),
@@ -82,9 +71,9 @@ export async function listRecords(
   // The query also finds no rows for another user's vehicle, which must give 404.
   if (rows.length === 0) await getOwnedVehicle(database, userId, vehicleId);
 
-  const lastRow = rows.length > RECORD_PAGE_SIZE ? rows[RECORD_PAGE_SIZE - 1] : undefined;
-  return {
-    items: rows.slice(0, RECORD_PAGE_SIZE).map(({ record }) => toVehicleRecord(record)),
-    nextCursor: lastRow ? encodeCursor(lastRow.record) : null,
-  };
+  return toPage(rows, {
+    pageSize: RECORD_PAGE_SIZE,
+    toItem: ({ record }) => toVehicleRecord(record),
+    getSortValues: ({ record }) => [record.date, record.sequenceNumber],
+  });
 }

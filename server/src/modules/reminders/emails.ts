@@ -1,6 +1,6 @@
 import { formatRegistration, getVehicleName } from '@tickover/contracts/vehicles';
 
-import { renderEmail } from '../../rendering/renderEmail';
+import { buildMessageId, renderEmail } from '../../rendering/renderEmail';
 import type { EmailMessage } from '../../services/mailer';
 import type { DueReminder } from './queries';
 import { describeVehicle, type ReminderWording } from './wording';
@@ -18,5 +18,5 @@ export function buildReminderEmail(
     action: wording.action,
     unsubscribeUrl: `${publicUrl}/unsubscribe/${reminder.unsubscribeToken}`,
   });
-  return { ...message, messageId: `<reminder-${reminder.id}@${new URL(publicUrl).hostname}>` };
+  return { ...message, messageId: buildMessageId(`reminder-${reminder.id}`, publicUrl) };
 }

@@ -3,6 +3,7 @@ import type { Reminder, UpcomingReminder } from '@tickover/contracts/reminders';
 import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
+import { toSinglePage } from '../../http/paging';
 import { toUkDate } from '../../utils/ukTime';
 import { findUserByUnsubscribeToken, updateUser } from '../account/queries';
 import type { UserRow } from '../account/tables';
@@ -20,7 +21,7 @@ export async function listVehicleReminders(
 ): Promise<Page<Reminder>> {
   const vehicle = await getOwnedVehicle(database, userId, vehicleId);
   const rows = await listUncancelledReminders(database, vehicle.id);
-  return { items: rows.map(toReminder), nextCursor: null };
+  return toSinglePage(rows.map(toReminder));
 }
 
 /** The phone shows each item at its `sendAt`, so the text is worded for that day. */
@@ -41,7 +42,7 @@ export async function listUpcomingReminders(
       body: `${describeVehicle(vehicle)}. ${summary} ${advice}`,
     };
   });
-  return { items, nextCursor: null };
+  return toSinglePage(items);
 }
 
 export async function findEmailRecipient(

@@ -3,6 +3,7 @@ import type { ScheduleItem, ScheduleItemInput, ScheduleTask } from '@tickover/co
 
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../database/connection';
+import { toSinglePage } from '../../http/paging';
 import { toUkDate } from '../../utils/ukTime';
 import { getOwnedVehicle, lockOwnedVehicle } from '../vehicles/queries';
 import { loadSchedule } from './loadSchedule';
@@ -22,7 +23,7 @@ export async function getSchedule(
   vehicleId: string,
 ): Promise<Page<ScheduleItem>> {
   const vehicle = await getOwnedVehicle(database, userId, vehicleId);
-  return { items: await loadSchedule(database, vehicle, toUkDate(clock.now())), nextCursor: null };
+  return toSinglePage(await loadSchedule(database, vehicle, toUkDate(clock.now())));
 }
 
 function changeSchedule(
@@ -38,7 +39,7 @@ function changeSchedule(
     const now = clock.now();
     const items = await loadSchedule(transaction, vehicle, toUkDate(now));
     await applySchedule(transaction, vehicle, items, now);
-    return { items, nextCursor: null };
+    return toSinglePage(items);
   });
 }
 

@@ -10,6 +10,7 @@ import {
 import type { ServerContext } from '../../context';
 import type { Queryable, Transaction } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
+import { toSinglePage } from '../../http/paging';
 import { toUkDate } from '../../utils/ukTime';
 import { lockUser } from '../account/queries';
 import { refreshVehicleListing } from '../market/vehicleFacts';
@@ -67,7 +68,7 @@ export async function lookUpVehicle(
 /** `MAX_VEHICLES_PER_USER` bounds the list, so it is always a single page. */
 export async function listVehicles(context: ServerContext, userId: string): Promise<Page<Vehicle>> {
   const rows = await listActiveVehicles(context.database, userId);
-  return { items: rows.map(toVehicle), nextCursor: null };
+  return toSinglePage(rows.map(toVehicle));
 }
 
 export async function getVehicle(

@@ -19,7 +19,7 @@ const TRANSACTION = {
 const SUBSCRIPTION = { ...TRANSACTION, productId: 'tickover.plan.plus', expiresDate: EXPIRES_AT.getTime() };
 
 const apple = await createAppleChain();
-const forger = await createAppleChain();
+const forgedChain = await createAppleChain();
 
 function createVerifier(overrides = {}) {
   return createAppStoreVerifier({
@@ -49,17 +49,20 @@ describe('verifyReceipt', () => {
   });
 
   it('refuses a chain that brings its own root', async () => {
-    await expectInvalidReceipt(await forger.signPayload(TRANSACTION));
+    await expectInvalidReceipt(await forgedChain.signPayload(TRANSACTION));
   });
 
   it('refuses a leaf that the intermediate did not issue', async () => {
     await expectInvalidReceipt(
-      await forger.signPayload(TRANSACTION, [forger.certificates[0], ...apple.certificates.slice(1)]),
+      await forgedChain.signPayload(TRANSACTION, [
+        forgedChain.certificates[0],
+        ...apple.certificates.slice(1),
+      ]),
     );
   });
 
   it("refuses another key's signature under the genuine chain", async () => {
-    await expectInvalidReceipt(await forger.signPayload(TRANSACTION, apple.certificates));
+    await expectInvalidReceipt(await forgedChain.signPayload(TRANSACTION, apple.certificates));
   });
 
   it.each(['leafOid', 'intermediateOid'])('refuses a trusted chain with another %s', async (name) => {
@@ -146,7 +149,7 @@ describe('verifyNotification', () => {
   });
 
   it('refuses a forged notification around a genuine transaction', async () => {
-    const signedPayload = await forger.signPayload({
+    const signedPayload = await forgedChain.signPayload({
       notificationType: 'REFUND_REVERSED',
       signedDate: SIGNED_AT.getTime(),
       data: { signedTransactionInfo: await apple.signPayload(TRANSACTION) },

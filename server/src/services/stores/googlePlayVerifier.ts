@@ -52,7 +52,7 @@ const voidedPurchasesSchema = z.object({
 function findCurrentLineItem({ lineItems }: SubscriptionPurchase) {
   const [lineItem] = lineItems
     .flatMap(({ expiryTime, ...item }) => (expiryTime ? { ...item, expiryTime } : []))
-    .sort((a, b) => b.expiryTime.getTime() - a.expiryTime.getTime());
+    .sort((first, second) => second.expiryTime.getTime() - first.expiryTime.getTime());
   return lineItem;
 }
 

@@ -11,8 +11,9 @@ import {
 import { formatWholePounds } from '@tickover/contracts/common';
 
 import type { VehicleData } from '../../../services/answerService';
+import { formatUkDate } from '../../../utils/ukTime';
 import type { Answer } from '../intent';
-import { formatList, formatUkDate, joinParagraphs } from './wording';
+import { formatList, joinParagraphs } from './wording';
 
 export function buildPriceFact(label: string, amountGbpPence: number | null): CheckFact {
   return { label, value: amountGbpPence === null ? null : formatWholePounds(amountGbpPence) };

@@ -2,7 +2,8 @@ import { formatMonth } from '@tickover/contracts/common';
 import { getTaxDueStatus, isPossiblyMotExempt, isSyncStale } from '@tickover/contracts/vehicles';
 
 import type { VehicleData } from '../../../services/answerService';
-import { formatRelativeDate, formatUkDate, joinSentences } from './wording';
+import { formatUkDate } from '../../../utils/ukTime';
+import { formatRelativeDate, joinSentences } from './wording';
 
 export function describeMotDeadline({ vehicle, today }: VehicleData): string {
   const { motDue, motDueSource } = vehicle;

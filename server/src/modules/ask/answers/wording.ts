@@ -1,12 +1,10 @@
 import {
   countDaysBetween,
   countFullMonthsBetween,
+  formatCount,
   formatDate,
-  formatInteger,
   type IsoDate,
 } from '@tickover/contracts/common';
-
-import { toUkDate } from '../../../utils/ukTime';
 
 const MAX_EXACT_DAY_COUNT = 90;
 const MAX_LIST_LENGTH = 10;
@@ -33,10 +31,6 @@ export function formatList(introduction: string, items: string[]): string {
   return [introduction, ...lines].join('\n');
 }
 
-export function formatCount(count: number, noun: string): string {
-  return count === 1 ? `1 ${noun}` : `${formatInteger(count)} ${noun}s`;
-}
-
 /** `20 days`, `5 months` or `3 years`, rounded down. */
 export function formatInterval(startDate: IsoDate, endDate: IsoDate): string {
   const dayCount = countDaysBetween(startDate, endDate);
@@ -53,8 +47,4 @@ export function formatRelativeDate(date: IsoDate, today: IsoDate): string {
   if (date === today) return `${formatDate(date)}, which is today`;
   if (date > today) return `${formatDate(date)}, in ${formatInterval(today, date)}`;
   return `${formatDate(date)}, ${formatInterval(date, today)} ago`;
-}
-
-export function formatUkDate(instant: string | Date): string {
-  return formatDate(toUkDate(new Date(instant)));
 }

@@ -1,7 +1,8 @@
 import { formatSlot, type Booking } from '@tickover/contracts/bookings';
+import { formatCount } from '@tickover/contracts/common';
 import { SERVICE_TYPE_LABELS } from '@tickover/contracts/providers';
 
-import { formatCount, formatList } from '../answers/wording';
+import { formatList } from '../answers/wording';
 import type { Intent } from '../intent';
 
 function describeBooking(booking: Booking): string {

@@ -1,14 +1,9 @@
 import type { AskLink } from '@tickover/contracts/ask';
+import { formatCount } from '@tickover/contracts/common';
 import { describeFaultCode } from '@tickover/contracts/diagnostics';
 
-import {
-  formatCount,
-  formatList,
-  formatUkDate,
-  joinParagraphs,
-  joinSentences,
-  joinWithAnd,
-} from '../answers/wording';
+import { formatUkDate } from '../../../utils/ukTime';
+import { formatList, joinParagraphs, joinSentences, joinWithAnd } from '../answers/wording';
 import type { Answer, Intent } from '../intent';
 
 const MAX_EXPLAINED_CODES = 3;

@@ -1,11 +1,11 @@
 import type { AskLink } from '@tickover/contracts/ask';
-import { formatPence } from '@tickover/contracts/common';
+import { formatCount, formatPence } from '@tickover/contracts/common';
 import { listFuelCategories, type EconomySummary } from '@tickover/contracts/fuel';
 import type { FuelCategory } from '@tickover/contracts/records';
 
 import type { VehicleData } from '../../../services/answerService';
 import { combineAnswers } from '../answers/combineAnswers';
-import { formatCount, joinSentences } from '../answers/wording';
+import { joinSentences } from '../answers/wording';
 import type { Answer, Intent } from '../intent';
 import type { Period } from '../language/period';
 

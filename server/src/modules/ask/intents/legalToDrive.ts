@@ -2,10 +2,11 @@ import { getDueStatus } from '@tickover/contracts/common';
 import { getTaxDueStatus, isPossiblyMotExempt, type MotTest } from '@tickover/contracts/vehicles';
 
 import type { VehicleData } from '../../../services/answerService';
+import { formatUkDate } from '../../../utils/ukTime';
 import { describeMotDeadline, describeStaleRegister, describeTaxDeadline } from '../answers/deadlines';
 import { describeDefect, describeLatestTest } from '../answers/defects';
 import { LINKS } from '../answers/links';
-import { formatList, formatUkDate, joinParagraphs, joinSentences } from '../answers/wording';
+import { formatList, joinParagraphs, joinSentences } from '../answers/wording';
 import type { Intent } from '../intent';
 
 function describeVerdict({ vehicle, today }: VehicleData, latestTest: MotTest | undefined): string {

@@ -1,4 +1,4 @@
-import { formatDate } from '@tickover/contracts/common';
+import { formatCount, formatDate } from '@tickover/contracts/common';
 import type { MotTest } from '@tickover/contracts/vehicles';
 
 import {
@@ -9,7 +9,7 @@ import {
   isFailureReason,
   NO_MOT_TESTS_ANSWER,
 } from '../answers/defects';
-import { formatCount, formatList, joinParagraphs } from '../answers/wording';
+import { formatList, joinParagraphs } from '../answers/wording';
 import type { Intent } from '../intent';
 import { isInPeriod } from '../language/period';
 

@@ -2,7 +2,8 @@ import { formatDate } from '@tickover/contracts/common';
 import type { ReminderKind } from '@tickover/contracts/reminders';
 
 import type { VehicleData } from '../../../services/answerService';
-import { formatList, formatUkDate, joinParagraphs } from '../answers/wording';
+import { formatUkDate } from '../../../utils/ukTime';
+import { formatList, joinParagraphs } from '../answers/wording';
 import type { Intent } from '../intent';
 
 const KIND_LABELS: Record<ReminderKind, string> = {

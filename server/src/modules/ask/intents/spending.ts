@@ -1,4 +1,4 @@
-import { formatDate, formatPence, formatPounds } from '@tickover/contracts/common';
+import { formatDate, formatPence, formatPounds, sumBy } from '@tickover/contracts/common';
 import { CATEGORY_LABELS, type RecordCategory, type WorkItem } from '@tickover/contracts/records';
 
 import type { VehicleData } from '../../../services/answerService';
@@ -53,7 +53,7 @@ async function answerWithTotal(data: VehicleData, { period, categories, terms }:
       `Your records show no spending on ${joinSentences(subject, period?.label)}.`,
     );
 
-  const totalGbpPence = costs.reduce((total, cost) => total + cost.totalGbpPence, 0);
+  const totalGbpPence = sumBy(costs, (cost) => cost.totalGbpPence);
   const breakdown = costs.map(
     (cost) => `${CATEGORY_LABELS[cost.category]}: ${formatPounds(cost.totalGbpPence)}`,
   );

@@ -1,4 +1,4 @@
-import { parseNumber } from '../cells/parseNumber';
+import { parseNumber } from '../../../utils/parseNumber';
 import { isBlank } from '../cells/parseWords';
 import { listCells, type Table } from './table';
 

@@ -1,6 +1,6 @@
 import type { ImportField, ImportOptions } from '@tickover/contracts/imports';
 
-import { isWrittenDate } from '../cells/parseDate';
+import { isWrittenDate } from '../../../utils/parseDate';
 import { hasAmounts, hasOnlyShortDistances, hasRunningTotal, hasSortedDistances } from './columnContent';
 import { isBarePriceHeader, matchHeader, normalizeHeader } from './headers';
 import { LEADING_ROW_COUNT } from './readRows';

@@ -5,20 +5,19 @@ import { parse, type Options } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 
 import { ApiError } from '../../../http/apiError';
-import { isWrittenDate } from '../cells/parseDate';
+import { buildCsvOptions, CSV_DELIMITERS } from '../../../utils/csvOptions';
+import { isWrittenDate } from '../../../utils/parseDate';
 import { matchHeader } from './headers';
 
 /** The header must be among this many rows. */
 export const LEADING_ROW_COUNT = 30;
 
-const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
 const MAX_COLUMNS = 100;
-const MAX_ROW_BYTES = 100_000;
 /** Bounds the parsing work while allowing an empty row between every two rows. */
 const MAX_PARSED_ROWS = 2 * MAX_IMPORT_ROWS + 1_000;
 const BINARY_PATTERN = /^%PDF-|\0/;
-const PADDING_CHARACTERS = ` \r\n${DELIMITERS.join('')}`;
+const PADDING_CHARACTERS = ` \r\n${CSV_DELIMITERS.join('')}`;
 
 export interface Row {
   /** As a spreadsheet numbers it. */
@@ -41,13 +40,8 @@ function trimEmptyRows(text: string): string {
 
 function parseCells(text: string, delimiter: string, options: Options): string[][] {
   const rows: string[][] = parse(text, {
-    delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    ltrim: delimiter !== '\t',
-    relax_column_count: true,
-    relax_quotes: true,
+    ...buildCsvOptions(delimiter),
     ignore_last_delimiters: MAX_COLUMNS,
-    max_record_size: MAX_ROW_BYTES,
     ...options,
   });
   return rows.map((cells) => cells.map((cell) => cell.trim()));
@@ -56,12 +50,12 @@ function parseCells(text: string, delimiter: string, options: Options): string[]
 /** Chooses the delimiter that splits the leading rows into the most known headers and dates. */
 function detectDelimiter(text: string): string {
   const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
-  const scores = DELIMITERS.map((delimiter) => {
+  const scores = CSV_DELIMITERS.map((delimiter) => {
     const rows = parseCells(sample, delimiter, { to: LEADING_ROW_COUNT, skip_records_with_error: true });
     const cells = rows.filter((row) => row.length > 1).flat();
     return cells.filter((cell) => isWrittenDate(cell) || (!/\d/.test(cell) && matchHeader(cell))).length;
   });
-  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+  return CSV_DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
 /** Returns the non-empty rows of a CSV file in UTF-8 or Windows-1252. */

@@ -1,8 +1,8 @@
 import type { ImportFormat } from '@tickover/contracts/imports';
 
 import { ApiError } from '../../../http/apiError';
+import { isWrittenDate } from '../../../utils/parseDate';
 import { EXPORT_HEADERS } from '../../exports/recordsCsv';
-import { isWrittenDate } from '../cells/parseDate';
 import { isBlankOrZero } from '../cells/parseWords';
 import { matchHeader } from './headers';
 import { isFuelioExport, readFuelioTable } from './readFuelioTable';

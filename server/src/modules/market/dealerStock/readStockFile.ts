@@ -1,7 +1,7 @@
 import { normalizeRegistration } from '@tickover/contracts/vehicles';
 
+import { parseDate } from '../../../utils/parseDate';
 import { readCsvRows } from '../../../utils/readCsvRows';
-import { parseDate } from '../../imports/cells/parseDate';
 import { STOCK_FORMAT, stockRowSchema, type StockVehicle } from './stockRow';
 
 const MAX_ROW_COUNT = 20_000;

@@ -13,8 +13,8 @@ import {
 } from '@tickover/contracts/vehicles';
 import { z } from 'zod';
 
-import { parseDate } from '../../imports/cells/parseDate';
-import { isAmbiguousNumber, parseNumber } from '../../imports/cells/parseNumber';
+import { parseDate } from '../../../utils/parseDate';
+import { isAmbiguousNumber, parseNumber } from '../../../utils/parseNumber';
 
 export const STOCK_FORMAT = {
   requiredColumns: ['registration', 'make', 'model', 'year', 'mileage', 'price', 'fuel', 'gearbox'],

@@ -10,9 +10,9 @@ import {
   type UlezStatus,
 } from '@tickover/contracts/vehicles';
 
+import { formatUkDate } from '../../../utils/ukTime';
 import type { PassportSource } from '../loadSource';
 import { buildCheckSection } from './checkSection';
-import { formatUkDate } from './format';
 import type { Figure, Report, Section } from './model';
 import { buildMileageSection, buildMotSection } from './motSections';
 import { buildRecordsSection } from './recordsSection';

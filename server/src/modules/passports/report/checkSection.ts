@@ -2,9 +2,9 @@ import type { CheckCode } from '@tickover/contracts/billing';
 import { CHECK_NAMES, getCheckVerdict, type OwnedCheck, type Verdict } from '@tickover/contracts/checks';
 import { formatRegistration } from '@tickover/contracts/vehicles';
 
+import { formatUkDate } from '../../../utils/ukTime';
 import type { PassportSource } from '../loadSource';
 import { buildEvRangeSection, buildRunningCostSection, buildValuationSection } from './estimateSections';
-import { formatUkDate } from './format';
 import type { Section, SectionContent } from './model';
 import {
   buildHistorySection,

@@ -1,7 +1,5 @@
 import { NOT_RECORDED, type CheckFact } from '@tickover/contracts/checks';
-import { formatDate } from '@tickover/contracts/common';
 
-import { toUkDate } from '../../../utils/ukTime';
 import type { Figure } from './model';
 
 export function formatOptional<Value>(value: Value | null, formatValue: (value: Value) => string): string {
@@ -10,8 +8,4 @@ export function formatOptional<Value>(value: Value | null, formatValue: (value: 
 
 export function toFigure({ label, value }: CheckFact): Figure {
   return { label, value: value ?? NOT_RECORDED };
-}
-
-export function formatUkDate(instant: string | Date): string {
-  return formatDate(toUkDate(new Date(instant)));
 }

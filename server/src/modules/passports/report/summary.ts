@@ -10,10 +10,9 @@ import { formatCount, formatDate } from '@tickover/contracts/common';
 import type { Finding, PassportSummary } from '@tickover/contracts/passports';
 import { formatRegistration, getMotReadings } from '@tickover/contracts/vehicles';
 
-import { toUkDate } from '../../../utils/ukTime';
+import { formatUkDate, toUkDate } from '../../../utils/ukTime';
 import type { PassportSource } from '../loadSource';
 import { describeMotStatus, describeTaxStatus } from './deadlines';
-import { formatUkDate } from './format';
 import { getMileageVerdict } from './motSections';
 
 const UNKNOWN_HISTORY = { writeOffs: null, thefts: null, financeAgreements: null, imports: null };

@@ -1,7 +1,7 @@
 import { addDaysToDate, isoDateSchema, type IsoDate } from '@tickover/contracts/common';
 import type { ImportSettings } from '@tickover/contracts/imports';
 
-import { toUkDate } from '../../../utils/ukTime';
+import { toUkDate } from './ukTime';
 
 type DateOrder = ImportSettings['dateOrder'];
 
