@@ -61,8 +61,9 @@ export async function writeStockFiles(lines: string[], photos: Record<string, Bu
 
   await writeFile(stockPath, lines.join('\n'));
   await mkdir(photoDirectory);
-  for (const [name, content] of Object.entries(photos))
+  for (const [name, content] of Object.entries(photos)) {
     await writeFile(path.join(photoDirectory, name), content);
+  }
   return { stockPath, photoDirectory };
 }
 

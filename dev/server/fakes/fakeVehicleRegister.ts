@@ -19,8 +19,9 @@ export class FakeVehicleRegister implements VehicleRegister {
   }
 
   async findVehicle(registration: string): Promise<RegisterRecord | null> {
-    if (registration === OUTAGE_REGISTRATION)
+    if (registration === OUTAGE_REGISTRATION) {
       throw new Error(`Simulated outage: registration=${registration}`);
+    }
     if (registration === SLOW_REGISTRATION) await setTimeout(SLOW_RESPONSE_MS);
     return this.records.get(registration) ?? null;
   }

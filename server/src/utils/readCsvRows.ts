@@ -69,8 +69,9 @@ export async function* readCsvRows<Column extends string>(
   const columnIndexes = [...requiredColumns, ...optionalColumns].map((column) => {
     const name = normalizeColumnName(column);
     const index = header.names.indexOf(name);
-    if (index !== header.names.lastIndexOf(name))
+    if (index !== header.names.lastIndexOf(name)) {
       throw new Error(`${basename(path)}: repeated column: ${column}`);
+    }
     return { column, index };
   });
 

@@ -35,8 +35,9 @@ export async function createSampleBookings(
       const garage = garages[index];
       const vehicle = vehicles[index % vehicles.length];
       const slot = listSlots(garage?.openingHours ?? [], addDaysToNow(daysUntilSlot))[index + 1];
-      if (!garage?.bookingEmail || !vehicle || !slot)
+      if (!garage?.bookingEmail || !vehicle || !slot) {
         throw new Error(`Cannot create sample booking: index=${index}`);
+      }
 
       await insertBooking(transaction, {
         vehicleId: vehicle.id,

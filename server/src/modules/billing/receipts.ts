@@ -75,8 +75,9 @@ export async function submitPurchaseReceipt(
   }
 
   const redemption = await redeemPayment(context, transaction);
-  if (!redemption)
+  if (!redemption) {
     throw new ApiError(410, 'receipt_orphaned', 'The receipt names no purchase of an existing account');
+  }
   await acknowledgePurchase(context, transaction);
   assertOwner(redemption.ownerId, userId);
   return redemption.purchase;

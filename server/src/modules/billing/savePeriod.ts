@@ -62,8 +62,9 @@ export async function savePeriod(
   senderId?: string,
 ): Promise<string | undefined> {
   const plan = findPaidPlan(productId);
-  if (!plan || !period)
+  if (!plan || !period) {
     throw new ApiError(422, 'receipt_invalid', `Not a subscription: productId=${productId}`);
+  }
   const { subscriptionId, replacedSubscriptionId } = period;
   const subscriptionIds = replacedSubscriptionId
     ? [subscriptionId, replacedSubscriptionId]
@@ -92,8 +93,9 @@ export async function savePeriod(
     // A new Google Play period replaces the old token's, or its own token's after a deferred downgrade.
     const isPolled = store === 'googlePlay';
     if (!stored && isPolled) await endSubscription(transaction, store, subscriptionId, now);
-    if (!stored && replacedSubscriptionId)
+    if (!stored && replacedSubscriptionId) {
       await endSubscription(transaction, store, replacedSubscriptionId, startsAt);
+    }
 
     const nextRefreshAt = isPolled ? getNextRefreshAt(terms, now) : null;
     await upsertPeriod(transaction, {

@@ -44,8 +44,9 @@ export async function withUploadedFile<Result>(
   maxBytes: number,
   processFile: (file: UploadedFile) => Promise<Result>,
 ): Promise<Result> {
-  if (Number(request.headers['content-length']) > maxBytes + MULTIPART_OVERHEAD_BYTES)
+  if (Number(request.headers['content-length']) > maxBytes + MULTIPART_OVERHEAD_BYTES) {
     throwFileTooLarge(maxBytes);
+  }
 
   const directory = await mkdtemp(path.join(os.tmpdir(), 'tickover-upload-'));
   try {

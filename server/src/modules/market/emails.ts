@@ -36,8 +36,9 @@ export function buildEnquiryEmail(
     enquiry.message,
     joinLines([`From: ${enquiry.name}`, `Email: ${buyerEmail}`, enquiry.phone && `Phone: ${enquiry.phone}`]),
   ];
-  if (enquiry.partExchangeDetails)
+  if (enquiry.partExchangeDetails) {
     paragraphs.push(`Offered in part-exchange:\n${enquiry.partExchangeDetails}`);
+  }
   paragraphs.push('Reply to this email to answer.');
   if (listing.dealerId === null) paragraphs.push(PRIVATE_SELLER_ADVICE);
 

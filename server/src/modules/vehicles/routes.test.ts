@@ -72,8 +72,9 @@ describe('POST /v1/vehicles', () => {
   it('accepts only 100 of 101 vehicles', async ({ context }) => {
     const client = await createSignedInClient(context);
     const registrations = Array.from({ length: 101 }, (_, index) => `CAR${index}`);
-    for (const registration of registrations)
+    for (const registration of registrations) {
       context.vehicleRegister.saveRecord(registration, { motDue: null, taxDue: null });
+    }
 
     const responses = await Promise.all(
       registrations.map((registration) => client.post('/v1/vehicles', { registration })),

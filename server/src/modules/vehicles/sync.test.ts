@@ -185,8 +185,9 @@ describe('syncDueVehicles', () => {
   });
 
   async function createDueVehicles(context, vehicleCount) {
-    for (let index = 0; index < vehicleCount; index++)
+    for (let index = 0; index < vehicleCount; index++) {
       await createVehicle(await createSignedInClient(context));
+    }
     context.clock.setTime('2027-01-09T02:00:00Z');
   }
 

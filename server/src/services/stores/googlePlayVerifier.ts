@@ -111,8 +111,9 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): GooglePlay
       await getResource(`purchases/subscriptionsv2/tokens/${token}`),
     );
     const { subscriptionState, startTime } = purchase;
-    if (subscriptionState === 'SUBSCRIPTION_STATE_PENDING')
+    if (subscriptionState === 'SUBSCRIPTION_STATE_PENDING') {
       throw new PendingPaymentError('subscriptionState is pending');
+    }
 
     const lineItem = findCurrentLineItem(purchase);
     if (!lineItem || !startTime) {
@@ -143,8 +144,9 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): GooglePlay
 
   return {
     async verifyReceipt(receipt) {
-      if (!PURCHASE_TOKEN_PATTERN.test(receipt.token))
+      if (!PURCHASE_TOKEN_PATTERN.test(receipt.token)) {
         throw new InvalidReceiptError('Malformed purchase token');
+      }
       const now = options.clock.now();
       return findPaidPlan(receipt.productId) ? verifySubscription(receipt, now) : verifyProduct(receipt, now);
     },

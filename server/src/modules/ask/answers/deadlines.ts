@@ -44,8 +44,9 @@ export function describeTaxDeadline({ vehicle, today }: VehicleData): string {
 
 /** Undefined while the register's data is current. */
 export function describeStaleRegister({ vehicle, today }: VehicleData): string | undefined {
-  if (vehicle.hasRegisterMismatch)
+  if (vehicle.hasRegisterMismatch) {
     return 'The register now lists a different car under this registration, so this may be out of date.';
+  }
   if (!isSyncStale(vehicle.lastSyncedAt, new Date(today))) return undefined;
   return `The register was last read on ${formatUkDate(vehicle.lastSyncedAt)}, so this may be out of date.`;
 }

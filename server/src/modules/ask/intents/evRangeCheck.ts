@@ -108,8 +108,9 @@ export const evRangeCheckIntent: Intent = {
     'does the range drop much in winter',
   ],
   composeAnswer(data) {
-    if (data.vehicle.isPlugIn)
+    if (data.vehicle.isPlugIn) {
       return composeCheckAnswer(data, 'evRange', ({ result }) => listRangeFacts(result));
+    }
     return {
       text: "Range and battery health come from the EV range check, which doesn't apply because this car doesn't plug in.",
       fieldsUsed: ['fuelType'],

@@ -112,8 +112,9 @@ export const faultCodesIntent: Intent = {
   ],
   entityNames: ['faultCodes'],
   async composeAnswer(data, { faultCodes }) {
-    if (faultCodes)
+    if (faultCodes) {
       return { text: explainCodes(faultCodes), fieldsUsed: ['faultCodeCatalogue'], links: [GARAGE_LINK] };
+    }
 
     const scan = await data.findLatestFaultCodes();
     if (!scan)

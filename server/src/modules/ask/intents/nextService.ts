@@ -11,8 +11,9 @@ function describeDeadline(
 ): string {
   const label = SCHEDULE_TASK_LABELS[task];
   const verb = dueDate < today ? 'was due' : 'due';
-  if (isDueByMileage && dueMileage !== null)
+  if (isDueByMileage && dueMileage !== null) {
     return `${label}: ${verb} at ${formatMiles(dueMileage)}, around ${formatMonth(dueDate)}`;
+  }
 
   const mileageText = dueMileage === null ? '' : `, or at ${formatMiles(dueMileage)}`;
   return `${label}: ${verb} on ${formatRelativeDate(dueDate, today)}${mileageText}`;

@@ -115,8 +115,9 @@ function matchSentences(
   const requests = sentences.filter(isRequest);
   const statements = sentences.filter((sentence) => !requests.includes(sentence));
   // In "I got a parking ticket, what will it cost?", the question takes its subject from the statement.
-  if (isOutOfScope(toTerms(listWords(statements))) && !hasVehicleSubject(toTerms(listWords(requests))))
+  if (isOutOfScope(toTerms(listWords(statements))) && !hasVehicleSubject(toTerms(listWords(requests)))) {
     return [];
+  }
 
   const matches: IntentMatch[] = [];
   for (const words of requests.flatMap(({ clauses }) => clauses)) {

@@ -61,8 +61,9 @@ function detectDelimiter(text: string): string {
 /** Returns the non-empty rows of a CSV file in UTF-8 or Windows-1252. */
 export function readRows(content: Buffer): Row[] {
   const text = trimEmptyRows(iconv.decode(content, isUtf8(content) ? 'utf8' : 'windows-1252'));
-  if (BINARY_PATTERN.test(text))
+  if (BINARY_PATTERN.test(text)) {
     throw new ApiError(415, 'import_not_csv', 'File is not UTF-8 or Windows-1252 text');
+  }
 
   let rows: string[][];
   try {

@@ -13,8 +13,9 @@ export function describeMotStatus(vehicle: PassportVehicle, syncDate: IsoDate): 
   const isCurrent = motDue !== null && motDue >= syncDate;
 
   if (lastMotResult === 'fail') return { tone: 'error', value: 'Failed last test' };
-  if (!isCurrent && isPossiblyMotExempt(vehicle, syncDate))
+  if (!isCurrent && isPossiblyMotExempt(vehicle, syncDate)) {
     return { tone: 'neutral', value: 'May be exempt' };
+  }
   if (motDue === null) return { tone: 'neutral', value: NOT_RECORDED };
   if (motDueSource !== 'certificate') {
     return isCurrent

@@ -78,8 +78,9 @@ function parseOpeningHours(values: Record<Column, string>): OpeningHours | null 
 function parsePartner(row: LocatedRow<Column>): ProviderValues {
   const { values, location } = row;
   const kind = values.kind.toLowerCase();
-  if (kind !== 'garage' && kind !== 'recovery')
+  if (kind !== 'garage' && kind !== 'recovery') {
     throw new SkippedRowError('kind is not "garage" or "recovery"');
+  }
 
   const phone = parsePhoneNumber(values.phone);
   if (phone === null) throw new SkippedRowError('phone is not a phone number');

@@ -30,8 +30,9 @@ function parseTariff(value: unknown, now: Date): EnergyTariff {
 
   // A price that varies, such as by time of day, is shown at its highest.
   const pencePerKwh = Math.round(Math.max(...pricesPence) * 10) / 10;
-  if (pencePerKwh < 0 || pencePerKwh > MAX_PENCE_PER_KWH)
+  if (pencePerKwh < 0 || pencePerKwh > MAX_PENCE_PER_KWH) {
     throw new SkippedRowError('impossible ENERGY price');
+  }
   return { key: buildOcpiKey(tariff), pencePerKwh, isAdHoc: tariff.type === 'AD_HOC_PAYMENT' };
 }
 
