@@ -1,10 +1,11 @@
 import { Button as BaseButton } from '@rneui/themed';
 import { LinearGradient } from 'expo-linear-gradient';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { gradients, radii, shadows, sizes, spacing, type ColorName } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 type ButtonVariant =
@@ -76,7 +77,7 @@ export function Button(props: ButtonProps) {
       disabledStyle={surface}
     >
       {gradient && <LinearGradient {...gradients[gradient]} style={StyleSheet.absoluteFill} />}
-      {isLoading && <ActivityIndicator color={colors[foreground]} aria-hidden />}
+      {isLoading && <Spinner color={foreground} />}
       {icon && !isLoading && <Icon name={icon} color={foreground} size={18} />}
       <Text variant="label" color={foreground} align="center" style={isRegular && styles.regularLabel}>
         {label}

@@ -29,7 +29,7 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
 
   return (
     <SheetFrame {...sheetProps}>
-      {/* Unlike FlashList, FlatList takes the height of a short list. */}
+      {/* Unlike VirtualList, FlatList takes the height of a short list. */}
       <FlatList
         data={options}
         keyExtractor={(option) => option.value}

@@ -3,7 +3,7 @@ import type { User, UserPatch } from '@tickover/contracts/account';
 
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useApi } from '../../../services/ServicesContext';
-import { upcomingRemindersKey } from '../../reminders/hooks/useUpcomingReminders';
+import { upcomingRemindersKey } from '../../reminders/services/reminderCache';
 import { fetchAccount, patchAccount } from '../services/accountService';
 
 const accountKey = ['account'];

@@ -2,9 +2,9 @@ import type { AskMessage } from '@tickover/contracts/ask';
 import { formatDate, toIsoDate, type IsoDate } from '@tickover/contracts/common';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
-import { Text, VStack } from '../../../components/ui';
+import { Spinner, Text, VStack } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
 import { useToday } from '../../../hooks/useNow';
 import type { AskThread } from '../hooks/useAskThread';
@@ -78,7 +78,7 @@ export function MessageList({ thread, onAsk }: { thread: AskThread; onAsk: (text
       }
       ListHeaderComponentStyle={styles.message}
       ListFooterComponent={
-        query.isFetchingNextPage ? <ActivityIndicator accessibilityLabel={t('loadingOlder')} /> : null
+        query.isFetchingNextPage ? <Spinner accessibilityLabel={t('loadingOlder')} /> : null
       }
       onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
       onEndReached={loadOlderMessages}

@@ -9,8 +9,9 @@ import {
 
 import { useNow } from '../../../hooks/useNow';
 import { useServices } from '../../../services/ServicesContext';
+import { subscriptionKey } from '../services/subscriptionCache';
 import { useTrialStore } from '../trialStore';
-import { subscriptionKey, useSubscription } from './useSubscription';
+import { useSubscription } from './useSubscription';
 
 /** The cached plan stays in force until the server reports another, so no signal never locks a subscriber out. */
 function useCachedPlan() {

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ApiClient } from '../../../services/http/apiClient';
 import { useApi } from '../../../services/ServicesContext';
+import { subscriptionKey } from '../services/subscriptionCache';
 import { fetchSubscription, reportTrialStart } from '../services/subscriptionService';
 import { useTrialStore } from '../trialStore';
-
-export const subscriptionKey = ['subscription'];
 
 /** A trial that began offline is reported by the first refresh that reaches the server. */
 async function syncSubscription(api: ApiClient): Promise<Subscription> {

@@ -7,8 +7,8 @@ import type { ApiClient } from '../../../services/http/apiClient';
 import { hasErrorCode } from '../../../services/http/ApiError';
 import { cachePurchase } from '../../checks/services/checkCache';
 import { submitPurchaseReceipt } from '../../checks/services/checkService';
-import { subscriptionKey } from '../hooks/useSubscription';
 import { removePendingPayment } from '../pendingPaymentStore';
+import { subscriptionKey } from './subscriptionCache';
 import { submitSubscriptionReceipt } from './subscriptionService';
 
 export interface PurchaseContext {

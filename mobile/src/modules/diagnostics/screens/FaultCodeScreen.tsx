@@ -1,4 +1,4 @@
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { describeFaultCode, type FreezeFrame } from '@tickover/contracts/diagnostics';
 import { useTranslation } from 'react-i18next';
 
@@ -55,7 +55,7 @@ export function FaultCodeScreen({ route }: StaticScreenProps<FaultCodeParams>) {
 
   const helpNowAction = {
     label: t('faultCode.helpNow'),
-    onPress: () => navigation.dispatch(StackActions.popTo('MainTabs', { screen: 'HelpNow' })),
+    onPress: () => navigation.navigate('MainTabs', { screen: 'HelpNow' }, { pop: true }),
   };
 
   function openAsk() {

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { MessageState, Screen, ScrollContent } from '../../../components/ui';
@@ -19,7 +19,7 @@ export function MissingIncidentScreen() {
           message={t('missingMessage')}
           action={{
             label: t('list.emptyAction'),
-            onPress: () => navigation.dispatch(StackActions.popTo('MainTabs', { screen: 'HelpNow' })),
+            onPress: () => navigation.navigate('MainTabs', { screen: 'HelpNow' }, { pop: true }),
           }}
         />
       </ScrollContent>

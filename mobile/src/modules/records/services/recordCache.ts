@@ -1,7 +1,7 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { bookingListKey } from '../../bookings/services/bookingCache';
-import { upcomingRemindersKey } from '../../reminders/hooks/useUpcomingReminders';
+import { upcomingRemindersKey } from '../../reminders/services/reminderCache';
 import { getVehicleKey, vehicleListKey } from '../../vehicles/services/vehicleCache';
 
 /** A record can change the vehicle's timeline, economy, costs, schedule, mileage, reminders and bookings. */

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useApi } from '../../../services/ServicesContext';
+import { upcomingRemindersKey } from '../services/reminderCache';
 import { fetchUpcomingReminders } from '../services/reminderService';
 
 /** Invalidate it after any change from which the server recomputes reminders. */
-export const upcomingRemindersKey = ['upcomingReminders'];
 
 export function useUpcomingReminders() {
   const api = useApi();

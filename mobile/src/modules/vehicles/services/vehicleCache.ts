@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Vehicle, VehicleDetail } from '@tickover/contracts/vehicles';
 
-import { upcomingRemindersKey } from '../../reminders/hooks/useUpcomingReminders';
+import { upcomingRemindersKey } from '../../reminders/services/reminderCache';
 
 export const vehicleListKey = ['vehicles'];
 
