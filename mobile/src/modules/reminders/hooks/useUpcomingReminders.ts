@@ -4,8 +4,6 @@ import { useApi } from '../../../services/ServicesContext';
 import { upcomingRemindersKey } from '../services/reminderCache';
 import { fetchUpcomingReminders } from '../services/reminderService';
 
-/** Invalidate it after any change from which the server recomputes reminders. */
-
 export function useUpcomingReminders() {
   const api = useApi();
   return useQuery({
