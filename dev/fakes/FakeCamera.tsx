@@ -7,12 +7,11 @@ import { Image, StyleSheet } from 'react-native';
 
 import type { FakePhotoSource } from './FakePhotoSource';
 
-function FakeCameraView({ ref, camera, onReady, onError }: CameraViewProps & { camera: FakeCamera }) {
-  const reportStart = camera.canStart ? onReady : onError;
+function FakeCameraView({ ref, camera, onReady }: CameraViewProps & { camera: FakeCamera }) {
   useImperativeHandle(ref, () => camera);
   useEffect(() => {
-    reportStart();
-  }, [reportStart]);
+    onReady();
+  }, [onReady]);
 
   return <Image aria-hidden source={{ uri: camera.source.getSceneUri() }} style={StyleSheet.absoluteFill} />;
 }
@@ -21,8 +20,6 @@ export class FakeCamera implements Camera {
   permissionStatus: PermissionStatus = 'undetermined';
   /** The status that the system prompt sets. The prompt appears only while the status is `undetermined`. */
   promptResult: PermissionStatus = 'granted';
-  /** When false, the view calls `onError`. */
-  canStart = true;
 
   constructor(
     private readonly clock: Clock,

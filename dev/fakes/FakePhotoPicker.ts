@@ -6,7 +6,6 @@ import type { FakePhotoSource } from './FakePhotoSource';
 export class FakePhotoPicker implements PhotoPicker {
   /** The capture time of each photo that the user selects in the library. */
   libraryCaptureTimes: (string | null)[] = [null];
-  isCancelled = false;
 
   constructor(
     private readonly clock: Clock,
@@ -14,11 +13,10 @@ export class FakePhotoPicker implements PhotoPicker {
   ) {}
 
   async takePhoto(): Promise<Photo | null> {
-    return this.isCancelled ? null : this.createPhoto(this.clock.getNow().toISOString());
+    return this.createPhoto(this.clock.getNow().toISOString());
   }
 
   async pickPhotos(maxCount: number): Promise<Photo[]> {
-    if (this.isCancelled) return [];
     return Promise.all(
       this.libraryCaptureTimes.slice(0, maxCount).map((takenAt) => this.createPhoto(takenAt)),
     );
