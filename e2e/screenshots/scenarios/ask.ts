@@ -84,5 +84,5 @@ export const scenarios: Scenario[] = [
     await waitForText(page, /^You're offline/);
   }),
   buildOwnerScenario('loading', (page) => page.getByRole('textbox').waitFor(), leavePending),
-  buildOwnerScenario('load-failed', (page) => waitForText(page, /Please try again/), failRequest),
+  buildOwnerScenario('load-failed', (page) => waitForText(page, /Something went wrong/), failRequest),
 ];

@@ -19,7 +19,7 @@ export const commonStrings = {
     loading: 'Loading',
     errorTitle: "That didn't load",
     offlineTitle: "You're offline",
-    offlineMessage: 'Check your signal or Wi-Fi, then try again.',
+    offlineMessage: 'Check your signal or Wi-Fi.',
     offlineNotice: "You're offline. Showing what's saved on this phone.",
     crashTitle: 'Something went wrong',
     crashMessage: 'Your cars and records are safe.',
@@ -83,6 +83,6 @@ export const commonStrings = {
     payload_too_large: "That's too big to send.",
     rate_limited: 'Too many tries. Wait a few minutes, then try again.',
     service_unavailable: 'Tickover is busy right now. Try again in a moment.',
-    internal_error: 'Something went wrong. Please try again.',
+    internal_error: 'Something went wrong. Try again.',
   } satisfies Record<CommonErrorCode | 'network_error', string>,
 };

@@ -10,6 +10,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const SCROLL_EVENT_INTERVAL_MS = 50;
+const OVERFLOW_INDICATOR_WIDTH = 26;
 
 interface TabStripProps<Value extends string> {
   tabs: Option<Value>[];
@@ -17,16 +18,17 @@ interface TabStripProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** Fades the end of the strip under an arrow, to show that more tabs follow. */
-function OverflowIndicator() {
+/** Fades one `edge` of the strip under an arrow, to show that tabs are hidden beyond it. */
+function OverflowIndicator({ edge }: { edge: 'left' | 'right' }) {
   const { card } = useColors();
   const transparentCard = `${card}00`;
   return (
     <LinearGradient
-      colors={[transparentCard, card, card]}
+      colors={[transparentCard, card]}
+      locations={[0, 0.4]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 0 }}
-      style={styles.overflowIndicator}
+      style={[styles.overflowIndicator, edge === 'left' ? styles.leftEdge : styles.rightEdge]}
     >
       <Icon name="chevron-forward" size={16} color="textMuted" />
     </LinearGradient>
@@ -79,7 +81,8 @@ export function TabStrip<Value extends string>({ tabs, value, onChange }: TabStr
           );
         })}
       </ScrollView>
-      {maxScrollOffset - scrollOffset > spacing.xl && <OverflowIndicator />}
+      {scrollOffset > OVERFLOW_INDICATOR_WIDTH && <OverflowIndicator edge="left" />}
+      {maxScrollOffset - scrollOffset > OVERFLOW_INDICATOR_WIDTH && <OverflowIndicator edge="right" />}
     </View>
   );
 }
@@ -99,13 +102,13 @@ const styles = StyleSheet.create({
   overflowIndicator: {
     position: 'absolute',
     top: 0,
-    right: 0,
     bottom: 0,
-    width: sizes.touchTarget,
-    paddingRight: spacing.xs,
+    width: OVERFLOW_INDICATOR_WIDTH,
     alignItems: 'flex-end',
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  leftEdge: { left: 0, transform: [{ scaleX: -1 }] },
+  rightEdge: { right: 0 },
   indicator: { position: 'absolute', left: 6, right: 6, bottom: 0, height: 2, borderRadius: 1 },
 });

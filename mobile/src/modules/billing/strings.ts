@@ -86,7 +86,7 @@ export const billingStrings = {
       "Your payment went through. We'll finish your purchase as soon as we can, and you won't pay again.",
     heldElsewhere:
       "Your plan is on another store account, or on hold. Change it there, so you don't pay twice.",
-    storeFailed: "We couldn't finish that in {{store}}. Please try again.",
+    storeFailed: "We couldn't finish that in {{store}}. Try again.",
     recovered: 'Payment received for {{product}}',
   },
   declinedPayment: {

@@ -1,7 +1,7 @@
 export const exportStrings = {
   records: {
     title: 'Export records',
-    hint: 'A CSV file for any spreadsheet',
+    hint: 'A CSV file for spreadsheets',
     fileName: '{{plate}} records.csv',
   },
   account: {

@@ -61,7 +61,7 @@ export const reportStrings = {
   addedAt: 'Added at {{time}}',
   edit: 'Edit {{title}}',
   share: 'Share as PDF',
-  shareFailed: "We couldn't make the PDF. Please try again.",
+  shareFailed: "We couldn't make the PDF. Try again.",
   missingPhotos: {
     title_one: "1 photo isn't on this phone",
     title_other: "{{count}} photos aren't on this phone",

@@ -44,7 +44,7 @@ export const sellingStrings = {
     withdrawConfirm: 'Withdraw',
     withdrawn: 'Listing withdrawn',
     sold: "I've sold this car",
-    soldHint: 'Who to tell, and what to hand over',
+    soldHint: 'Who to tell, and what to do',
   },
   form: {
     newTitle: 'List my car',

@@ -101,7 +101,7 @@ export const marketStrings = {
     seller: 'Seller',
     call: 'Call {{phone}}',
     passport: 'Car Passport',
-    passportHint: 'Its checks, MOT and service record',
+    passportHint: 'Checks, MOTs and servicing',
     safety: 'See the car and its V5C log book before you pay anything, even a deposit.',
     enquire: 'Message seller',
     manage: 'Manage listing',

@@ -4,7 +4,7 @@ export const scheduleStrings = {
   emptyMessage: "Choose what to track. We'll remind you by time or mileage, whichever comes first.",
   addSection: 'Add a reminder',
   otherTask: 'Something else',
-  otherTaskHint: 'Filters, spark plugs, tyres and more',
+  otherTaskHint: 'Filters, tyres and more',
   chooseTask: 'What needs doing?',
   interval: 'Every {{interval}}',
   eitherInterval: 'Every {{months}} or {{miles}}',

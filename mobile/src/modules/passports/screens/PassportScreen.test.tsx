@@ -195,6 +195,6 @@ describe('document', () => {
 
     await pressButton(/^Passport PDF/);
 
-    expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+    expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
   });
 });
