@@ -5,8 +5,8 @@ import { useColors } from '../../hooks/useColors';
 
 const MAX_FONT_SCALE = 2;
 const NO_BREAK_SPACE = '\u00A0';
-/** A day and month (`28 Jan`) or a registration (`AB18 CDE`). */
-const UNBREAKABLE_PATTERN = /\b(?:\d{1,2} [A-Z][a-z]{2}|[A-Z]{2}\d{2} [A-Z]{3})\b/g;
+/** A day and month (`28 Jan`), a registration (`AB18 CDE`) or a unit (`64 kWh`, `a year`). */
+const UNBREAKABLE_PATTERN = /\b(?:\d{1,2} [A-Z][a-z]{2}|[A-Z]{2}\d{2} [A-Z]{3}|\d+ kWh?|a year|a month)\b/g;
 
 function insertNoBreakSpaces(text: string): string {
   return text.replace(UNBREAKABLE_PATTERN, (match) => match.replace(' ', NO_BREAK_SPACE));

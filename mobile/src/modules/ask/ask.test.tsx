@@ -67,6 +67,12 @@ it("names the data that a reply used in the user's words", async () => {
   expect(await screen.findByText('Data used: tax status, tax due date')).toBeOnTheScreen();
 });
 
+it("joins a date's day and month with a no-break space", async () => {
+  await renderAsk({ messages: [buildMessage({ text: 'The tax is due on 1 Aug 2027.' })] });
+
+  expect(await screen.findByText('1\u00A0Aug 2027', { normalizer: (text) => text })).toBeOnTheScreen();
+});
+
 it('shows the typing state, also after returning to the tab', async () => {
   const { api } = await renderAsk();
   api.leavePending(QUESTION_ROUTE);

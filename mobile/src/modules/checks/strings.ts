@@ -135,7 +135,7 @@ export const checkStrings = {
     trade: 'Trade-in',
     private: 'Private sale',
     dealer: 'Dealer price',
-    privateGain: 'Selling privately could bring you {{amount}} more than a trade-in.',
+    privateGain: 'Selling privately could bring you {{amount}} more than trading it in.',
     marketTitle: 'Market insight',
   },
   runningCost: {

@@ -37,7 +37,7 @@ export function CheckOffer({ vehicle, code, progress }: CheckOfferProps) {
       )}
       <Card>
         <CardHeader icon={CHECK_ICONS[code]} title={t('includedTitle')} />
-        <BulletList items={t(`products.${code}.includes`, { returnObjects: true })} iconColor="primary" />
+        <BulletList items={t(`products.${code}.includes`, { returnObjects: true })} />
       </Card>
       <RegisterDisclaimer />
     </>

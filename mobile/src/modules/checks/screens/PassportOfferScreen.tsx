@@ -66,7 +66,7 @@ function PassportContents({ vehicle, checks }: { vehicle: Vehicle; checks: Owned
       </RowGroup>
       <Card>
         <CardHeader icon={CHECK_ICONS.passport} title={t('passport.extrasTitle')} />
-        <BulletList items={t('passport.extras', { returnObjects: true })} iconColor="primary" />
+        <BulletList items={t('passport.extras', { returnObjects: true })} />
       </Card>
       <RegisterDisclaimer />
     </>
