@@ -47,7 +47,7 @@ test('acceptance 10: shows the capture time of each photo in the report', async 
   await pressButton(page, 'Back');
   await pressButton(page, 'Finish and see report');
 
-  await expect(getVisibleText(page, /^Taken \d{1,2} \w{3} \d{4}, \d\d:\d\d$/)).toHaveCount(2);
+  await expect(getVisibleText(page, /^Taken \d{1,2}\s\w{3} \d{4}, \d\d:\d\d$/)).toHaveCount(2);
 });
 
 test('uploads an offline accident whole and once after a restart and the removal of its vehicle', async ({

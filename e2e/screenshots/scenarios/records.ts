@@ -98,7 +98,7 @@ export const scenarios: Scenario[] = [
   buildFlawedHistoryScenario('detail-delete', [/^Drive battery/, 'Delete record'], 'Its receipts go too'),
   buildScenario('form', FIESTA, ['Add record'], 'MOT advisories fixed'),
   buildScenario('form-fuel', FIESTA, [(page) => enterFuelEntry(page, FUEL_ENTRY)], 'Last reading'),
-  buildScenario('form-fuel-invalid', OUTLANDER, ['Add fuel', 'Save'], 'Fill this in'),
+  buildScenario('form-fuel-invalid', OUTLANDER, ['Add fuel', 'Save'], 'Enter this or the total'),
   buildScenario('economy', FIESTA, [/^Economy/], 'Recent tanks'),
   buildScenario('economy-electric', NIRO, [/^Economy/], 'Recent charges'),
   buildScenario('economy-empty', OUTLANDER, [/^Economy/], 'Two full tanks to go'),
