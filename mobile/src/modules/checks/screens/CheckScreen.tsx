@@ -48,7 +48,7 @@ function CheckContent({ vehicle, code, vehicleChecks, checksQuery }: CheckConten
   return (
     <>
       <ScrollContent onRefresh={checksQuery.refetch}>
-        <OfflineNotice error={checksQuery.error} />
+        {check && <OfflineNotice error={checksQuery.error} />}
         {currentFetch?.state === 'failed' && <FailedPurchaseNotices purchases={[currentFetch.purchase]} />}
         {progress === 'refunded' && (
           <Notice tone="info" icon="receipt-outline" message={t('refunded.message')} />
