@@ -147,6 +147,12 @@ it('loses no process other than those that were killed', () => {
   );
 });
 
+it('has both workers listening for jobs again', async () => {
+  const listeners = await queryDatabase("select from pg_stat_activity where application_name like 'pool-%'");
+
+  expect(listeners).toHaveLength(2);
+});
+
 it('keeps every acknowledged session, vehicle and record, once each', async () => {
   const damagedData = await findDamagedData(async (client, { recordId }) => {
     const { records } = (await client.get('/v1/account/export')).data;

@@ -14,8 +14,10 @@ export async function runWorker(context: ServerContext, signal: AbortSignal): Pr
     try {
       const worker = await startWorker(context);
       context.logger.info('Worker started');
-      await Promise.race([worker.promise, abortEvent]);
-      if (signal.aborted) return await worker.stop();
+      // In graphile-worker 0.17, `worker.promise` never settles once several outcomes could not be stored.
+      await Promise.race([worker.promise, once(worker.events, 'pool:gracefulShutdown'), abortEvent]);
+      await worker.stop();
+      if (signal.aborted) return;
     } catch (error) {
       context.logger.error({ err: error }, 'Worker failed');
     }

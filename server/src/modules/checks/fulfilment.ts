@@ -39,16 +39,20 @@ async function runFetch(context: ServerContext, claimedFetch: ClaimedFetch): Pro
   });
 }
 
+/** Returns the number of fetches that it claimed. */
+export async function fetchCheckBatch(context: ServerContext): Promise<number> {
+  const now = context.clock.now();
+  const leaseExpiresAt = addMinutes(now, FETCH_LEASE_MINUTES);
+  const batch = await claimDueFetches(context.database, { now, leaseExpiresAt, limit: FETCH_BATCH_SIZE });
+  await Promise.all(batch.map((claimedFetch) => runFetch(context, claimedFetch)));
+  return batch.length;
+}
+
 /** Progress is kept in `checkFetches.nextAttemptAt`, so any worker can continue it. */
 export async function fetchDueChecks(context: ServerContext): Promise<void> {
-  const { database, clock } = context;
-  const deadlineMs = clock.now().getTime() + MAX_CRON_RUN_DURATION_MS;
+  const deadlineMs = context.clock.now().getTime() + MAX_CRON_RUN_DURATION_MS;
 
-  while (clock.now().getTime() < deadlineMs) {
-    const now = clock.now();
-    const leaseExpiresAt = addMinutes(now, FETCH_LEASE_MINUTES);
-    const batch = await claimDueFetches(database, { now, leaseExpiresAt, limit: FETCH_BATCH_SIZE });
-    if (batch.length === 0) return;
-    await Promise.all(batch.map((claimedFetch) => runFetch(context, claimedFetch)));
+  while (context.clock.now().getTime() < deadlineMs) {
+    if ((await fetchCheckBatch(context)) === 0) return;
   }
 }

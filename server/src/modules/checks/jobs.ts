@@ -1,14 +1,17 @@
 import { z } from 'zod';
 
 import type { CronJob, Job } from '../../jobs/job';
-import { fetchDueChecks } from './fulfilment';
+import { fetchCheckBatch, fetchDueChecks } from './fulfilment';
 import { recordVoidedPayments, refundDuePayments } from './refunds';
 
-/** Starts the first attempt at once. Retries, and anything that a crash left, belong to `fetchDueChecksJob`. */
+/**
+ * Starts the first attempt at once. It runs one batch, so that steady sales cannot occupy every job slot.
+ * Retries, and anything that a crash left, belong to `fetchDueChecksJob`.
+ */
 export const startCheckFetchesJob: Job<object> = {
   name: 'startCheckFetches',
   payloadSchema: z.object({}),
-  run: fetchDueChecks,
+  run: fetchCheckBatch,
 };
 
 export const fetchDueChecksJob: CronJob = {
