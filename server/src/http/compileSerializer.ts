@@ -5,6 +5,10 @@ import { z } from 'zod';
  * does the same through `z.encode`, which zod cannot compile and which is about ten times slower.
  */
 export function compileSerializer({ schema }: { schema: z.ZodType }): (response: unknown) => string {
-  const compiledSchema = z.compile(schema);
-  return (response) => JSON.stringify(compiledSchema.parse(response));
+  // Compiled on first use, because compiling every route's schema doubles the time to build the app.
+  let compiledSchema: z.ZodType | undefined;
+  return (response) => {
+    compiledSchema ??= z.compile(schema);
+    return JSON.stringify(compiledSchema.parse(response));
+  };
 }
