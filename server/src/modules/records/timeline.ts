@@ -6,7 +6,7 @@ import {
   type SearchTerm,
   type VehicleRecord,
 } from '@tickover/contracts/records';
-import { and, arrayOverlaps, eq, exists, getTableColumns, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, getTableColumns, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
@@ -14,7 +14,7 @@ import type { Queryable } from '../../database/connection';
 import { buildJsonObject } from '../../database/jsonObject';
 import { definePreparedQuery } from '../../database/preparedQuery';
 import { decodeCursor, toPage } from '../../http/paging';
-import { getOwnedVehicle, isRequestedVehicle } from '../vehicles/queries';
+import { isRequestedVehicle, requireVehicle } from '../vehicles/queries';
 import { vehicles } from '../vehicles/tables';
 import { toVehicleRecord } from './mappers';
 import { NEWEST_FIRST } from './queries';
@@ -37,18 +37,21 @@ function buildSearchCondition({ text, categories, workItems }: SearchTerm): SQL 
 
 /** Selects one row more than a page holds, to tell whether another page follows. */
 function selectPage(database: Queryable, filter?: SQL) {
-  const ownedVehicle = database.select({ id: vehicles.id }).from(vehicles).where(isRequestedVehicle);
   const isAfterCursor = sql`(${records.date}, ${records.sequenceNumber})
     < (${sql.placeholder('date')}, ${sql.placeholder('sequenceNumber')})`;
 
-  return database
+  const page = database
     .select({ record: buildJsonObject<RecordRow>(getTableColumns(records)) })
     .from(records)
-    .where(
-      and(eq(records.vehicleId, sql.placeholder('vehicleId')), exists(ownedVehicle), isAfterCursor, filter),
-    )
+    .where(and(eq(records.vehicleId, sql.placeholder('vehicleId')), isAfterCursor, filter))
     .orderBy(...NEWEST_FIRST)
     .limit(RECORD_PAGE_SIZE + 1);
+
+  // One JSON array is parsed faster than a row for each record.
+  return database
+    .select({ rows: sql<RecordRow[]>`to_json(array${page})` })
+    .from(vehicles)
+    .where(isRequestedVehicle);
 }
 
 const getUnfilteredPageQuery = definePreparedQuery((database) =>
@@ -67,13 +70,11 @@ export async function listRecords(
     ...parseSearchTerms(search).map(buildSearchCondition),
   );
   const query = filter ? selectPage(database, filter) : getUnfilteredPageQuery(database);
-  const rows = await query.execute({ userId, vehicleId, ...position });
-  // The query also finds no rows for another user's vehicle, which must give 404.
-  if (rows.length === 0) await getOwnedVehicle(database, userId, vehicleId);
+  const { rows } = requireVehicle(await query.execute({ userId, vehicleId, ...position }), vehicleId);
 
   return toPage(rows, {
     pageSize: RECORD_PAGE_SIZE,
-    toItem: ({ record }) => toVehicleRecord(record),
-    getSortValues: ({ record }) => [record.date, record.sequenceNumber],
+    toItem: toVehicleRecord,
+    getSortValues: (record) => [record.date, record.sequenceNumber],
   });
 }

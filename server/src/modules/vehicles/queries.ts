@@ -29,7 +29,8 @@ const getOwnedVehicleQuery = definePreparedQuery((database) =>
   selectOwnedVehicle(database).prepare('get_owned_vehicle'),
 );
 
-function requireVehicle([vehicle]: VehicleRow[], vehicleId: string): VehicleRow {
+/** Returns the row of a query filtered by `isRequestedVehicle`, or throws 404. */
+export function requireVehicle<Row>([vehicle]: Row[], vehicleId: string): Row {
   if (!vehicle) throw new ApiError(404, 'not_found', `Vehicle not found: id=${vehicleId}`);
   return vehicle;
 }
