@@ -11,7 +11,7 @@ import { claimDueReminders, updateReminderStates, recordFailedAttempt, type DueR
 import { getReminderWording, type ReminderWording } from './wording';
 
 /** The number of messages in flight, and therefore the most that a crashed run repeats. */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 250;
 const MAX_RETRY_DELAY_MINUTES = 60;
 
 /** A day's reminders share a few wordings, and formatting their dates is the costliest step of a dispatch. */
