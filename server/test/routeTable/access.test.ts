@@ -23,12 +23,15 @@ const PUBLIC_ROUTES = [
 ];
 const ROUTES_WITH_PUBLIC_IDS = ['GET /v1/providers/:id', 'GET /v1/providers/:id/slots'];
 
-/** These succeed for any unknown ID in this position, and so for another user's. */
+/** A valid request can hold an unknown ID in these positions. It is ignored, and so is another user's. */
 const IGNORED_IDS = {
+  // The register can withdraw an MOT test while a record is in the upload queue. A 404 would reject the record.
   'POST /v1/vehicles/:id/records': 'motTestId',
   'PUT /v1/vehicles/:id/records/:recordId': 'motTestId',
+  // The phone saves a listing before it uploads the photos that the listing names.
   'PUT /v1/vehicles/:id/listing': 'listingPhotoId',
   'DELETE /v1/vehicles/:id/obd-sessions/:sessionId': 'obdSessionId',
+  // A buyer can unsave a listing that its seller has since withdrawn or deleted.
   'DELETE /v1/saved-listings/:id': 'otherListingId',
 };
 
@@ -53,8 +56,13 @@ function listIdCombinations(routeName, account): string[][] {
   return [...idNames.map((idName) => [idName]), idNames];
 }
 
+/** `otherListingId` is a dealer's public listing, so the other account's withdrawn one replaces it. */
+function getForeignIds({ ids }) {
+  return { ...ids, otherListingId: ids.ownListingId };
+}
+
 function buildRequestWithForeignIds(routeName, account, otherAccount, idNames: string[]) {
-  const foreignIds = { ...otherAccount.ids, otherListingId: otherAccount.ids.ownListingId };
+  const foreignIds = getForeignIds(otherAccount);
   const ids = {
     ...account.ids,
     ...Object.fromEntries(idNames.map((idName) => [idName, foreignIds[idName]])),
@@ -76,6 +84,11 @@ async function exportAccount(context, { token }) {
   return response.json();
 }
 
+// An earlier test's tombstone or counter would refuse a request before its ownership is checked.
+it.beforeEach(async ({ sharedContext }) => {
+  await sharedContext.database.$client.query('delete from tombstones; delete from rate_limit_counters');
+});
+
 describe.for(ROUTE_NAMES.filter((name) => !PUBLIC_ROUTES.includes(name)))('%s', (routeName) => {
   it.for([undefined, 'unknown'])('refuses the token %s', async (token, { sharedContext, account }) => {
     const response = await sendRequest(
@@ -90,11 +103,6 @@ describe.for(ROUTE_NAMES.filter((name) => !PUBLIC_ROUTES.includes(name)))('%s', 
 });
 
 describe.for(ROUTES_WITH_PRIVATE_IDS)('%s', (routeName) => {
-  // An earlier test's tombstone or counter would refuse a request before its ownership is checked.
-  it.beforeEach(async ({ sharedContext }) => {
-    await sharedContext.database.$client.query('delete from tombstones; delete from rate_limit_counters');
-  });
-
   it("responds 404 to another user's IDs", async ({ sharedContext, account, otherAccount }) => {
     for (const idNames of listIdCombinations(routeName, account)) {
       const request = buildRequestWithForeignIds(routeName, account, otherAccount, idNames);
@@ -128,3 +136,15 @@ describe.for(ROUTES_WITH_PRIVATE_IDS)('%s', (routeName) => {
     expect(await exportAccount(sharedContext, otherAccount)).toEqual(exportBefore);
   });
 });
+
+it.for(Object.entries(IGNORED_IDS).filter(([routeName]) => !routeName.startsWith('DELETE')))(
+  "%s does not store another user's %s",
+  async ([routeName, idName], { sharedContext, account, otherAccount }) => {
+    const request = buildRequestWithForeignIds(routeName, account, otherAccount, [idName]);
+
+    await sendRequest(sharedContext, routeName, request, account.token);
+
+    const exportText = JSON.stringify(await exportAccount(sharedContext, account));
+    expect(exportText).not.toContain(getForeignIds(otherAccount)[idName]);
+  },
+);
