@@ -3,6 +3,7 @@ import { buildFact, NOT_RECORDED, type CheckFact, type CheckTone } from './facts
 import type { CheckResult, WriteOffCategory } from './results';
 
 type HistoryResult = CheckResult<'history'>;
+type FinanceAgreement = NonNullable<HistoryResult['financeAgreements']>[number];
 
 export interface HistoryFinding {
   topic: keyof HistoryResult;
@@ -118,6 +119,15 @@ function buildWriteOffFinding(writeOffs: HistoryResult['writeOffs']): HistoryFin
   return finding;
 }
 
+/** Omits the agreement number. */
+export function listFinanceFacts({ type, lender, date }: FinanceAgreement): CheckFact[] {
+  return [
+    { label: 'Agreement', value: type },
+    { label: 'Lender', value: lender },
+    buildFact('Started', date, formatDate),
+  ];
+}
+
 /** Always the same four findings: write-off, theft, finance and import. */
 export function listHistoryFindings({
   writeOffs,
@@ -129,11 +139,6 @@ export function listHistoryFindings({
     buildFact('Reported', date, formatDate),
     { label: 'Police force', value: policeForce },
   ]);
-  const financeFacts = financeAgreements?.flatMap(({ type, lender, date }) => [
-    { label: 'Agreement', value: type },
-    { label: 'Lender', value: lender },
-    buildFact('Started', date, formatDate),
-  ]);
   const importFacts = imports?.flatMap(({ date, country }) => [
     buildFact('Arrived in the UK', date, formatDate),
     { label: 'From', value: country },
@@ -142,7 +147,7 @@ export function listHistoryFindings({
   return [
     buildWriteOffFinding(writeOffs),
     buildFinding('thefts', theftFacts),
-    buildFinding('financeAgreements', financeFacts),
+    buildFinding('financeAgreements', financeAgreements?.flatMap(listFinanceFacts)),
     buildFinding('imports', importFacts),
   ];
 }
