@@ -1,6 +1,6 @@
 import { timestamp } from 'drizzle-orm/pg-core';
 
-/** A `timestamptz` column, read as a Date. Named like Drizzle's own column builders. */
-export function instant() {
+/** A `timestamptz` column, read as a Date. */
+export function createInstantColumn() {
   return timestamp({ withTimezone: true, precision: 3 });
 }

@@ -2,7 +2,7 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 /**
  * Selects `fields` as one JSON value, which parses several times faster than Drizzle maps the same columns.
- * No column's mapping applies, so it does not suit an `instant` column.
+ * No column's mapping applies, so it does not suit a `timestamptz` column.
  */
 export function buildJsonObject<Value>(fields: Record<keyof Value, SQLWrapper>): SQL<Value> {
   const namedFields = Object.entries<SQLWrapper>(fields).map(

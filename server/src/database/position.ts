@@ -18,7 +18,7 @@ function toUnitVector({ lat, lng }: SqlCoordinates): SQL {
 }
 
 /** A column generated from the table's non-null `lat` and `lng`. Give it a GiST index. */
-export function position() {
+export function createPositionColumn() {
   return cube()
     .notNull()
     .generatedAlwaysAs(toUnitVector({ lat: sql`lat`, lng: sql`lng` }));

@@ -2,7 +2,7 @@ import { DEFAULT_REMINDER_LEAD_DAYS } from '@tickover/contracts/account';
 import { isNull } from 'drizzle-orm';
 import { boolean, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../database/columns';
+import { createInstantColumn } from '../../database/columns';
 
 /** Every table that holds a user's data must cascade from this one, directly or through `vehicles`. */
 export const users = pgTable(
@@ -15,9 +15,9 @@ export const users = pgTable(
     emailRemindersEnabled: boolean().notNull().default(true),
     /** Stored unhashed because every reminder repeats it. It can only switch reminder emails off. */
     unsubscribeToken: uuid().notNull().defaultRandom(),
-    createdAt: instant().notNull(),
+    createdAt: createInstantColumn().notNull(),
     /** Set from the deletion request until the purge job deletes the row. */
-    deletedAt: instant(),
+    deletedAt: createInstantColumn(),
   },
   (table) => [
     uniqueIndex('users_email_index').on(table.email).where(isNull(table.deletedAt)),

@@ -1,7 +1,7 @@
 import type { AskReply } from '@tickover/contracts/ask';
 import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../database/columns';
+import { createInstantColumn } from '../../database/columns';
 import { vehicles } from '../vehicles/tables';
 
 /** A question is stored only with its reply, so a failed request leaves nothing in the thread. */
@@ -17,7 +17,7 @@ export const askMessages = pgTable(
       .generatedAlwaysAsIdentity({ name: 'ask_messages_sequence' }),
     question: text().notNull(),
     reply: jsonb().$type<AskReply>().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: createInstantColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.vehicleId, table.id] }),

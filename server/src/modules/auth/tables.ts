@@ -1,6 +1,6 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../database/columns';
+import { createInstantColumn } from '../../database/columns';
 import { users } from '../account/tables';
 
 /** One row per address: a new code replaces the previous one. */
@@ -8,7 +8,7 @@ export const signInCodes = pgTable('sign_in_codes', {
   email: text().primaryKey(),
   codeHash: text().notNull(),
   failedAttemptCount: integer().notNull(),
-  expiresAt: instant().notNull(),
+  expiresAt: createInstantColumn().notNull(),
 });
 
 export const sessions = pgTable(
@@ -18,7 +18,7 @@ export const sessions = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    createdAt: instant().notNull(),
+    createdAt: createInstantColumn().notNull(),
   },
   (table) => [index('sessions_user_id_index').on(table.userId)],
 );

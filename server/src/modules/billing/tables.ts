@@ -2,14 +2,14 @@ import { PAID_PLANS, STORES } from '@tickover/contracts/billing';
 import { isNotNull } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../database/columns';
+import { createInstantColumn } from '../../database/columns';
 import { users } from '../account/tables';
 
 export const trials = pgTable('trials', {
   userId: uuid()
     .primaryKey()
     .references(() => users.id, { onDelete: 'cascade' }),
-  startedAt: instant().notNull(),
+  startedAt: createInstantColumn().notNull(),
 });
 
 /** One row per store transaction. Ended periods stay, so that a past instant's plan can be read. */
@@ -24,19 +24,19 @@ export const subscriptionPeriods = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     plan: text({ enum: PAID_PLANS }).notNull(),
-    startsAt: instant().notNull(),
-    expiresAt: instant().notNull(),
+    startsAt: createInstantColumn().notNull(),
+    expiresAt: createInstantColumn().notNull(),
     /** When the store stated `expiresAt`. An older statement never overwrites a newer one. */
-    signedAt: instant().notNull(),
+    signedAt: createInstantColumn().notNull(),
 
     /** Null when the subscription will not renew. */
     renewalPlan: text({ enum: PAID_PLANS }),
-    graceEndsAt: instant(),
+    graceEndsAt: createInstantColumn(),
     /** When the store stated `renewalPlan` and `graceEndsAt`. Null while renewal is only assumed. */
-    renewalSignedAt: instant(),
+    renewalSignedAt: createInstantColumn(),
 
     /** When to read the subscription from Google Play again. */
-    nextRefreshAt: instant(),
+    nextRefreshAt: createInstantColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.store, table.transactionId] }),

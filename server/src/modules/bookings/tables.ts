@@ -3,7 +3,7 @@ import { SERVICE_TYPES } from '@tickover/contracts/providers';
 import { sql } from 'drizzle-orm';
 import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../database/columns';
+import { createInstantColumn } from '../../database/columns';
 import { providers } from '../providers/tables';
 import { vehicles } from '../vehicles/tables';
 
@@ -18,7 +18,7 @@ export const bookings = pgTable(
       .notNull()
       .references(() => providers.id),
     serviceType: text({ enum: SERVICE_TYPES }).notNull(),
-    slot: instant().notNull(),
+    slot: createInstantColumn().notNull(),
     date: date()
       .notNull()
       .generatedAlwaysAs(sql`(slot at time zone 'Europe/London')::date`),
@@ -32,7 +32,7 @@ export const bookings = pgTable(
     garageEmail: text().notNull(),
     /** Of the token in the garage's link. */
     tokenHash: text().notNull(),
-    responseDueAt: instant().notNull(),
+    responseDueAt: createInstantColumn().notNull(),
   },
   (table) => [
     index('bookings_vehicle_id_index').on(table.vehicleId),

@@ -3,7 +3,7 @@ import { FETCH_STATES, PURCHASE_STATES, type CheckData } from '@tickover/contrac
 import { isNotNull, sql } from 'drizzle-orm';
 import { index, integer, json, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../database/columns';
+import { createInstantColumn } from '../../database/columns';
 import { vehicles } from '../vehicles/tables';
 
 /**
@@ -17,9 +17,9 @@ export const payments = pgTable(
     /** Apple's transaction ID or Google's order ID. */
     paymentId: text().notNull(),
     /** When to ask Google Play for the refund. Null when none is owed. */
-    refundDueAt: instant(),
+    refundDueAt: createInstantColumn(),
     /** When Apple reversed a refund. Notifications repeat, so a refund signed before this is ignored. */
-    refundReversedAt: instant(),
+    refundReversedAt: createInstantColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.store, table.paymentId] }),
@@ -38,7 +38,7 @@ export const checkPurchases = pgTable(
     state: text({ enum: PURCHASE_STATES }).notNull().default('pending'),
     store: text({ enum: STORES }),
     paymentId: text(),
-    paidAt: instant(),
+    paidAt: createInstantColumn(),
   },
   (table) => [
     index('check_purchases_vehicle_id_index').on(table.vehicleId),
@@ -60,10 +60,10 @@ export const checkFetches = pgTable(
     code: text({ enum: CHECK_CODES }).notNull(),
     state: text({ enum: FETCH_STATES }).notNull(),
     failureCount: integer().notNull().default(0),
-    nextAttemptAt: instant().notNull(),
+    nextAttemptAt: createInstantColumn().notNull(),
     /** Not `jsonb`, which refuses some valid JSON, such as a lone surrogate in the provider's text. */
     resultJson: json().$type<CheckData>(),
-    fetchedAt: instant(),
+    fetchedAt: createInstantColumn(),
     /** What `resultJson` was fetched for. A plate transfer changes the vehicle's own. */
     registration: text(),
   },

@@ -1,7 +1,7 @@
 import type { FreezeFrame, ObdReading, ObdStatistics } from '@tickover/contracts/diagnostics';
 import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../database/columns';
+import { createInstantColumn } from '../../database/columns';
 import { vehicles } from '../vehicles/tables';
 
 export const obdSessions = pgTable(
@@ -11,8 +11,8 @@ export const obdSessions = pgTable(
     vehicleId: uuid()
       .notNull()
       .references(() => vehicles.id, { onDelete: 'cascade' }),
-    startedAt: instant().notNull(),
-    endedAt: instant().notNull(),
+    startedAt: createInstantColumn().notNull(),
+    endedAt: createInstantColumn().notNull(),
     hasReadFaultCodes: boolean().notNull(),
     faultCodes: text().array().notNull(),
     clearedFaultCodes: text().array().notNull(),

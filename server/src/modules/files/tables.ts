@@ -1,7 +1,7 @@
 import { FILE_CONTENT_TYPES } from '@tickover/contracts/files';
 import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../database/columns';
+import { createInstantColumn } from '../../database/columns';
 import { users } from '../account/tables';
 
 export const files = pgTable(
@@ -17,8 +17,8 @@ export const files = pgTable(
     name: text().notNull(),
     /** The FileStorage directory that holds each size. */
     storageKey: text().notNull(),
-    takenAt: instant(),
-    addedAt: instant().notNull(),
+    takenAt: createInstantColumn(),
+    addedAt: createInstantColumn().notNull(),
     /** Orders the files that were added together. */
     sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
   },
@@ -33,7 +33,7 @@ export const orphanedFiles = pgTable('orphaned_files', {
   storageKey: text().primaryKey(),
   userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
   /** Set while an upload can still claim the bytes. */
-  retainUntil: instant(),
+  retainUntil: createInstantColumn(),
 });
 
 export type FileRow = typeof files.$inferSelect;

@@ -7,7 +7,7 @@ import {
 import { isNotNull } from 'drizzle-orm';
 import { boolean, doublePrecision, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../database/columns';
+import { createInstantColumn } from '../../database/columns';
 import { users } from '../account/tables';
 import { files } from '../files/tables';
 import { vehicles } from '../vehicles/tables';
@@ -23,8 +23,8 @@ export const incidents = pgTable(
     vehicleId: uuid().references(() => vehicles.id, { onDelete: 'set null' }),
     vehicle: json().$type<IncidentVehicle>(),
     kind: text({ enum: INCIDENT_KINDS }).notNull(),
-    startedAt: instant().notNull(),
-    occurredAt: instant().notNull(),
+    startedAt: createInstantColumn().notNull(),
+    occurredAt: createInstantColumn().notNull(),
     lat: doublePrecision(),
     lng: doublePrecision(),
     accuracyMetres: doublePrecision(),
@@ -41,7 +41,7 @@ export const incidents = pgTable(
     otherRegistration: text(),
     otherVehicle: json().$type<IncidentVehicle>(),
     /** Set until the register has responded for `otherRegistration`. */
-    nextLookupAt: instant(),
+    nextLookupAt: createInstantColumn(),
     otherDriverName: text().notNull().default(''),
     otherDriverPhone: text().notNull().default(''),
     otherDriverAddress: text().notNull().default(''),
@@ -50,8 +50,8 @@ export const incidents = pgTable(
     witnesses: json().$type<Witness[]>().notNull().default([]),
     policeReference: text().notNull().default(''),
     notes: text().notNull().default(''),
-    notifiedAt: instant(),
-    composerOpenedAt: instant(),
+    notifiedAt: createInstantColumn(),
+    composerOpenedAt: createInstantColumn(),
   },
   (table) => [
     index('incidents_user_id_index').on(table.userId, table.startedAt, table.id),

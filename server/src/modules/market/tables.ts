@@ -16,8 +16,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../database/columns';
-import { position } from '../../database/position';
+import { createInstantColumn } from '../../database/columns';
+import { createPositionColumn } from '../../database/position';
 import { users } from '../account/tables';
 import { vehicles } from '../vehicles/tables';
 
@@ -43,8 +43,8 @@ export const listings = pgTable(
     dealerId: text().references(() => dealers.id, { onDelete: 'cascade' }),
     state: text({ enum: LISTING_STATES }).notNull(),
     /** When the listing first went live; for a draft, when it was created. */
-    listedAt: instant().notNull(),
-    takenDownAt: instant(),
+    listedAt: createInstantColumn().notNull(),
+    takenDownAt: createInstantColumn(),
 
     mode: text({ enum: LISTING_MODES }).notNull(),
     priceGbpPence: integer().notNull(),
@@ -69,7 +69,7 @@ export const listings = pgTable(
     /** For a private listing, the centre of `postcodeDistrict`, so that no distance reveals an address. */
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
-    position: position(),
+    position: createPositionColumn(),
     /** Copied from the dealer by each import, so that a search reads one table. */
     dealerName: text(),
     searchText: text().notNull(),
@@ -117,7 +117,7 @@ function createActivityColumns() {
     listingId: uuid()
       .notNull()
       .references(() => listings.id, { onDelete: 'cascade' }),
-    createdAt: instant().notNull(),
+    createdAt: createInstantColumn().notNull(),
   };
 }
 
@@ -136,7 +136,7 @@ export const listingEnquiries = pgTable(
     message: text().notNull(),
     /** The offered vehicle as the email describes it. */
     partExchangeDetails: text(),
-    sentAt: instant(),
+    sentAt: createInstantColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),

@@ -1,6 +1,6 @@
 import { pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../database/columns';
+import { createInstantColumn } from '../../database/columns';
 import { checkPurchases } from '../checks/tables';
 import { vehicles } from '../vehicles/tables';
 
@@ -16,7 +16,7 @@ export const passportShares = pgTable(
       .references(() => checkPurchases.id, { onDelete: 'cascade' }),
     /** Stored unhashed because the owner and their listing show the link again. */
     shareToken: text().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: createInstantColumn().notNull(),
   },
   (table) => [
     uniqueIndex('passport_shares_token_index').on(table.shareToken),

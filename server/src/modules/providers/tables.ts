@@ -18,7 +18,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { position } from '../../database/position';
+import { createPositionColumn } from '../../database/position';
 
 /** A literal rather than a parameter, so that prepared statements can use the partial indexes. */
 export function buildListedCondition(kind: ProviderKind): SQL {
@@ -44,7 +44,7 @@ export const providers = pgTable(
     motSiteNumber: text(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
-    position: position(),
+    position: createPositionColumn(),
     isPositionApproximate: boolean().notNull().default(false),
     openingHours: jsonb().$type<OpeningHours>(),
     services: jsonb().$type<GarageService[]>().notNull().default([]),

@@ -1,6 +1,6 @@
 import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../database/columns';
+import { createInstantColumn } from '../../database/columns';
 
 export const rateLimitCounters = pgTable(
   'rate_limit_counters',
@@ -8,7 +8,7 @@ export const rateLimitCounters = pgTable(
     subjectHash: text().notNull(),
     limitName: text().notNull(),
     requestCount: integer().notNull(),
-    expiresAt: instant().notNull(),
+    expiresAt: createInstantColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.subjectHash, table.limitName] })],
 );

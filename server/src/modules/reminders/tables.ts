@@ -2,7 +2,7 @@ import { REMINDER_KINDS, REMINDER_STATES } from '@tickover/contracts/reminders';
 import { sql } from 'drizzle-orm';
 import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../database/columns';
+import { createInstantColumn } from '../../database/columns';
 import { vehicles } from '../vehicles/tables';
 
 /** The `leadDays` of the single notice that follows a missed date. */
@@ -18,10 +18,10 @@ export const reminders = pgTable(
     kind: text({ enum: REMINDER_KINDS }).notNull(),
     dueDate: date().notNull(),
     leadDays: integer().notNull(),
-    sendAt: instant().notNull(),
+    sendAt: createInstantColumn().notNull(),
     state: text({ enum: REMINDER_STATES }).notNull().default('scheduled'),
     /** Equal to `sendAt` until a delivery fails. */
-    nextAttemptAt: instant().notNull(),
+    nextAttemptAt: createInstantColumn().notNull(),
     failedAttemptCount: integer().notNull().default(0),
   },
   (table) => [

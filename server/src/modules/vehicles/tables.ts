@@ -10,7 +10,7 @@ import {
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../database/columns';
+import { createInstantColumn } from '../../database/columns';
 import { users } from '../account/tables';
 
 export const vehicles = pgTable(
@@ -24,7 +24,7 @@ export const vehicles = pgTable(
     status: text({ enum: ['active', 'removed'] })
       .notNull()
       .default('active'),
-    createdAt: instant().notNull(),
+    createdAt: createInstantColumn().notNull(),
 
     // Written only by a sync.
     registerMake: text().notNull(),
@@ -44,8 +44,8 @@ export const vehicles = pgTable(
     taxDue: date(),
     estimatedMileage: integer(),
     hasRegisterMismatch: boolean().notNull().default(false),
-    lastSyncedAt: instant().notNull(),
-    nextSyncAt: instant().notNull(),
+    lastSyncedAt: createInstantColumn().notNull(),
+    nextSyncAt: createInstantColumn().notNull(),
 
     // Written only by the owner.
     ownerMake: text(),
@@ -98,7 +98,7 @@ export const motTests = pgTable(
     vehicleId: uuid()
       .notNull()
       .references(() => vehicles.id, { onDelete: 'cascade' }),
-    completedAt: instant().notNull(),
+    completedAt: createInstantColumn().notNull(),
     date: date().notNull(),
     result: text({ enum: MOT_RESULTS }).notNull(),
     expiryDate: date(),
