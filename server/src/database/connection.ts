@@ -7,21 +7,26 @@ import type { ServerConfig } from '../config';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const CASING = 'snake_case';
 
-export type Database = NodePgDatabase & { $client: Pool };
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+type DrizzleTransaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
+type RunTransaction = <Value>(runStatements: (transaction: Transaction) => Promise<Value>) => Promise<Value>;
+
+export type Database = { $client: Pool; transaction: RunTransaction } & NodePgDatabase;
+export type Transaction = { $client: PoolClient } & DrizzleTransaction;
 /** The parameter type of a query that is correct both inside and outside a transaction. */
 export type Queryable = Database | Transaction;
 
 /** Drizzle's own `transaction` never releases its connection if `begin` fails, so each outage would shrink the pool. */
-function createTransactionRunner(pool: Pool): Database['transaction'] {
+function createTransactionRunner(pool: Pool): RunTransaction {
   // Drizzle caches the column names per instance.
   const databaseByClient = new WeakMap<PoolClient, NodePgDatabase>();
 
-  return async (runStatements, config) => {
+  return async (runStatements) => {
     const client = await pool.connect();
     const database = databaseByClient.get(client) ?? drizzle({ client, casing: CASING });
     databaseByClient.set(client, database);
-    return database.transaction(runStatements, config).finally(() => client.release());
+    return database
+      .transaction((transaction) => runStatements(Object.assign(transaction, { $client: client })))
+      .finally(() => client.release());
   };
 }
 

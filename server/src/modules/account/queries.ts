@@ -1,16 +1,19 @@
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import type { Queryable, Transaction } from '../../database/connection';
+import { definePreparedQuery } from '../../database/preparedQuery';
 import { getOnlyRow } from '../../database/rows';
 import { ApiError } from '../../http/apiError';
 import { users, type UserRow } from './tables';
 
-function selectUser(database: Queryable, userId: string) {
+function selectUser(database: Queryable) {
   return database
     .select()
     .from(users)
-    .where(and(eq(users.id, userId), isNull(users.deletedAt)));
+    .where(and(eq(users.id, sql.placeholder('userId')), isNull(users.deletedAt)));
 }
+
+const getUserQuery = definePreparedQuery((database) => selectUser(database).prepare('get_user'));
 
 /** The row is absent when the account was deleted after the request was authenticated. */
 function requireUser([user]: UserRow[]): UserRow {
@@ -19,12 +22,12 @@ function requireUser([user]: UserRow[]): UserRow {
 }
 
 export async function getUser(database: Queryable, userId: string): Promise<UserRow> {
-  return requireUser(await selectUser(database, userId));
+  return requireUser(await getUserQuery(database).execute({ userId }));
 }
 
 /** Serializes account-wide changes. To avoid deadlocks, lock the user before any of their vehicles. */
 export async function lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
-  return requireUser(await selectUser(transaction, userId).for('no key update'));
+  return requireUser(await selectUser(transaction).for('no key update').execute({ userId }));
 }
 
 export async function findUserByUnsubscribeToken(

@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../../database/connection';
+import { definePreparedQuery } from '../../database/preparedQuery';
 import { ApiError } from '../../http/apiError';
 import { tombstones } from './tables';
 
@@ -9,11 +10,21 @@ export async function insertTombstone(database: Queryable, userId: string, entit
   await database.insert(tombstones).values({ userId, entityId }).onConflictDoNothing();
 }
 
+const getTombstoneQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(tombstones)
+    .where(
+      and(
+        eq(tombstones.userId, sql.placeholder('userId')),
+        eq(tombstones.entityId, sql.placeholder('entityId')),
+      ),
+    )
+    .prepare('find_tombstone'),
+);
+
 /** Throws 410, on which the phone drops the upload. */
 export async function assertNotDeleted(database: Queryable, userId: string, entityId: string): Promise<void> {
-  const tombstoneCount = await database.$count(
-    tombstones,
-    and(eq(tombstones.userId, userId), eq(tombstones.entityId, entityId)),
-  );
-  if (tombstoneCount > 0) throw new ApiError(410, 'entity_deleted', `Entity was deleted: id=${entityId}`);
+  const [tombstone] = await getTombstoneQuery(database).execute({ userId, entityId });
+  if (tombstone) throw new ApiError(410, 'entity_deleted', `Entity was deleted: id=${entityId}`);
 }
