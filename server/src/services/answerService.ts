@@ -26,6 +26,8 @@ export interface VehicleData {
   findNewestRecord(condition: {
     category?: RecordCategory;
     workItem?: WorkItem;
+    /** Defaults to today. */
+    maxDate?: IsoDate;
   }): Promise<VehicleRecord | undefined>;
   findNewestReading(maxDate: IsoDate): Promise<MileageReading | undefined>;
   listScheduleBaselines(): Promise<Pick<ScheduleItem, 'task' | 'baselineDate' | 'baselineMileage'>[]>;
