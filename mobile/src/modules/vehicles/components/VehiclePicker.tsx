@@ -4,16 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, NumberPlate, OptionSheet, Touchable } from '../../../components/ui';
-import { sizes, spacing } from '../../../constants/theme';
+import { sizes, spacing, type ColorName } from '../../../constants/theme';
 import { useVehicles } from '../hooks/useVehicles';
 
 interface VehiclePickerProps {
   vehicle: Vehicle;
   onChange: (vehicleId: string) => void;
+  /** Of the chevron. */
+  color?: ColorName;
 }
 
 /** The plate of `vehicle`, which opens a list of the garage when it holds several vehicles. */
-export function VehiclePicker({ vehicle, onChange }: VehiclePickerProps) {
+export function VehiclePicker({ vehicle, onChange, color = 'text' }: VehiclePickerProps) {
   const { t } = useTranslation('vehicles', { keyPrefix: 'picker' });
   const { data: vehicles = [] } = useVehicles();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -28,7 +30,7 @@ export function VehiclePicker({ vehicle, onChange }: VehiclePickerProps) {
         style={styles.button}
       >
         <NumberPlate registration={vehicle.registration} />
-        <Icon name="chevron-down" size={18} color="text" />
+        <Icon name="chevron-down" size={18} color={color} />
       </Touchable>
       <OptionSheet
         isVisible={isSheetVisible}
