@@ -2,7 +2,8 @@ export const fuelStrings = {
   fuel: {
     add: 'Add fuel',
     edit: 'Edit fuel',
-    quantity: '{{quantity}} litres',
+    quantity_one: '1 litre',
+    quantity_other: '{{count}} litres',
     quantityLabel: 'Litres',
     unitPrice: 'Price a litre',
     economyUnit: 'mpg',
@@ -24,7 +25,7 @@ export const fuelStrings = {
   charging: {
     add: 'Add charge',
     edit: 'Edit charge',
-    quantity: '{{quantity}} kWh',
+    quantity: '{{count}} kWh',
     quantityLabel: 'kWh',
     unitPrice: 'Price a kWh',
     economyUnit: 'miles per kWh',

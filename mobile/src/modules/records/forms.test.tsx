@@ -145,6 +145,16 @@ describe('fuel entry form', () => {
     expect((await waitForRequestBody(app, NEW_FUEL_ENTRY_ROUTE)).updatesVehicleMileage).toBe(true);
   });
 
+  it('keeps a saved total when a price is added to an entry with no litres', async () => {
+    await renderRecordDetail(buildRecord({ category: 'fuel', litres: null, costGbpPence: 55_96 }));
+    await pressButton('Edit record');
+
+    await fillField('Price a litre', '1');
+    await fillField('Price a litre', '139.9');
+
+    expect(screen.getByLabelText('Total')).toHaveDisplayValue('55.96');
+  });
+
   it('preserves the amounts when only the mileage is corrected', async () => {
     const app = await renderRecordDetail(
       buildRecord({ category: 'fuel', litres: 53.812, costGbpPence: 7_527 }),

@@ -13,7 +13,7 @@ interface AmountFieldsProps {
   children: ReactNode;
 }
 
-/** Three linked fields: the one that was edited least recently is derived from the other two. */
+/** Three linked fields: a blank one, or else the one edited least recently, is derived from the other two. */
 export function AmountFields({ category, children }: AmountFieldsProps) {
   const { t } = useTranslation('fuel');
   const { control, getValues, setValue, setFocus, clearErrors } = useFormContext<FuelEntryFormValues>();
@@ -21,8 +21,12 @@ export function AmountFields({ category, children }: AmountFieldsProps) {
 
   function handleChange(name: AmountName, text: string) {
     const otherNames = namesByEditOrder.filter((otherName) => otherName !== name);
-    const [derivedName] = otherNames;
-    setNamesByEditOrder([...otherNames, name]);
+    const blankNames = otherNames.filter((otherName) => getValues(otherName) === '');
+    const filledNames = otherNames.filter((otherName) => getValues(otherName) !== '');
+    const orderedNames = [...blankNames, ...filledNames, name];
+    const [derivedName] = orderedNames;
+
+    setNamesByEditOrder(orderedNames);
     setValue(name, text, { shouldDirty: true });
     if (derivedName) setValue(derivedName, deriveAmount(derivedName, getValues(), category));
     clearErrors(namesByEditOrder);

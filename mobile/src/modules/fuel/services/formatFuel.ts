@@ -6,7 +6,7 @@ const t = i18n.getFixedT(null, 'fuel');
 
 /** `38.25 litres` or `40 kWh` */
 export function formatQuantity(category: FuelCategory, quantity: number): string {
-  return t(`${category}.quantity`, { quantity: Number(quantity.toFixed(2)) });
+  return t(`${category}.quantity`, { count: Number(quantity.toFixed(2)) });
 }
 
 /** `35.6 mpg` or `3.8 mi/kWh` */
