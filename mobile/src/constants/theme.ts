@@ -56,6 +56,7 @@ export const fixedColors = {
   onGradientFill: 'rgba(6, 14, 46, 0.28)',
   accent: '#2563EB',
   navy: '#1E3A8A',
+  darkNavy: '#060E2E',
   emergency: '#991B1B',
   plate: '#FFD21F',
   plateText: '#111111',
@@ -112,6 +113,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radii = { control: 12, card: 16, vehicleCard: 20, sheet: 24, round: 999 };
 
 export const sizes = { touchTarget: 44, control: 52 };
+
+export const MAX_FONT_SCALE = 2;
 
 export const PLATE_FONT_FAMILY = 'RobotoCondensed_700Bold';
 

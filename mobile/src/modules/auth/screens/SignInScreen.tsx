@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { codeRequestSchema } from '@tickover/contracts/auth';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   Button,
   Card,
   FormTextField,
-  HeaderBackground,
   HStack,
   Icon,
   Logo,
@@ -18,7 +19,7 @@ import {
   VehicleDrawing,
   VStack,
 } from '../../../components/ui';
-import { radii, spacing } from '../../../constants/theme';
+import { fixedColors, gradients, radii, spacing } from '../../../constants/theme';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { useLocalAccountStore } from '../../../store/sessionStore';
 import { useRequestCode } from '../hooks/useSignIn';
@@ -33,7 +34,7 @@ const BENEFITS = [
 function SignInHero() {
   const { t } = useTranslation('auth', { keyPrefix: 'signIn' });
   return (
-    <HeaderBackground gradient="hero">
+    <LinearGradient colors={gradients.hero.colors}>
       <VStack gap="lg" style={styles.hero}>
         <Logo />
         <Text variant="display" color="onGradient" maxFontSizeMultiplier={1.3}>
@@ -47,13 +48,14 @@ function SignInHero() {
           <VehicleDrawing vehicle={{ bodyStyle: 'hatchback', colour: 'white' }} width={300} />
         </VStack>
       </VStack>
-    </HeaderBackground>
+    </LinearGradient>
   );
 }
 
 export function SignInScreen() {
   const { t } = useTranslation('auth', { keyPrefix: 'signIn' });
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const previousUser = useLocalAccountStore((state) => state.user);
   const form = useZodForm(codeRequestSchema, { email: previousUser?.email ?? '' });
   const requestCode = useRequestCode();
@@ -65,6 +67,8 @@ export function SignInScreen() {
 
   return (
     <Screen>
+      {/* The hero scrolls away when the keyboard opens, and the status bar needs a dark background. */}
+      <View style={{ height: insets.top, backgroundColor: fixedColors.darkNavy }} />
       <ScrollContent hero={<SignInHero />}>
         <Card style={styles.card}>
           <VStack gap="xs">

@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton, HStack, Text } from '../../../components/ui';
-import { fixedColors, gradients, sizes, spacing } from '../../../constants/theme';
+import { fixedColors, sizes, spacing } from '../../../constants/theme';
 import { FileImage } from '../components/FileImage';
 import { ZoomableView } from '../components/ZoomableView';
 
@@ -71,7 +71,7 @@ export function PhotoViewerScreen({ route }: PhotoViewerScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: gradients.hero.colors[0] },
+  screen: { flex: 1, backgroundColor: fixedColors.darkNavy },
   bar: { position: 'absolute', left: 0, right: 0, backgroundColor: fixedColors.scrim },
   header: { top: 0, padding: spacing.xs },
   title: { flex: 1, marginRight: sizes.touchTarget },
