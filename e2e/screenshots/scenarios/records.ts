@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { fillField, pressButton, waitForText } from '../../support/actions';
+import { fillField, pressButton, selectOption, waitForText } from '../../support/actions';
 import { setOffline } from '../../support/phone';
 import { enterFuelEntry, openRecordsTab } from '../../support/records';
 import { addVehicle } from '../../support/vehicles';
@@ -42,7 +42,7 @@ async function saveFuelEntryOffline(page: Page) {
   await setOffline(page, true);
   await enterFuelEntry(page, FUEL_ENTRY);
   await pressButton(page, 'Save');
-  await page.getByRole('radio', { name: 'Fuel', exact: true }).click();
+  await selectOption(page, 'Fuel');
 }
 
 /** Gives a new user's Outlander an overdue item, a mistyped mileage and a record with long text. */
@@ -52,8 +52,9 @@ async function addFlawedHistory({ api }: ScenarioContext) {
     intervalMonths: 18,
     intervalMiles: 20_000,
   });
-  for (const [index, mileage] of [58_200, 58_650, 5_910].entries()) {
-    const fill = { date: `2026-1${index}-05`, mileage, litres: 32.5, costGbpPence: 45_47, isFullTank: true };
+  const mileagesByDate = { '2026-10-05': 58_200, '2026-11-05': 58_650, '2026-12-05': 5_910 };
+  for (const [date, mileage] of Object.entries(mileagesByDate)) {
+    const fill = { date, mileage, litres: 32.5, costGbpPence: 45_47, isFullTank: true };
     await api.post(`${vehiclePath}/fuel-entries`, fill);
   }
   await api.post(`${vehiclePath}/records`, {

@@ -19,6 +19,11 @@ export function Card({ style, ...viewProps }: ViewProps) {
   );
 }
 
+/** The `ItemSeparatorComponent` of a list of cards. */
+export function CardSeparator() {
+  return <View style={styles.separator} />;
+}
+
 interface CardHeaderProps {
   icon: IconName;
   title: string;
@@ -68,6 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     boxShadow: shadows.card,
   },
+  separator: { height: spacing.md },
   title: { flex: 1 },
   action: {
     minWidth: sizes.touchTarget,

@@ -12,7 +12,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
-const MAX_FONT_SCALE = 1.3;
+const MAX_DAY_FONT_SCALE = 1.3;
 
 interface DayProps {
   date?: DateData;
@@ -44,7 +44,11 @@ function Day({ date, marking, onPress }: DayProps) {
       style={styles.dayTarget}
     >
       <View style={[styles.day, { backgroundColor: colors[fill] }]}>
-        <Text variant={marking ? 'label' : 'body'} color={foreground} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text
+          variant={marking ? 'label' : 'body'}
+          color={foreground}
+          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+        >
           {date.day}
         </Text>
         {marking?.marked && <View style={[styles.dot, { backgroundColor: colors[foreground] }]} />}
@@ -63,7 +67,7 @@ function WeekdayNames() {
           variant="captionStrong"
           color="textMuted"
           align="center"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
           style={styles.weekday}
         >
           {name.slice(0, 3)}

@@ -2,6 +2,7 @@ import { Controller, type Control, type FieldPathByValue, type FieldValues } fro
 
 import { Chip, ChipGroup } from './Chip';
 import { Field, type FieldProps } from './Field';
+import { SwitchRow } from './Row';
 import type { Option } from './SegmentedControl';
 import { DateField, TextField, type TextFieldProps } from './TextField';
 
@@ -58,6 +59,20 @@ export function FormChoiceField<Input extends FieldValues, Output>(
           </ChipGroup>
         </Field>
       )}
+    />
+  );
+}
+
+/** A SwitchRow bound to a boolean value of a react-hook-form form. */
+export function FormSwitchRow<Input extends FieldValues, Output>(
+  props: FormBinding<Input, Output, boolean> & { title: string; subtitle?: string },
+) {
+  const { control, name, ...rowProps } = props;
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field }) => <SwitchRow value={field.value} onChange={field.onChange} {...rowProps} />}
     />
   );
 }

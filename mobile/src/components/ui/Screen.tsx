@@ -47,12 +47,18 @@ export function ScrollContent({ onRefresh, hero, children }: ScrollContentProps)
   );
 }
 
+interface ActionBarProps {
+  /** False lets the keyboard cover the bar, which leaves room for the results of a search. */
+  followsKeyboard?: boolean;
+  children: ReactNode;
+}
+
 /** Holds the main action at the bottom of a pushed screen, above the keyboard when it is open. */
-export function ActionBar({ children }: { children: ReactNode }) {
+export function ActionBar({ followsKeyboard = true, children }: ActionBarProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+    <KeyboardStickyView enabled={followsKeyboard} offset={{ opened: insets.bottom }}>
       <View
         style={[
           styles.actionBar,

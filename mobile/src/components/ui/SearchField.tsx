@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput } from 'react-native';
 
-import { radii, sizes, spacing } from '../../constants/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -27,7 +27,7 @@ export function SearchField({ label, clearLabel, value, onChangeText, maxLength 
         value={value}
         onChangeText={onChangeText}
         maxLength={maxLength}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -1,9 +1,8 @@
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
-import { typography, type ColorName } from '../../constants/theme';
+import { MAX_FONT_SCALE, typography, type ColorName } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 
-const MAX_FONT_SCALE = 2;
 const NO_BREAK_SPACE = '\u00A0';
 /** A day and month (`28 Jan`), a registration (`AB18 CDE`) or a unit (`64 kWh`, `a year`). */
 const UNBREAKABLE_PATTERN = /\b(?:\d{1,2} [A-Z][a-z]{2}|[A-Z]{2}\d{2} [A-Z]{3}|\d+ kWh?|a year|a month)\b/g;

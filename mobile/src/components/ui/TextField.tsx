@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { formatWithMask } from 'react-native-mask-input';
 
-import { radii, sizes, spacing } from '../../constants/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -54,7 +54,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textMuted}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);

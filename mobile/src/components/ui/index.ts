@@ -10,7 +10,6 @@ export * from './DialogHost';
 export * from './Field';
 export * from './FieldRow';
 export * from './FormField';
-export * from './FormSwitchRow';
 export * from './Header';
 export * from './HeroCard';
 export * from './Icon';

@@ -70,6 +70,7 @@ describe('permission prompt', () => {
     await renderApp(createAppWithReminder({ permissionStatus: 'undetermined', vehicles: [] }));
 
     await screen.findByText('Add your first car');
+    await advanceTimers(1_000);
 
     expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
   });

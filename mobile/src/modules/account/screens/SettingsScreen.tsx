@@ -28,7 +28,7 @@ export function SettingsScreen() {
     <Screen>
       <Header title={t('title')} />
       <ScrollContent>
-        <OfflineNotice error={accountQuery.error} />
+        {accountQuery.data && <OfflineNotice error={accountQuery.error} />}
         <SectionLabel>{t('remindersSection')}</SectionLabel>
         {accountQuery.data ? (
           <ReminderSettings account={accountQuery.data} />

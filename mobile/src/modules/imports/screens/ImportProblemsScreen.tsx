@@ -1,10 +1,16 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ImportProblem } from '@tickover/contracts/imports';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { CardSegment, Header, Notice, Screen, useContentPadding, VirtualList } from '../../../components/ui';
-import { spacing } from '../../../constants/theme';
+import {
+  CardSegment,
+  Header,
+  ListHeader,
+  Notice,
+  Screen,
+  useContentPadding,
+  VirtualList,
+} from '../../../components/ui';
 import { ProblemRow } from '../components/ProblemList';
 
 export function ImportProblemsScreen({ route }: StaticScreenProps<{ problems: ImportProblem[] }>) {
@@ -18,8 +24,11 @@ export function ImportProblemsScreen({ route }: StaticScreenProps<{ problems: Im
         data={problems}
         keyExtractor={({ rowNumber }) => String(rowNumber)}
         contentContainerStyle={contentPadding}
-        ListHeaderComponent={<Notice tone="info" message={t('advice')} />}
-        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={
+          <ListHeader>
+            <Notice tone="info" message={t('advice')} />
+          </ListHeader>
+        }
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === problems.length - 1}>
             <ProblemRow problem={item} />
@@ -29,7 +38,3 @@ export function ImportProblemsScreen({ route }: StaticScreenProps<{ problems: Im
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.md },
-});

@@ -22,6 +22,7 @@ import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { loadNextPage } from '../../../services/http/loadNextPage';
 import { useEconomyByRecordId } from '../../fuel/hooks/useFuelEconomy';
+import { RejectedUploadsNotice } from '../../uploads/components/RejectedUploadsNotice';
 import { useVehicleDetail } from '../../vehicles/hooks/useVehicles';
 import { useAddActions } from '../hooks/useAddActions';
 import { useRecordOverview } from '../hooks/useRecordOverview';
@@ -30,7 +31,6 @@ import { buildTimeline, isMotTest, type TimelineItem } from '../services/buildTi
 import { invalidateRecords } from '../services/recordCache';
 import { OlderRecordsState } from './OlderRecordsState';
 import { RecordsSummary } from './RecordsSummary';
-import { RejectedUploadsNotice } from './RejectedUploadsNotice';
 import { TimelineFilters } from './TimelineFilters';
 import { MotResultRow, RecordRow } from './TimelineRows';
 
@@ -38,7 +38,7 @@ function AddButtons({ vehicle }: { vehicle: Vehicle }) {
   const { addRecord, addFuelEntry } = useAddActions(vehicle);
   const compactProps = useIsCompactLayout() ? { icon: undefined } : {};
   return (
-    <ActionBar>
+    <ActionBar followsKeyboard={false}>
       <HStack gap="md">
         <VStack flex={1}>
           <Button variant="secondary" {...addRecord} {...compactProps} />

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
+  CardSeparator,
   Header,
+  ListHeader,
   MessageState,
-  Notice,
+  OfflineNotice,
   Screen,
   ScrollContent,
   SectionLabel,
   useContentPadding,
   VirtualList,
 } from '../../../components/ui';
-import { spacing } from '../../../constants/theme';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { UploadCard } from '../components/UploadCard';
 import { useUnsentUploads } from '../hooks/usePendingChanges';
@@ -47,24 +47,17 @@ export function UploadsScreen() {
           keyExtractor={(item) => (typeof item === 'string' ? item : String(item.sequence))}
           getItemType={(item) => typeof item}
           contentContainerStyle={contentPadding}
+          ItemSeparatorComponent={CardSeparator}
           ListHeaderComponent={
-            isOnline ? null : (
-              <View style={styles.item}>
-                <Notice tone="neutral" icon="cloud-offline-outline" message={t('screen.offline')} />
-              </View>
-            )
+            <ListHeader>
+              <OfflineNotice message={t('screen.offline')} />
+            </ListHeader>
           }
-          renderItem={({ item }) => (
-            <View style={styles.item}>
-              {typeof item === 'string' ? <SectionLabel>{item}</SectionLabel> : <UploadCard upload={item} />}
-            </View>
-          )}
+          renderItem={({ item }) =>
+            typeof item === 'string' ? <SectionLabel>{item}</SectionLabel> : <UploadCard upload={item} />
+          }
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  item: { paddingBottom: spacing.md },
-});

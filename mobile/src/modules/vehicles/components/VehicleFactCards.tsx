@@ -3,18 +3,22 @@ import { formatDate, formatInteger } from '@tickover/contracts/common';
 import type { Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, CardHeader, DetailRow, DividedList, Text } from '../../../components/ui';
+import { Button, Card, CardHeader, DetailRow, DividedList, Text, type Action } from '../../../components/ui';
 import { useLinks } from '../../../hooks/useLinks';
+import type { FocusableField } from '../services/vehicleForm';
 
 export function VehicleFactCards({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useTranslation(['vehicles', 'common']);
   const navigation = useNavigation();
   const { callNumber } = useLinks();
   const { insuranceRenewal, insurerPhone, engineCapacityCc } = vehicle;
-  const editAction = {
-    label: t('common:actions.edit'),
-    onPress: () => navigation.navigate('EditVehicle', { vehicleId: vehicle.id }),
-  };
+  function buildEditAction(accessibilityLabel: string, focusedField?: FocusableField): Action {
+    return {
+      label: t('common:actions.edit'),
+      accessibilityLabel,
+      onPress: () => navigation.navigate('EditVehicle', { vehicleId: vehicle.id, focusedField }),
+    };
+  }
 
   return (
     <>
@@ -22,7 +26,7 @@ export function VehicleFactCards({ vehicle }: { vehicle: Vehicle }) {
         <CardHeader
           icon="shield-outline"
           title={t('detail.insuranceTitle')}
-          action={{ ...editAction, accessibilityLabel: t('detail.editInsurance') }}
+          action={buildEditAction(t('detail.editInsurance'))}
         />
         <DividedList>
           <DetailRow label={t('detail.insurer')} value={vehicle.insurerName} />
@@ -62,7 +66,7 @@ export function VehicleFactCards({ vehicle }: { vehicle: Vehicle }) {
         <CardHeader
           icon="reader-outline"
           title={t('detail.notesTitle')}
-          action={{ ...editAction, accessibilityLabel: t('detail.editNotes') }}
+          action={buildEditAction(t('detail.editNotes'), 'notes')}
         />
         <Text color={vehicle.notes ? 'text' : 'textMuted'} selectable>
           {vehicle.notes || t('detail.notesEmpty')}

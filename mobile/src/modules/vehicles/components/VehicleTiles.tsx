@@ -11,6 +11,7 @@ import {
   describeTax,
   type DeadlineDescription,
 } from '../services/describeDeadlines';
+import type { FocusableField } from '../services/vehicleForm';
 
 function DeadlineTile({ deadline, onPress }: { deadline: DeadlineDescription; onPress?: () => void }) {
   const { icon, tone, label, status, longStatus, detail } = deadline;
@@ -30,7 +31,8 @@ export function VehicleTiles({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useTranslation('vehicles', { keyPrefix: 'detail' });
   const navigation = useNavigation();
   const today = useToday();
-  const openEditor = () => navigation.navigate('EditVehicle', { vehicleId: vehicle.id });
+  const openEditor = (focusedField: FocusableField) =>
+    navigation.navigate('EditVehicle', { vehicleId: vehicle.id, focusedField });
 
   function getMileageCaption() {
     if (vehicle.mileage !== null && vehicle.mileageIsEstimate) return t('mileageEstimate');
@@ -41,13 +43,16 @@ export function VehicleTiles({ vehicle }: { vehicle: Vehicle }) {
     <TileGrid>
       <DeadlineTile deadline={describeMot(vehicle, today)} />
       <DeadlineTile deadline={describeTax(vehicle, today)} />
-      <DeadlineTile deadline={describeInsurance(vehicle, today)} onPress={openEditor} />
+      <DeadlineTile
+        deadline={describeInsurance(vehicle, today)}
+        onPress={() => openEditor('insuranceRenewal')}
+      />
       <Tile
         icon="speedometer-outline"
         label={t('mileage')}
         value={vehicle.mileage === null ? t('mileageUnset') : formatInteger(vehicle.mileage)}
         caption={getMileageCaption()}
-        onPress={openEditor}
+        onPress={() => openEditor('mileage')}
       />
     </TileGrid>
   );

@@ -3,7 +3,7 @@ import type { VehicleDetail, VehiclePatch } from '@tickover/contracts/vehicles';
 
 import { useApi } from '../../../services/ServicesContext';
 import { useInvalidateListings } from '../../market/hooks/useListings';
-import { cacheVehicle, evictVehicle } from '../services/vehicleCache';
+import { cacheEditedVehicle, cacheVehicle, evictVehicle } from '../services/vehicleCache';
 import {
   addVehicle,
   changeRegistration,
@@ -13,9 +13,12 @@ import {
   syncVehicle,
 } from '../services/vehicleService';
 
-function useVehicleMutation<Variables = void>(mutationFn: (variables: Variables) => Promise<VehicleDetail>) {
+function useVehicleMutation<Variables = void>(
+  mutationFn: (variables: Variables) => Promise<VehicleDetail>,
+  updateCache = cacheVehicle,
+) {
   const queryClient = useQueryClient();
-  return useMutation({ mutationFn, onSuccess: (vehicle) => cacheVehicle(queryClient, vehicle) });
+  return useMutation({ mutationFn, onSuccess: (vehicle) => updateCache(queryClient, vehicle) });
 }
 
 export function useLookUpVehicle() {
@@ -35,12 +38,15 @@ export function useSyncVehicle(vehicleId: string) {
 
 export function usePatchVehicle(vehicleId: string) {
   const api = useApi();
-  return useVehicleMutation((patch: VehiclePatch) => patchVehicle(api, vehicleId, patch));
+  return useVehicleMutation((patch: VehiclePatch) => patchVehicle(api, vehicleId, patch), cacheEditedVehicle);
 }
 
 export function useChangeRegistration(vehicleId: string) {
   const api = useApi();
-  return useVehicleMutation((registration: string) => changeRegistration(api, vehicleId, registration));
+  return useVehicleMutation(
+    (registration: string) => changeRegistration(api, vehicleId, registration),
+    cacheEditedVehicle,
+  );
 }
 
 export function useRemoveVehicle(vehicleId: string) {

@@ -6,19 +6,14 @@ import { useSelectedVehicleStore } from '../selectedVehicleStore';
 import { getVehicleDetailKey, vehicleListKey } from '../services/vehicleCache';
 import { fetchVehicle, fetchVehicles } from '../services/vehicleService';
 
-export function useVehicles() {
+export function useVehicles({ refetchOnMount = true } = {}) {
   const api = useApi();
-  return useQuery({ queryKey: vehicleListKey, queryFn: () => fetchVehicles(api) });
+  return useQuery({ queryKey: vehicleListKey, queryFn: () => fetchVehicles(api), refetchOnMount });
 }
 
 /** One vehicle of the cached garage, so a screen can draw it with no request of its own. */
 export function useVehicle(vehicleId: string): Vehicle | undefined {
-  const api = useApi();
-  const { data: vehicles } = useQuery({
-    queryKey: vehicleListKey,
-    queryFn: () => fetchVehicles(api),
-    refetchOnMount: false,
-  });
+  const { data: vehicles } = useVehicles({ refetchOnMount: false });
   return vehicles?.find(({ id }) => id === vehicleId);
 }
 

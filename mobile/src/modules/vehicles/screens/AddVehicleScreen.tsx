@@ -57,12 +57,9 @@ export function AddVehicleScreen({ route }: StaticScreenProps<{ shouldReturn: bo
     if (registration === null) return;
 
     const existingVehicle = vehicles?.find((vehicle) => vehicle.registration === registration);
-    if (existingVehicle) setExistingVehicleId(existingVehicle.id);
-    else
-      lookup.mutate(registration, {
-        onSuccess: () => Keyboard.dismiss(),
-        onError: () => haptics.playError(),
-      });
+    if (existingVehicle) return setExistingVehicleId(existingVehicle.id);
+
+    lookup.mutate(registration, { onSuccess: () => Keyboard.dismiss(), onError: () => haptics.playError() });
   }
 
   function saveVehicle(registration: string) {

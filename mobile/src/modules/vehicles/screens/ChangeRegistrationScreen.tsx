@@ -24,6 +24,11 @@ export function ChangeRegistrationScreen({ route }: StaticScreenProps<{ vehicleI
   const input = useRegistrationInput();
   const changeRegistration = useChangeRegistration(route.params.vehicleId);
 
+  function changeText(text: string) {
+    input.changeText(text);
+    changeRegistration.reset();
+  }
+
   function saveRegistration() {
     const registration = input.parseRegistration();
     if (registration === null) return;
@@ -44,8 +49,9 @@ export function ChangeRegistrationScreen({ route }: StaticScreenProps<{ vehicleI
         <PlateInput
           accessibilityLabel={t('label')}
           value={input.text}
-          onChangeText={input.changeText}
+          onChangeText={changeText}
           onSubmitEditing={saveRegistration}
+          editable={!changeRegistration.isPending}
           autoFocus
         />
         <FieldError message={input.errorMessage} />

@@ -1,9 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildVehicle, VEHICLE_ID } from '../../../../test/builders';
-import { createTestApp, fillField, openVehicle, pressButton, renderApp } from '../../../../test/renderApp';
+import { buildVehicle } from '../../../../test/builders';
+import { createAppWithRecords, VEHICLE_PATH } from '../../../../test/records';
+import {
+  createTestApp,
+  fillField,
+  openVehicle,
+  openVehicleTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../../test/renderApp';
 
-const PATCH_ROUTE = `PATCH /v1/vehicles/${VEHICLE_ID}`;
+const PATCH_ROUTE = `PATCH ${VEHICLE_PATH}`;
 
 async function renderEditor() {
   const app = await renderApp(createTestApp({ vehicles: [buildVehicle()] }));
@@ -49,6 +58,33 @@ it('shows the saved value in Car Detail', async () => {
   await pressButton('Save changes');
 
   expect(await screen.findByText('Northgate Cover')).toBeOnTheScreen();
+});
+
+it('fetches the schedule again after the mileage is changed', async () => {
+  const { api } = await renderApp(createAppWithRecords());
+  api.respond(PATCH_ROUTE, ({ body }) => buildVehicle(body));
+  await openVehicleTab('Records');
+  await pressControl('tab', 'Overview');
+  await pressButton('Edit car');
+  await fillField('Current mileage', '61000');
+  await pressButton('Save changes');
+
+  await pressControl('tab', 'Records');
+
+  expect(api.getRequests(`GET ${VEHICLE_PATH}/schedule-items`)).toHaveLength(2);
+});
+
+it.each([
+  [/^Mileage, /, 'Current mileage'],
+  [/^Insurance, /, 'Renewal date'],
+  ['Edit notes', 'Notes'],
+])('opens from %s with the focus in %s', async (buttonName, label) => {
+  await renderApp(createTestApp({ vehicles: [buildVehicle()] }));
+  await openVehicle();
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByLabelText(label)).toHaveProp('autoFocus', true);
 });
 
 it('keeps the typed text after a failed save', async () => {

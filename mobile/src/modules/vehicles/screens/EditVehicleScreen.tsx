@@ -20,9 +20,14 @@ import { useZodForm } from '../../../hooks/useZodForm';
 import { MissingVehicleScreen } from '../components/MissingVehicleScreen';
 import { usePatchVehicle } from '../hooks/useVehicleMutations';
 import { useVehicle } from '../hooks/useVehicles';
-import { buildVehiclePatch, createVehicleFormSchema, toVehicleFormValues } from '../services/vehicleForm';
+import {
+  buildVehiclePatch,
+  createVehicleFormSchema,
+  toVehicleFormValues,
+  type FocusableField,
+} from '../services/vehicleForm';
 
-function EditVehicleForm({ vehicle }: { vehicle: Vehicle }) {
+function EditVehicleForm({ vehicle, focusedField }: { vehicle: Vehicle; focusedField?: FocusableField }) {
   const { t } = useTranslation('vehicles');
   const navigation = useNavigation();
   const { showSuccess, showError } = useFeedback();
@@ -66,6 +71,7 @@ function EditVehicleForm({ vehicle }: { vehicle: Vehicle }) {
             suffix={t('edit.milesSuffix')}
             keyboardType="number-pad"
             selectTextOnFocus
+            autoFocus={focusedField === 'mileage'}
           />
         </Card>
 
@@ -76,6 +82,7 @@ function EditVehicleForm({ vehicle }: { vehicle: Vehicle }) {
             name="insuranceRenewal"
             label={t('edit.insuranceRenewal')}
             isDate
+            autoFocus={focusedField === 'insuranceRenewal'}
           />
           <FormTextField
             control={control}
@@ -109,7 +116,13 @@ function EditVehicleForm({ vehicle }: { vehicle: Vehicle }) {
             label={t('edit.bodyStyle')}
             options={BODY_STYLES.map((value) => ({ value, label: t(`bodyStyles.${value}`) }))}
           />
-          <FormTextField control={control} name="notes" label={t('edit.notes')} multiline />
+          <FormTextField
+            control={control}
+            name="notes"
+            label={t('edit.notes')}
+            multiline
+            autoFocus={focusedField === 'notes'}
+          />
         </Card>
       </ScrollContent>
       <ActionBar>
@@ -124,7 +137,14 @@ function EditVehicleForm({ vehicle }: { vehicle: Vehicle }) {
   );
 }
 
-export function EditVehicleScreen({ route }: StaticScreenProps<{ vehicleId: string }>) {
-  const vehicle = useVehicle(route.params.vehicleId);
-  return vehicle ? <EditVehicleForm vehicle={vehicle} /> : <MissingVehicleScreen />;
+export function EditVehicleScreen({
+  route,
+}: StaticScreenProps<{ vehicleId: string; focusedField?: FocusableField }>) {
+  const { vehicleId, focusedField } = route.params;
+  const vehicle = useVehicle(vehicleId);
+  return vehicle ? (
+    <EditVehicleForm vehicle={vehicle} focusedField={focusedField} />
+  ) : (
+    <MissingVehicleScreen />
+  );
 }

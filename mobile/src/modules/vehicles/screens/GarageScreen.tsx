@@ -1,8 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { Vehicle } from '@tickover/contracts/vehicles';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 
 import {
+  CardSeparator,
   IconButton,
   ListHeader,
   MessageState,
@@ -17,7 +21,7 @@ import {
 import { spacing } from '../../../constants/theme';
 import { useToday } from '../../../hooks/useNow';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
-import { RejectedUploadsNotice } from '../../records/components/RejectedUploadsNotice';
+import { RejectedUploadsNotice } from '../../uploads/components/RejectedUploadsNotice';
 import { AlertCard } from '../components/AlertCard';
 import { VehicleCard } from '../components/VehicleCard';
 import { useVehicles } from '../hooks/useVehicles';
@@ -29,6 +33,8 @@ export function GarageScreen() {
   const today = useToday();
   const vehiclesQuery = useVehicles();
   const refreshProps = usePullToRefresh(vehiclesQuery.refetch);
+  const listRef = useRef<FlashListRef<Vehicle>>(null);
+  useScrollToTop(listRef);
 
   const vehicles = vehiclesQuery.data ?? [];
   const alerts = listAlerts(vehicles, today);
@@ -57,13 +63,11 @@ export function GarageScreen() {
       />
       {vehicles.length > 0 ? (
         <VirtualList
+          ref={listRef}
           data={vehiclesByUrgency}
           keyExtractor={(vehicle) => vehicle.id}
-          renderItem={({ item }) => (
-            <View style={styles.item}>
-              <VehicleCard vehicle={item} />
-            </View>
-          )}
+          renderItem={({ item }) => <VehicleCard vehicle={item} />}
+          ItemSeparatorComponent={CardSeparator}
           ListHeaderComponent={
             <ListHeader>
               <OfflineNotice error={vehiclesQuery.error} />
@@ -94,6 +98,5 @@ export function GarageScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { padding: spacing.lg, paddingBottom: spacing.xs },
-  item: { paddingBottom: spacing.md },
+  list: { padding: spacing.lg },
 });

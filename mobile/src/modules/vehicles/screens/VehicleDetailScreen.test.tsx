@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildMotTest, buildVehicle, VEHICLE_ID } from '../../../../test/builders';
-import { respondWithRecords } from '../../../../test/records';
+import { buildMotTest, buildVehicle } from '../../../../test/builders';
+import { respondWithRecords, VEHICLE_PATH } from '../../../../test/records';
 import {
   createTestApp,
   fillField,
@@ -10,8 +10,6 @@ import {
   pressControl,
   renderApp,
 } from '../../../../test/renderApp';
-
-const VEHICLE_PATH = `/v1/vehicles/${VEHICLE_ID}`;
 
 async function renderDetail(overrides) {
   const app = await renderApp(createTestApp({ vehicles: [buildVehicle(overrides)] }));
@@ -111,6 +109,19 @@ it('shows the new plate after the registration is changed', async () => {
   await pressButton('Save registration');
 
   expect(await screen.findByLabelText('Registration S4 MMY')).toBeOnTheScreen();
+});
+
+it('clears a registration error when the text is changed', async () => {
+  const { api } = await renderDetail();
+  api.respondWithError(`PUT ${VEHICLE_PATH}/registration`, 404, 'vehicle_not_found');
+  await pressButton(/^Change registration/);
+  await fillField('New registration', 's4 mmx');
+  await pressButton('Save registration');
+  await screen.findByText('No vehicle found');
+
+  await fillField('New registration', 's4 mmy');
+
+  await waitFor(() => expect(screen.queryByText('No vehicle found')).toBeNull());
 });
 
 it('returns to an empty Garage after a confirmed removal', async () => {

@@ -60,8 +60,9 @@ export function describeMot(vehicle: VehicleLookup, today: IsoDate): DeadlineDes
   const date = formatDate(motDue);
   const detail = motDueSource === 'firstTestEstimate' ? t('estimatedDate', { date }) : date;
   if (motDue < today) return { ...heading, tone: 'error', status: t('expired'), detail };
-  if (vehicle.lastMotResult === 'fail')
+  if (vehicle.lastMotResult === 'fail') {
     return { ...heading, tone: 'error', status: t('failed'), detail: t('due', { date }) };
+  }
 
   const label = motDueSource === 'certificate' ? t('mot') : t('firstMot');
   return { ...heading, ...describeCountdown(motDue, today), label, detail };
@@ -72,8 +73,9 @@ export function describeTax(vehicle: VehicleLookup, today: IsoDate): DeadlineDes
   const heading = { icon: 'receipt-outline', label: t('tax') } as const;
   const dueStatus = getTaxDueStatus(vehicle, today);
 
-  if (dueStatus === 'sorn')
+  if (dueStatus === 'sorn') {
     return { ...heading, tone: 'neutral', status: t('sorn'), detail: t('sornDetail') };
+  }
   if (dueStatus === 'unknown') return { ...heading, tone: 'neutral', status: t('unknown') };
   if (taxStatus === 'untaxed') {
     const detail = taxDue !== null && taxDue <= today ? t('since', { date: formatDate(taxDue) }) : undefined;

@@ -29,6 +29,12 @@ export function cacheVehicle(queryClient: QueryClient, vehicle: VehicleDetail): 
   void queryClient.invalidateQueries({ queryKey: upcomingRemindersKey });
 }
 
+/** Also marks as stale what the server derives from the vehicle, such as its schedule and its Passport. */
+export function cacheEditedVehicle(queryClient: QueryClient, vehicle: VehicleDetail): void {
+  void queryClient.invalidateQueries({ queryKey: getVehicleKey(vehicle.id), refetchType: 'none' });
+  cacheVehicle(queryClient, vehicle);
+}
+
 export function evictVehicle(queryClient: QueryClient, vehicleId: string): void {
   queryClient.setQueryData<Vehicle[]>(vehicleListKey, (vehicles) =>
     vehicles?.filter(({ id }) => id !== vehicleId),

@@ -6,6 +6,9 @@ import { allowBlank, dateField, numberField } from '../../../utils/formFields';
 
 const fields = editableVehicleSchema.shape;
 
+/** The fields that another screen can open the form at. */
+export type FocusableField = 'mileage' | 'insuranceRenewal' | 'notes';
+
 /** A field that the register left empty may stay empty, but a value cannot be cleared. */
 export function createVehicleFormSchema(vehicle: Vehicle) {
   const mileageField = numberField.pipe(fields.mileage);

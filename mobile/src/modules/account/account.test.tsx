@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage, buildReminder, buildUser, buildVehicle } from '../../../../test/builders';
+import { buildPage, buildReminder, buildUser, buildVehicle } from '../../../test/builders';
 import {
   advanceTimers,
   createTestApp,
@@ -9,7 +9,7 @@ import {
   pressControl,
   renderApp,
   restartApp,
-} from '../../../../test/renderApp';
+} from '../../../test/renderApp';
 
 async function renderSettings() {
   const app = createTestApp({ vehicles: [buildVehicle()] });

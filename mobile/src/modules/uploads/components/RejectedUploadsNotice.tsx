@@ -1,5 +1,5 @@
-import { UploadsNotice } from '../../uploads/components/UploadsNotice';
-import { useUnsentUploads } from '../../uploads/hooks/usePendingChanges';
+import { useUnsentUploads } from '../hooks/usePendingChanges';
+import { UploadsNotice } from './UploadsNotice';
 
 /** Ignores waiting uploads, whose notice would shift the list below it for a moment after every save. */
 export function RejectedUploadsNotice() {
