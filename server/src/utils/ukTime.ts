@@ -1,18 +1,21 @@
-import { TZDate } from '@date-fns/tz';
-import { addDaysToDate, formatDate, toIsoDate, type IsoDate } from '@tickover/contracts/common';
+import { tzOffset } from '@date-fns/tz';
+import { addDaysToDate, formatDate, type IsoDate } from '@tickover/contracts/common';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 
 const UK_TIME_ZONE = 'Europe/London';
 const ukTimeFormat = new Intl.DateTimeFormat('en-GB', { timeZone: UK_TIME_ZONE, timeStyle: 'short' });
 
 export function toUkDate(instant: Date): IsoDate {
-  return toIsoDate(new TZDate(instant, UK_TIME_ZONE));
+  const clockTimeAsUtc = addMinutes(instant, tzOffset(UK_TIME_ZONE, instant));
+  return clockTimeAsUtc.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 /** The instant at which UK clocks show `hour`:00 on `date`. */
 export function toUkInstant(date: IsoDate, hour: number): Date {
-  const day = new Date(date);
-  const ukTime = new TZDate(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), hour, UK_TIME_ZONE);
-  return new Date(ukTime.getTime());
+  const clockTimeAsUtc = addHours(new Date(date), hour);
+  // UK clocks change at 01:00 UTC, so this offset is right for every hour that occurs once on `date`.
+  return addMinutes(clockTimeAsUtc, -tzOffset(UK_TIME_ZONE, clockTimeAsUtc));
 }
 
 /** The first instant after `now` at which UK clocks show `hour`:00. */
