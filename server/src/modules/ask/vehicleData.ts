@@ -36,7 +36,7 @@ export function createVehicleData(database: Database, vehicle: VehicleRow, now: 
     listMotTests: async () => (await listMotTests(database, id)).map(toMotTest),
     listFixedAdvisories: () => listFixedAdvisories(database, id),
     findNewestReading: (maxDate) => findNewestReading(database, id, maxDate),
-    listScheduleBaselines: () => listScheduleItems(database, id),
+    listScheduleBaselines: () => listScheduleItems(database, id, today),
     sumCostsByCategory: (period) => sumCostsByCategory(database, id, period),
     loadCostSummary: (period) => loadCostSummary(database, vehicle, period, today),
     listOwnedChecks: () => listOwnedChecks(database, id),

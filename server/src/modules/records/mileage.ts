@@ -1,8 +1,9 @@
 import { addMonthsToDate, countDaysBetween, type IsoDate } from '@tickover/contracts/common';
 import { calculateAnnualMileage, DAYS_PER_YEAR, type MileageReading } from '@tickover/contracts/vehicles';
-import { and, desc, eq, gt, gte, lte } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, lte, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../../database/connection';
+import { definePreparedQuery } from '../../database/preparedQuery';
 import type { VehicleRow } from '../vehicles/tables';
 import { mileageReadings } from './tables';
 
@@ -10,6 +11,7 @@ import { mileageReadings } from './tables';
 const DEFAULT_ANNUAL_MILEAGE = 7_000;
 
 const readingColumns = { date: mileageReadings.date, mileage: mileageReadings.mileage };
+const isVehicleReading = eq(mileageReadings.vehicleId, sql.placeholder('vehicleId'));
 
 export interface MileageTrend {
   newestReading: MileageReading;
@@ -20,19 +22,40 @@ export function getRegistrationReading(vehicle: VehicleRow): MileageReading {
   return { date: vehicle.firstRegistered ?? `${vehicle.year}-01-01`, mileage: 0 };
 }
 
+const getNewestReadingQuery = definePreparedQuery((database) =>
+  database
+    .select(readingColumns)
+    .from(mileageReadings)
+    .where(and(isVehicleReading, lte(mileageReadings.date, sql.placeholder('maxDate'))))
+    .orderBy(desc(mileageReadings.date), desc(mileageReadings.mileage))
+    .limit(1)
+    .prepare('find_newest_reading'),
+);
+
 export async function findNewestReading(
   database: Queryable,
   vehicleId: string,
   maxDate: IsoDate,
 ): Promise<MileageReading | undefined> {
-  const [reading] = await database
-    .select(readingColumns)
-    .from(mileageReadings)
-    .where(and(eq(mileageReadings.vehicleId, vehicleId), lte(mileageReadings.date, maxDate)))
-    .orderBy(desc(mileageReadings.date), desc(mileageReadings.mileage))
-    .limit(1);
+  const [reading] = await getNewestReadingQuery(database).execute({ vehicleId, maxDate });
   return reading;
 }
+
+const getNextReadingQuery = definePreparedQuery((database) =>
+  database
+    .select(readingColumns)
+    .from(mileageReadings)
+    .where(
+      and(
+        isVehicleReading,
+        gt(mileageReadings.date, sql.placeholder('afterDate')),
+        gte(mileageReadings.mileage, sql.placeholder('minMileage')),
+      ),
+    )
+    .orderBy(mileageReadings.date, mileageReadings.mileage)
+    .limit(1)
+    .prepare('find_next_reading'),
+);
 
 /** The oldest reading after `afterDate` that shows at least `minMileage`. */
 export async function findNextReading(
@@ -41,18 +64,7 @@ export async function findNextReading(
   afterDate: IsoDate,
   minMileage = 0,
 ): Promise<MileageReading | undefined> {
-  const [reading] = await database
-    .select(readingColumns)
-    .from(mileageReadings)
-    .where(
-      and(
-        eq(mileageReadings.vehicleId, vehicleId),
-        gt(mileageReadings.date, afterDate),
-        gte(mileageReadings.mileage, minMileage),
-      ),
-    )
-    .orderBy(mileageReadings.date, mileageReadings.mileage)
-    .limit(1);
+  const [reading] = await getNextReadingQuery(database).execute({ vehicleId, afterDate, minMileage });
   return reading;
 }
 

@@ -1,6 +1,6 @@
 import type { IsoDate } from '@tickover/contracts/common';
 import type { RecordCategory, RecordOverview, WorkItem } from '@tickover/contracts/records';
-import { and, arrayContains, desc, eq, getTableColumns, inArray, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Queryable } from '../../database/connection';
 import { ApiError } from '../../http/apiError';
@@ -9,8 +9,10 @@ import { deletedImportRows, records, type RecordRow } from './tables';
 
 export const NEWEST_FIRST = [desc(records.date), desc(records.sequenceNumber)];
 
-/** A literal rather than a parameter, so that the partial index applies. */
-const hasWorkItems = sql`${records.workItems} <> '{}'`;
+export function hasWorkItem(workItem: WorkItem | SQLWrapper): SQL {
+  // The first condition lets PostgreSQL use the partial index.
+  return sql`(${records.workItems} <> '{}' and ${workItem} = any(${records.workItems}))`;
+}
 
 /** Throws 404 when the vehicle has no such record. */
 export async function getRecord(
@@ -62,7 +64,7 @@ export async function findNewestRecord(
       and(
         eq(records.vehicleId, vehicleId),
         category && eq(records.category, category),
-        workItem && and(hasWorkItems, arrayContains(records.workItems, [workItem])),
+        workItem && hasWorkItem(workItem),
         maxDate === undefined ? undefined : lte(records.date, maxDate),
       ),
     )

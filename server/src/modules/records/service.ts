@@ -6,11 +6,11 @@ import type { ServerContext } from '../../context';
 import type { Transaction } from '../../database/connection';
 import { toUkDate } from '../../utils/ukTime';
 import { deleteFilesOfParents } from '../files/queries';
-import { refreshDeadlines } from '../schedule/refreshDeadlines';
+import { refreshServiceDeadlines } from '../schedule/refreshDeadlines';
 import { assertNotDeleted, insertTombstone } from '../tombstones/queries';
 import { getOwnedVehicle, listMotTests, lockOwnedVehicle } from '../vehicles/queries';
 import type { VehicleRow } from '../vehicles/tables';
-import { toRecordFields, toVehicleRecord, type RecordFields } from './mappers';
+import { toRecordFields, toVehicleRecord } from './mappers';
 import { findNewestReading } from './mileage';
 import { getRecord, listFixedAdvisories, listUserRecords } from './queries';
 import { listVehicleReceipts } from './receipts';
@@ -35,16 +35,15 @@ interface RecordParams {
 /** Drops an advisory that no MOT test of the vehicle lists, which the register's corrections can cause. */
 async function dropUnknownAdvisories(
   transaction: Transaction,
-  vehicleId: string,
-  fields: RecordFields,
-): Promise<RecordFields> {
-  if (fields.fixedAdvisories.length === 0) return fields;
+  record: VehicleRecord,
+): Promise<VehicleRecord> {
+  if (record.fixedAdvisories.length === 0) return record;
 
-  const motTests = await listMotTests(transaction, vehicleId);
-  const fixedAdvisories = fields.fixedAdvisories.filter(({ motTestId, text }) =>
+  const motTests = await listMotTests(transaction, record.vehicleId);
+  const fixedAdvisories = record.fixedAdvisories.filter(({ motTestId, text }) =>
     motTests.find((motTest) => motTest.id === motTestId)?.defects.some((defect) => defect.text === text),
   );
-  return { ...fields, fixedAdvisories };
+  return { ...record, fixedAdvisories };
 }
 
 /** Inserts the record. If it already exists, `onConflict` decides whether `request` replaces it. */
@@ -55,31 +54,28 @@ async function writeRecord(
   request: RecordRequest,
   onConflict: 'ignore' | 'replace',
 ): Promise<VehicleRecord> {
+  const { updatesVehicleMileage = false } = request;
+  // The ID is compared with stored ones, which PostgreSQL returns in lower case.
+  const requested = { id: recordId.toLowerCase(), vehicleId, ...toRecordFields(request) };
+
   // A new record that affects no other row needs one statement and no transaction.
-  const record = { id: recordId, vehicleId, ...toRecordFields(request) };
-  const isSelfContained = !request.updatesVehicleMileage && record.fixedAdvisories.length === 0;
-  if (isSelfContained && (await insertRecordIfUnscheduled(database, userId, record))) return record;
+  const isSelfContained = !updatesVehicleMileage && requested.fixedAdvisories.length === 0;
+  if (isSelfContained && (await insertRecordIfUnscheduled(database, userId, requested))) return requested;
 
   return database.transaction(async (transaction) => {
     const vehicle = await lockOwnedVehicle(transaction, userId, vehicleId);
     await assertNotDeleted(transaction, userId, recordId);
-    const fields = await dropUnknownAdvisories(transaction, vehicleId, toRecordFields(request));
+    const record = await dropUnknownAdvisories(transaction, requested);
 
-    let row = await insertRecord(transaction, { id: recordId, vehicleId, ...fields });
-    if (!row) {
+    if (!(await insertRecord(transaction, record))) {
       const stored = await getRecord(transaction, vehicleId, recordId);
       if (onConflict === 'ignore') return toVehicleRecord(stored);
-      row = await updateRecord(transaction, stored.id, fields);
+      await updateRecord(transaction, record);
     }
 
-    const updatedVehicle = await copyRecordMileage(
-      transaction,
-      vehicle,
-      row,
-      request.updatesVehicleMileage ?? false,
-    );
-    await refreshDeadlines(transaction, updatedVehicle, clock.now());
-    return toVehicleRecord(row);
+    const updatedVehicle = await copyRecordMileage(transaction, vehicle, record, updatesVehicleMileage);
+    await refreshServiceDeadlines(transaction, updatedVehicle, clock.now());
+    return record;
   });
 }
 
@@ -111,7 +107,7 @@ export async function createRecords(
   now: Date,
 ): Promise<number> {
   const insertedCount = await insertRecords(transaction, vehicle.id, valuesList);
-  await refreshDeadlines(transaction, vehicle, now);
+  await refreshServiceDeadlines(transaction, vehicle, now);
   return insertedCount;
 }
 
@@ -138,7 +134,7 @@ export async function removeRecord(
     await deleteFilesOfParents(transaction, 'record', [stored.id]);
 
     const updatedVehicle = await clearCopiedMileage(transaction, vehicle, stored.id);
-    await refreshDeadlines(transaction, updatedVehicle, clock.now());
+    await refreshServiceDeadlines(transaction, updatedVehicle, clock.now());
   });
 }
 

@@ -1,7 +1,8 @@
+import type { VehicleRecord } from '@tickover/contracts/records';
+
 import type { Transaction } from '../../database/connection';
 import { updateVehicle } from '../vehicles/queries';
 import type { VehicleRow } from '../vehicles/tables';
-import type { RecordRow } from './tables';
 
 /** If the vehicle's mileage was copied from the record, returns it to the estimate. */
 export async function clearCopiedMileage(
@@ -24,7 +25,7 @@ export async function clearCopiedMileage(
 export async function copyRecordMileage(
   transaction: Transaction,
   vehicle: VehicleRow,
-  { id, date, mileage }: RecordRow,
+  { id, date, mileage }: VehicleRecord,
   isRequested: boolean,
 ): Promise<VehicleRow> {
   if (mileage === null) return clearCopiedMileage(transaction, vehicle, id);

@@ -14,11 +14,10 @@ import {
 
 import type { Database, Transaction } from '../../database/connection';
 import { definePreparedQuery } from '../../database/preparedQuery';
-import { getOnlyRow } from '../../database/rows';
 import { tombstones } from '../tombstones/tables';
 import { isRequestedVehicle } from '../vehicles/queries';
 import { vehicles } from '../vehicles/tables';
-import { toRecordFields, type RecordFields } from './mappers';
+import { toRecordFields } from './mappers';
 import { deletedImportRows, records, type RecordRow, type RecordValues } from './tables';
 
 /** `insert ... select` takes a value for every column, in the table's order. */
@@ -29,6 +28,8 @@ function buildSelectList(getValue: (key: string, column: Column) => SQLWrapper):
   return sql.join(values, sql`, `);
 }
 
+const placeholderList = buildSelectList((key, column) => sql.param(sql.placeholder(key), column));
+
 const getUnscheduledInsertQuery = definePreparedQuery((database) => {
   const tombstone = database
     .select()
@@ -37,7 +38,7 @@ const getUnscheduledInsertQuery = definePreparedQuery((database) => {
 
   // The lock makes the insert wait for a concurrent first schedule item, and then see it.
   const selectValues = sql`
-    select ${buildSelectList((key, column) => sql.param(sql.placeholder(key), column))} from ${vehicles}
+    select ${placeholderList} from ${vehicles}
     where ${isRequestedVehicle} and ${vehicles.serviceDeadlines} = '[]' and ${notExists(tombstone)}
     for share
   `;
@@ -62,13 +63,18 @@ export async function insertRecordIfUnscheduled(
   return rowCount === 1;
 }
 
-/** Returns undefined when the ID is already in use. */
-export async function insertRecord(
-  transaction: Transaction,
-  record: VehicleRecord,
-): Promise<RecordRow | undefined> {
-  const [row] = await transaction.insert(records).values(record).onConflictDoNothing().returning();
-  return row;
+const getInsertQuery = definePreparedQuery((database) =>
+  database
+    .insert(records)
+    .select(sql`select ${placeholderList}`)
+    .onConflictDoNothing()
+    .prepare('insert_record'),
+);
+
+/** Returns false when the ID is already in use. */
+export async function insertRecord(transaction: Transaction, record: VehicleRecord): Promise<boolean> {
+  const { rowCount } = await getInsertQuery(transaction).execute({ ...record, importFingerprint: null });
+  return rowCount === 1;
 }
 
 /**
@@ -98,14 +104,8 @@ export async function insertRecords(
   return rowCount ?? 0;
 }
 
-export async function updateRecord(
-  transaction: Transaction,
-  recordId: string,
-  fields: RecordFields,
-): Promise<RecordRow> {
-  return getOnlyRow(
-    await transaction.update(records).set(fields).where(eq(records.id, recordId)).returning(),
-  );
+export async function updateRecord(transaction: Transaction, record: VehicleRecord): Promise<void> {
+  await transaction.update(records).set(toRecordFields(record)).where(eq(records.id, record.id));
 }
 
 export async function deleteRecord(

@@ -3,6 +3,7 @@ import { and, eq, exists, gt, lt, lte, ne, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Queryable, Transaction } from '../../database/connection';
+import { definePreparedQuery } from '../../database/preparedQuery';
 import { users } from '../account/tables';
 import { vehicles } from '../vehicles/tables';
 import { OVERDUE_LEAD_DAYS, reminders, type PlannedReminder, type ReminderRow } from './tables';
@@ -15,12 +16,17 @@ const vehicleWordingColumns = {
   serviceDeadlines: vehicles.serviceDeadlines,
 };
 
-export function listUncancelledReminders(database: Queryable, vehicleId: string): Promise<ReminderRow[]> {
-  return database
+const getUncancelledRemindersQuery = definePreparedQuery((database) =>
+  database
     .select()
     .from(reminders)
-    .where(and(eq(reminders.vehicleId, vehicleId), ne(reminders.state, 'cancelled')))
-    .orderBy(reminders.sendAt, reminders.id);
+    .where(and(eq(reminders.vehicleId, sql.placeholder('vehicleId')), ne(reminders.state, 'cancelled')))
+    .orderBy(reminders.sendAt, reminders.id)
+    .prepare('list_uncancelled_reminders'),
+);
+
+export function listUncancelledReminders(database: Queryable, vehicleId: string): Promise<ReminderRow[]> {
+  return getUncancelledRemindersQuery(database).execute({ vehicleId });
 }
 
 export function listFutureReminders(database: Queryable, userId: string, now: Date) {

@@ -9,10 +9,8 @@ import {
   getRegistrationReading,
   type MileageTrend,
 } from '../records/mileage';
-import { findNewestRecord } from '../records/queries';
 import type { VehicleRow } from '../vehicles/tables';
-import { listScheduleItems } from './queries';
-import type { ScheduleItemRow } from './tables';
+import { listScheduleItems, type RecordedItemRow } from './queries';
 
 /** The last date that the API accepts. A vehicle that is not driven reaches no mileage before it. */
 const MAX_DUE_DATE = '2099-12-31';
@@ -21,19 +19,12 @@ interface ScheduleScope {
   database: Queryable;
   vehicle: VehicleRow;
   trend: MileageTrend;
-  today: IsoDate;
 }
 
 type LastDone = Pick<ScheduleItem, 'lastDoneSource' | 'lastDoneDate' | 'lastDoneMileage'>;
 
-async function getLastDone(
-  { database, vehicle, today }: ScheduleScope,
-  item: ScheduleItemRow,
-): Promise<LastDone> {
-  const { task, baselineDate, baselineMileage } = item;
-  const condition = task === 'service' ? { category: task } : { workItem: task };
-  const record = await findNewestRecord(database, vehicle.id, { ...condition, maxDate: today });
-
+function getLastDone(vehicle: VehicleRow, item: RecordedItemRow): LastDone {
+  const { lastRecord: record, baselineDate, baselineMileage } = item;
   if (record && (baselineDate === null || record.date >= baselineDate)) {
     return { lastDoneSource: 'record', lastDoneDate: record.date, lastDoneMileage: record.mileage };
   }
@@ -79,9 +70,9 @@ function getCalendarDueDate(lastDoneDate: IsoDate, intervalMonths: number | null
   return dueDate < MAX_DUE_DATE ? dueDate : MAX_DUE_DATE;
 }
 
-async function deriveScheduleItem(scope: ScheduleScope, item: ScheduleItemRow): Promise<ScheduleItem> {
+async function deriveScheduleItem(scope: ScheduleScope, item: RecordedItemRow): Promise<ScheduleItem> {
   const { task, intervalMonths, intervalMiles, baselineDate, baselineMileage } = item;
-  const lastDone = await getLastDone(scope, item);
+  const lastDone = getLastDone(scope.vehicle, item);
   const calendarDueDate = getCalendarDueDate(lastDone.lastDoneDate, intervalMonths);
   const mileageDeadline =
     intervalMiles === null ? null : await getMileageDeadline(scope, lastDone, intervalMiles);
@@ -107,10 +98,10 @@ export async function loadSchedule(
   vehicle: VehicleRow,
   today: IsoDate,
 ): Promise<ScheduleItem[]> {
-  const rows = await listScheduleItems(database, vehicle.id);
+  const rows = await listScheduleItems(database, vehicle.id, today);
   if (rows.length === 0) return [];
 
-  const scope = { database, vehicle, today, trend: await getMileageTrend(database, vehicle, today) };
+  const scope = { database, vehicle, trend: await getMileageTrend(database, vehicle, today) };
   const items: ScheduleItem[] = [];
   for (const row of rows) items.push(await deriveScheduleItem(scope, row));
 

@@ -148,6 +148,15 @@ describe('reminders', () => {
     expect(await listServiceReminders()).toEqual([]);
   });
 
+  it('moves them when a record of the service is added', async ({ context }) => {
+    const { createRecord, listServiceReminders } = await createScheduledOwner(context, DUE_ON_20_JANUARY);
+
+    await createRecord({ category: 'service', date: '2027-01-05' });
+
+    const reminders = await listServiceReminders();
+    expect(reminders.map(({ dueDate }) => dueDate)).toEqual(['2028-01-05', '2028-01-05', '2028-01-05']);
+  });
+
   it('names every task of one date in one email', async ({ context }) => {
     const { client, vehiclePath } = await createScheduledOwner(context, DUE_ON_20_JANUARY);
     await client.put(`${vehiclePath}/schedule-items/brakeFluid`, DUE_ON_20_JANUARY);

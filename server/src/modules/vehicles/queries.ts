@@ -1,3 +1,4 @@
+import type { ServiceDeadline } from '@tickover/contracts/schedule';
 import { and, desc, eq, getTableColumns, inArray, lte, sql } from 'drizzle-orm';
 
 import type { Database, Queryable, Transaction } from '../../database/connection';
@@ -29,6 +30,10 @@ const getOwnedVehicleQuery = definePreparedQuery((database) =>
   selectOwnedVehicle(database).prepare('get_owned_vehicle'),
 );
 
+const getVehicleLockQuery = definePreparedQuery((database) =>
+  selectOwnedVehicle(database).for('no key update').prepare('lock_owned_vehicle'),
+);
+
 /** Returns the row of a query filtered by `isRequestedVehicle`, or throws 404. */
 export function requireVehicle<Row>([vehicle]: Row[], vehicleId: string): Row {
   if (!vehicle) throw new ApiError(404, 'not_found', `Vehicle not found: id=${vehicleId}`);
@@ -50,10 +55,7 @@ export async function lockOwnedVehicle(
   userId: string,
   vehicleId: string,
 ): Promise<VehicleRow> {
-  return requireVehicle(
-    await selectOwnedVehicle(transaction).for('no key update').execute({ userId, vehicleId }),
-    vehicleId,
-  );
+  return requireVehicle(await getVehicleLockQuery(transaction).execute({ userId, vehicleId }), vehicleId);
 }
 
 // The Garage is the most frequent request, and its cost grows with the number of columns parsed.
@@ -136,6 +138,25 @@ export async function updateVehicle(
   return getOnlyRow(
     await transaction.update(vehicles).set(changes).where(eq(vehicles.id, vehicleId)).returning(),
   );
+}
+
+const getDeadlinesUpdateQuery = definePreparedQuery((database) =>
+  database
+    .update(vehicles)
+    .set({ serviceDeadlines: sql`${sql.placeholder('deadlinesJson')}` })
+    .where(eq(vehicles.id, sql.placeholder('vehicleId')))
+    .prepare('update_service_deadlines'),
+);
+
+/** The caller must have locked `vehicle`. */
+export async function updateServiceDeadlines(
+  transaction: Transaction,
+  vehicle: VehicleRow,
+  serviceDeadlines: ServiceDeadline[],
+): Promise<VehicleRow> {
+  const deadlinesJson = JSON.stringify(serviceDeadlines);
+  await getDeadlinesUpdateQuery(transaction).execute({ vehicleId: vehicle.id, deadlinesJson });
+  return { ...vehicle, serviceDeadlines };
 }
 
 /** Moves `nextSyncAt` to `leaseExpiresAt`, so a vehicle whose sync fails or crashes becomes due again then. */

@@ -62,7 +62,7 @@ export const vehicles = pgTable(
     insurerPhone: text(),
     notes: text().notNull().default(''),
 
-    /** Derived from the schedule and the records by `refreshDeadlines`. Empty exactly when the schedule is. */
+    /** Derived from the schedule and the records by `applySchedule`. Empty exactly when the schedule is. */
     serviceDeadlines: jsonb().$type<ServiceDeadline[]>().notNull().default([]),
 
     // What the owner sees: their own value where they set one.
