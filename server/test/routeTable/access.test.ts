@@ -30,7 +30,6 @@ const IGNORED_IDS = {
   'PUT /v1/vehicles/:id/records/:recordId': 'motTestId',
   // The phone saves a listing before it uploads the photos that the listing names.
   'PUT /v1/vehicles/:id/listing': 'listingPhotoId',
-  'DELETE /v1/vehicles/:id/obd-sessions/:sessionId': 'obdSessionId',
   // A buyer can unsave a listing that its seller has since withdrawn or deleted.
   'DELETE /v1/saved-listings/:id': 'otherListingId',
 };

@@ -2,6 +2,7 @@ import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../../database/connection';
 import { getOnlyRow } from '../../database/rows';
+import { ApiError } from '../../http/apiError';
 import { vehicles } from '../vehicles/tables';
 import { obdSessions, type NewObdSessionRow, type ObdSessionRow, type ObdSessionSummaryRow } from './tables';
 
@@ -49,6 +50,16 @@ export async function findSession(
   sessionId: string,
 ): Promise<ObdSessionRow | undefined> {
   const [session] = await database.select().from(obdSessions).where(matchSession(vehicleId, sessionId));
+  return session;
+}
+
+export async function getSession(
+  database: Queryable,
+  vehicleId: string,
+  sessionId: string,
+): Promise<ObdSessionRow> {
+  const session = await findSession(database, vehicleId, sessionId);
+  if (!session) throw new ApiError(404, 'not_found', `OBD session not found: id=${sessionId}`);
   return session;
 }
 

@@ -81,6 +81,14 @@ describe('POST /v1/vehicles/:id/obd-sessions', () => {
     expectError(await client.post(path, buildSession({ id })), 410, 'entity_deleted');
   });
 
+  it('refuses a session that arrives after its deletion', async ({ context }) => {
+    const { client, path } = await createDiagnosticsUser(context);
+    const id = '00000000-0000-4000-8000-000000000001';
+    await client.delete(`${path}/${id}`);
+
+    expectError(await client.post(path, buildSession({ id })), 410, 'entity_deleted');
+  });
+
   it.for([
     ['1,441 readings', { readings: Array(1_441).fill(READINGS[0]) }],
     ['a NUL in a fault code', { faultCodes: ['P030\0'] }],

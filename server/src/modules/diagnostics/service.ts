@@ -13,7 +13,6 @@ import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../database/connection';
-import { ApiError } from '../../http/apiError';
 import { decodeCursor, toPage } from '../../http/paging';
 import { requireEntitlement } from '../billing/entitlements';
 import { enforceRateLimit, type RateLimit } from '../rateLimits/service';
@@ -24,6 +23,7 @@ import {
   deleteSession,
   findLatestFaultRead,
   findSession,
+  getSession,
   insertSession,
   listSessionSummaries,
   listUserSessions,
@@ -99,9 +99,7 @@ export async function getObdSession(
   sessionId: string,
 ): Promise<ObdSession> {
   await getOwnedVehicle(database, userId, vehicleId);
-  const session = await findSession(database, vehicleId, sessionId);
-  if (!session) throw new ApiError(404, 'not_found', `OBD session not found: id=${sessionId}`);
-  return toObdSession(session);
+  return toObdSession(await getSession(database, vehicleId, sessionId));
 }
 
 export async function deleteObdSession(
@@ -110,10 +108,12 @@ export async function deleteObdSession(
   vehicleId: string,
   sessionId: string,
 ): Promise<void> {
+  // Outside the transaction, which rolls back when the session has not arrived yet.
+  await insertTombstone(database, userId, sessionId);
   await database.transaction(async (transaction) => {
     await lockOwnedVehicle(transaction, userId, vehicleId);
-    await insertTombstone(transaction, userId, sessionId);
-    await deleteSession(transaction, vehicleId, sessionId);
+    const session = await getSession(transaction, vehicleId, sessionId);
+    await deleteSession(transaction, vehicleId, session.id);
   });
 }
 
