@@ -1,24 +1,6 @@
-import type { Incident, IncidentPatch, IncidentPhoto } from '@tickover/contracts/helpNow';
+import type { IncidentPatch } from '@tickover/contracts/helpNow';
 
-import { toStoredFile } from '../files/mappers';
-import type { PhotoRow } from './queries';
-import type { IncidentRow, NewIncidentRow } from './tables';
-
-export function toIncidentPhoto({ file, subject }: PhotoRow): IncidentPhoto {
-  return { ...toStoredFile(file), subject };
-}
-
-export function toIncident(row: IncidentRow, photoRows: PhotoRow[]): Incident {
-  const { userId, nextLookupAt, ...fields } = row;
-  return {
-    ...fields,
-    startedAt: row.startedAt.toISOString(),
-    occurredAt: row.occurredAt.toISOString(),
-    notifiedAt: row.notifiedAt?.toISOString() ?? null,
-    composerOpenedAt: row.composerOpenedAt?.toISOString() ?? null,
-    photos: photoRows.filter(({ file }) => file.parentId === row.id).map(toIncidentPhoto),
-  };
-}
+import type { NewIncidentRow } from './tables';
 
 function parseOptionalInstant(instant: string | null | undefined): Date | null | undefined {
   return typeof instant === 'string' ? new Date(instant) : instant;

@@ -1,18 +1,13 @@
-import type { PhotoSubject } from '@tickover/contracts/helpNow';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import type { Incident, IncidentPhoto, PhotoSubject } from '@tickover/contracts/helpNow';
+import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import type { Database, Queryable, Transaction } from '../../database/connection';
+import { buildJsonObject } from '../../database/jsonObject';
 import { definePreparedQuery } from '../../database/preparedQuery';
-import { getOnlyRow } from '../../database/rows';
 import { ApiError } from '../../http/apiError';
-import { files, type FileRow } from '../files/tables';
+import { files } from '../files/tables';
 import { vehicles } from '../vehicles/tables';
 import { incidentPhotos, incidents, type IncidentRow, type NewIncidentRow } from './tables';
-
-export interface PhotoRow {
-  file: FileRow;
-  subject: PhotoSubject;
-}
 
 export interface PagePosition {
   startedAt: string;
@@ -21,6 +16,11 @@ export interface PagePosition {
 
 function matchOwnedIncident(userId: string, incidentId: string) {
   return and(eq(incidents.id, incidentId), eq(incidents.userId, userId));
+}
+
+function requireIncident<Row>([row]: Row[], incidentId: string): Row {
+  if (!row) throw new ApiError(404, 'not_found', `Incident not found: id=${incidentId}`);
+  return row;
 }
 
 /** Unlike `getOwnedVehicle`, accepts a removed vehicle, whose incident can arrive after the removal. */
@@ -41,53 +41,70 @@ export async function lockOwnedIncident(
   userId: string,
   incidentId: string,
 ): Promise<IncidentRow> {
-  const [incident] = await transaction
+  const rows = await transaction
     .select()
     .from(incidents)
     .where(matchOwnedIncident(userId, incidentId))
     .for('no key update');
-  if (!incident) throw new ApiError(404, 'not_found', `Incident not found: id=${incidentId}`);
-  return incident;
+  return requireIncident(rows, incidentId);
 }
 
-const getIncidentPageQuery = definePreparedQuery((database) =>
-  database
-    .select()
+/** Selects the incidents of the placeholder `userId`, with their photos, as the API returns them. */
+function selectIncidents(database: Queryable, condition: SQL) {
+  const { id, contentType, name, takenAt, addedAt } = files;
+  const photo = buildJsonObject<IncidentPhoto>({
+    id,
+    contentType,
+    name,
+    takenAt,
+    addedAt,
+    subject: incidentPhotos.subject,
+  });
+  const photos = database
+    .select({ photo })
+    .from(files)
+    .innerJoin(incidentPhotos, eq(incidentPhotos.fileId, files.id))
+    .where(eq(files.parentId, incidents.id))
+    .orderBy(files.addedAt, files.sequence);
+
+  const { userId, nextLookupAt, ...incidentColumns } = getTableColumns(incidents);
+  return database
+    .select({ incident: buildJsonObject<Incident>({ ...incidentColumns, photos: sql`array${photos}` }) })
     .from(incidents)
-    .where(
-      and(
-        eq(incidents.userId, sql.placeholder('userId')),
-        sql`(${incidents.startedAt}, ${incidents.id}) < (${sql.placeholder('startedAt')}, ${sql.placeholder('id')})`,
-      ),
-    )
-    .orderBy(desc(incidents.startedAt), desc(incidents.id))
-    .limit(sql.placeholder('limit'))
-    .prepare('list_incidents'),
+    .where(and(eq(userId, sql.placeholder('userId')), condition));
+}
+
+const getIncidentQuery = definePreparedQuery((database) =>
+  selectIncidents(database, eq(incidents.id, sql.placeholder('incidentId'))).prepare('get_incident'),
 );
 
+export async function getOwnedIncident(
+  database: Queryable,
+  userId: string,
+  incidentId: string,
+): Promise<Incident> {
+  const rows = await getIncidentQuery(database).execute({ userId, incidentId });
+  return requireIncident(rows, incidentId).incident;
+}
+
+const getIncidentPageQuery = definePreparedQuery((database) => {
+  const isAfterCursor = sql`(${incidents.startedAt}, ${incidents.id})
+    < (${sql.placeholder('startedAt')}, ${sql.placeholder('id')})`;
+  return selectIncidents(database, isAfterCursor)
+    .orderBy(desc(incidents.startedAt), desc(incidents.id))
+    .limit(sql.placeholder('limit'))
+    .prepare('list_incidents');
+});
+
 /** Returns up to `limit` incidents that were started before `position`, newest first. */
-export function listIncidentsBefore(
+export async function listIncidentsBefore(
   database: Database,
   userId: string,
   position: PagePosition,
   limit: number,
-): Promise<IncidentRow[]> {
-  return getIncidentPageQuery(database).execute({ userId, ...position, limit });
-}
-
-const getPhotosQuery = definePreparedQuery((database) =>
-  database
-    .select({ file: files, subject: incidentPhotos.subject })
-    .from(files)
-    .innerJoin(incidentPhotos, eq(incidentPhotos.fileId, files.id))
-    .where(sql`${files.parentId} = any(${sql.placeholder('incidentIds')})`)
-    .orderBy(files.addedAt, files.sequence)
-    .prepare('list_incident_photos'),
-);
-
-export async function listPhotos(database: Database, incidentRows: IncidentRow[]): Promise<PhotoRow[]> {
-  if (incidentRows.length === 0) return [];
-  return getPhotosQuery(database).execute({ incidentIds: incidentRows.map(({ id }) => id) });
+): Promise<Incident[]> {
+  const rows = await getIncidentPageQuery(database).execute({ userId, ...position, limit });
+  return rows.map(({ incident }) => incident);
 }
 
 /** Does nothing when the ID is taken. */
@@ -100,10 +117,8 @@ export async function updateIncident(
   transaction: Transaction,
   incidentId: string,
   changes: Partial<NewIncidentRow>,
-): Promise<IncidentRow> {
-  return getOnlyRow(
-    await transaction.update(incidents).set(changes).where(eq(incidents.id, incidentId)).returning(),
-  );
+): Promise<void> {
+  await transaction.update(incidents).set(changes).where(eq(incidents.id, incidentId));
 }
 
 /** Resolves to false when the user has no such incident. */
@@ -116,6 +131,10 @@ export async function deleteOwnedIncident(
   return rowCount === 1;
 }
 
-export async function insertPhoto(transaction: Transaction, { file, subject }: PhotoRow): Promise<void> {
-  await transaction.insert(incidentPhotos).values({ fileId: file.id, subject });
+export async function insertPhoto(
+  transaction: Transaction,
+  fileId: string,
+  subject: PhotoSubject,
+): Promise<void> {
+  await transaction.insert(incidentPhotos).values({ fileId, subject });
 }

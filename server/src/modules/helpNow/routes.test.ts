@@ -192,6 +192,16 @@ describe('photos', () => {
     expect(incident.photos).toMatchObject([{ subject: 'scene', takenAt: '2027-01-08T11:58:07.000Z' }]);
   });
 
+  it('lists a photo under its own incident only', async ({ context }) => {
+    const { client, incident, incidentUrl } = await createClientWithIncident(context);
+    await client.post('/v1/incidents', buildNewIncident());
+
+    await uploadFile(context, client, `${incidentUrl}/photos/${randomUUID()}`);
+
+    const incidents = await fetchIncidents(client);
+    expect(incidents.filter(({ photos }) => photos.length > 0)).toMatchObject([{ id: incident.id }]);
+  });
+
   it("returns 404 for an upload to another user's incident", async ({ context }) => {
     const { incidentUrl } = await createClientWithIncident(context);
     const otherClient = await createSignedInClient(context);

@@ -13,9 +13,9 @@ import {
 import type { ServerContext } from '../../context';
 import { noContentSchema } from '../../http/schemas';
 import type { App } from '../../http/types';
+import { toStoredFile } from '../files/mappers';
 import { receiveFile, registerMultipart } from '../files/transfer';
 import { deleteBreakdownCover, findBreakdownCover, saveBreakdownCover } from './breakdownCover';
-import { toIncidentPhoto } from './mappers';
 import { buildPhotoOptions, createIncident, deleteIncident, listIncidents, patchIncident } from './service';
 
 function registerIncidentRoutes(app: App, context: ServerContext): void {
@@ -63,7 +63,7 @@ function registerIncidentRoutes(app: App, context: ServerContext): void {
         ...timestamps,
         id: request.params.fileId,
       });
-      return toIncidentPhoto({ file, subject });
+      return { ...toStoredFile(file), subject };
     },
   );
 }

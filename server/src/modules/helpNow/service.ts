@@ -20,15 +20,15 @@ import { deleteFilesOfParents } from '../files/queries';
 import type { FileOptions } from '../files/storeFile';
 import { assertNotDeleted, insertTombstone } from '../tombstones/queries';
 import { findBreakdownCover } from './breakdownCover';
-import { toIncident, toIncidentColumns } from './mappers';
+import { toIncidentColumns } from './mappers';
 import { planLookup } from './otherVehicleLookups';
 import {
   assertVehicleWasOwned,
   deleteOwnedIncident,
+  getOwnedIncident,
   insertIncident,
   insertPhoto,
   listIncidentsBefore,
-  listPhotos,
   lockOwnedIncident,
   updateIncident,
   type PagePosition,
@@ -50,12 +50,11 @@ export async function listIncidents(
   cursor?: string,
 ): Promise<Page<Incident>> {
   const position = cursor === undefined ? FIRST_PAGE_POSITION : decodeCursor(cursor, cursorSchema);
-  const rows = await listIncidentsBefore(database, userId, position, PAGE_SIZE + 1);
-  const photoRows = await listPhotos(database, rows);
-  return toPage(rows, {
+  const incidents = await listIncidentsBefore(database, userId, position, PAGE_SIZE + 1);
+  return toPage(incidents, {
     pageSize: PAGE_SIZE,
-    toItem: (row) => toIncident(row, photoRows),
-    getSortValues: (row) => [row.startedAt, row.id],
+    toItem: (incident) => incident,
+    getSortValues: ({ startedAt, id }) => [startedAt, id],
   });
 }
 
@@ -77,7 +76,7 @@ export async function createIncident(
   const { id = randomUUID(), kind, startedAt, ...details } = newIncident;
   await requireEntitlement(context, userId, 'helpNow', new Date(startedAt));
 
-  const row = await context.database.transaction(async (transaction) => {
+  return context.database.transaction(async (transaction) => {
     await lockUser(transaction, userId);
     await assertNotDeleted(transaction, userId, id);
     if (details.vehicleId) await assertVehicleWasOwned(transaction, userId, details.vehicleId);
@@ -91,9 +90,8 @@ export async function createIncident(
       startedAt: new Date(startedAt),
       occurredAt: new Date(details.occurredAt),
     });
-    return lockOwnedIncident(transaction, userId, id);
+    return getOwnedIncident(transaction, userId, id);
   });
-  return toIncident(row, await listPhotos(context.database, [row]));
 }
 
 /** Needs no plan: an existing report can always be amended. */
@@ -103,20 +101,20 @@ export async function patchIncident(
   incidentId: string,
   patch: IncidentPatch,
 ): Promise<Incident> {
-  const row = await context.database.transaction(async (transaction) => {
+  return context.database.transaction(async (transaction) => {
     await assertNotDeleted(transaction, userId, incidentId);
     const storedRow = await lockOwnedIncident(transaction, userId, incidentId);
-    if (Object.keys(patch).length === 0) return storedRow;
     if (patch.vehicleId) await assertVehicleWasOwned(transaction, userId, patch.vehicleId);
 
     const { otherRegistration = storedRow.otherRegistration } = patch;
     const hasNewRegistration = otherRegistration !== storedRow.otherRegistration;
-    return updateIncident(transaction, incidentId, {
+    await updateIncident(transaction, incidentId, {
       ...toIncidentColumns(patch),
+      otherRegistration,
       ...(hasNewRegistration && planLookup(otherRegistration, context.clock.now())),
     });
+    return getOwnedIncident(transaction, userId, incidentId);
   });
-  return toIncident(row, await listPhotos(context.database, [row]));
 }
 
 export async function deleteIncident(
@@ -148,7 +146,7 @@ export function buildPhotoOptions(
     maxCount: MAX_INCIDENT_PHOTOS,
     async attachToParent(transaction, file) {
       await lockOwnedIncident(transaction, userId, incidentId);
-      await insertPhoto(transaction, { file, subject });
+      await insertPhoto(transaction, file.id, subject);
     },
   };
 }
