@@ -12,9 +12,9 @@ export async function addPlusVehicle(api: AxiosInstance) {
   return addVehicle(api, 'AB18CDE');
 }
 
-/** Opens a vehicle's Ask tab from the Garage. */
-export async function openAskTab(page: Page, plateText = 'AB18 CDE'): Promise<void> {
-  await openVehicleTab(page, plateText, 'Ask');
+/** Opens the Ask tab of AB18 CDE from the Garage. */
+export async function openAskTab(page: Page): Promise<void> {
+  await openVehicleTab(page, 'AB18 CDE', 'Ask');
 }
 
 export async function sendQuestion(page: Page, text: string): Promise<void> {

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { respondWithSubscription } from '../../../test/billing';
 import { buildPage, buildVehicle, NOW, VEHICLE_ID } from '../../../test/builders';
 import {
+  advanceTimers,
   createTestApp,
   fillField,
   openVehicleTab,
@@ -37,11 +38,11 @@ function acceptQuestions(api) {
   api.respond(QUESTION_ROUTE, ({ body }) => buildMessage({ id: body.id, question: body.text }));
 }
 
-async function renderAsk({ plan = 'plus', messages = [] } = {}) {
+async function renderAsk({ plan = 'plus', messages = [], nextCursor = null } = {}) {
   const app = createTestApp({ vehicles: [buildVehicle()] });
   app.services.httpAdapter = jest.fn(app.api.adapter);
   respondWithSubscription(app.api, { plan });
-  app.api.respond(THREAD_ROUTE, buildPage(messages));
+  app.api.respond(THREAD_ROUTE, { items: messages, nextCursor });
   acceptQuestions(app.api);
   await renderApp(app);
   await openVehicleTab('Ask');
@@ -117,6 +118,48 @@ it('disables the input offline', async () => {
   await setOnline(app, false);
 
   expect(screen.getByLabelText('Your question')).toBeDisabled();
+});
+
+it('adds a suggestion to the typed text while offline', async () => {
+  const app = await renderAsk();
+  await fillField('Your question', QUESTION);
+  await setOnline(app, false);
+
+  await pressButton('When is my MOT due?');
+
+  expect(screen.getByLabelText('Your question')).toHaveDisplayValue('Is it taxed? When is my MOT due?');
+});
+
+describe('when an older page fails to load', () => {
+  async function scrollToOldestMessage() {
+    fireEvent(screen.getByText(REPLY_TEXT), 'endReached');
+    await advanceTimers(100);
+  }
+
+  async function failOlderPage() {
+    const app = await renderAsk({ messages: [buildMessage()], nextCursor: 'older' });
+    await screen.findByText(REPLY_TEXT);
+    app.api.failWithNetworkError(THREAD_ROUTE);
+    await scrollToOldestMessage();
+    return app;
+  }
+
+  it('does not repeat the request by itself', async () => {
+    const { api } = await failOlderPage();
+
+    await scrollToOldestMessage();
+
+    expect(api.getRequests(THREAD_ROUTE).map(({ params }) => params.cursor)).toEqual([null, 'older']);
+  });
+
+  it('loads the page on a retry', async () => {
+    const { api } = await failOlderPage();
+    api.respond(THREAD_ROUTE, buildPage([buildMessage({ id: 'message-0', text: 'It is red.' })]));
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('It is red.')).toBeOnTheScreen();
+  });
 });
 
 it('explains why an overlong question cannot be sent', async () => {

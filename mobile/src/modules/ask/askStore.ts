@@ -21,6 +21,12 @@ export function setDraft(vehicleId: string, text: string): void {
   useAskStore.setState(({ drafts }) => ({ drafts: { ...drafts, [vehicleId]: text } }));
 }
 
+/** Adds `text` after the existing draft, unless the draft already contains it. */
+export function appendToDraft(vehicleId: string, text: string): void {
+  const draft = useAskStore.getState().drafts[vehicleId] ?? '';
+  if (!draft.includes(text)) setDraft(vehicleId, `${draft} ${text}`.trim());
+}
+
 export function setPendingQuestion(vehicleId: string, question: PendingQuestion | undefined): void {
   useAskStore.setState(({ pendingQuestions }) => ({
     pendingQuestions: { ...pendingQuestions, [vehicleId]: question },

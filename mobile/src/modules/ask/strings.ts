@@ -26,11 +26,11 @@ export const askStrings = {
     question: 'You asked: {{text}}',
     typing: 'Writing a reply',
     loadingOlder: 'Loading earlier questions',
+    olderFailed: "We couldn't load your earlier questions.",
     urgent: 'Safety first',
     dataUsed: 'Data used: {{fields}}',
     noReplyTitle: 'No reply yet',
     noReplyMessage: 'Check your signal, then send it again.',
-    retry: 'Try again',
   },
   fields: {
     registration: 'registration',

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { QueryState, ScrollContent, VStack } from '../../../components/ui';
 import { useToday } from '../../../hooks/useNow';
-import { setDraft } from '../askStore';
+import { appendToDraft } from '../askStore';
 import { useAskThread } from '../hooks/useAskThread';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
@@ -33,7 +33,7 @@ export function Conversation({ vehicle, routeQuestion }: ConversationProps) {
   /** Leaves `text` in the composer when it cannot be sent now. */
   function askOrDraftQuestion(text: string) {
     if (canAsk) askQuestion(text);
-    else setDraft(vehicle.id, text);
+    else appendToDraft(vehicle.id, text);
   }
 
   const consumeRouteQuestion = useEffectEvent((text: string) => {

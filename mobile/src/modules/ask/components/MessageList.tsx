@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
-import { Spinner, Text, VStack } from '../../../components/ui';
+import { Notice, Spinner, Text, VStack } from '../../../components/ui';
 import { spacing } from '../../../constants/theme';
 import { useToday } from '../../../hooks/useNow';
 import type { AskThread } from '../hooks/useAskThread';
@@ -16,6 +16,22 @@ const LIST_PADDING = spacing.sm;
 
 function getMessageDate({ createdAt }: AskMessage): IsoDate {
   return toIsoDate(new Date(createdAt));
+}
+
+function OlderMessagesState({ query }: Pick<AskThread, 'query'>) {
+  const { t } = useTranslation(['ask', 'common']);
+
+  if (query.isFetchingNextPage) return <Spinner accessibilityLabel={t('thread.loadingOlder')} />;
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <VStack style={styles.message}>
+      <Notice
+        tone="error"
+        message={t('thread.olderFailed')}
+        action={{ label: t('common:actions.retry'), onPress: () => void query.fetchNextPage() }}
+      />
+    </VStack>
+  );
 }
 
 /** An inverted FlatList, which FlashList 2.0 cannot be, stays on the newest reply as the keyboard opens. */
@@ -35,7 +51,8 @@ export function MessageList({ thread, onAsk }: { thread: AskThread; onAsk: (text
   }, [offset, pendingQuestion]);
 
   function loadOlderMessages() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    // The footer's height changes on a failure, which fires `onEndReached` again.
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) void query.fetchNextPage();
   }
 
   function renderMessage({ item: message, index }: ListRenderItemInfo<AskMessage>) {
@@ -77,9 +94,7 @@ export function MessageList({ thread, onAsk }: { thread: AskThread; onAsk: (text
         )
       }
       ListHeaderComponentStyle={styles.message}
-      ListFooterComponent={
-        query.isFetchingNextPage ? <Spinner accessibilityLabel={t('loadingOlder')} /> : null
-      }
+      ListFooterComponent={<OlderMessagesState query={query} />}
       onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
       onEndReached={loadOlderMessages}
       keyboardDismissMode="on-drag"

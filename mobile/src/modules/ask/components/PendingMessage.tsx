@@ -15,8 +15,9 @@ interface PendingMessageProps {
 }
 
 export function PendingMessage({ text, isAwaitingReply, error, onRetry }: PendingMessageProps) {
-  const { t } = useTranslation('ask', { keyPrefix: 'thread' });
-  const failureMessage = error && !isNetworkError(error) ? getErrorMessage(error) : t('noReplyMessage');
+  const { t } = useTranslation(['ask', 'common']);
+  const failureMessage =
+    error && !isNetworkError(error) ? getErrorMessage(error) : t('thread.noReplyMessage');
   return (
     <VStack gap="md">
       <QuestionBubble text={text} />
@@ -27,9 +28,9 @@ export function PendingMessage({ text, isAwaitingReply, error, onRetry }: Pendin
       ) : (
         <Notice
           tone="warning"
-          title={t('noReplyTitle')}
+          title={t('thread.noReplyTitle')}
           message={failureMessage}
-          action={{ label: t('retry'), onPress: onRetry }}
+          action={{ label: t('common:actions.retry'), onPress: onRetry }}
         />
       )}
     </VStack>

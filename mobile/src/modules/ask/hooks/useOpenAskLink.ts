@@ -2,8 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { AskLink } from '@tickover/contracts/ask';
 
 import { useLinks } from '../../../hooks/useLinks';
-
-const EMERGENCY_NUMBER = '999';
+import { EMERGENCY_NUMBER } from '../../helpNow/hooks/useEmergencyCall';
 
 export function useOpenAskLink(vehicleId: string): (link: AskLink) => void {
   const navigation = useNavigation();
