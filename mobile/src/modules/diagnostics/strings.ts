@@ -45,6 +45,7 @@ export const diagnosticsStrings = {
     emptyTitle: 'No adapter found',
     emptyMessage:
       "Check that its light is on and no other app is using it. Wi-Fi and older Bluetooth adapters won't appear.",
+    androidHint: 'Android 11 and older also need Location switched on.',
   },
   connecting: {
     title: 'Connecting',

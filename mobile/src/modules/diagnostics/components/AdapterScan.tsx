@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import {
   Button,
   HeroCard,
   HStack,
   MessageState,
+  Notice,
   Row,
   RowGroup,
   SectionLabel,
@@ -83,7 +85,9 @@ export function AdapterScan({ onSelect, onRestart, onCancel }: AdapterScanProps)
           title={t('scan.emptyTitle')}
           message={t('scan.emptyMessage')}
           action={restartAction}
-        />
+        >
+          {Platform.OS === 'android' && <Notice tone="info" message={t('scan.androidHint')} />}
+        </MessageState>
       )}
       <DeviceList
         title={t('scan.adapters')}

@@ -5,8 +5,8 @@ import { ScrollContent } from '../../../components/ui';
 import { useIsEntitled } from '../../billing/hooks/useEntitlement';
 import { useSubscription } from '../../billing/hooks/useSubscription';
 import { ConnectionFlow } from './ConnectionFlow';
-import { UpgradePrompt } from './UpgradePrompt';
 import { SessionHistory } from './SessionHistory';
+import { UpgradePrompt } from './UpgradePrompt';
 
 export function DiagnosticsTab({ vehicle }: { vehicle: Vehicle }) {
   const isEntitled = useIsEntitled('diagnostics');

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatDate } from '@tickover/contracts/common';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup } from '../../../components/ui';
 import { useObdSessions } from '../hooks/useObdSessions';
-import { formatSessionDate } from '../services/formatSession';
 import { SavedFaultsCard } from './SavedFaultsCard';
 import { TrendsCard } from './TrendsCard';
 
@@ -29,7 +29,7 @@ export function SessionHistory({ vehicleId, showsFaultCodes = true, emptyState }
       {showsFaultCodes && latestFaultRead && (
         <SavedFaultsCard
           session={latestFaultRead}
-          caption={t('faults.lastRead', { date: formatSessionDate(latestFaultRead) })}
+          caption={t('faults.lastRead', { date: formatDate(latestFaultRead.startedAt) })}
         />
       )}
       {latestSession && <TrendsCard sessions={sessions} />}
@@ -37,7 +37,7 @@ export function SessionHistory({ vehicleId, showsFaultCodes = true, emptyState }
         <Row
           icon="pulse-outline"
           title={t('recordings.title')}
-          subtitle={latestSession && t('recordings.latest', { date: formatSessionDate(latestSession) })}
+          subtitle={latestSession && t('recordings.latest', { date: formatDate(latestSession.startedAt) })}
           onPress={() => navigation.navigate('ObdSessions', { vehicleId })}
         />
       </RowGroup>

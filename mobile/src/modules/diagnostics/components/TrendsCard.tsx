@@ -1,3 +1,4 @@
+import { formatDayAndMonth } from '@tickover/contracts/common';
 import { GAUGE_PIDS, type ObdSessionSummary, type ObdStatistics } from '@tickover/contracts/diagnostics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,6 @@ import {
 } from '../../../components/ui';
 import type { Pid } from '../obd/pids';
 import { formatAxisValue, formatReadingNumber } from '../services/formatReading';
-import { formatSessionDate } from '../services/formatSession';
 
 const MAX_POINT_COUNT = 30;
 
@@ -38,8 +38,7 @@ function listPoints(sessions: ObdSessionSummary[], statistic: Statistic): TrendP
   return sessions
     .flatMap((session) => {
       const value = session.statistics[statistic];
-      const dayAndMonth = formatSessionDate(session).replace(/ \d+$/, '');
-      return value === null ? [] : { label: dayAndMonth, value };
+      return value === null ? [] : { label: formatDayAndMonth(session.startedAt), value };
     })
     .slice(0, MAX_POINT_COUNT)
     .reverse();

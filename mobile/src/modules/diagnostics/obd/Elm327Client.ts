@@ -60,8 +60,8 @@ export class Elm327Client {
     for (const setting of ['ATE0', 'ATL0', 'ATS0', 'ATSP0']) await this.applySetting(setting);
     // Headers stay on, because without them the frames of two ECUs cannot be told apart.
     const hasHeaders = await this.applySetting('ATH1');
-    await this.request(SEARCH_PROTOCOL_COMMAND);
-    this.channel.format = { protocol: await this.request(PROTOCOL_COMMAND), hasHeaders };
+    await this.sendWithRetry(SEARCH_PROTOCOL_COMMAND);
+    this.channel.format = { protocol: await this.sendWithRetry(PROTOCOL_COMMAND), hasHeaders };
 
     this.supportedPids = await this.readSupportedPids();
     this.canBatchPids ??= await this.probeBatching();
@@ -79,7 +79,7 @@ export class Elm327Client {
 
     const batches = this.canBatchPids ? [supportedPids] : supportedPids.map((pid) => [pid]);
     for (const batch of batches) {
-      const batchValues = await this.request(buildValuesCommand(batch)).catch(ignoreUnavailable);
+      const batchValues = await this.sendWithRetry(buildValuesCommand(batch)).catch(ignoreUnavailable);
       batchValues?.forEach((value, pid) => values.set(pid, value));
     }
     return values;
@@ -92,7 +92,7 @@ export class Elm327Client {
     const isVehicleUnresponsive = pids.length > 0 && values.size === 0;
     if (isVehicleUnresponsive || pids.includes(GAUGE_PIDS.voltage)) return values;
 
-    const voltage = await this.request(ADAPTER_VOLTAGE_COMMAND).catch(ignoreUnavailable);
+    const voltage = await this.sendWithRetry(ADAPTER_VOLTAGE_COMMAND).catch(ignoreUnavailable);
     if (voltage !== null) values.set(GAUGE_PIDS.voltage, voltage);
     return values;
   }
@@ -100,9 +100,9 @@ export class Elm327Client {
   /** Rejects when an ECU's list is corrupt or refused, or when the status counts stored codes and none arrives. */
   async readFaultReport(): Promise<FaultReport> {
     const readCodes = (kind: FaultCodeKind) =>
-      this.request(buildFaultCodesCommand(kind)).catch(ignoreUnsupported);
+      this.sendWithRetry(buildFaultCodesCommand(kind)).catch(ignoreUnsupported);
 
-    const status = await this.request(MONITOR_STATUS_COMMAND);
+    const status = await this.sendWithRetry(MONITOR_STATUS_COMMAND);
     // Some ECUs do not respond to mode 03 when they hold no code, which the status must confirm.
     const stored = (await readCodes('stored')) ?? [];
     if (stored.length === 0 && status.storedCodeCount > 0) throw new ObdError('INCOMPLETE_RESPONSE');
@@ -120,7 +120,7 @@ export class Elm327Client {
     return this.channel.sendCommand(CLEAR_FAULT_CODES_COMMAND);
   }
 
-  private async request<Result>(command: Command<Result>): Promise<Result> {
+  private async sendWithRetry<Result>(command: Command<Result>): Promise<Result> {
     for (let attemptCount = 1; ; attemptCount += 1) {
       try {
         return await this.channel.sendCommand(command);
@@ -136,8 +136,8 @@ export class Elm327Client {
 
   private async resetAdapter(): Promise<void> {
     try {
-      // Characters left in the adapter's input buffer spoil the first command.
-      await this.request(RESET_COMMAND).catch(() => this.request(RESET_COMMAND));
+      // Characters left in the adapter's input buffer corrupt the first command.
+      await this.sendWithRetry(RESET_COMMAND).catch(() => this.sendWithRetry(RESET_COMMAND));
     } catch (error) {
       throw hasObdErrorCode(error, 'DISCONNECTED') ? error : new ObdError('NOT_AN_ADAPTER');
     }
@@ -145,13 +145,15 @@ export class Elm327Client {
 
   /** Returns false when the adapter does not know the setting. */
   private async applySetting(text: string): Promise<boolean> {
-    return (await this.request(buildSettingCommand(text)).catch(ignoreUnsupported)) ?? false;
+    return (await this.sendWithRetry(buildSettingCommand(text)).catch(ignoreUnsupported)) ?? false;
   }
 
   private async readSupportedPids(): Promise<Pid[]> {
     const pids: string[] = [];
     for (const basePid of BITMAP_BASE_PIDS) {
-      const bitmapPids = await this.request(buildSupportedPidsCommand(basePid)).catch(ignoreUnsupported);
+      const bitmapPids = await this.sendWithRetry(buildSupportedPidsCommand(basePid)).catch(
+        ignoreUnsupported,
+      );
       pids.push(...(bitmapPids ?? []));
       if (!pids.includes(formatHexByte(basePid + PIDS_PER_BITMAP))) break;
     }
@@ -163,17 +165,17 @@ export class Elm327Client {
     const pids = this.filterSupported(Object.values(GAUGE_PIDS));
     if (this.channel.format.protocol !== 'can' || pids.length < 2) return false;
 
-    const values = await this.request(buildValuesCommand(pids)).catch(() => null);
+    const values = await this.sendWithRetry(buildValuesCommand(pids)).catch(() => null);
     return values?.size === pids.length;
   }
 
   private async readFreezeFrame(): Promise<FreezeFrame | null> {
-    const faultCode = await this.request(FREEZE_FRAME_CODE_COMMAND).catch(ignoreUnavailable);
+    const faultCode = await this.sendWithRetry(FREEZE_FRAME_CODE_COMMAND).catch(ignoreUnavailable);
     if (faultCode === null) return null;
 
     const readings: FreezeFrame['readings'] = [];
     for (const pid of this.filterSupported(FREEZE_FRAME_PIDS)) {
-      const value = await this.request(buildFreezeFrameValueCommand(pid)).catch(ignoreUnavailable);
+      const value = await this.sendWithRetry(buildFreezeFrameValueCommand(pid)).catch(ignoreUnavailable);
       if (value !== null) readings.push({ pid, value });
     }
     return { faultCode, readings };

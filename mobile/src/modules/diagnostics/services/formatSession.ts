@@ -1,4 +1,3 @@
-import { formatDate, toIsoDate } from '@tickover/contracts/common';
 import type { ObdSessionSummary } from '@tickover/contracts/diagnostics';
 
 import { i18n } from '../../../i18n/i18n';
@@ -10,10 +9,6 @@ export function formatElapsedTime(totalSeconds: number): string {
     .map((count) => String(count).padStart(2, '0'))
     .join(':');
   return hourCount > 0 ? `${hourCount}:${minutesAndSeconds}` : minutesAndSeconds;
-}
-
-export function formatSessionDate({ startedAt }: ObdSessionSummary): string {
-  return formatDate(toIsoDate(new Date(startedAt)));
 }
 
 export function formatSessionLength({ startedAt, endedAt }: ObdSessionSummary): string {
