@@ -1,5 +1,8 @@
 import type { BillingErrorCode } from '@tickover/contracts/billing';
 
+const PAYMENT_PENDING_MESSAGE =
+  "Your payment is waiting for approval. We'll finish your purchase when it goes through.";
+
 export const billingStrings = {
   title: 'Subscription',
   lockedPrice: 'With {{plan}}, {{price}} a month',
@@ -80,7 +83,7 @@ export const billingStrings = {
     'Paid plans are charged through {{store}} and renew each month at the price shown, unless you cancel at least 24 hours before renewal. After cancelling, you keep your plan until the month you paid for ends.',
   purchase: {
     offline: "You're offline. Connect to buy.",
-    pending: "Your payment is waiting for approval. We'll finish your purchase when it goes through.",
+    pending: PAYMENT_PENDING_MESSAGE,
     refused: "The payment didn't go through, and you haven't been charged.",
     undelivered:
       "Your payment went through. We'll finish your purchase as soon as we can, and you won't pay again.",
@@ -109,7 +112,7 @@ export const billingStrings = {
   errors: {
     plan_required: "Your plan doesn't include this. See plans under More, then Subscription.",
     not_on_sale: "This isn't on sale yet. You haven't been charged.",
-    payment_pending: "Your payment is waiting for approval. We'll finish your purchase when it goes through.",
+    payment_pending: PAYMENT_PENDING_MESSAGE,
     receipt_owned_by_another_account:
       'That purchase belongs to another Tickover account. Sign in with that one to use it.',
     receipt_orphaned: 'That purchase was made by an account that has been deleted.',

@@ -165,6 +165,17 @@ describe('buying', () => {
     expect(app.services.billing.purchaseRequests).toEqual([]);
   });
 
+  it('removes the offline message on reconnecting', async () => {
+    const app = await openHistory();
+    await setOnline(app, false);
+    await pressButton('Buy for £9.99');
+    await screen.findByText("You're offline. Connect to buy.");
+
+    await setOnline(app, true);
+
+    expect(screen.queryByText("You're offline. Connect to buy.")).toBeNull();
+  });
+
   it('polls until the result arrives', async () => {
     const app = await openHistory({ purchases: [buildPurchase('paid')] });
     await screen.findByText('Checking the registers');

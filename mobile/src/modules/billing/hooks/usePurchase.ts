@@ -1,9 +1,10 @@
-import { onlineManager, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { Action } from '../../../components/ui/Button';
 import type { Tone } from '../../../constants/theme';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLinks } from '../../../hooks/useLinks';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { ApiError } from '../../../services/http/ApiError';
@@ -70,6 +71,7 @@ export function usePurchase(
 ): Purchase {
   const { t } = useTranslation('billing');
   const { clock, haptics } = useServices();
+  const isOnline = useIsOnline();
   const context = usePurchaseContext();
   const getPurchaseErrorMessage = usePurchaseErrorMessage();
   const pendingPaymentNotice = usePendingPaymentNotice(target);
@@ -81,7 +83,7 @@ export function usePurchase(
     error,
   } = useMutation({
     mutationKey: purchaseMutationKey,
-    mutationFn: async () => (onlineManager.isOnline() ? runFlow(context) : 'offline'),
+    mutationFn: async () => (isOnline ? runFlow(context) : 'offline'),
     onSuccess: (finalStatus) => {
       if (finalStatus === 'pending') addPendingPayment(target, clock.getNow());
       if (finalStatus === 'undelivered') {
@@ -105,6 +107,7 @@ export function usePurchase(
     if (status === undefined || status === 'purchased' || status === 'cancelled' || status === 'pending') {
       return null;
     }
+    if (status === 'offline' && isOnline) return null;
     return { tone: NOTICE_TONES[status], message: t(`purchase.${status}`) };
   }
 

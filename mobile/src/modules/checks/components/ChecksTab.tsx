@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OfflineNotice, QueryState, ScrollContent, SectionLabel } from '../../../components/ui';
 import { useStoreChecks } from '../hooks/useVehicleChecks';
 import { CheckRows } from './CheckRows';
-import { FailedPurchaseNotices } from './FailedPurchaseNotice';
+import { FailedPurchaseNotices } from './FailedPurchaseNotices';
 import { PassportCard } from './PassportCard';
 import { RegisterDisclaimer } from './RegisterDisclaimer';
 

@@ -8,7 +8,7 @@ import { getVehicleChecksKey } from '../services/checkCache';
 export function useCheckPurchase(vehicle: Vehicle, request: CheckPurchaseRequest): Purchase {
   return usePurchase({ code: request.code, vehicleId: vehicle.id }, (context) =>
     purchaseCheck(context, vehicle, request).catch((error: unknown) => {
-      // A refusal can mean that another phone has bought the check.
+      // The error can mean that another phone has bought the check.
       void context.queryClient.invalidateQueries({ queryKey: getVehicleChecksKey(vehicle.id) });
       throw error;
     }),

@@ -24,7 +24,7 @@ import { usePrices } from '../../billing/hooks/usePrices';
 import { MissingVehicleScreen } from '../../vehicles/components/MissingVehicleScreen';
 import { useVehicle } from '../../vehicles/hooks/useVehicles';
 import { CheckOffer } from '../components/CheckOffer';
-import { FailedPurchaseNotices } from '../components/FailedPurchaseNotice';
+import { FailedPurchaseNotices } from '../components/FailedPurchaseNotices';
 import { CheckResultView } from '../components/results/CheckResultView';
 import { useCheckPurchase } from '../hooks/useCheckPurchase';
 import { useStoreChecks } from '../hooks/useVehicleChecks';

@@ -2,13 +2,12 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Header, QueryState, Screen, ScrollContent } from '../../../components/ui';
-import { useServices } from '../../../services/ServicesContext';
+import { PassportWebView } from '../components/PassportWebView';
 import { usePassportHtml } from '../hooks/usePassport';
 
 /** Shows the page from its HTML, so that the owner can check it before it has a public link. */
 export function PassportPreviewScreen({ route }: StaticScreenProps<{ vehicleId: string }>) {
   const { t } = useTranslation('passports');
-  const { WebView } = useServices();
   const htmlQuery = usePassportHtml(route.params.vehicleId);
 
   return (
@@ -19,7 +18,7 @@ export function PassportPreviewScreen({ route }: StaticScreenProps<{ vehicleId: 
           <QueryState query={htmlQuery} layout="cards" />
         </ScrollContent>
       ) : (
-        <WebView source={{ html: htmlQuery.data }} accessibilityLabel={t('title')} />
+        <PassportWebView source={{ html: htmlQuery.data }} />
       )}
     </Screen>
   );

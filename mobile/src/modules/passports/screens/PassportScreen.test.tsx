@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildVehicle, NOW, VEHICLE_ID } from '../../../../test/builders';
 import {
+  advanceTimers,
   createTestApp,
   openVehicleTab,
   pressButton,
@@ -167,8 +168,9 @@ describe('document', () => {
     await renderPassport(UNSHARED_PASSPORT);
 
     await pressButton(/^Preview/);
+    await advanceTimers(100);
 
-    expect(await screen.findByLabelText('Car Passport')).toHaveTextContent(PAGE_HTML);
+    expect(screen.getByLabelText('Car Passport')).toHaveTextContent(PAGE_HTML);
   });
 
   it("prints the server's HTML and nothing else", async () => {

@@ -16,7 +16,7 @@ import {
   SectionLabel,
 } from '../../../components/ui';
 import { CheckRows } from '../../checks/components/CheckRows';
-import { FailedPurchaseNotices } from '../../checks/components/FailedPurchaseNotice';
+import { FailedPurchaseNotices } from '../../checks/components/FailedPurchaseNotices';
 import { useVehicleChecks } from '../../checks/hooks/useVehicleChecks';
 import { MileageCard } from '../../vehicles/components/MileageCard';
 import { MissingVehicleScreen } from '../../vehicles/components/MissingVehicleScreen';

@@ -2,15 +2,11 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Header, LoadingState, OfflineState, Screen, ScrollContent, VStack } from '../../../components/ui';
-import { useServices } from '../../../services/ServicesContext';
+import { Header, OfflineState, Screen, ScrollContent } from '../../../components/ui';
+import { PassportWebView } from '../components/PassportWebView';
 
 function SharedPage({ url, onRetry }: { url: string; onRetry: () => void }) {
-  const { t } = useTranslation('passports');
-  const { WebView } = useServices();
-  const [isLoaded, setIsLoaded] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) {
@@ -20,25 +16,7 @@ function SharedPage({ url, onRetry }: { url: string; onRetry: () => void }) {
       </ScrollContent>
     );
   }
-  return (
-    <VStack flex={1}>
-      <WebView
-        source={{ uri: url }}
-        accessibilityLabel={t('title')}
-        onLoad={() => setIsLoaded(true)}
-        onError={() => setHasFailed(true)}
-      />
-      {!isLoaded && (
-        <View style={StyleSheet.absoluteFill}>
-          <Screen>
-            <ScrollContent>
-              <LoadingState layout="cards" />
-            </ScrollContent>
-          </Screen>
-        </View>
-      )}
-    </VStack>
-  );
+  return <PassportWebView source={{ uri: url }} onError={() => setHasFailed(true)} />;
 }
 
 export function SharedPassportScreen({ route }: StaticScreenProps<{ url: string }>) {
