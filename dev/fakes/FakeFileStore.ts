@@ -3,7 +3,6 @@ import type { DeviceFile, FileStore } from '@tickover/mobile/src/services/device
 import { encodeDataUri } from './dataUri';
 
 export class FakeFileStore implements FileStore {
-  readonly downloads: { url: string; headers: Record<string, string> }[] = [];
   /** When false, `downloadFile` rejects. */
   canDownload = true;
 
@@ -23,8 +22,8 @@ export class FakeFileStore implements FileStore {
   }
 
   async downloadFile(url: string, path: string, headers: Record<string, string>): Promise<void> {
+    if (!headers.Authorization) throw new Error(`Download has no Authorization header: url=${url}`);
     if (!this.canDownload) throw new Error(`Download failed: url=${url}`);
-    this.downloads.push({ url, headers });
     this.files[path] = encodeDataUri(url, 'text/plain');
   }
 

@@ -1,9 +1,5 @@
 import type { SplashScreen } from '@tickover/mobile/src/services/device/splashScreen';
 
 export class FakeSplashScreen implements SplashScreen {
-  isVisible = true;
-
-  hideSplash(): void {
-    this.isVisible = false;
-  }
+  hideSplash(): void {}
 }

@@ -6,8 +6,7 @@ import { saveJpeg } from './saveJpeg';
 const JPEG_QUALITY = 0.6;
 
 async function encodeBase64Jpeg(uri: string, maxDimensionPx: number): Promise<string> {
-  const jpeg = await saveJpeg(uri, maxDimensionPx, { compress: JPEG_QUALITY });
-  const temporaryFile = new File(jpeg.uri);
+  const temporaryFile = new File(await saveJpeg(uri, maxDimensionPx, JPEG_QUALITY));
   const base64 = await temporaryFile.base64();
   temporaryFile.delete();
   return base64;

@@ -1,15 +1,11 @@
-import { ImageManipulator, SaveFormat, type ImageResult, type SaveOptions } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 /** Keeps the print of an A4 invoice readable. */
 const PHOTO_DIMENSION_PX = 2048;
 const PHOTO_QUALITY = 0.8;
 
-/** Writes any image that the system decodes, such as HEIC, to a temporary JPEG with no EXIF. Never enlarges. */
-export async function saveJpeg(
-  uri: string,
-  maxDimensionPx: number,
-  options: Omit<SaveOptions, 'format'>,
-): Promise<ImageResult> {
+/** Returns the URI of a temporary JPEG, with no EXIF, of any image that the system decodes. Never enlarges. */
+export async function saveJpeg(uri: string, maxDimensionPx: number, quality: number): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   const original = await context.renderAsync();
   const { width, height } = original;
@@ -19,7 +15,8 @@ export async function saveJpeg(
 
   const resized = await context.renderAsync();
   try {
-    return await resized.saveAsync({ ...options, format: SaveFormat.JPEG });
+    const jpeg = await resized.saveAsync({ compress: quality, format: SaveFormat.JPEG });
+    return jpeg.uri;
   } finally {
     // A decoded photo holds tens of megabytes of native memory until it is released.
     for (const sharedObject of [original, resized, context]) sharedObject.release();
@@ -27,7 +24,6 @@ export async function saveJpeg(
 }
 
 /** Returns the URI of a JPEG of the size that the app stores and uploads. */
-export async function downscalePhoto(uri: string): Promise<string> {
-  const jpeg = await saveJpeg(uri, PHOTO_DIMENSION_PX, { compress: PHOTO_QUALITY });
-  return jpeg.uri;
+export function downscalePhoto(uri: string): Promise<string> {
+  return saveJpeg(uri, PHOTO_DIMENSION_PX, PHOTO_QUALITY);
 }

@@ -1,18 +1,24 @@
 import { setStringAsync } from 'expo-clipboard';
+import { notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Location from 'expo-location';
 import { isAvailableAsync, sendSMSAsync } from 'expo-sms';
-import { Appearance } from 'react-native';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { Appearance, Linking } from 'react-native';
 
 import { createDeviceAppearance } from './deviceAppearance';
 import { createDeviceClipboard } from './deviceClipboard';
+import { createDeviceHaptics } from './deviceHaptics';
 import { createDeviceIdGenerator } from './deviceIdGenerator';
+import { createDeviceLinkOpener } from './deviceLinkOpener';
 import { createDeviceLocator } from './deviceLocator';
 import { createDeviceSmsComposer } from './deviceSmsComposer';
+import { createDeviceSplashScreen } from './deviceSplashScreen';
 import { createDeviceWakeLock } from './deviceWakeLock';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'native-uuid' }));
+jest.mock('expo-haptics');
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
@@ -24,6 +30,7 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-sms', () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
+jest.mock('expo-splash-screen');
 
 describe('Locator', () => {
   beforeEach(() => {
@@ -93,6 +100,55 @@ describe('SmsComposer', () => {
     sendSMSAsync.mockRejectedValue(new Error('No messaging application available'));
 
     expect(await composeMessage()).toBe('unavailable');
+  });
+});
+
+describe('Haptics', () => {
+  it('plays the success feedback', () => {
+    createDeviceHaptics().playSuccess();
+
+    expect(notificationAsync).toHaveBeenCalledWith('success');
+  });
+
+  it('plays the error feedback', () => {
+    createDeviceHaptics().playError();
+
+    expect(notificationAsync).toHaveBeenCalledWith('error');
+  });
+});
+
+describe('LinkOpener', () => {
+  it('passes a URL to the system', async () => {
+    await createDeviceLinkOpener().openUrl('https://www.gov.uk/vehicle-tax');
+
+    expect(Linking.openURL).toHaveBeenCalledWith('https://www.gov.uk/vehicle-tax');
+  });
+
+  it('rejects when no app can open the URL', async () => {
+    jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('Unable to open URL'));
+
+    await expect(createDeviceLinkOpener().openUrl('tel:07700900123')).rejects.toThrow('Unable to open URL');
+  });
+
+  it('opens the system settings', async () => {
+    await createDeviceLinkOpener().openSettings();
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('SplashScreen', () => {
+  it('keeps the splash screen visible on creation', () => {
+    createDeviceSplashScreen();
+
+    expect(preventAutoHideAsync).toHaveBeenCalledTimes(1);
+    expect(hide).not.toHaveBeenCalled();
+  });
+
+  it('hides the splash screen on hideSplash', () => {
+    createDeviceSplashScreen().hideSplash();
+
+    expect(hide).toHaveBeenCalledTimes(1);
   });
 });
 
