@@ -6,7 +6,7 @@ import { toUkDate } from './ukTime';
 type DateOrder = ImportSettings['dateOrder'];
 
 const MAX_DATE_LENGTH = 60;
-const MONTH_NAMES = [
+export const MONTH_NAMES = [
   'january',
   'february',
   'march',

@@ -29,6 +29,7 @@ describe('register data', () => {
     ['AB18CDE', 'Did it fail in 2022?', 'no failed MOTs in 2022'],
     ['AB18CDE', 'Any advisories on the exhaust?', 'no advisories mentioning the exhaust'],
     ['AB18CDE', 'What is the mileage?', '47,671 miles'],
+    ['AB18CDE', 'What is the mileage today?', '47,671 miles'],
     ['LO15WER', 'Has it been clocked?', 'The mileage fell between two of its MOTs'],
     ['AB18CDE', 'How many miles do I do a year?', 'Across its MOTs, the average is 6,455 miles a year'],
     ['AB18CDE', 'What is my reg?', '2018 Ford Fiesta, registration AB18 CDE'],
@@ -61,6 +62,7 @@ describe("the owner's data", () => {
     ['When was the cambelt changed?', 'Timing belt: last done on 1 Jun 2026'],
     ['What have I spent?', '£530.00 spent on this car in total'],
     ['What did I spend on fuel last year?', '£50.00 spent on fuel in 2026'],
+    ['What have I spent apart from fuel?', 'Service: £420.00'],
     ['What did the last service cost?', 'the last bill, on 1 Jun 2026, came to £420.00'],
     ['What mpg am I getting?', 'It averaged 45.5 mpg'],
   ])('"%s"', async ([question, expectedText], { context }) => {
@@ -208,6 +210,40 @@ it('says so when one of two questions is out of scope', async ({ context }) => {
   );
 });
 
+describe('a season', () => {
+  it.for([
+    'What did I spend on fuel last winter?',
+    'What was my mpg in the summer?',
+    'How many miles did I do last spring?',
+    'Did it fail its MOT last autumn?',
+  ])('gets a request for dates in "%s"', async (question, { context }) => {
+    const { askQuestion } = await createAskUser(context);
+
+    expect(await askQuestion(question)).toMatchObject({
+      text: expect.stringMatching(/^I can't tell which dates you mean/),
+      fieldsUsed: [],
+    });
+  });
+
+  it('is replaced by the months of the next message', async ({ context }) => {
+    const { askQuestion } = await createAskUser(context);
+    await askQuestion('What did I spend on fuel last winter?');
+
+    expect((await askQuestion('December to February')).text).toBe(
+      'Your records show no spending on fuel from 1 Dec 2025 to 28 Feb 2026.',
+    );
+  });
+
+  it('does not prevent an answer that needs no dates', async ({ context }) => {
+    const { vehicle, askQuestion } = await createAskUser(context, 'EV22TKO');
+    await buyCheck(context, vehicle, 'evRange');
+
+    expect((await askQuestion('What is the range in winter?')).text).toContain(
+      'Motorway in winter: 168 miles',
+    );
+  });
+});
+
 it('carries the subject through several follow-ups', async ({ context }) => {
   const { askQuestion } = await createAskUser(context);
   await askQuestion('What have I spent on fuel this year?');
@@ -216,6 +252,13 @@ it('carries the subject through several follow-ups', async ({ context }) => {
   expect((await askQuestion('what about repairs?')).text).toBe(
     'Your records show no spending on repairs in 2026.',
   );
+});
+
+it('drops the period for a follow-up that asks for the total', async ({ context }) => {
+  const { askQuestion } = await createAskUser(context);
+  await askQuestion('What did I spend on fuel last year?');
+
+  expect((await askQuestion('and in total?')).text).toBe('Your records show no spending on fuel.');
 });
 
 it.for(['AB18CDE', 'PH69EVV', 'EX14MOT'])(

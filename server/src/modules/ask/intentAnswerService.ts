@@ -5,7 +5,7 @@ import type { AnswerService, VehicleData } from '../../services/answerService';
 import { combineAnswers } from './answers/combineAnswers';
 import type { Answer } from './intent';
 import { dangerIntent } from './intents/danger';
-import { classifyQuestion, hasOutOfScopeQuestion } from './language/classifyQuestion';
+import { classifyQuestion, hasOutOfScopeQuestion, type IntentMatch } from './language/classifyQuestion';
 
 const SUGGESTION_COUNT = 3;
 const MAX_ANSWERS_PER_REPLY = 5;
@@ -15,6 +15,17 @@ const PARTIAL_ANSWER: Answer = {
   fieldsUsed: [],
   links: [],
 };
+const UNCLEAR_PERIOD_ANSWER: Answer = {
+  text: `I can't tell which dates you mean. Give me the months or years, such as "December to February" or "last year".`,
+  fieldsUsed: [],
+  links: [],
+};
+
+function answerMatch(data: VehicleData, { intent, entities: { period, ...entities } }: IntentMatch) {
+  if (period !== 'unclear') return intent.composeAnswer(data, { ...entities, period });
+  if (intent.entityNames?.includes('period')) return UNCLEAR_PERIOD_ANSWER;
+  return intent.composeAnswer(data, entities);
+}
 
 function buildDeclinedReply({ vehicle, today }: VehicleData): AskReply {
   return {
@@ -36,9 +47,7 @@ export const intentAnswerService: AnswerService = {
     if (matches.length === 0) return buildDeclinedReply(data);
 
     const answers: Answer[] = [];
-    for (const { intent, entities } of matches.slice(0, MAX_ANSWERS_PER_REPLY)) {
-      answers.push(await intent.composeAnswer(data, entities));
-    }
+    for (const match of matches.slice(0, MAX_ANSWERS_PER_REPLY)) answers.push(await answerMatch(data, match));
     if (matches.length > MAX_ANSWERS_PER_REPLY) answers.push(OVERFLOW_ANSWER);
     else if (hasOutOfScopeQuestion(question.text)) answers.push(PARTIAL_ANSWER);
 

@@ -8,16 +8,11 @@ import {
   type CheckFact,
   type OwnedCheck,
 } from '@tickover/contracts/checks';
-import { formatWholePounds } from '@tickover/contracts/common';
 
 import type { VehicleData } from '../../../services/answerService';
 import { formatUkDate } from '../../../utils/ukTime';
 import type { Answer } from '../intent';
 import { formatList, joinParagraphs } from './wording';
-
-export function buildPriceFact(label: string, amountGbpPence: number | null): CheckFact {
-  return { label, value: amountGbpPence === null ? null : formatWholePounds(amountGbpPence) };
-}
 
 async function describeMissingCheck(data: VehicleData, code: CheckCode): Promise<string> {
   const name = CHECK_NAMES[code];

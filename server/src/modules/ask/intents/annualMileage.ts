@@ -28,7 +28,8 @@ export const annualMileageIntent: Intent = {
     annual mileage, monthly mileage, average mileage, mileage year, mileage month, mileage 2024,
     high mileage, low mileage, drive annual, drive monthly, drive average, drive year, how far annual,
     how much drive, mileage between, how far year, average annual, distance annual, how many annual,
-    use annual, mileage insurer, mileage since, drive 2024`,
+    use annual, mileage insurer, mileage since, drive 2024, mileage springtime, mileage summer,
+    mileage autumn, mileage winter`,
   examples: [
     'how many miles do i do a year',
     'annual mileage',
@@ -39,6 +40,7 @@ export const annualMileageIntent: Intent = {
     'how much do i drive a year',
     'how many miles a month do i do',
     'how many miles did i do last year',
+    'how many miles did i do last summer',
     'how many miles have i driven this year',
     'how many miles did it do in 2023',
     'what annual mileage should i put on my insurance quote',

@@ -1,22 +1,15 @@
-import type { CheckFact, CheckResult } from '@tickover/contracts/checks';
+import { buildFact, listBatteryFacts, type CheckFact, type CheckResult } from '@tickover/contracts/checks';
 import { formatMiles } from '@tickover/contracts/common';
 
 import { composeCheckAnswer } from '../answers/checks';
 import { LINKS } from '../answers/links';
 import type { Intent } from '../intent';
 
-function buildRangeFact(label: string, miles: number | null = null): CheckFact {
-  return { label, value: miles === null ? null : formatMiles(miles) };
-}
-
 function listRangeFacts(result: CheckResult<'evRange'>): CheckFact[] {
-  const { usableBatteryKwh, batteryHealthPercent } = result;
   return [
-    buildRangeFact('Motorway in summer', result.summerRangeMiles?.motorway),
-    buildRangeFact('Motorway in winter', result.winterRangeMiles?.motorway),
-    buildRangeFact('Official range', result.officialRangeMiles),
-    { label: 'Usable battery', value: usableBatteryKwh === null ? null : `${usableBatteryKwh} kWh` },
-    { label: 'Battery health', value: batteryHealthPercent === null ? null : `${batteryHealthPercent}%` },
+    buildFact('Motorway in summer', result.summerRangeMiles?.motorway ?? null, formatMiles),
+    buildFact('Motorway in winter', result.winterRangeMiles?.motorway ?? null, formatMiles),
+    ...listBatteryFacts(result),
   ];
 }
 

@@ -78,8 +78,10 @@ export const mileageIntent: Intent = {
     'buyer wants to know the miles',
   ],
   entityNames: ['period'],
-  async composeAnswer(data, { period, terms }) {
+  async composeAnswer(data, { period: namedPeriod, terms }) {
     const { vehicle, today } = data;
+    // "The mileage today" asks for the current figure, not for a reading taken today.
+    const period = namedPeriod?.from === today ? undefined : namedPeriod;
     const motReadings = getMotReadings(await data.listMotTests());
     const isAboutMot = terms.includes('mot');
     const reading = isAboutMot

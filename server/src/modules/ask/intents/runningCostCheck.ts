@@ -1,6 +1,7 @@
-import { summarizeForecast } from '@tickover/contracts/checks';
+import { buildFact, summarizeForecast } from '@tickover/contracts/checks';
+import { formatWholePounds } from '@tickover/contracts/common';
 
-import { buildPriceFact, composeCheckAnswer } from '../answers/checks';
+import { composeCheckAnswer } from '../answers/checks';
 import type { Intent } from '../intent';
 
 export const runningCostCheckIntent: Intent = {
@@ -80,6 +81,6 @@ export const runningCostCheckIntent: Intent = {
   composeAnswer: (data) =>
     composeCheckAnswer(data, 'runningCost', ({ result }) => {
       const categories = summarizeForecast(result)?.categories ?? [];
-      return categories.map(({ label, totalGbpPence }) => buildPriceFact(label, totalGbpPence));
+      return categories.map(({ label, totalGbpPence }) => buildFact(label, totalGbpPence, formatWholePounds));
     }),
 };

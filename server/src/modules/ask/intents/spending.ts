@@ -229,6 +229,9 @@ export const spendingIntent: Intent = {
   entityNames: ['period', 'categories', 'parts'],
   async composeAnswer(data, entities) {
     const { period, parts = [], categories = [], terms } = entities;
+    // The breakdown answers "excluding fuel", which would otherwise get the figure for fuel alone.
+    if (terms.includes('except')) return answerWithTotal(data, { period, terms });
+
     const isAboutLastBill = !period && categories.length > 0 && terms.includes('last');
     // Tyres are a category too, which does have a total.
     const workItems = parts.filter((part) => part !== PARTS.tyre).flatMap((part) => part.workItems);

@@ -1,4 +1,6 @@
-import { buildPriceFact, composeCheckAnswer } from '../answers/checks';
+import { listPriceFacts } from '@tickover/contracts/checks';
+
+import { composeCheckAnswer } from '../answers/checks';
 import type { Intent } from '../intent';
 
 export const valuationCheckIntent: Intent = {
@@ -77,10 +79,5 @@ export const valuationCheckIntent: Intent = {
     'what can i sell it for',
     'how much for it if i sold privately',
   ],
-  composeAnswer: (data) =>
-    composeCheckAnswer(data, 'valuation', ({ result }) => [
-      buildPriceFact('Trade-in', result.tradeGbpPence),
-      buildPriceFact('Private sale', result.privateGbpPence),
-      buildPriceFact('Dealer forecourt', result.dealerGbpPence),
-    ]),
+  composeAnswer: (data) => composeCheckAnswer(data, 'valuation', ({ result }) => listPriceFacts(result)),
 };

@@ -4,11 +4,17 @@ import type { Question } from '../../../services/answerService';
 import type { Intent } from '../intent';
 import { INTENTS } from '../intents';
 import { dangerIntent, DECISIVE_DANGER_KEYWORDS } from '../intents/danger';
-import { ENTITY_NAMES, extractEntities, hasOnlyEntities, mergeEntities, type Entities } from './entities';
+import {
+  ENTITY_NAMES,
+  extractEntities,
+  hasOnlyEntities,
+  mergeEntities,
+  type ParsedEntities,
+} from './entities';
 import { findIntent } from './findIntent';
 import { OUT_OF_SCOPE_EXAMPLES, OUT_OF_SCOPE_KEYWORDS } from './outOfScope';
 import { PARTS } from './parts';
-import { PERIOD_WORDS } from './period';
+import { extractPeriod, PERIOD_WORDS } from './period';
 import { splitSentences, type Sentence } from './sentences';
 import { createSpellingCorrector } from './spelling';
 import { STOP_WORDS, SYNONYMS } from './synonyms';
@@ -17,7 +23,7 @@ import { splitList, splitWords } from './words';
 
 export interface IntentMatch {
   intent: Intent;
-  entities: Entities;
+  entities: ParsedEntities;
 }
 
 interface ClassifierContext {
@@ -53,7 +59,11 @@ function hasNoSubject(terms: string[]): boolean {
   return terms.length > 0 && terms.every((term) => SUBJECTLESS_TERMS.includes(term));
 }
 
-function matchFollowUp(words: string[], entities: Entities, previous: IntentMatch): IntentMatch | undefined {
+function matchFollowUp(
+  words: string[],
+  entities: ParsedEntities,
+  previous: IntentMatch,
+): IntentMatch | undefined {
   const { terms } = entities;
   const mergedEntities = mergeEntities(previous.entities, entities);
   if (hasOnlyEntities(terms, previous.intent.entityNames)) {
@@ -106,6 +116,18 @@ function shareClosingPeriod(matches: IntentMatch[]): IntentMatch[] {
   );
 }
 
+/** In "In 2025, what did I spend?", a statement that is only a period applies to the questions. */
+function shareStatedPeriod(matches: IntentMatch[], statements: Sentence[], today: IsoDate): IntentMatch[] {
+  const periodStatements = statements.filter((statement) =>
+    hasOnlyEntities(toTerms(listWords([statement])), ['period']),
+  );
+  const period = extractPeriod(listWords(periodStatements), today);
+  return matches.map(({ intent, entities }) => ({
+    intent,
+    entities: { ...entities, period: entities.period ?? period },
+  }));
+}
+
 /** Matches each clause that asks something. If none matches, the text is read as one clause, context included. */
 function matchSentences(
   sentences: Sentence[],
@@ -124,7 +146,7 @@ function matchSentences(
     const match = matchClause(words, matches.at(-1) ?? previous, today);
     if (match) matches.push(match);
   }
-  if (matches.length > 0) return shareClosingPeriod(matches);
+  if (matches.length > 0) return shareStatedPeriod(shareClosingPeriod(matches), statements, today);
 
   const match = matchClause(listWords(sentences), previous, today);
   return match ? [match] : [];

@@ -15,6 +15,9 @@ export interface Entities {
   faultCodes?: string[];
 }
 
+/** Entities as they are read from the text. An intent never receives an unclear period. */
+export type ParsedEntities = Omit<Entities, 'period'> & { period?: Period | 'unclear' };
+
 export const ENTITY_NAMES = ['period', 'parts', 'categories', 'faultCodes'] as const;
 export type EntityName = (typeof ENTITY_NAMES)[number];
 
@@ -32,6 +35,9 @@ const CATEGORIES_BY_TERM = new Map<string, RecordCategory[]>([
   ['tax', ['tax']],
 ]);
 
+/** A charge of money, not of a battery. */
+const BILLING_CHARGE_PATTERN = /\b(charged|charge (me|us|for)|garage charge)\b/g;
+
 const ALL_TIME_TERMS = parseTerms('total ever all time');
 
 /** The terms that can make up the mention of each entity. */
@@ -46,13 +52,14 @@ function toDistinctItems<Item>(items: Item[]): Item[] | undefined {
   return items.length === 0 ? undefined : [...new Set(items)];
 }
 
-export function extractEntities(words: string[], today: IsoDate): Entities {
+export function extractEntities(words: string[], today: IsoDate): ParsedEntities {
   const terms = toTerms(words);
+  const categoryTerms = parseTerms(words.join(' ').replace(BILLING_CHARGE_PATTERN, ''));
   return {
     terms,
     period: extractPeriod(words, today),
     parts: toDistinctItems(terms.flatMap((term) => findPart(term) ?? [])),
-    categories: toDistinctItems(terms.flatMap((term) => CATEGORIES_BY_TERM.get(term) ?? [])),
+    categories: toDistinctItems(categoryTerms.flatMap((term) => CATEGORIES_BY_TERM.get(term) ?? [])),
     faultCodes: toDistinctItems(words.filter(isFaultCode).map((word) => word.toUpperCase())),
   };
 }
@@ -64,12 +71,16 @@ export function hasOnlyEntities(terms: string[], entityNames: readonly EntityNam
 }
 
 /** A follow-up keeps the period or the subject of the question before it, whichever it does not name. */
-export function mergeEntities(previous: Entities, followUp: Entities): Entities {
+export function mergeEntities(previous: ParsedEntities, followUp: ParsedEntities): ParsedEntities {
   const hasSubject = Boolean(followUp.parts ?? followUp.categories ?? followUp.faultCodes);
   const isAllTime = followUp.terms.some((term) => ALL_TIME_TERMS.includes(term));
+  // Without its period, the "last" of "last year" would ask for the last bill.
+  const previousTerms = previous.period
+    ? previous.terms.filter((term) => !ENTITY_TERMS.period.includes(term))
+    : previous.terms;
   return {
     ...(hasSubject ? followUp : previous),
-    terms: [...previous.terms, ...followUp.terms],
+    terms: [...previousTerms, ...followUp.terms],
     period: followUp.period ?? (isAllTime ? undefined : previous.period),
   };
 }

@@ -1,7 +1,7 @@
 import { INTENTS } from '../intents';
 import { findPart } from './parts';
-import { MONTH_NAMES } from './period';
 import { parseTerms, toTerms } from './terms';
+import { MONTH_WORDS } from './words';
 
 /** Replaces every term that no intent uses, so that one out-of-scope example stands for many subjects. */
 export const FOREIGN_TERM = 'foreignTerm';
@@ -10,7 +10,7 @@ const WILDCARD = 'xxx';
 const PAIR_SEPARATOR = '+';
 /** These also tell intents apart, as in "battery health" and "steering has failed". */
 const DISTINCTIVE_PARTS = ['battery', 'brake', 'steering'];
-const MONTH_TERMS = MONTH_NAMES.flatMap((name) => parseTerms(`${name} ${name.slice(0, 3)}`));
+const MONTH_TERMS = MONTH_WORDS.flatMap(parseTerms);
 const VEHICLE_REFERENCE = /\b(?:(?:my|the|this|our) (?:car|vehicle|motor|van|thing)s?|she|her|mine)\b/g;
 
 const intentTerms = new Set(

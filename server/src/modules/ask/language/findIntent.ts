@@ -1,3 +1,4 @@
+import { sumBy } from '@tickover/contracts/common';
 import MiniSearch from 'minisearch';
 
 import type { Intent } from '../intent';
@@ -14,10 +15,6 @@ const MIN_SCORE = 0.38;
 const WORD_PAIR_WEIGHT = 0.32;
 const MIN_TERM_WEIGHT = 0.45;
 const FOREIGN_TERM_WEIGHT = 0.55;
-
-function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
 
 function parseExamples(texts: string[]): string[][] {
   return texts.map(splitWords).map(extractFeatures);
@@ -44,9 +41,9 @@ const classes = [
 /** Near 1 for a frequent term of one class, and lower the rarer or more evenly spread it is. */
 function calculateTermWeight(term: string): number {
   const counts = classes.map(({ index }) => index.search(term).length).filter((count) => count > 0);
-  const totalCount = sumValues(counts);
+  const totalCount = sumBy(counts, (count) => count);
   const shares = counts.map((count) => count / totalCount);
-  const entropy = -sumValues(shares.map((share) => share * Math.log(share))) / Math.log(classes.length);
+  const entropy = -sumBy(shares, (share) => share * Math.log(share)) / Math.log(classes.length);
   return Math.max(MIN_TERM_WEIGHT, ((1 - entropy) * totalCount) / (totalCount + 1));
 }
 
@@ -61,7 +58,7 @@ const featureWeights = new Map(
 );
 
 function sumSquaredWeights(features: string[]): number {
-  return sumValues(features.map((feature) => (featureWeights.get(feature) ?? 0) ** 2));
+  return sumBy(features, (feature) => (featureWeights.get(feature) ?? 0) ** 2);
 }
 
 const weightedClasses = classes.map(({ examples, ...fields }) => ({
@@ -82,7 +79,7 @@ function calculateScore(
         sumSquaredWeights(terms) / Math.sqrt(questionWeight * (exampleWeights[Number(id)] ?? 1)),
     )
     .sort((first, second) => second - first);
-  return sumValues(NEIGHBOUR_WEIGHTS.map((weight, rank) => weight * (similarities[rank] ?? 0)));
+  return sumBy([...NEIGHBOUR_WEIGHTS.entries()], ([rank, weight]) => weight * (similarities[rank] ?? 0));
 }
 
 /** Returns undefined when the nearest examples are out of scope, or none is near enough. */

@@ -199,6 +199,7 @@ export const SYNONYMS: Record<string, string> = {
   monthly: `
     per month, a month, each month, every month, per week, a week, weekly, per day, a day, daily`,
   average: 'avg, typical, usually, normally',
+  except: 'excluding, apart from, other than, besides, not counting, not including',
   total: 'altogether, overall, all in, so far, add up, tot up, sum, to date',
   year: 'yr',
   when: `
