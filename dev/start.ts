@@ -7,9 +7,9 @@ import { waitForShutdownSignal } from '@tickover/server/shutdown';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expoCli';
 import { buildPreviewUrl } from './preview/previewUrl';
 import { devEnvironment } from './server/devEnvironment';
-import { startDevServer, type DevServer } from './server/startDevServer';
+import { startFromEnvironment } from './server/startFromEnvironment';
 
-const metroPort = String(process.env.METRO_PORT || 8081);
+const metroPort = String(devEnvironment.METRO_PORT);
 
 function startMetro(): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--dev-client', '--port', metroPort], {
@@ -24,33 +24,13 @@ function startMetro(): ChildProcess {
   });
 }
 
-function printAddresses({ url, testLogins }: DevServer): void {
-  const metroUrl = `http://localhost:${metroPort}`;
-  console.log(`Browser preview:    ${buildPreviewUrl(metroUrl, url)}`);
-  console.log(`Development build:  ${metroUrl}`);
-  console.log(`API:                ${url}`);
-  console.log('Test logins (the sign-in code is printed here):');
-  for (const { email, description } of testLogins) console.log(`  ${email}: ${description}`);
-}
+const server = await startFromEnvironment();
+const metroUrl = `http://localhost:${metroPort}`;
+console.log(`Development build: ${metroUrl}`);
+console.log(`Browser preview: ${buildPreviewUrl(metroUrl, server.url)}`);
 
-async function runDevEnvironment(): Promise<void> {
-  const server = await startDevServer({
-    port: devEnvironment.PORT,
-    host: devEnvironment.HOST,
-    withSampleData: true,
-    logLevel: devEnvironment.LOG_LEVEL,
-  });
-  printAddresses(server);
-
-  const metro = startMetro();
-  void waitForShutdownSignal().then(() => metro.kill());
-  await once(metro, 'exit');
-
-  await server.stop();
-  process.exitCode = metro.exitCode ?? 0;
-}
-
-runDevEnvironment().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exit(1);
-});
+const metro = startMetro();
+void waitForShutdownSignal().then(() => metro.kill());
+await once(metro, 'exit');
+await server.stop();
+process.exitCode = metro.exitCode ?? 0;

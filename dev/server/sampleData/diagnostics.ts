@@ -1,11 +1,10 @@
 import { MS_PER_DAY } from '@tickover/contracts/common';
 import type { ServerContext } from '@tickover/server/context';
 import { createObdSession } from '@tickover/server/modules/diagnostics/service';
-import { getOnlyRow } from '@tickover/server/database/rows';
-import { listVehiclesByRegistration } from '@tickover/server/modules/vehicles/queries';
 
 import { buildSampleSession } from '../../fakes/obd/buildSampleSession';
 import type { SampleUsers } from './account';
+import { getSampleVehicle } from './vehicles';
 
 const MISFIRE_FREEZE_FRAME = {
   faultCode: 'P0301',
@@ -42,7 +41,7 @@ const SAMPLE_SESSIONS = [
 ];
 
 export async function createSampleObdSessions(context: ServerContext, { owner }: SampleUsers): Promise<void> {
-  const vehicle = getOnlyRow(await listVehiclesByRegistration(context.database, owner.id, 'AB18CDE'));
+  const vehicle = await getSampleVehicle(context, owner.id, 'AB18CDE');
 
   for (const { ageDays, sampleCount, restingVoltage, drift, ...faults } of SAMPLE_SESSIONS) {
     const startedAt = new Date(context.clock.now().getTime() - ageDays * MS_PER_DAY);

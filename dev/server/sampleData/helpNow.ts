@@ -9,16 +9,15 @@ import {
   type PhotoSubject,
 } from '@tickover/contracts/helpNow';
 import type { ServerContext } from '@tickover/server/context';
-import { getOnlyRow } from '@tickover/server/database/rows';
 import { addContact } from '@tickover/server/modules/emergencyContacts/service';
 import { storeFile } from '@tickover/server/modules/files/storeFile';
 import { saveBreakdownCover } from '@tickover/server/modules/helpNow/breakdownCover';
 import { buildPhotoOptions, createIncident } from '@tickover/server/modules/helpNow/service';
-import { listVehiclesByRegistration } from '@tickover/server/modules/vehicles/queries';
 import sharp from 'sharp';
 
 import { buildRoadsideSvg } from '../../fakes/photoDrawings';
 import type { SampleUsers } from './account';
+import { getSampleVehicle } from './vehicles';
 
 const PHOTO_SUBJECTS: PhotoSubject[] = ['scene', 'ownDamage', 'ownDamage', 'road'];
 
@@ -61,7 +60,7 @@ async function addSamplePhotos(context: ServerContext, userId: string, incident:
 }
 
 export async function createSampleIncidents(context: ServerContext, { owner }: SampleUsers): Promise<void> {
-  const vehicle = getOnlyRow(await listVehiclesByRegistration(context.database, owner.id, 'AB18CDE'));
+  const vehicle = await getSampleVehicle(context, owner.id, 'AB18CDE');
 
   function createPastIncident(kind: IncidentKind, ageDays: number, details: IncidentPatch) {
     const startedAt = new Date(context.clock.now().getTime() - ageDays * MS_PER_DAY).toISOString();

@@ -2,16 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { MAX_LISTING_PHOTOS, type SaleListingRequest } from '@tickover/contracts/market';
 import type { ServerContext } from '@tickover/server/context';
-import { getOnlyRow } from '@tickover/server/database/rows';
 import { storeFile } from '@tickover/server/modules/files/storeFile';
 import { appendListingPhoto } from '@tickover/server/modules/market/photos';
 import { saveSaleListing, setSaleListingState } from '@tickover/server/modules/market/saleListings';
 import { addSavedListing } from '@tickover/server/modules/market/savedListings';
-import { listVehiclesByRegistration } from '@tickover/server/modules/vehicles/queries';
 
 import type { SampleUsers } from './account';
 import { createSampleDealerStock } from './listings/dealerStock';
 import { renderScene, type SceneName } from './listings/scenes';
+import { getSampleVehicle } from './vehicles';
 
 async function createPrivateListing(
   context: ServerContext,
@@ -20,7 +19,7 @@ async function createPrivateListing(
   coverScene: SceneName,
   content: Omit<SaleListingRequest, 'mileage' | 'photos'>,
 ): Promise<string> {
-  const vehicle = getOnlyRow(await listVehiclesByRegistration(context.database, userId, registration));
+  const vehicle = await getSampleVehicle(context, userId, registration);
   const listing = await saveSaleListing(context, userId, vehicle.id, {
     ...content,
     mileage: vehicle.mileage ?? 0,

@@ -1,12 +1,23 @@
 import { addDaysToDate } from '@tickover/contracts/common';
 import type { VehiclePatch } from '@tickover/contracts/vehicles';
 import type { ServerContext } from '@tickover/server/context';
+import { getOnlyRow } from '@tickover/server/database/rows';
+import { listVehiclesByRegistration } from '@tickover/server/modules/vehicles/queries';
 import { addVehicle, patchVehicle } from '@tickover/server/modules/vehicles/service';
+import type { VehicleRow } from '@tickover/server/modules/vehicles/tables';
 import { toUkDate } from '@tickover/server/utils/ukTime';
 
 import type { SampleUsers } from './account';
 
 const FLEET_REGISTRATIONS = ['EX14MOT', 'SO09RNN', 'UN16TAX', 'NE11WCR', 'LO15WER', 'KM13JPN', 'MGB472K'];
+
+export async function getSampleVehicle(
+  { database }: ServerContext,
+  userId: string,
+  registration: string,
+): Promise<VehicleRow> {
+  return getOnlyRow(await listVehiclesByRegistration(database, userId, registration));
+}
 
 export async function createSampleVehicles(
   context: ServerContext,
