@@ -49,4 +49,3 @@ export const subscriptionPeriods = pgTable(
 );
 
 export type SubscriptionPeriodRow = typeof subscriptionPeriods.$inferSelect;
-export type NewSubscriptionPeriodRow = typeof subscriptionPeriods.$inferInsert;
