@@ -11,7 +11,7 @@ const BOOKABLE_DAY_COUNT = 60;
 const FIRST_SLOT_HOUR = 6;
 const LAST_SLOT_HOUR = 20;
 
-function formatTime(hour: number, minuteText: string): string {
+function formatSlotTime(hour: number, minuteText: string): string {
   return `${String(hour).padStart(2, '0')}:${minuteText}`;
 }
 
@@ -23,8 +23,8 @@ function listDaySlots(date: IsoDate, { opens, closes }: OpeningPeriod): BookingS
 
   const slots: BookingSlot[] = [];
   for (let hour = FIRST_SLOT_HOUR; hour <= LAST_SLOT_HOUR; hour += 1) {
-    const time = formatTime(hour, minuteText);
-    if (time < opens || formatTime(hour + 1, minuteText) > closingTime) continue;
+    const time = formatSlotTime(hour, minuteText);
+    if (time < opens || formatSlotTime(hour + 1, minuteText) > closingTime) continue;
 
     const instant = addMinutes(firstHourInstant, (hour - FIRST_SLOT_HOUR) * 60 + Number(minuteText));
     slots.push({ slot: instant.toISOString(), date, time });

@@ -1,9 +1,10 @@
 import type { ImportField, ImportProblem } from '@tickover/contracts/imports';
 import type { z } from 'zod';
 
+import { parseFlag } from '../../utils/parseFlag';
 import { parseNumber, type DecimalSeparator, type ParsedNumber } from '../../utils/parseNumber';
 import { unescapeFormula } from '../exports/recordsCsv';
-import { isBlank, parseFlag } from './cells/parseWords';
+import { isBlank } from './cells/parseWords';
 import type { Row } from './table/readRows';
 import { shortenCell } from './table/table';
 

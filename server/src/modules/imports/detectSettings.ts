@@ -4,7 +4,7 @@ import { parseDate } from '../../utils/parseDate';
 import { detectDecimalSeparator, isAmbiguousNumber } from '../../utils/parseNumber';
 import { findCategory } from './cells/parseWords';
 import { isBarePriceHeader, normalizeHeader } from './table/headers';
-import { isFuelLog, listFieldCells, type MappedTable } from './table/table';
+import { hasQuantityField, isFuelLog, listFieldCells, type MappedTable } from './table/table';
 
 /** What a file shows about one setting. */
 export interface Detection<Value> {
@@ -80,9 +80,10 @@ function detectQuantityUnit(table: MappedTable): Detections['quantityUnit'] {
 
 function detectPriceField(table: MappedTable, isCostOverridden: boolean): Detections['priceField'] {
   const header = table.headers[table.fields.indexOf('cost')] ?? '';
-  const hasQuantity = table.fields.includes('quantity') || table.fields.includes('kwh');
   const isBarePrice = isBarePriceHeader(header) && !table.fields.includes('unitPrice');
-  if (!hasQuantity || !isBarePrice || isCostOverridden) return { value: 'cost', status: 'unused' };
+  if (!hasQuantityField(table.fields) || !isBarePrice || isCostOverridden) {
+    return { value: 'cost', status: 'unused' };
+  }
   if (table.format === 'fuelly') return { value: 'unitPrice', status: 'unused' };
   return buildDetection<ImportSettings['priceField']>([], 'cost', listFieldCells(table, 'cost')[0]);
 }

@@ -6,9 +6,9 @@ import type {
   ImportSettings,
 } from '@tickover/contracts/imports';
 
+import { parseFlag } from '../../utils/parseFlag';
 import { formatAdvisory, type AdvisorySource } from '../exports/recordsCsv';
 import type { RecordFields } from '../records/mappers';
-import { parseFlag } from './cells/parseWords';
 import { normalizeVehicleName } from './detectSettings';
 import { readRecord, type RecordContext } from './readRecord';
 import { resolveSettings } from './resolveSettings';

@@ -117,10 +117,11 @@ export const faultCodesIntent: Intent = {
     }
 
     const scan = await data.findLatestFaultCodes();
-    if (!scan)
+    if (!scan) {
       return buildScanAnswer(
         'No fault codes have been read from this car yet. Diagnostics reads them through an OBD-II adapter.',
       );
+    }
 
     const scanName = `The last scan, on ${formatUkDate(scan.readAt)},`;
     if (scan.faultCodes.length === 0) {

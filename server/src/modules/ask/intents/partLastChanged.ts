@@ -97,12 +97,13 @@ export const partLastChangedIntent: Intent = {
   ],
   entityNames: ['parts'],
   async composeAnswer(data, { parts }) {
-    if (!parts)
+    if (!parts) {
       return {
         text: 'I only know common parts, such as the cambelt or tyres. Try searching your records for that one.',
         fieldsUsed: [],
         links: [LINKS.records],
       };
+    }
 
     const workItems = parts.flatMap((part) => part.workItems);
     return combineAnswers(

@@ -32,12 +32,6 @@ export function isBlankOrZero(text = ''): boolean {
   return isBlank(text.replace(/[0.,]/g, ''));
 }
 
-/** Returns null when `text` means neither yes nor no. */
-export function parseFlag(text: string): boolean | null {
-  if (/^(y|yes|t|true|1([.,]0+)?|x|✓|✔)$/i.test(text)) return true;
-  return /^(n|no|f|false|0([.,]0+)?)$/i.test(text) ? false : null;
-}
-
 export function findCategory(text: string): RecordCategory | undefined {
   return CATEGORY_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
 }

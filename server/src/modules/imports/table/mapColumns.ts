@@ -4,7 +4,7 @@ import { isWrittenDate } from '../../../utils/parseDate';
 import { hasAmounts, hasOnlyShortDistances, hasRunningTotal, hasSortedDistances } from './columnContent';
 import { isBarePriceHeader, matchHeader, normalizeHeader } from './headers';
 import { LEADING_ROW_COUNT } from './readRows';
-import { findColumns, listCells, type Table } from './table';
+import { findColumns, hasQuantityField, listCells, type Table } from './table';
 
 const NET_PATTERN = /^(net|sub ?total)\b|\bexcl? vat\b|\bex vat\b/;
 const PARTS_OR_LABOUR_PATTERN = /^(cost of )?(parts|labou?r)( costs?| price| total)?( £| gbp)?$/;
@@ -66,7 +66,7 @@ export function mapColumns(table: Table, overrides: ImportOptions['columns'] = [
   const componentField = fields.includes('cost') ? 'ignored' : 'cost';
   for (const index of componentIndexes) fields[index] = componentField;
 
-  const hasQuantities = fields.includes('quantity') || fields.includes('kwh');
+  const hasQuantities = hasQuantityField(fields);
   for (const [index, header] of table.headers.entries()) {
     const cells = listCells(getSample(table), index);
     if (hasQuantities && isBarePriceHeader(header)) proposeField(index, 'unitPrice');

@@ -37,8 +37,11 @@ export function shortenCell(text: string): string {
   return text.length > MAX_QUOTED_LENGTH ? `${line}…` : line;
 }
 
+export function hasQuantityField(fields: string[]): boolean {
+  return fields.includes('quantity') || fields.includes('kwh');
+}
+
 /** True when the file has a column for amounts of fuel and none that could describe another cost. */
 export function isFuelLog({ fields }: MappedTable): boolean {
-  const hasQuantity = fields.includes('quantity') || fields.includes('kwh');
-  return hasQuantity && !fields.includes('category') && !fields.includes('description');
+  return hasQuantityField(fields) && !fields.includes('category') && !fields.includes('description');
 }

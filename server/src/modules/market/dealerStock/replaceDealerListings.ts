@@ -2,11 +2,9 @@ import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
 import type { Transaction } from '../../../database/connection';
+import { groupIntoBatches } from '../../../utils/groupIntoBatches';
 import { dealers, listings, type DealerRow, type NewListingRow } from '../tables';
 import { deleteUnusedPhotos } from './stockPhotos';
-
-/** Keeps each statement under PostgreSQL's limit of 65,535 parameters. */
-const BATCH_SIZE = 1_000;
 
 const { id, listedAt, takenDownAt, position, ...replacedColumns } = getTableColumns(listings);
 const excludedValues = Object.fromEntries(
@@ -17,10 +15,6 @@ interface ReplacementOptions {
   /** Their listings are left as they are. */
   skippedRegistrations: string[];
   allowsBulkWithdrawal: boolean;
-}
-
-function* splitIntoBatches<Item>(items: Item[]): Generator<Item[]> {
-  for (let index = 0; index < items.length; index += BATCH_SIZE) yield items.slice(index, index + BATCH_SIZE);
 }
 
 function lockDealerListings(transaction: Transaction, dealerId: string) {
@@ -80,14 +74,14 @@ export async function replaceDealerListings(
   if (!allowsBulkWithdrawal) assertNoBulkWithdrawal(absentIds.length, liveRows.length);
 
   const savedRows = rows.filter((row) => !storedRowByRegistration.get(row.registration)?.takenDownAt);
-  for (const batch of splitIntoBatches(savedRows)) await upsertListings(transaction, batch);
-  for (const batch of splitIntoBatches(absentIds)) await withdrawListings(transaction, batch);
+  for await (const batch of groupIntoBatches(savedRows)) await upsertListings(transaction, batch);
+  for await (const batch of groupIntoBatches(absentIds)) await withdrawListings(transaction, batch);
 
   const savedPhotoIds = new Set(savedRows.flatMap((row) => row.photos));
   const droppedPhotoIds = storedRows
     .flatMap((row) => row.photos)
     .filter((photoId) => !savedPhotoIds.has(photoId));
-  for (const batch of splitIntoBatches(droppedPhotoIds)) await deleteUnusedPhotos(transaction, batch);
+  for await (const batch of groupIntoBatches(droppedPhotoIds)) await deleteUnusedPhotos(transaction, batch);
 
   const updatedCount = savedRows.filter((row) => storedRowByRegistration.has(row.registration)).length;
   return {

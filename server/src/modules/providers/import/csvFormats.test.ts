@@ -163,11 +163,12 @@ describe('partners', () => {
     const garage = await importProvider(
       context,
       FILE_NAME,
-      buildPartnersCsv({ mot: '£54.85', tyres: 'No', air_conditioning: 'Yes' }),
+      buildPartnersCsv({ mot: '£54.85', diagnostics: '0.00', tyres: 'No', air_conditioning: 'Yes' }),
     );
 
     expect(garage.services).toEqual([
       { type: 'mot', priceGbpPence: 5485 },
+      { type: 'diagnostics', priceGbpPence: 0 },
       { type: 'airConditioning', priceGbpPence: null },
     ]);
   });

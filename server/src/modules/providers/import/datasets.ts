@@ -1,3 +1,4 @@
+import { groupIntoBatches } from '../../../utils/groupIntoBatches';
 import { importPostcodes } from './importPostcodes';
 import { readLocations } from './ocpi/readLocations';
 import { readTariffs } from './ocpi/readTariffs';
@@ -5,7 +6,7 @@ import { unlistOtherProviders, upsertProviders } from './queries';
 import { readForecourts } from './readForecourts';
 import { readMotStations } from './readMotStations';
 import { readPartners } from './readPartners';
-import { groupIntoBatches, type ImportContext, type ProviderReader, type SeedFile } from './seedFile';
+import type { ImportContext, ProviderReader, SeedFile } from './seedFile';
 
 /** A group of seed files that is always replaced whole. */
 export interface Dataset {

@@ -1,9 +1,10 @@
 import { normalizePostcode } from '@tickover/contracts/postcodes';
 
+import { groupIntoBatches } from '../../../utils/groupIntoBatches';
 import { deleteAllPostcodes, insertPostcodes } from '../../postcodes/queries';
 import type { PostcodeRow } from '../../postcodes/tables';
 import { isWithinUk, parseCoordinates } from './positions';
-import { groupIntoBatches, readSeedRows, type ImportContext, type SeedFile } from './seedFile';
+import { readSeedRows, type ImportContext, type SeedFile } from './seedFile';
 
 const FORMAT = { requiredColumns: ['pcds', 'lat', 'long'] } as const;
 
@@ -29,7 +30,8 @@ async function* readPostcodes(file: SeedFile): AsyncGenerator<PostcodeRow> {
 export async function importPostcodes(files: SeedFile[], { transaction }: ImportContext): Promise<void> {
   await deleteAllPostcodes(transaction);
   for (const file of files) {
-    for await (const batch of groupIntoBatches(readPostcodes(file)))
+    for await (const batch of groupIntoBatches(readPostcodes(file))) {
       await insertPostcodes(transaction, batch);
+    }
   }
 }

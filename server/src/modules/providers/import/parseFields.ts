@@ -28,12 +28,6 @@ export function requireText<Column extends string>(values: Record<Column, string
   return values[column];
 }
 
-/** Empty text is false. Returns null for text that is neither a yes nor a no. */
-export function parseFlag(text: string): boolean | null {
-  if (/^(y|yes|true|1)$/i.test(text)) return true;
-  return /^(n|no|false|0|)$/i.test(text) ? false : null;
-}
-
 /** For values below 1,000, where a comma can only be a decimal mark. A leading `'` is a spreadsheet's text prefix. */
 export function parseDecimal(text: string): number | null {
   // Accounting formats write a negative number as (1.5) or 1.5-.
@@ -68,15 +62,15 @@ function parseTwelveHourTime(text: string): string | null {
 }
 
 /** Returns `HH:mm`. */
-function parseTime(text: string): string | null {
+function parseOpeningTime(text: string): string | null {
   const [, hour, minute] = TIME_PATTERN.exec(text) ?? [];
   return hour ? `${hour.padStart(2, '0')}:${minute}` : parseTwelveHourTime(text);
 }
 
 /** Returns null when either time is invalid or the two are equal. */
 export function parseOpeningPeriod(opensText: string, closesText: string): OpeningPeriod | null {
-  const opens = parseTime(opensText);
-  const closes = parseTime(closesText);
+  const opens = parseOpeningTime(opensText);
+  const closes = parseOpeningTime(closesText);
   if (opens === null || closes === null || opens === closes) return null;
   return { opens, closes: closes === '00:00' || closes >= '23:59' ? ALL_DAY.closes : closes };
 }

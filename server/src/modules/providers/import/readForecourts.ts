@@ -6,6 +6,7 @@ import {
   type OpeningHours,
 } from '@tickover/contracts/providers';
 
+import { parseFlag } from '../../../utils/parseFlag';
 import type { ProviderValues } from '../tables';
 import { SkippedRowError } from './fileReport';
 import {
@@ -13,7 +14,6 @@ import {
   formatAddress,
   formatName,
   parseDecimal,
-  parseFlag,
   parseOpeningPeriod,
   parsePhoneNumber,
   requireText,

@@ -1,6 +1,7 @@
+import { parseFlag } from '../../../utils/parseFlag';
 import type { ProviderValues } from '../tables';
 import { SkippedRowError } from './fileReport';
-import { formatAddress, formatName, parseFlag, parsePhoneNumber, requireText } from './parseFields';
+import { formatAddress, formatName, parsePhoneNumber, requireText } from './parseFields';
 import { resolvePosition } from './positions';
 import { listPartnerSiteNumbers } from './queries';
 import { readProviderCsv, type ImportContext, type LocatedRow, type SeedFile } from './seedFile';

@@ -8,12 +8,12 @@ import {
 } from '@tickover/contracts/providers';
 import { z } from 'zod';
 
+import { parseFlag } from '../../../utils/parseFlag';
 import type { ProviderValues } from '../tables';
 import { SkippedRowError } from './fileReport';
 import {
   ALL_DAY,
   formatAddress,
-  parseFlag,
   parseOpeningPeriod,
   parsePhoneNumber,
   requireText,
@@ -47,10 +47,14 @@ function parseService(
   { values, addCorrection }: LocatedRow<Column>,
   type: ServiceType,
 ): GarageService | null {
-  const isOffered = parseFlag(values[type]);
+  const text = values[type];
+  if (text === '') return null;
+
+  // `0` and `1` are flags, but `0.00` and `1.00` are prices.
+  const isOffered = /[.,]/.test(text) ? null : parseFlag(text);
   if (isOffered !== null) return isOffered ? { type, priceGbpPence: null } : null;
 
-  const priceGbpPence = parsePriceGbpPence(values[type]);
+  const priceGbpPence = parsePriceGbpPence(text);
   if (priceGbpPence === null) throw new SkippedRowError(`${type} is not a price in pounds, "yes" or "no"`);
   if (priceGbpPence <= MAX_PRICE_GBP_PENCE) return { type, priceGbpPence };
 

@@ -1,13 +1,12 @@
 import type { PostcodeLocation } from '@tickover/contracts/postcodes';
 
 import type { Transaction } from '../../../database/connection';
+import { groupIntoBatches } from '../../../utils/groupIntoBatches';
 import { readCsvRows, type CsvFormat, type CsvRow } from '../../../utils/readCsvRows';
 import { findPostcodeLocations } from '../../postcodes/service';
 import type { ProviderValues } from '../tables';
 import { SkippedRowError, type FileReport } from './fileReport';
 import { repairPostcode } from './parseFields';
-
-const BATCH_SIZE = 1_000;
 
 export interface SeedFile {
   path: string;
@@ -38,19 +37,6 @@ interface ProviderCsvFormat<Column extends string> extends CsvFormat<Column> {
   postcodeColumn: Column;
   /** Throws SkippedRowError for a row that must not be loaded. */
   parseRow: (row: LocatedRow<Column>) => ProviderValues;
-}
-
-export async function* groupIntoBatches<Item>(
-  items: AsyncIterable<Item> | Iterable<Item>,
-): AsyncGenerator<Item[]> {
-  let batch: Item[] = [];
-  for await (const item of items) {
-    batch.push(item);
-    if (batch.length < BATCH_SIZE) continue;
-    yield batch;
-    batch = [];
-  }
-  if (batch.length > 0) yield batch;
 }
 
 export function readSeedRows<Column extends string>(
