@@ -63,6 +63,9 @@ describe("the owner's data", () => {
     ['What have I spent?', '£530.00 spent on this car in total'],
     ['What did I spend on fuel last year?', '£50.00 spent on fuel in 2026'],
     ['What have I spent apart from fuel?', 'Service: £420.00'],
+    ['What did I spend on the cambelt in 2026?', 'the last bill in 2026, on 1 Jun 2026, came to £420.00'],
+    ['What did I spend on the cambelt in 2025?', 'Timing belt: not in your records in 2025.'],
+    ['What did I spend on the cambelt this year?', 'Timing belt: not in your records in 2027.'],
     ['What did the last service cost?', 'the last bill, on 1 Jun 2026, came to £420.00'],
     ['What mpg am I getting?', 'It averaged 45.5 mpg'],
   ])('"%s"', async ([question, expectedText], { context }) => {

@@ -44,8 +44,8 @@ export function createVehicleData(database: Database, vehicle: VehicleRow, now: 
     findLatestFaultCodes: () => findLatestFaultCodes(database, id),
     getReminderSettings: () => getUser(database, userId),
 
-    async findNewestRecord(condition) {
-      const record = await findNewestRecord(database, id, { ...condition, maxDate: today });
+    async findNewestRecord({ maxDate = today, ...condition }) {
+      const record = await findNewestRecord(database, id, { ...condition, maxDate });
       return record && toVehicleRecord(record);
     },
 

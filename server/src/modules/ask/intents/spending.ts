@@ -8,7 +8,7 @@ import { formatList, joinParagraphs, joinSentences, joinWithAnd } from '../answe
 import type { Answer, Intent } from '../intent';
 import type { Entities } from '../language/entities';
 import { PARTS } from '../language/parts';
-import type { Period } from '../language/period';
+import { isInPeriod, type Period } from '../language/period';
 
 const AVERAGE_TERMS = ['average', 'monthly', 'annual', 'mileage'];
 const CATEGORY_NOUNS: Record<RecordCategory, string> = {
@@ -27,16 +27,19 @@ const CATEGORY_NOUNS: Record<RecordCategory, string> = {
 async function answerWithLastBill(
   data: VehicleData,
   condition: { category?: RecordCategory; workItem?: WorkItem },
+  period?: Period,
 ): Promise<Answer> {
-  const record = await data.findNewestRecord(condition);
-  if (!record) return buildMissingRecordAnswer('not in your records.');
+  const record = await data.findNewestRecord({ ...condition, maxDate: period?.to });
+  if (!record || !isInPeriod(record.date, period)) {
+    return buildMissingRecordAnswer(`${joinSentences('not in your records', period?.label)}.`);
+  }
 
   const cost =
     record.costGbpPence === null
       ? 'has no cost recorded'
       : `came to ${formatPounds(record.costGbpPence)} in all`;
   return {
-    text: `the last bill, on ${formatDate(record.date)}, ${cost}.`,
+    text: `${joinSentences('the last bill', period?.label)}, on ${formatDate(record.date)}, ${cost}.`,
     fieldsUsed: ['records'],
     links: [buildRecordLink(record)],
   };
@@ -48,10 +51,11 @@ async function answerWithTotal(data: VehicleData, { period, categories, terms }:
   const subject = categories
     ? joinWithAnd(categories.map((category) => CATEGORY_NOUNS[category]))
     : 'this car';
-  if (costs.length === 0)
+  if (costs.length === 0) {
     return buildMissingRecordAnswer(
       `Your records show no spending on ${joinSentences(subject, period?.label)}.`,
     );
+  }
 
   const totalGbpPence = sumBy(costs, (cost) => cost.totalGbpPence);
   const breakdown = costs.map(
@@ -236,7 +240,9 @@ export const spendingIntent: Intent = {
     // Tyres are a category too, which does have a total.
     const workItems = parts.filter((part) => part !== PARTS.tyre).flatMap((part) => part.workItems);
 
-    const answers = await answerForWorkItems(workItems, (workItem) => answerWithLastBill(data, { workItem }));
+    const answers = await answerForWorkItems(workItems, (workItem) =>
+      answerWithLastBill(data, { workItem }, period),
+    );
     if (isAboutLastBill) {
       for (const category of categories) {
         const answer = await answerWithLastBill(data, { category });
