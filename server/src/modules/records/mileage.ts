@@ -1,6 +1,6 @@
-import { addMonthsToDate, countDaysBetween, type IsoDate } from '@tickover/contracts/common';
+import { countDaysBetween, type IsoDate } from '@tickover/contracts/common';
 import { calculateAnnualMileage, DAYS_PER_YEAR, type MileageReading } from '@tickover/contracts/vehicles';
-import { and, desc, eq, gt, gte, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, lte, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Queryable } from '../../database/connection';
 import { definePreparedQuery } from '../../database/preparedQuery';
@@ -22,14 +22,17 @@ export function getRegistrationReading(vehicle: VehicleRow): MileageReading {
   return { date: vehicle.firstRegistered ?? `${vehicle.year}-01-01`, mileage: 0 };
 }
 
-const getNewestReadingQuery = definePreparedQuery((database) =>
-  database
+function selectNewestReading(database: Queryable, maxDate: SQLWrapper) {
+  return database
     .select(readingColumns)
     .from(mileageReadings)
-    .where(and(isVehicleReading, lte(mileageReadings.date, sql.placeholder('maxDate'))))
+    .where(and(isVehicleReading, lte(mileageReadings.date, maxDate)))
     .orderBy(desc(mileageReadings.date), desc(mileageReadings.mileage))
-    .limit(1)
-    .prepare('find_newest_reading'),
+    .limit(1);
+}
+
+const getNewestReadingQuery = definePreparedQuery((database) =>
+  selectNewestReading(database, sql.placeholder('maxDate')).prepare('find_newest_reading'),
 );
 
 export async function findNewestReading(
@@ -68,6 +71,16 @@ export async function findNextReading(
   return reading;
 }
 
+const getTrendReadingsQuery = definePreparedQuery((database) => {
+  const newest = selectNewestReading(database, sql.placeholder('maxDate')).as('newest');
+  const earlier = selectNewestReading(database, sql`${newest.date} - interval '1 year'`).as('earlier');
+  return database
+    .select()
+    .from(newest)
+    .leftJoinLateral(earlier, sql`true`)
+    .prepare('find_trend_readings');
+});
+
 /** The newest reading up to `date`, and the rate over the year or more before it. */
 export async function getMileageTrend(
   database: Queryable,
@@ -75,13 +88,9 @@ export async function getMileageTrend(
   date: IsoDate,
 ): Promise<MileageTrend> {
   const registrationReading = getRegistrationReading(vehicle);
-  const newestReading = (await findNewestReading(database, vehicle.id, date)) ?? registrationReading;
-  const earlierReading = await findNewestReading(
-    database,
-    vehicle.id,
-    addMonthsToDate(newestReading.date, -12),
-  );
-  const annualMileage = calculateAnnualMileage([earlierReading ?? registrationReading, newestReading]);
+  const [readings] = await getTrendReadingsQuery(database).execute({ vehicleId: vehicle.id, maxDate: date });
+  const newestReading = readings?.newest ?? registrationReading;
+  const annualMileage = calculateAnnualMileage([readings?.earlier ?? registrationReading, newestReading]);
   return { newestReading, milesPerDay: (annualMileage ?? DEFAULT_ANNUAL_MILEAGE) / DAYS_PER_YEAR };
 }
 

@@ -64,10 +64,10 @@ async function writeRecord(
 
   return database.transaction(async (transaction) => {
     const vehicle = await lockOwnedVehicle(transaction, userId, vehicleId);
-    await assertNotDeleted(transaction, userId, recordId);
     const record = await dropUnknownAdvisories(transaction, requested);
 
-    if (!(await insertRecord(transaction, record))) {
+    if (!(await insertRecord(transaction, userId, record))) {
+      await assertNotDeleted(transaction, userId, recordId);
       const stored = await getRecord(transaction, vehicleId, recordId);
       if (onConflict === 'ignore') return toVehicleRecord(stored);
       await updateRecord(transaction, record);

@@ -12,7 +12,7 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 
-import type { Database, Transaction } from '../../database/connection';
+import type { Queryable, Transaction } from '../../database/connection';
 import { definePreparedQuery } from '../../database/preparedQuery';
 import { tombstones } from '../tombstones/tables';
 import { isRequestedVehicle } from '../vehicles/queries';
@@ -28,54 +28,35 @@ function buildSelectList(getValue: (key: string, column: Column) => SQLWrapper):
   return sql.join(values, sql`, `);
 }
 
-const placeholderList = buildSelectList((key, column) => sql.param(sql.placeholder(key), column));
+/** The defined function returns false, and stores nothing, unless the record is new and the user's vehicle matches. */
+function defineRecordInsert(statementName: string, vehicleCondition?: SQL) {
+  const getQuery = definePreparedQuery((database) => {
+    const tombstone = database
+      .select()
+      .from(tombstones)
+      .where(and(eq(tombstones.userId, vehicles.userId), eq(tombstones.entityId, sql.placeholder('id'))));
 
-const getUnscheduledInsertQuery = definePreparedQuery((database) => {
-  const tombstone = database
-    .select()
-    .from(tombstones)
-    .where(and(eq(tombstones.userId, vehicles.userId), eq(tombstones.entityId, sql.placeholder('id'))));
-
-  // The lock makes the insert wait for a concurrent first schedule item, and then see it.
-  const selectValues = sql`
-    select ${placeholderList} from ${vehicles}
-    where ${isRequestedVehicle} and ${vehicles.serviceDeadlines} = '[]' and ${notExists(tombstone)}
-    for share
-  `;
-  return database
-    .insert(records)
-    .select(selectValues)
-    .onConflictDoNothing()
-    .prepare('insert_unscheduled_record');
-});
-
-/** Returns false, and stores nothing, unless `record` is new and its vehicle is the user's and has no schedule. */
-export async function insertRecordIfUnscheduled(
-  database: Database,
-  userId: string,
-  record: VehicleRecord,
-): Promise<boolean> {
-  const { rowCount } = await getUnscheduledInsertQuery(database).execute({
-    ...record,
-    importFingerprint: null,
-    userId,
+    // The lock makes the insert wait for a concurrent first schedule item, and then see it.
+    const selectValues = sql`
+      select ${buildSelectList((key, column) => sql.param(sql.placeholder(key), column))} from ${vehicles}
+      where ${and(isRequestedVehicle, vehicleCondition, notExists(tombstone))}
+      for share
+    `;
+    return database.insert(records).select(selectValues).onConflictDoNothing().prepare(statementName);
   });
-  return rowCount === 1;
+
+  return async (database: Queryable, userId: string, record: VehicleRecord): Promise<boolean> => {
+    const { rowCount } = await getQuery(database).execute({ ...record, importFingerprint: null, userId });
+    return rowCount === 1;
+  };
 }
 
-const getInsertQuery = definePreparedQuery((database) =>
-  database
-    .insert(records)
-    .select(sql`select ${placeholderList}`)
-    .onConflictDoNothing()
-    .prepare('insert_record'),
+export const insertRecord = defineRecordInsert('insert_record');
+
+export const insertRecordIfUnscheduled = defineRecordInsert(
+  'insert_unscheduled_record',
+  sql`${vehicles.serviceDeadlines} = '[]'`,
 );
-
-/** Returns false when the ID is already in use. */
-export async function insertRecord(transaction: Transaction, record: VehicleRecord): Promise<boolean> {
-  const { rowCount } = await getInsertQuery(transaction).execute({ ...record, importFingerprint: null });
-  return rowCount === 1;
-}
 
 /**
  * Returns the number of inserted rows; a row whose `id` is in use is skipped. The rows travel as one JSON
