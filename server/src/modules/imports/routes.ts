@@ -9,6 +9,7 @@ import {
   type ImportOptions,
 } from '@tickover/contracts/imports';
 import type { FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 
 import type { ServerContext } from '../../context';
 import type { App } from '../../http/types';
@@ -18,13 +19,23 @@ import { importRecords, previewImport, type ImportRequest } from './service';
 
 const IMPORTS_PER_USER_LIMIT: RateLimit = { name: 'import', maxRequests: 60, windowMinutes: 10 };
 
-async function readImportRequest(
+/** The largest import holds about 30 MB and a database connection for seconds, so further files wait on disk. */
+const limitConcurrency = pLimit(2);
+
+async function handleImportRequest<Result>(
   context: ServerContext,
   request: FastifyRequest<{ Params: { id: string }; Querystring: ImportOptions }>,
-): Promise<ImportRequest> {
-  await enforceRateLimit(context, IMPORTS_PER_USER_LIMIT, request.userId);
-  const content = await withUploadedFile(request, MAX_IMPORT_BYTES, (file) => readFile(file.temporaryPath));
-  return { userId: request.userId, vehicleId: request.params.id, content, options: request.query };
+  processImport: (context: ServerContext, importRequest: ImportRequest) => Promise<Result>,
+): Promise<Result> {
+  const { userId, params, query } = request;
+  await enforceRateLimit(context, IMPORTS_PER_USER_LIMIT, userId);
+
+  return withUploadedFile(request, MAX_IMPORT_BYTES, ({ temporaryPath }) =>
+    limitConcurrency(async () => {
+      const content = await readFile(temporaryPath);
+      return processImport(context, { userId, vehicleId: params.id, content, options: query });
+    }),
+  );
 }
 
 export async function registerImportRoutes(app: App, context: ServerContext): Promise<void> {
@@ -34,12 +45,12 @@ export async function registerImportRoutes(app: App, context: ServerContext): Pr
   app.post(
     '/v1/vehicles/:id/import-previews',
     { schema: { ...requestSchemas, response: { 200: importPreviewSchema } } },
-    async (request) => previewImport(context, await readImportRequest(context, request)),
+    (request) => handleImportRequest(context, request, previewImport),
   );
 
   app.post(
     '/v1/vehicles/:id/imports',
     { schema: { ...requestSchemas, response: { 200: importResultSchema } } },
-    async (request) => importRecords(context, await readImportRequest(context, request)),
+    (request) => handleImportRequest(context, request, importRecords),
   );
 }
