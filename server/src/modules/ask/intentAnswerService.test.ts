@@ -144,7 +144,7 @@ describe('checks', () => {
       const { askQuestion } = await createAskUser(context, 'EV22TKO');
 
       expect(await askQuestion(question)).toMatchObject({
-        text: `That needs the ${name} check, which you haven't bought for this car.`,
+        text: `You haven't bought the ${name} check for this car, so I have no result to read.`,
         links: [{ target: 'check', code }],
       });
     },

@@ -19,8 +19,8 @@ async function describeMissingCheck(data: VehicleData, code: CheckCode): Promise
   const purchases = (await data.listCheckPurchases()).filter(({ state }) => state !== 'refunded');
   const fetchState = findCurrentFetch(purchases, code)?.state;
   if (fetchState === 'fetching') return `Your ${name} check is still being fetched. Ask again in a moment.`;
-  if (fetchState === 'failed') return `That needs the ${name} check, and yours could not be fetched.`;
-  return `That needs the ${name} check, which you haven't bought for this car.`;
+  if (fetchState === 'failed') return `Your ${name} check could not be fetched, so I have no result to read.`;
+  return `You haven't bought the ${name} check for this car, so I have no result to read.`;
 }
 
 /** The check's verdict and facts when it is owned; otherwise only its name. */
