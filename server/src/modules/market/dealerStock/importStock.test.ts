@@ -177,6 +177,14 @@ describe('importStock', () => {
     expect(await context.database.$count(files)).toBe(0);
   });
 
+  it('stores no photo of a refused file', async ({ context }) => {
+    await importRows(context, [CEED, POLO]);
+
+    await expect(importRows(context, [`${GOLF},front.jpg`], { photos })).rejects.toThrow('withdraw 2 of 2');
+
+    expect(await context.database.$count(files)).toBe(0);
+  });
+
   it('keeps a photo that another dealer still shows', async ({ context }) => {
     await importRows(context, [`${GOLF},front.jpg`, CEED], { photos });
     await importRows(context, [`${GOLF},front.jpg`], { photos, dealer: { id: 'other' } });

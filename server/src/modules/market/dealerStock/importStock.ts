@@ -10,7 +10,7 @@ import { buildSearchColumns } from '../searchText';
 import type { DealerRow, NewListingRow } from '../tables';
 import type { Stock } from './readStockFile';
 import { replaceDealerListings } from './replaceDealerListings';
-import { storeStockPhotos, type PhotoReader } from './stockPhotos';
+import { deleteUnusedPhotos, storeStockPhotos, type PhotoReader } from './stockPhotos';
 
 export const dealerSchema = z.object({
   id: z.string().regex(/^[a-z\d-]{1,60}$/, 'Expected lower-case letters, digits and hyphens'),
@@ -59,11 +59,19 @@ export async function importStock(
     state: 'live',
     listedAt,
   }));
-  const counts = await context.database.transaction((transaction) =>
-    replaceDealerListings(transaction, dealer, rows, {
-      skippedRegistrations: stock.skippedRegistrations,
-      allowsBulkWithdrawal,
-    }),
-  );
-  return { ...counts, problems: [...stock.problems, ...photoProblems] };
+  try {
+    const counts = await context.database.transaction((transaction) =>
+      replaceDealerListings(transaction, dealer, rows, {
+        skippedRegistrations: stock.skippedRegistrations,
+        allowsBulkWithdrawal,
+      }),
+    );
+    return { ...counts, problems: [...stock.problems, ...photoProblems] };
+  } catch (error) {
+    // The photos were stored outside the transaction that has been rolled back.
+    await context.database.transaction((transaction) =>
+      deleteUnusedPhotos(transaction, [...photoIdByName.values()]),
+    );
+    throw error;
+  }
 }

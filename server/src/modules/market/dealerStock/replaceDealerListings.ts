@@ -81,7 +81,7 @@ export async function replaceDealerListings(
   const droppedPhotoIds = storedRows
     .flatMap((row) => row.photos)
     .filter((photoId) => !savedPhotoIds.has(photoId));
-  for await (const batch of groupIntoBatches(droppedPhotoIds)) await deleteUnusedPhotos(transaction, batch);
+  await deleteUnusedPhotos(transaction, droppedPhotoIds);
 
   const updatedCount = savedRows.filter((row) => storedRowByRegistration.has(row.registration)).length;
   return {

@@ -9,6 +9,7 @@ import pMap from 'p-map';
 import type { ServerContext } from '../../../context';
 import type { Transaction } from '../../../database/connection';
 import { ApiError } from '../../../http/apiError';
+import { groupIntoBatches } from '../../../utils/groupIntoBatches';
 import { deleteFiles } from '../../files/queries';
 import { storeFile } from '../../files/storeFile';
 import { isLive, listings } from '../tables';
@@ -74,10 +75,12 @@ export async function storeStockPhotos(context: ServerContext, names: string[], 
 
 /** Deletes those of `photoIds` that no live listing shows. */
 export async function deleteUnusedPhotos(transaction: Transaction, photoIds: string[]): Promise<void> {
-  const { rows } = await transaction.execute<{ photo_id: string }>(sql`
-    select distinct photo_id from ${listings}, jsonb_array_elements_text(${listings.photos}) as photo_id
-    where ${isLive} and photo_id in ${photoIds}`);
-  const usedIds = new Set(rows.map((row) => row.photo_id));
-  const unusedIds = photoIds.filter((id) => !usedIds.has(id));
-  await deleteFiles(transaction, unusedIds);
+  for await (const batch of groupIntoBatches(photoIds)) {
+    const { rows } = await transaction.execute<{ photo_id: string }>(sql`
+      select distinct photo_id from ${listings}, jsonb_array_elements_text(${listings.photos}) as photo_id
+      where ${isLive} and photo_id in ${batch}`);
+    const usedIds = new Set(rows.map((row) => row.photo_id));
+    const unusedIds = batch.filter((id) => !usedIds.has(id));
+    await deleteFiles(transaction, unusedIds);
+  }
 }
