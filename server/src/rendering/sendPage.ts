@@ -10,9 +10,8 @@ export function renderPage(templateName: string, data: object): string {
   return pageRenderer.render(templateName, data);
 }
 
-/** Pages are reached by secret links, so they are never cached. */
 export function sendHtml(reply: FastifyReply, html: string | Buffer): FastifyReply {
-  return reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(html);
+  return reply.type('text/html; charset=utf-8').send(html);
 }
 
 export function sendPage(reply: FastifyReply, templateName: string, data: object = {}): FastifyReply {

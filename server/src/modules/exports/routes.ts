@@ -5,10 +5,6 @@ import type { App } from '../../http/types';
 import { exportAccount, exportRecordsCsv } from './service';
 
 export function registerExportRoutes(app: App, context: ServerContext): void {
-  app.addHook('onRequest', async (_request, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
-
   app.get(
     '/v1/vehicles/:id/export',
     { schema: { params: idParamsSchema } },
