@@ -56,3 +56,16 @@ export function parseNumber(text: string, defaultSeparator: DecimalSeparator): P
   if (value === null) return null;
   return { value: isNegative && value > 0 ? -value : value, unit };
 }
+
+/** For a file whose decimal separator cannot be asked for. Returns null for a unit that is not in `units`. */
+export function parseQuantity(text: string, units: string[]): number | null {
+  // `45.000` is 45 in the UK and 45,000 in much of Europe.
+  if (text.includes('.') && isAmbiguousNumber(text)) return null;
+  const quantity = parseNumber(text, 'point');
+  return quantity && ['', ...units].includes(quantity.unit) ? quantity.value : null;
+}
+
+export function parsePriceGbpPence(text: string): number | null {
+  const pounds = parseQuantity(text, ['£', 'gbp']);
+  return pounds === null || pounds < 0 ? null : Math.round(pounds * 100);
+}

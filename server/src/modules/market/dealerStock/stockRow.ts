@@ -14,7 +14,7 @@ import {
 import { z } from 'zod';
 
 import { parseDate } from '../../../utils/parseDate';
-import { isAmbiguousNumber, parseNumber } from '../../../utils/parseNumber';
+import { parsePriceGbpPence, parseQuantity } from '../../../utils/parseNumber';
 
 export const STOCK_FORMAT = {
   requiredColumns: ['registration', 'make', 'model', 'year', 'mileage', 'price', 'fuel', 'gearbox'],
@@ -43,17 +43,8 @@ const BODY_PATTERNS: [BodyStyle, RegExp][] = [
   ['van', /\bvan\b/i],
 ];
 
-function parseQuantity(text: string, units: string[]): number | null {
-  // `45.000` is 45 in the UK and 45,000 in much of Europe.
-  if (text.includes('.') && isAmbiguousNumber(text)) return null;
-
-  const quantity = parseNumber(text, 'point');
-  return quantity && ['', ...units].includes(quantity.unit) ? quantity.value : null;
-}
-
-function parsePrice(text: string): number | null {
-  const pounds = parseQuantity(text, ['£', 'gbp']);
-  return pounds === null ? null : (listingPriceSchema.safeParse(Math.round(pounds * 100)).data ?? null);
+function parseListingPrice(text: string): number | null {
+  return listingPriceSchema.safeParse(parsePriceGbpPence(text)).data ?? null;
 }
 
 /** Refuses a size in litres, such as `2.0`. An electric vehicle's size can be 0. */
@@ -97,7 +88,7 @@ export const stockRowSchema = z
     colour: createTextSchema(30),
     year: integerCell.pipe(z.int().min(1900).max(2099)),
     mileage: integerCell.pipe(mileageSchema),
-    price: createCellSchema(parsePrice, 'a price in pounds, such as £7,995'),
+    price: createCellSchema(parseListingPrice, 'a price in pounds, such as £7,995'),
     fuel: createCellSchema(
       (text) => findChoice(FUEL_PATTERNS, text),
       'petrol, diesel, hybrid, electric or other',

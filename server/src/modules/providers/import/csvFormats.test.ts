@@ -173,6 +173,12 @@ describe('partners', () => {
     ]);
   });
 
+  it.for(['£1,189', '1.189,00', '1 189,00'])('reads the price %s as £1,189', async (mot, { context }) => {
+    const garage = await importProvider(context, FILE_NAME, buildPartnersCsv({ mot }));
+
+    expect(garage.services).toEqual([{ type: 'mot', priceGbpPence: 1189_00 }]);
+  });
+
   it.for([
     ['8:30 – 17:00', { opens: '08:30', closes: '17:00' }],
     ['8am-5:30pm', { opens: '08:00', closes: '17:30' }],
@@ -207,6 +213,7 @@ describe('partners', () => {
     [{ monday: '8:00-5:30' }, 'monday is not'],
     [{ mot: 'cheap' }, 'mot is not'],
     [{ mot: '1.189' }, 'mot is not'],
+    [{ mot: '-45' }, 'mot is not'],
   ])('skips a partner with %j', async ([override, expectedReason], { context }) => {
     const output = await importSeedFiles(context, {
       [FILE_NAME]: buildPartnersCsv({}, { id: 'G2', ...override }),

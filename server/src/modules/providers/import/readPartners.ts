@@ -1,4 +1,3 @@
-import { parsePoundsToPence } from '@tickover/contracts/common';
 import {
   SERVICE_TYPES,
   type GarageService,
@@ -9,6 +8,7 @@ import {
 import { z } from 'zod';
 
 import { parseFlag } from '../../../utils/parseFlag';
+import { parsePriceGbpPence } from '../../../utils/parseNumber';
 import type { ProviderValues } from '../tables';
 import { SkippedRowError } from './fileReport';
 import {
@@ -35,13 +35,6 @@ const optionalColumns = [
   ...WEEKDAYS,
 ] as const;
 type Column = (typeof requiredColumns | typeof optionalColumns)[number];
-
-/** Returns null for `1.189`, which is not a price in pounds and pence but may mean 1,189. */
-function parsePriceGbpPence(text: string): number | null {
-  if (/\.\d{3}/.test(text)) return null;
-  // A comma before the last one or two digits is a decimal mark.
-  return parsePoundsToPence(text.replace(/,(\d{1,2})$/, '.$1'));
-}
 
 function parseService(
   { values, addCorrection }: LocatedRow<Column>,
