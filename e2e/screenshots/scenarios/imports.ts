@@ -52,10 +52,26 @@ async function openOffline(page: Page): Promise<void> {
   await setOffline(page, true);
 }
 
-async function importTwice(page: Page): Promise<void> {
+async function importSheet(page: Page): Promise<void> {
   await chooseImportFile(page, UK_SHEET);
   await pressButton(page, 'Import 4 records');
   await pressButton(page, 'See records');
+}
+
+async function importTwice(page: Page): Promise<void> {
+  await importSheet(page);
+  await chooseImportFile(page, UK_SHEET);
+}
+
+async function importAgainAfterDeletion(page: Page): Promise<void> {
+  await importSheet(page);
+  await pressButton(page, /£1,048\.75/);
+  await pressButton(page, 'Delete record');
+  await Promise.all([
+    page.waitForResponse((response) => response.request().method() === 'DELETE'),
+    pressButton(page, 'Delete'),
+  ]);
+  await page.getByRole('status').waitFor({ state: 'hidden' });
   await chooseImportFile(page, UK_SHEET);
 }
 
@@ -68,5 +84,6 @@ export const scenarios: Scenario[] = [
   buildPreviewScenario('skipped-rows', [/^See all/], 'Row 8'),
   buildPreviewScenario('imported', [/^Import 4 records/], '4 records imported'),
   buildScenario('nothing-new', importTwice, 'Nothing new'),
+  buildScenario('deleted-rows', importAgainAfterDeletion, 'a record you deleted'),
   buildScenario('wrong-file', (page) => chooseImportFile(page, '%PDF-1.4'), "isn't a CSV file"),
 ];

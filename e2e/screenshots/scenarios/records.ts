@@ -37,6 +37,10 @@ function buildSearchStep(text: string): Step {
   return (page) => fillField(page, 'Search records', text);
 }
 
+function buildOptionStep(name: string): Step {
+  return (page) => selectOption(page, name);
+}
+
 async function saveFuelEntryOffline(page: Page) {
   await waitForText(page, 'a mile');
   await setOffline(page, true);
@@ -81,6 +85,10 @@ export const scenarios: Scenario[] = [
     ...buildScenario('timeline-error', FIESTA, [], "That didn't load"),
     arrange: ({ page }) => page.route('**/records', (route) => route.fulfill({ status: 500 })),
   },
+  {
+    ...buildScenario('timeline-loading', FIESTA, [], 'Add fuel'),
+    arrange: ({ page }) => page.route('**/records', () => undefined),
+  },
   buildFlawedHistoryScenario('timeline-long-text', [buildSearchStep('e')], '£12,480.50'),
   buildScenario('detail', FIESTA, [buildSearchStep('stamped'), /^Service, .*£189/], 'Receipts'),
   buildScenario(
@@ -100,14 +108,22 @@ export const scenarios: Scenario[] = [
   buildScenario('form', FIESTA, ['Add record'], 'MOT advisories fixed'),
   buildScenario('form-fuel', FIESTA, [(page) => enterFuelEntry(page, FUEL_ENTRY)], 'Last reading'),
   buildScenario('form-fuel-invalid', OUTLANDER, ['Add fuel', 'Save'], 'Enter this or the total'),
+  buildScenario('form-charge', NIRO, ['Add charge'], 'Last reading'),
   buildScenario('economy', FIESTA, [/^Economy/], 'Recent tanks'),
   buildScenario('economy-electric', NIRO, [/^Economy/], 'Recent charges'),
   buildScenario('economy-empty', OUTLANDER, [/^Economy/], 'Two full tanks to go'),
   buildFlawedHistoryScenario('economy-not-counted', [/^Economy/], 'Not counted'),
   buildScenario('costs', FIESTA, [/^See running costs,/], 'By category'),
+  buildScenario('costs-all-time', FIESTA, [/^See running costs,/, buildOptionStep('All time')], 'By year'),
+  buildFlawedHistoryScenario(
+    'costs-empty',
+    [/^See running costs,/, buildOptionStep(String(new Date().getFullYear()))],
+    'No costs in this period',
+  ),
   buildScenario('schedule', FIESTA, [/^Brake fluid,/], 'Timing belt'),
   buildFlawedHistoryScenario('schedule-overdue', [/^Air conditioning,/], 'counted from new'),
   buildScenario('schedule-empty', OUTLANDER, [/^Servicing/], 'Never miss a service'),
+  buildScenario('schedule-tasks', OUTLANDER, [/^Servicing/, /^Something else/], 'What needs doing?'),
   buildScenario('schedule-form', FIESTA, [/^Brake fluid,/, 'Edit reminder: Service'], 'Repeat every'),
   buildScenario('import-and-export', FIESTA, ['Import and export'], 'Export records'),
 ];
