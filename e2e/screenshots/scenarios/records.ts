@@ -101,7 +101,7 @@ export const scenarios: Scenario[] = [
           .first()
           .click(),
     ],
-    'Price a litre',
+    'Price per litre',
   ),
   buildFlawedHistoryScenario('detail-long-text', [/^Drive battery/], 'Notes'),
   buildFlawedHistoryScenario('detail-delete', [/^Drive battery/, 'Delete record'], 'Its receipts go too'),

@@ -19,11 +19,11 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps) {
       style={[
         styles.segment,
         isFirst && styles.first,
-        isLast && styles.last,
+        isLast ? styles.last : styles.overlapping,
         { backgroundColor: colors.card, borderColor },
       ]}
     >
-      <View style={[!isFirst && styles.divided, { borderColor }]}>{children}</View>
+      <View style={[!isLast && styles.divided, { borderColor }]}>{children}</View>
     </View>
   );
 }
@@ -32,5 +32,7 @@ const styles = StyleSheet.create({
   segment: { paddingHorizontal: spacing.lg, borderLeftWidth: 1, borderRightWidth: 1 },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  divided: { borderTopWidth: 1 },
+  // FlashList tolerates an error of one pixel in a row's height, which would show as a gap.
+  overlapping: { marginBottom: -1, paddingBottom: 1 },
+  divided: { borderBottomWidth: 1 },
 });

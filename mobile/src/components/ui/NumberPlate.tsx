@@ -8,22 +8,34 @@ import { fixedColors, PLATE_FONT_FAMILY, radii, spacing } from '../../constants/
 /** Room for eight characters and the spaces typed between them. */
 const REGISTRATION_MASK = Array.from({ length: 11 }, () => /[a-z\d ]/i);
 
-export function NumberPlate({ registration }: { registration: string }) {
+function CountryBand({ isLarge }: { isLarge: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden style={[styles.band, isLarge && styles.largeBand]}>
+      <Text allowFontScaling={false} style={[styles.country, isLarge && styles.largeCountry]}>
+        {t('plate.country')}
+      </Text>
+    </View>
+  );
+}
+
+export function NumberPlate({ registration, isLarge = false }: { registration: string; isLarge?: boolean }) {
   const { t } = useTranslation();
   const plateText = formatRegistration(registration);
+
   return (
     <View
       accessible
       role="img"
       aria-label={t('plate.label', { registration: plateText })}
-      style={styles.plate}
+      style={[styles.plate, isLarge && styles.largePlate]}
     >
-      <View style={styles.band}>
-        <Text allowFontScaling={false} style={styles.country}>
-          {t('plate.country')}
-        </Text>
-      </View>
-      <Text maxFontSizeMultiplier={1.3} style={styles.registration}>
+      <CountryBand isLarge={isLarge} />
+      <Text
+        allowFontScaling={!isLarge}
+        maxFontSizeMultiplier={1.3}
+        style={[styles.registration, isLarge && styles.largeRegistration]}
+      >
         {plateText}
       </Text>
     </View>
@@ -44,11 +56,7 @@ export function PlateInput({ accessibilityLabel, onChangeText, ...inputProps }: 
   const { t } = useTranslation();
   return (
     <View style={[styles.plate, styles.largePlate]}>
-      <View aria-hidden style={[styles.band, styles.largeBand]}>
-        <Text allowFontScaling={false} style={[styles.country, styles.largeCountry]}>
-          {t('plate.country')}
-        </Text>
-      </View>
+      <CountryBand isLarge />
       <MaskInput
         aria-label={accessibilityLabel}
         mask={REGISTRATION_MASK}
@@ -61,7 +69,7 @@ export function PlateInput({ accessibilityLabel, onChangeText, ...inputProps }: 
         autoCorrect={false}
         allowFontScaling={false}
         returnKeyType="search"
-        style={[styles.registration, styles.input]}
+        style={[styles.registration, styles.largeRegistration, styles.input]}
         {...inputProps}
       />
     </View>
@@ -96,5 +104,6 @@ const styles = StyleSheet.create({
   largePlate: { borderWidth: 2, borderRadius: radii.control },
   largeBand: { width: 42, paddingBottom: spacing.md },
   largeCountry: { fontSize: 15 },
-  input: { flex: 1, minWidth: 0, height: 70, fontSize: 42, letterSpacing: 2, textAlign: 'center' },
+  largeRegistration: { paddingHorizontal: spacing.md, fontSize: 42, letterSpacing: 2 },
+  input: { flex: 1, minWidth: 0, height: 70, textAlign: 'center' },
 });

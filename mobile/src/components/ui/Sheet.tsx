@@ -41,7 +41,7 @@ export function SheetFrame({ isVisible, title, onClose, children }: SheetProps) 
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.overlay, { backgroundColor: colors.scrim, paddingTop: insets.top + spacing.xl }]}
+        style={[styles.overlay, { backgroundColor: colors.scrim, paddingTop: insets.top + spacing.sm }]}
       >
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View

@@ -10,7 +10,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const SCROLL_EVENT_INTERVAL_MS = 50;
-const OVERFLOW_INDICATOR_WIDTH = 26;
+const OVERFLOW_INDICATOR_WIDTH = 22;
 
 interface TabStripProps<Value extends string> {
   tabs: Option<Value>[];
@@ -25,7 +25,7 @@ function OverflowIndicator({ edge }: { edge: 'left' | 'right' }) {
   return (
     <LinearGradient
       colors={[transparentCard, card]}
-      locations={[0, 0.4]}
+      locations={[0, 0.3]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 0 }}
       style={[styles.overflowIndicator, edge === 'left' ? styles.leftEdge : styles.rightEdge]}

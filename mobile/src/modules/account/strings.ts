@@ -5,7 +5,7 @@ export const accountStrings = {
     motoringSection: 'Your motoring',
     appSection: 'App',
     settings: 'Settings',
-    settingsHint: 'Reminders, appearance and account',
+    settingsHint: 'Reminders, theme, account',
     about: 'About Tickover',
     aboutHint: 'Privacy and terms',
   },
@@ -35,7 +35,7 @@ export const accountStrings = {
   },
   deleteAccount: {
     action: 'Delete account',
-    hint: 'Removes your cars and records for good',
+    hint: 'Erases everything for good',
     pending: 'Deleting…',
     title: 'Delete your account?',
     message:

@@ -6,7 +6,7 @@ export const exportStrings = {
   },
   account: {
     title: 'Export your data',
-    hint: "All your account's data, as a JSON file",
+    hint: 'Everything, as a JSON file',
     fileName: 'Tickover data.json',
   },
   preparing: 'Preparing your file…',

@@ -101,7 +101,7 @@ describe('fuel entry form', () => {
     await renderForm('Add fuel');
 
     await fillField('Total', '55.96');
-    await fillField('Price a litre', '139.9');
+    await fillField('Price per litre', '139.9');
 
     expect(screen.getByLabelText('Litres')).toHaveDisplayValue('40.00');
   });
@@ -149,8 +149,8 @@ describe('fuel entry form', () => {
     await renderRecordDetail(buildRecord({ category: 'fuel', litres: null, costGbpPence: 55_96 }));
     await pressButton('Edit record');
 
-    await fillField('Price a litre', '1');
-    await fillField('Price a litre', '139.9');
+    await fillField('Price per litre', '1');
+    await fillField('Price per litre', '139.9');
 
     expect(screen.getByLabelText('Total')).toHaveDisplayValue('55.96');
   });

@@ -84,7 +84,7 @@ describe('timeline', () => {
 
     await pressButton(/^MOT passed/);
 
-    expect(await screen.findByText('You marked this fixed on 2 Nov 2026')).toBeOnTheScreen();
+    expect(await screen.findByText('Marked fixed on 2 Nov 2026')).toBeOnTheScreen();
   });
 });
 

@@ -13,7 +13,7 @@ export const reminderStrings = {
   },
   next: {
     title: 'Reminders',
-    scheduled: 'Next on {{date}} at 9am · {{kind}}',
+    scheduled: 'Next: {{kind}}, {{date}}',
     unknown: 'Choose when we remind you',
     off: 'Reminders are turned off',
   },

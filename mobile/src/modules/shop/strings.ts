@@ -1,6 +1,6 @@
 export const shopStrings = {
   title: 'Shop',
-  rowHint: 'OBD readers and accessories, coming soon',
+  rowHint: 'OBD readers, coming soon',
   comingSoon: 'Coming soon',
   heading: 'OBD readers and accessories',
   message: "The shop isn't open yet. You can use a reader from any retailer in the meantime.",

@@ -23,9 +23,9 @@ const EXAMPLE_READINGS = [
 
 export function LookupPicture() {
   return (
-    <VStack gap="xl" align="center">
-      <VehicleDrawing vehicle={{ bodyStyle: 'hatchback', colour: 'red' }} width={310} />
-      <NumberPlate registration="MY27CAR" />
+    <VStack gap="lg" align="center">
+      <VehicleDrawing vehicle={{ bodyStyle: 'hatchback', colour: 'red' }} width={360} />
+      <NumberPlate registration="MY27CAR" isLarge />
     </VStack>
   );
 }

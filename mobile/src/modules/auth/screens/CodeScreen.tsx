@@ -69,9 +69,17 @@ export function CodeScreen({ route }: StaticScreenProps<{ email: string }>) {
             <Text role="heading" variant="title" align="center">
               {t('title')}
             </Text>
-            <Text color="textSecondary" align="center">
-              {t('message', { email, minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
-            </Text>
+            <VStack>
+              <Text color="textSecondary" align="center">
+                {t('message')}
+              </Text>
+              <Text variant="label" align="center">
+                {email}
+              </Text>
+              <Text color="textSecondary" align="center">
+                {t('lifetime', { minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
+              </Text>
+            </VStack>
           </VStack>
           <CodeInput code={code} onChangeCode={handleChangeCode} hasError={errorMessage !== null} />
           {errorMessage !== null && <Notice tone="error" message={errorMessage} />}

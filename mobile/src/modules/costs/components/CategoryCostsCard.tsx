@@ -26,7 +26,7 @@ export function CategoryCostsCard({ summary }: { summary: CostSummary }) {
               </HStack>
               <ProgressBar fraction={fraction} tone={tone} />
               <Text variant="caption" color="textMuted">
-                {t('share', { percentage: Math.round(fraction * 100) })} ·{' '}
+                {t('share', { count: Math.round(fraction * 100) })} ·{' '}
                 {t('recordCount', { count: recordCount })}
               </Text>
             </VStack>

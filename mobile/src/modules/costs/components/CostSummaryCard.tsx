@@ -41,10 +41,11 @@ function Averages({ summary }: { summary: CostSummary }) {
 interface CostSummaryCardProps {
   heading: string;
   summary: CostSummary;
+  hasAverages?: boolean;
   trailing?: ReactNode;
 }
 
-export function CostSummaryCard({ heading, summary, trailing }: CostSummaryCardProps) {
+export function CostSummaryCard({ heading, summary, hasAverages = true, trailing }: CostSummaryCardProps) {
   return (
     <HeroCard>
       <HStack gap="sm">
@@ -58,7 +59,7 @@ export function CostSummaryCard({ heading, summary, trailing }: CostSummaryCardP
         </VStack>
         {trailing}
       </HStack>
-      <Averages summary={summary} />
+      {hasAverages && <Averages summary={summary} />}
     </HeroCard>
   );
 }

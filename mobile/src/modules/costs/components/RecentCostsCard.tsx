@@ -3,6 +3,7 @@ import { formatWholePounds } from '@tickover/contracts/common';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, Row, RowGroup, Touchable } from '../../../components/ui';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useToday } from '../../../hooks/useNow';
 import { useCostSummary } from '../hooks/useCostSummary';
 import { getRecentPeriod } from '../services/costPeriods';
@@ -12,6 +13,8 @@ import { CostSummaryCard } from './CostSummaryCard';
 export function RecentCostsCard({ vehicleId }: { vehicleId: string }) {
   const { t } = useTranslation('costs');
   const navigation = useNavigation();
+  // On a small phone the averages would push the first record off the screen.
+  const hasAverages = !useIsCompactLayout();
   const periodOption = getRecentPeriod(useToday());
   const { data: summary } = useCostSummary(vehicleId, periodOption);
   const openCosts = () => navigation.navigate('Costs', { vehicleId });
@@ -32,6 +35,7 @@ export function RecentCostsCard({ vehicleId }: { vehicleId: string }) {
       <CostSummaryCard
         heading={periodOption.heading}
         summary={summary}
+        hasAverages={hasAverages}
         trailing={<Icon name="chevron-forward" color="onGradientSecondary" />}
       />
     </Touchable>

@@ -45,7 +45,8 @@ function CostReport({ summary, periodOption }: { summary: CostSummary; periodOpt
     name: highestBucket.name,
     amount: formatWholePounds(highestBucket.totalGbpPence),
   });
-  const bucketTitle = periodOption.period.from === undefined ? t('byYear') : t('byMonth');
+  const isByYear = periodOption.period.from === undefined;
+  const bucketTitle = isByYear ? t('byYear') : t('byMonth');
   const listedBuckets = buckets.filter((bucket) => bucket.totalGbpPence > 0).reverse();
 
   return (
@@ -65,7 +66,7 @@ function CostReport({ summary, periodOption }: { summary: CostSummary; periodOpt
         </Text>
       </Card>
       <CategoryCostsCard summary={summary} />
-      <SectionLabel>{bucketTitle}</SectionLabel>
+      <SectionLabel>{isByYear ? t('yearlyTotals') : t('monthlyTotals')}</SectionLabel>
       <RowGroup>
         {listedBuckets.map(({ name, totalGbpPence }) => (
           <DetailRow key={name} label={name} value={formatPounds(totalGbpPence)} />

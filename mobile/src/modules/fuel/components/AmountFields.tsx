@@ -4,6 +4,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow, FormTextField, Text, VStack } from '../../../components/ui';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { deriveAmount, type AmountName } from '../services/fuelAmounts';
 import type { FuelEntryFormValues } from '../services/fuelEntryForm';
 
@@ -16,6 +17,7 @@ interface AmountFieldsProps {
 /** Three linked fields: a blank one, or else the one edited least recently, is derived from the other two. */
 export function AmountFields({ category, children }: AmountFieldsProps) {
   const { t } = useTranslation('fuel');
+  const isCompact = useIsCompactLayout();
   const { control, getValues, setValue, setFocus, clearErrors } = useFormContext<FuelEntryFormValues>();
   const [namesByEditOrder, setNamesByEditOrder] = useState<AmountName[]>(['unitPrice', 'cost', 'quantity']);
 
@@ -51,12 +53,19 @@ export function AmountFields({ category, children }: AmountFieldsProps) {
       </FieldRow>
       <VStack gap="xs">
         <FieldRow>
-          <FormTextField {...getFieldProps('unitPrice')} label={t(`${category}.unitPrice`)} suffix="p" />
+          <FormTextField
+            {...getFieldProps('unitPrice')}
+            label={t(`${category}.unitPrice`)}
+            suffix="p"
+            hint={isCompact ? t('form.amountsHint') : undefined}
+          />
           {children}
         </FieldRow>
-        <Text variant="caption" color="textMuted">
-          {t('form.amountsHint')}
-        </Text>
+        {!isCompact && (
+          <Text variant="caption" color="textMuted">
+            {t('form.amountsHint')}
+          </Text>
+        )}
       </VStack>
     </>
   );

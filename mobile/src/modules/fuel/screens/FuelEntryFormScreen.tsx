@@ -5,7 +5,7 @@ import type { Vehicle } from '@tickover/contracts/vehicles';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DividedList, FormSwitchRow, FormTextField } from '../../../components/ui';
+import { Card, FormSwitchRow, FormTextField, RowGroup } from '../../../components/ui';
 import { useToday } from '../../../hooks/useNow';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { MileageField, VehicleMileageSwitch } from '../../records/components/MileageFields';
@@ -66,22 +66,20 @@ function FuelEntryForm({ vehicle, initialCategory, record }: FuelEntryFormProps)
           </AmountFields>
           <VehicleMileageSwitch vehicle={vehicle} />
         </Card>
-        <Card>
-          <DividedList>
-            <FormSwitchRow
-              control={control}
-              name="isFullTank"
-              title={t(`${category}.isFull`)}
-              subtitle={t(`${category}.isFullHint`)}
-            />
-            <FormSwitchRow
-              control={control}
-              name="hasMissedFill"
-              title={t(`${category}.hasMissed`)}
-              subtitle={t('form.hasMissedHint')}
-            />
-          </DividedList>
-        </Card>
+        <RowGroup>
+          <FormSwitchRow
+            control={control}
+            name="isFullTank"
+            title={t(`${category}.isFull`)}
+            subtitle={t(`${category}.isFullHint`)}
+          />
+          <FormSwitchRow
+            control={control}
+            name="hasMissedFill"
+            title={t(`${category}.hasMissed`)}
+            subtitle={t('form.hasMissedHint')}
+          />
+        </RowGroup>
       </RecordFormLayout>
     </FormProvider>
   );

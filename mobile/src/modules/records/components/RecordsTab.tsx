@@ -36,7 +36,7 @@ import { MotResultRow, RecordRow } from './TimelineRows';
 
 function AddButtons({ vehicle }: { vehicle: Vehicle }) {
   const { addRecord, addFuelEntry } = useAddActions(vehicle);
-  const compactProps = useIsCompactLayout() ? { icon: undefined } : {};
+  const compactProps = useIsCompactLayout() ? ({ icon: undefined, size: 'small' } as const) : {};
   return (
     <ActionBar followsKeyboard={false}>
       <HStack gap="md">

@@ -2,21 +2,26 @@ import { useWindowDimensions } from 'react-native';
 
 import { ProgressBar, Text, VStack } from '../../../components/ui';
 import { toneColors } from '../../../constants/theme';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import type { DeadlineDescription } from '../services/describeDeadlines';
 
 const MIN_COLUMN_WIDTH = 72;
 
 export function DeadlineCountdown({ deadline }: { deadline: DeadlineDescription }) {
-  const { label, tone, status, detail, shortDetail, remainingFraction = 0 } = deadline;
+  const { label, shortLabel, tone, status, detail, shortDetail, remainingFraction = 0 } = deadline;
   const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
 
   return (
     <VStack gap="xs" flex={1} style={{ minWidth: MIN_COLUMN_WIDTH * fontScale }}>
       <VStack>
         <Text variant="captionStrong" color="textMuted">
-          {label}
+          {shortLabel ?? label}
         </Text>
-        <Text variant="value" color={tone === 'success' ? 'text' : toneColors[tone].foreground}>
+        <Text
+          variant={isCompact ? 'label' : 'value'}
+          color={tone === 'success' ? 'text' : toneColors[tone].foreground}
+        >
           {status}
         </Text>
       </VStack>

@@ -34,7 +34,7 @@ export function MotSummaryCard({ vehicle }: { vehicle: VehicleDetail }) {
   const { motTests } = vehicle;
   const hasTests = motTests.length > 0;
   const seeAllAction = {
-    label: t('seeAll', { count: motTests.length }),
+    label: motTests.length > VISIBLE_TEST_COUNT ? t('seeAll', { count: motTests.length }) : t('seeDetails'),
     onPress: () => navigation.navigate('MotHistory', { vehicleId: vehicle.id }),
   };
 
@@ -52,6 +52,24 @@ export function MotSummaryCard({ vehicle }: { vehicle: VehicleDetail }) {
         ))}
       </DividedList>
       <RecurringAdvisories motTests={motTests} />
+    </Card>
+  );
+}
+
+/** Drawn offline for a vehicle whose MOT tests have never been fetched. */
+export function OfflineMotSummaryCard() {
+  const { t } = useTranslation('vehicles', { keyPrefix: 'mot' });
+  return (
+    <Card>
+      <CardHeader icon="document-text-outline" title={t('title')} />
+      <DividedList>
+        <Row
+          icon="cloud-offline-outline"
+          tone="neutral"
+          title={t('notCached')}
+          subtitle={t('notCachedHint')}
+        />
+      </DividedList>
     </Card>
   );
 }

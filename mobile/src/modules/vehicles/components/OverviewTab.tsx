@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { OfflineNotice, QueryState, Row, RowGroup, ScrollContent } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { isNetworkError } from '../../../services/http/ApiError';
 import { useSyncVehicle } from '../hooks/useVehicleMutations';
 import { useVehicleDetail } from '../hooks/useVehicles';
 import { GuidanceRows } from './GuidanceRows';
 import { MileageCard } from './MileageCard';
-import { MotSummaryCard } from './MotSummaryCard';
+import { MotSummaryCard, OfflineMotSummaryCard } from './MotSummaryCard';
 import { RemoveVehicleRow } from './RemoveVehicleRow';
 import { SyncNotice } from './SyncNotice';
 import { VehicleAlerts } from './VehicleAlerts';
@@ -22,20 +23,25 @@ export function OverviewTab({ vehicle }: { vehicle: Vehicle }) {
   const detailQuery = useVehicleDetail(vehicle.id);
   const syncVehicle = useSyncVehicle(vehicle.id);
 
+  function renderMotCards() {
+    const { data: detail, isPaused, error } = detailQuery;
+    if (!detail && (isPaused || isNetworkError(error))) return <OfflineMotSummaryCard />;
+    if (!detail) return <QueryState query={detailQuery} />;
+    return (
+      <>
+        <MileageCard motTests={detail.motTests} />
+        <MotSummaryCard vehicle={detail} />
+      </>
+    );
+  }
+
   return (
     <ScrollContent onRefresh={() => syncVehicle.mutateAsync().catch(showError)}>
       <OfflineNotice error={detailQuery.error} />
       <SyncNotice vehicle={vehicle} />
       <VehicleTiles vehicle={vehicle} />
       <VehicleAlerts vehicle={vehicle} />
-      {detailQuery.data ? (
-        <>
-          <MileageCard motTests={detailQuery.data.motTests} />
-          <MotSummaryCard vehicle={detailQuery.data} />
-        </>
-      ) : (
-        <QueryState query={detailQuery} />
-      )}
+      {renderMotCards()}
       <GuidanceRows vehicle={vehicle} />
       <VehicleFactCards vehicle={vehicle} />
       <RowGroup>

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import {
   ActionBar,
@@ -13,15 +13,13 @@ import {
   PlateInput,
   Screen,
   ScrollContent,
-  Text,
-  VStack,
 } from '../../../components/ui';
-import { spacing } from '../../../constants/theme';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServices } from '../../../services/ServicesContext';
 import { AddVehicleError } from '../components/AddVehicleError';
 import { LookupCard } from '../components/LookupCard';
+import { RegistrationQuestion } from '../components/RegistrationQuestion';
 import { useRegistrationInput } from '../hooks/useRegistrationInput';
 import { useAddVehicle, useLookUpVehicle } from '../hooks/useVehicleMutations';
 import { useVehicles } from '../hooks/useVehicles';
@@ -77,12 +75,7 @@ export function AddVehicleScreen({ route }: StaticScreenProps<{ shouldReturn: bo
     <Screen>
       <Header title={t('add.title')} />
       <ScrollContent>
-        <VStack gap="xs" style={styles.question}>
-          <Text role="heading" variant="title">
-            {t('add.question')}
-          </Text>
-          <Text color="textSecondary">{t('add.explanation')}</Text>
-        </VStack>
+        <RegistrationQuestion question={t('add.question')} explanation={t('add.explanation')} />
         <PlateInput
           accessibilityLabel={t('add.registrationLabel')}
           value={input.text}
@@ -132,7 +125,3 @@ export function AddVehicleScreen({ route }: StaticScreenProps<{ shouldReturn: bo
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  question: { padding: spacing.xs },
-});

@@ -10,10 +10,10 @@ import {
   PlateInput,
   Screen,
   ScrollContent,
-  Text,
 } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
+import { RegistrationQuestion } from '../components/RegistrationQuestion';
 import { useRegistrationInput } from '../hooks/useRegistrationInput';
 import { useChangeRegistration } from '../hooks/useVehicleMutations';
 
@@ -45,7 +45,7 @@ export function ChangeRegistrationScreen({ route }: StaticScreenProps<{ vehicleI
     <Screen>
       <Header title={t('action')} />
       <ScrollContent>
-        <Text color="textSecondary">{t('explanation')}</Text>
+        <RegistrationQuestion question={t('question')} explanation={t('explanation')} />
         <PlateInput
           accessibilityLabel={t('label')}
           value={input.text}

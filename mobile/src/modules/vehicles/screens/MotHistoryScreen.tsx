@@ -58,7 +58,7 @@ export function MotHistoryScreen({ route }: StaticScreenProps<{ vehicleId: strin
         <VirtualList
           data={motTests}
           keyExtractor={(motTest) => motTest.id}
-          renderItem={({ item }) => <MotTestCard motTest={item} />}
+          renderItem={({ item, index }) => <MotTestCard motTest={item} isNewest={index === 0} />}
           ItemSeparatorComponent={CardSeparator}
           ListHeaderComponent={
             <ListHeader>

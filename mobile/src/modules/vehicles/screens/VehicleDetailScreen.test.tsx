@@ -9,6 +9,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  setOnline,
 } from '../../../../test/renderApp';
 
 async function renderDetail(overrides) {
@@ -76,6 +77,29 @@ it('groups the defects of a test by severity, most severe first', async () => {
   const [firstGroup, secondGroup] = await screen.findAllByText(/^(Dangerous|Advisory) · /);
   expect(firstGroup).toHaveTextContent(/^Dangerous/);
   expect(secondGroup).toHaveTextContent(/^Advisory/);
+});
+
+it('gives no advice about the defects of a superseded test', async () => {
+  const defects = [{ severity: 'dangerous', text: 'Brake pipe leaking' }];
+  const { api } = await renderDetail({
+    motTests: [buildMotTest(), buildMotTest({ result: 'fail', defects })],
+  });
+  respondWithRecords(api);
+
+  await pressButton('See details');
+
+  await screen.findByText('Brake pipe leaking');
+  expect(screen.queryByText(/Don't drive until repaired/)).toBeNull();
+});
+
+it('says offline that the MOT history has not been fetched', async () => {
+  const app = await renderApp(createTestApp({ vehicles: [buildVehicle()] }));
+  await screen.findByText('Ford Fiesta');
+  await setOnline(app, false);
+
+  await openVehicle();
+
+  expect(await screen.findByText('Connect to see its tests')).toBeOnTheScreen();
 });
 
 it('opens GOV.UK to tax the vehicle', async () => {

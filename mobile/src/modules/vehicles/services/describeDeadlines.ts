@@ -26,6 +26,8 @@ const t = i18n.getFixedT(null, 'vehicles', 'deadlines');
 export interface DeadlineDescription {
   icon: IconName;
   label: string;
+  /** `label` where there is less room. */
+  shortLabel?: string;
   tone: Tone;
   /** The answer in a word or two: "20 days", "Taxed", "Expired". */
   status: string;
@@ -64,8 +66,9 @@ export function describeMot(vehicle: VehicleLookup, today: IsoDate): DeadlineDes
     return { ...heading, tone: 'error', status: t('failed'), detail: t('due', { date }) };
   }
 
-  const label = motDueSource === 'certificate' ? t('mot') : t('firstMot');
-  return { ...heading, ...describeCountdown(motDue, today), label, detail };
+  const labels =
+    motDueSource === 'certificate' ? {} : { label: t('firstMot'), shortLabel: t('firstMotShort') };
+  return { ...heading, ...describeCountdown(motDue, today), ...labels, detail };
 }
 
 export function describeTax(vehicle: VehicleLookup, today: IsoDate): DeadlineDescription {
