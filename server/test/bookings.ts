@@ -38,6 +38,6 @@ export async function createBooking(context: TestContext, overrides = {}) {
   await runJobs(context);
 
   const [requestEmail] = context.mailer.sentEmails.splice(0);
-  const [pagePath] = /\/booking-requests\/\S+/.exec(requestEmail.text);
+  const pagePath = requestEmail?.text.match(/\/booking-requests\/\S+/)?.[0];
   return { garage, customer, booking, requestEmail, pagePath };
 }

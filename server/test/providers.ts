@@ -34,5 +34,5 @@ export async function searchProviders(context: TestContext, query: string) {
 }
 
 export async function searchProviderNames(context: TestContext, query: string): Promise<string[]> {
-  return (await searchProviders(context, query)).map(({ name }) => name);
+  return (await searchProviders(context, query)).map(({ name }: { name: string }) => name);
 }
