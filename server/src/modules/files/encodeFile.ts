@@ -4,13 +4,15 @@ import { buffer } from 'node:stream/consumers';
 
 import { MAX_IMAGE_PIXELS } from '@tickover/contracts/files';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 
 import { ApiError } from '../../http/apiError';
 
 const FULL_DIMENSION_PX = 2048;
 /** Sharp enough for a card as wide as a phone. */
 const THUMBNAIL_DIMENSION_PX = 720;
+/** sharp buffers hundreds of rows, so a 50-megapixel image that is a million pixels wide would take 1.8 GB. */
+const MAX_INPUT_DIMENSION_PX = 16_384;
 const SIGNATURE_BYTES = 12;
 const PDF_SIGNATURE = '%PDF-';
 /** JPEG, PNG and WebP. Checked here so that sharp's other decoders, such as SVG, never see an upload. */
@@ -19,7 +21,7 @@ const IMAGE_SIGNATURE_PATTERN = /^(\xFF\xD8\xFF|\x89PNG|RIFF.{4}WEBP)/s;
 // Every input is read once, so the cache would only hold memory and file descriptors.
 sharp.cache(false);
 
-/** A progressive or interlaced image is decoded whole, in up to 400 MB, so only one is decoded at a time. */
+/** Decoding a large PNG, WebP or progressive JPEG takes up to 500 MB, so only one is decoded at a time. */
 const runExclusively = pLimit(1);
 
 /** A path on this machine, or the bytes. */
@@ -52,17 +54,26 @@ function throwUnsupportedImage(): never {
   throw new ApiError(415, 'unsupported_file', 'The image cannot be decoded');
 }
 
+function assertWithinSizeLimits({ width, height }: Metadata): void {
+  if (width * height <= MAX_IMAGE_PIXELS && Math.max(width, height) <= MAX_INPUT_DIMENSION_PX) return;
+
+  const limits = `maxPixels=${MAX_IMAGE_PIXELS}, maxDimensionPx=${MAX_INPUT_DIMENSION_PX}`;
+  const message = `Image is too large: width=${width}, height=${height}, ${limits}`;
+  throw new ApiError(413, 'image_too_large', message);
+}
+
+/** True of a camera's JPEG, which sharp shrinks as it decodes, and of every photo that the app sends. */
+function isLowMemoryImage({ format, isProgressive, width, height }: Metadata): boolean {
+  const isBaselineJpeg = format === 'jpeg' && !isProgressive;
+  return isBaselineJpeg || Math.max(width, height) <= FULL_DIMENSION_PX;
+}
+
 export async function encodeImage(source: FileSource): Promise<{ full: Buffer; thumbnail: Buffer }> {
   // Reads only the header, so an oversized image is refused without being decoded.
-  const { width, height, isProgressive } = await sharp(source, { limitInputPixels: false })
-    .metadata()
-    .catch(throwUnsupportedImage);
-  if (width * height > MAX_IMAGE_PIXELS) {
-    const message = `Image is too large: width=${width}, height=${height}, maxPixels=${MAX_IMAGE_PIXELS}`;
-    throw new ApiError(413, 'image_too_large', message);
-  }
+  const metadata = await sharp(source, { limitInputPixels: false }).metadata().catch(throwUnsupportedImage);
+  assertWithinSizeLimits(metadata);
 
   const encodeFullSize = () => encodeJpeg(source, FULL_DIMENSION_PX).catch(throwUnsupportedImage);
-  const full = await (isProgressive ? runExclusively(encodeFullSize) : encodeFullSize());
+  const full = await (isLowMemoryImage(metadata) ? encodeFullSize() : runExclusively(encodeFullSize));
   return { full, thumbnail: await encodeJpeg(full, THUMBNAIL_DIMENSION_PX) };
 }

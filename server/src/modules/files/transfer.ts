@@ -48,11 +48,12 @@ export async function withUploadedFile<Result>(
     throwFileTooLarge(maxBytes);
   }
 
+  // This never settles if the connection has already closed, so the directory is created after it.
+  const part = await request.file({ limits: { fileSize: maxBytes } }).catch(throwMalformedBody);
+  if (!part) throw new ApiError(400, 'validation_failed', 'The multipart body has no file part');
+
   const directory = await mkdtemp(path.join(os.tmpdir(), 'tickover-upload-'));
   try {
-    const part = await request.file({ limits: { fileSize: maxBytes } }).catch(throwMalformedBody);
-    if (!part) throw new ApiError(400, 'validation_failed', 'The multipart body has no file part');
-
     const temporaryPath = path.join(directory, 'content');
     await writeFile(temporaryPath, part.file).catch(throwMalformedBody);
     if (part.file.truncated) throwFileTooLarge(maxBytes);
