@@ -25,10 +25,15 @@ function matchCounter({ subjectHash, limitName }: CounterKey) {
   return and(eq(rateLimitCounters.subjectHash, subjectHash), eq(rateLimitCounters.limitName, limitName));
 }
 
-export async function decrementCounter(database: Queryable, key: CounterKey): Promise<void> {
+/** Also discards the count past `maxRequests`, which is of refused requests. */
+export async function decrementCounter(
+  database: Queryable,
+  key: CounterKey,
+  maxRequests: number,
+): Promise<void> {
   await database
     .update(rateLimitCounters)
-    .set({ requestCount: sql`${rateLimitCounters.requestCount} - 1` })
+    .set({ requestCount: sql`least(${rateLimitCounters.requestCount}, ${maxRequests}) - 1` })
     .where(matchCounter(key));
 }
 

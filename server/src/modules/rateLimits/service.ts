@@ -34,14 +34,8 @@ export async function enforceRateLimit(
   if (counter.requestCount <= limit.maxRequests) return;
 
   const retryAfterSeconds = differenceInSeconds(counter.expiresAt, now, { roundingMethod: 'ceil' });
-  throw new ApiError(
-    429,
-    'rate_limited',
-    `Rate limit exceeded: name=${limit.name}, maxRequests=${limit.maxRequests}`,
-    {
-      'retry-after': String(retryAfterSeconds),
-    },
-  );
+  const message = `Rate limit exceeded: name=${limit.name}, maxRequests=${limit.maxRequests}`;
+  throw new ApiError(429, 'rate_limited', message, { 'retry-after': String(retryAfterSeconds) });
 }
 
 /** Reverses `enforceRateLimit` for a request that failed through no fault of its sender. */
@@ -50,7 +44,7 @@ export async function decrementRequestCount(
   limit: RateLimit,
   subject: string,
 ): Promise<void> {
-  await decrementCounter(context.database, buildCounterKey(limit, subject));
+  await decrementCounter(context.database, buildCounterKey(limit, subject), limit.maxRequests);
 }
 
 export async function resetRateLimit(
