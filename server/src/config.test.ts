@@ -67,12 +67,18 @@ it('removes the trailing slash of PUBLIC_URL', () => {
   );
 });
 
-it.each(['APP_STORE_ROOT_CERTIFICATE', 'GOOGLE_PLAY_PRIVATE_KEY'])(
+it.each(['APP_STORE_ROOT_CERTIFICATE', 'GOOGLE_PLAY_PRIVATE_KEY', 'TRUSTED_PROXIES'])(
   'names %s when it cannot be parsed',
   (name) => {
     expect(() => parseEnvironment({ ...VARIABLES, [name]: 'truncated' })).toThrow(`${name}: Expected a`);
   },
 );
+
+it('accepts addresses and CIDR ranges in TRUSTED_PROXIES', () => {
+  const variables = { ...VARIABLES, TRUSTED_PROXIES: '127.0.0.1, ::1,10.0.0.0/8, fd00::/8' };
+
+  expect(parseEnvironment(variables).TRUSTED_PROXIES).toBe('127.0.0.1, ::1,10.0.0.0/8, fd00::/8');
+});
 
 it('accepts a private key with escaped line breaks', () => {
   const variables = { ...VARIABLES, GOOGLE_PLAY_PRIVATE_KEY: PRIVATE_KEY.replaceAll('\n', '\\n') };

@@ -27,6 +27,14 @@ const privateKeySchema = createParsedSchema('a PEM private key', (text) =>
   createPrivateKey(text.replaceAll('\\n', '\n')),
 );
 
+const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const proxyListSchema = z
+  .string()
+  .refine(
+    (text) => text.split(',').every((proxy) => proxySchema.safeParse(proxy.trim()).success),
+    'Expected a comma-separated list of IP addresses or CIDR ranges',
+  );
+
 const coreSchema = z.object({
   DATABASE_URL: z.string(),
   DATABASE_POOL_SIZE: positiveIntegerSchema.min(4).default(10),
@@ -35,7 +43,7 @@ const coreSchema = z.object({
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   PUBLIC_URL: httpUrlSchema,
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: proxyListSchema.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   SIGN_IN_CODE_SECRET: z.string().min(32),
   SIGN_IN_CLIENT_LIMIT: positiveIntegerSchema.default(60),

@@ -4,7 +4,7 @@ import { pino, type DestinationStream, type Logger } from 'pino';
 
 const EMAIL_ADDRESS_PATTERN = /[\w.+'-]+@[\w-]+(\.[\w-]+)+/g;
 
-interface SerializedError {
+export interface SerializedError {
   message: string;
   code?: unknown;
   stack?: string;
