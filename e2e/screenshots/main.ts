@@ -30,13 +30,13 @@ async function runScenario(
 
 async function runScenarios(): Promise<ScenarioResult[]> {
   await using browser = await launchBrowser();
-  const servers = await startServers();
+  const { urls, stopServers } = await startServers();
   try {
-    return await pMap(scenarios, (scenario) => runScenario(scenario, browser, servers.urls), {
+    return await pMap(scenarios, (scenario) => runScenario(scenario, browser, urls), {
       concurrency: CONCURRENT_SCENARIO_COUNT,
     });
   } finally {
-    await servers.stop();
+    await stopServers();
   }
 }
 

@@ -9,7 +9,7 @@ declare module 'vitest' {
 }
 
 export default async function setUpServers(project: TestProject) {
-  const servers = await startServers();
-  project.provide('serverUrls', servers.urls);
-  return servers.stop;
+  const { urls, stopServers } = await startServers();
+  project.provide('serverUrls', urls);
+  return stopServers;
 }

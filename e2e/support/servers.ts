@@ -1,11 +1,11 @@
-import { randomBytes } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { mkdtemp } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 
 import { buildPreviewUrl } from '@tickover/dev/preview/previewUrl';
-import { dropDatabase, startDevServer } from '@tickover/dev/server/startDevServer';
+import { dropDatabase, generateDatabaseName } from '@tickover/dev/server/databases';
+import { startDevServer } from '@tickover/dev/server/startDevServer';
 
 import { buildPreview, startStaticServer } from './previewServer';
 
@@ -20,7 +20,7 @@ export async function startServers() {
   process.once('exit', () => rmSync(previewDirectory, { recursive: true }));
   await buildPreview(previewDirectory);
 
-  const databaseName = `tickover_e2e_${randomBytes(6).toString('hex')}`;
+  const databaseName = generateDatabaseName('e2e');
   const devServer = await startDevServer({
     databaseName,
     port: 0,
@@ -40,5 +40,5 @@ export async function startServers() {
     await dropDatabase(databaseName);
   }
 
-  return { urls, stop: stopServers };
+  return { urls, stopServers };
 }

@@ -31,7 +31,7 @@ export async function buildApp(context: ServerContext, extendApp?: (app: App) =>
   app.setNotFoundHandler(handleNotFound);
   registerJsonParser(app);
   await app.register(helmet);
-  // iOS and Android otherwise keep responses in an HTTP cache that signing out does not clear.
+  // Signing out does not clear a phone's HTTP cache, and revoking a link does not clear a browser's.
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
     done();

@@ -15,8 +15,8 @@ async function readCsv(content: string | Buffer) {
   const rows = [];
   const skippedRowNumbers = [];
   const format = { requiredColumns: ['site_id', 'name'], optionalColumns: ['town'] };
-  for await (const row of readCsvRows(path, format, (rowNumber) => skippedRowNumbers.push(rowNumber)))
-    rows.push(row);
+  const rowStream = readCsvRows(path, format, (rowNumber) => skippedRowNumbers.push(rowNumber));
+  for await (const row of rowStream) rows.push(row);
   return { rows, skippedRowNumbers };
 }
 
