@@ -1,46 +1,29 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { REPOSITORY_DIRECTORY } from '../support/paths';
 import { buildFileForm, createClient, createImage, createOwner } from './support/client';
+import {
+  API_COMMAND,
+  getGuideCommand,
+  getGuideScript,
+  GUIDE,
+  WORKER_COMMAND,
+} from './support/deploymentGuide';
 import { startInfrastructure } from './support/infrastructure';
+import { writeDealerFiles, writePartnersFile } from './support/operatorFiles';
 import { runQuery } from './support/postgresCluster';
-
-const GUIDE = await readFile(path.join(REPOSITORY_DIRECTORY, 'docs/deployment.md'), 'utf8');
-const [API_COMMAND, WORKER_COMMAND] = getGuideScript('Run').split('\n');
-const DEALER = {
-  name: 'Kennet Cars',
-  email: 'sales@kennet.example',
-  phone: '0118 496 0142',
-  address: '14 Wharf Road',
-  postcode: 'RG2 0AU',
-};
+import { runScript } from './support/runScript';
 
 let infrastructure;
 let releaseDirectory;
 let serverDirectory;
+let dataDirectory;
 let api;
-
-/** The first shell block under a heading of the guide. */
-function getGuideScript(heading) {
-  return GUIDE.split(`\n## ${heading}\n`)[1].match(/```sh\n(.*?)\n```/s)[1];
-}
-
-/** Drops the variables that npm gives a script, which would point a nested npm at the checkout. */
-async function runScript(script, variables = {}, workingDirectory = serverDirectory) {
-  const shellVariables = Object.entries(process.env).filter(
-    ([name]) => !/^npm_(package|config_(local_prefix|workspace))/.test(name),
-  );
-  const env = { ...Object.fromEntries(shellVariables), DATABASE_URL: undefined, ...variables };
-  const { stdout } = await promisify(execFile)('bash', ['-euc', script], { cwd: workingDirectory, env });
-  return stdout;
-}
 
 function startProcess(command, variables = {}) {
   return infrastructure.startProcess(command, variables, serverDirectory);
@@ -56,26 +39,13 @@ async function writeSettings(directory, variables) {
   await writeFile(path.join(directory, '.env'), settings);
 }
 
-function runOperatorCommand(name, variables = {}) {
-  const commandLines = getGuideScript('Operator commands').split('\n');
-  return runScript(
-    commandLines.find((line) => line.includes(`dist/${name}.js`)),
-    variables,
-  );
+function runOperatorCommand(programName, variables = {}) {
+  return runScript(getGuideCommand(programName), serverDirectory, variables);
 }
 
 /** Imports one car for a new dealer, and returns the listing's ID. */
 async function importDealerStock(client, registration) {
-  await writeFile(
-    path.join(serverDirectory, 'dealer.json'),
-    JSON.stringify({ ...DEALER, id: registration.toLowerCase() }),
-  );
-  await writeFile(
-    path.join(serverDirectory, 'stock.csv'),
-    `registration,make,model,year,mileage,price,fuel,gearbox,photos\n${registration},Kia,Ceed,2019,40000,9995,Petrol,Manual,1.jpg`,
-  );
-  await mkdir(path.join(serverDirectory, 'photos'), { recursive: true });
-  await createImage().toFile(path.join(serverDirectory, 'photos/1.jpg'));
+  await writeDealerFiles(serverDirectory, [registration]);
   await runOperatorCommand('importDealerStock');
   return (await client.get('/v1/listings')).data.items[0].id;
 }
@@ -92,16 +62,14 @@ beforeAll(async () => {
   infrastructure = await startInfrastructure();
   releaseDirectory = path.join(infrastructure.directory, 'release');
   serverDirectory = path.join(releaseDirectory, 'server');
+  dataDirectory = path.join(infrastructure.directory, 'data');
 
-  await runScript(getGuideScript('Install'), { RELEASE: releaseDirectory }, REPOSITORY_DIRECTORY);
-  await writeSettings(serverDirectory, {
-    ...infrastructure.variables,
-    DATA_DIRECTORY: path.join(infrastructure.directory, 'data'),
-  });
+  await runScript(getGuideScript('Install'), REPOSITORY_DIRECTORY, { RELEASE: releaseDirectory });
+  await writeSettings(serverDirectory, { ...infrastructure.variables, DATA_DIRECTORY: dataDirectory });
   [api] = await Promise.all([startProcess(API_COMMAND), startProcess(WORKER_COMMAND)]);
 });
 
-afterAll(() => infrastructure.stop());
+afterAll(() => infrastructure.stopInfrastructure());
 
 describe('the release', () => {
   it('holds no development or phone package', async () => {
@@ -115,8 +83,7 @@ describe('the release', () => {
   it('emails a due reminder for a vehicle from the register', async () => {
     const { vehicle } = await createOwner(infrastructure, api);
 
-    await runQuery(
-      infrastructure.variables.DATABASE_URL,
+    await infrastructure.queryDatabase(
       "update reminders set next_attempt_at = now() where vehicle_id = $1 and kind = 'mot' and lead_days = 7",
       [vehicle.id],
     );
@@ -154,7 +121,7 @@ describe('starting', () => {
         startProcess(command, variables),
       ),
     );
-    await Promise.all(processes.map((backendProcess) => backendProcess.stop('SIGKILL')));
+    await Promise.all(processes.map((backendProcess) => backendProcess.stopProcess('SIGKILL')));
 
     const fileNames = await readdir(path.join(serverDirectory, 'migrations'));
     const appliedMigrations = await runQuery(
@@ -185,7 +152,7 @@ describe('SIGTERM', { timeout: 30_000 }, () => {
     const pendingResponse = client.post(`${vehiclePath}/sync`, {});
     await registerRequest;
 
-    const [response, exitCode] = await Promise.all([pendingResponse, stoppingApi.stop('SIGTERM')]);
+    const [response, exitCode] = await Promise.all([pendingResponse, stoppingApi.stopProcess('SIGTERM')]);
 
     expect({ status: response.status, exitCode }).toEqual({ status: 200, exitCode: 0 });
   });
@@ -206,7 +173,7 @@ describe('SIGTERM', { timeout: 30_000 }, () => {
       ),
     ]);
 
-    expect(await worker.stop('SIGTERM')).toBe(0);
+    expect(await worker.stopProcess('SIGTERM')).toBe(0);
     expect((await client.get(vehiclePath)).data.lastSyncedAt).not.toBe(vehicle.lastSyncedAt);
   });
 });
@@ -214,9 +181,9 @@ describe('SIGTERM', { timeout: 30_000 }, () => {
 it('fails the health check only while PostgreSQL is stopped', async () => {
   const getHealthStatus = async () => (await fetch(`${api.url}/health`)).status;
 
-  await infrastructure.postgres.stop('fast');
+  await infrastructure.postgres.stopServer('fast');
   const statusDuringOutage = await getHealthStatus();
-  await infrastructure.postgres.start();
+  await infrastructure.postgres.startServer();
 
   expect([statusDuringOutage, await getHealthStatus()]).toEqual([503, 200]);
 });
@@ -228,14 +195,15 @@ describe('operator commands', () => {
     expect(fileNames.filter((name) => name.endsWith('.js') && !GUIDE.includes(`dist/${name}`))).toEqual([]);
   });
 
+  it('print the cause of a failure', async () => {
+    const variables = { FILE_DIRECTORY: path.join(serverDirectory, 'package.json/files') };
+
+    await expect(runOperatorCommand('listListingReports', variables)).rejects.toThrow('Caused by: ENOTDIR');
+  });
+
   it('load the directory', async () => {
     const { client } = await createOwner(infrastructure, api);
-    const partnersDirectory = path.join(infrastructure.directory, 'data/partners');
-    await mkdir(partnersDirectory, { recursive: true });
-    await writeFile(
-      path.join(partnersDirectory, 'partners.csv'),
-      'id,kind,name,postcode,phone\nG1,garage,Calder Motors,RG1 1AA,01632 960001',
-    );
+    await writePartnersFile(dataDirectory);
 
     await runOperatorCommand('importDirectory');
 
@@ -276,8 +244,8 @@ it('restores a backup into a new database and file directory', async () => {
   };
   await writeSettings(restoreDirectory, variables);
 
-  await runScript(getGuideScript('Back up'), backupVariables);
-  await runScript(getGuideScript('Restore'), backupVariables, restoreDirectory);
+  await runScript(getGuideScript('Back up'), serverDirectory, backupVariables);
+  await runScript(getGuideScript('Restore'), restoreDirectory, backupVariables);
 
   const [restoredApi] = await Promise.all([
     startProcess(API_COMMAND, variables),

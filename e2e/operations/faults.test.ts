@@ -5,9 +5,9 @@ import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 
 import { APP_STORE_VARIABLES } from './support/appStore';
 import { createClient } from './support/client';
+import { API_COMMAND, WORKER_COMMAND } from './support/deploymentGuide';
 import { startInfrastructure } from './support/infrastructure';
 import { startLoad } from './support/load';
-import { runQuery } from './support/postgresCluster';
 
 const OUTAGE_DURATION_MS = 2_000;
 /** Keeps jobs in progress, so that a killed worker holds some. */
@@ -24,10 +24,6 @@ const dueReminderIds = [];
 const abandonedJobs = [];
 const unexpectedExits = [];
 
-function queryDatabase(text) {
-  return runQuery(infrastructure.variables.DATABASE_URL, text);
-}
-
 function listUndeliveredReminderIds(reminderIds) {
   const messageIds = new Set(infrastructure.mailServer.emails.map(({ messageId }) => messageId));
   return reminderIds.filter((id) => !messageIds.has(`<reminder-${id}@tickover.example>`));
@@ -35,12 +31,14 @@ function listUndeliveredReminderIds(reminderIds) {
 
 /** Makes new vehicles' reminders due and starts their dispatch, so that the next fault interrupts it. */
 async function startReminderDispatch() {
-  const rows = await queryDatabase(
+  const rows = await infrastructure.queryDatabase(
     "update reminders set next_attempt_at = now() where state = 'scheduled' and next_attempt_at = send_at returning id",
   );
   const reminderIds = rows.map(({ id }) => id);
   dueReminderIds.push(...reminderIds);
-  await queryDatabase("select graphile_worker.add_job('dispatchDueReminders', max_attempts => 1)");
+  await infrastructure.queryDatabase(
+    "select graphile_worker.add_job('dispatchDueReminders', max_attempts => 1)",
+  );
   await vi.waitUntil(
     () => listUndeliveredReminderIds(reminderIds).length < reminderIds.length,
     PROGRESS_POLLING,
@@ -55,22 +53,22 @@ async function waitForNewUsers() {
 /** Starts the process again, as a process manager would. */
 async function killProcess(backendProcess) {
   if (!backendProcess.isRunning) unexpectedExits.push(backendProcess.outputLines.slice(-20));
-  await backendProcess.stop('SIGKILL');
-  await backendProcess.start();
+  await backendProcess.stopProcess('SIGKILL');
+  await backendProcess.startProcess();
 }
 
 async function killWorker(worker) {
   await killProcess(worker);
-  const jobs = await queryDatabase(`
+  const jobs = await infrastructure.queryDatabase(`
     select id from graphile_worker.jobs
     where max_attempts > 1 and locked_by not in (select application_name from pg_stat_activity)`);
   abandonedJobs.push(...jobs);
 }
 
 async function interruptService(service, stopMode?) {
-  await service.stop(stopMode);
+  await service.stopServer(stopMode);
   await setTimeout(OUTAGE_DURATION_MS);
-  await service.start();
+  await service.startServer();
 }
 
 const FAULTS = {
@@ -107,10 +105,7 @@ beforeAll(async () => {
   };
   const startTwoProcesses = (command) =>
     Promise.all([startProcess(command, variables), startProcess(command, variables)]);
-  [apis, workers] = await Promise.all([
-    startTwoProcesses('node dist/main.js'),
-    startTwoProcesses('node dist/worker.js'),
-  ]);
+  [apis, workers] = await Promise.all([startTwoProcesses(API_COMMAND), startTwoProcesses(WORKER_COMMAND)]);
 
   load = startLoad(infrastructure, apis);
   try {
@@ -122,7 +117,7 @@ beforeAll(async () => {
       console.log(`${name}: serving again, userCount=${load.acknowledgedData.length}`);
     }
   } finally {
-    await load.stop();
+    await load.stopLoad();
     for (const message of load.unexpectedErrors.slice(0, 10)) console.error(message);
   }
   console.log({
@@ -132,9 +127,9 @@ beforeAll(async () => {
   });
 });
 
-afterAll(() => infrastructure.stop());
+afterAll(() => infrastructure.stopInfrastructure());
 
-it('answers with no error other than 503', () => {
+it('responds with no error other than 503', () => {
   expect(load.counts.retryCount).toBeGreaterThan(0);
   expect(load.unexpectedErrors).toEqual([]);
 });
@@ -148,7 +143,9 @@ it('loses no process other than those that were killed', () => {
 });
 
 it('has both workers listening for jobs again', async () => {
-  const listeners = await queryDatabase("select from pg_stat_activity where application_name like 'pool-%'");
+  const listeners = await infrastructure.queryDatabase(
+    "select from pg_stat_activity where application_name like 'pool-%'",
+  );
 
   expect(listeners).toHaveLength(2);
 });
@@ -171,18 +168,18 @@ it('keeps every acknowledged photo', async () => {
 });
 
 it('records each payment as exactly one purchase', async () => {
-  const purchases = await queryDatabase('select id from check_purchases');
+  const purchases = await infrastructure.queryDatabase('select id from check_purchases');
 
   expect(purchases.map(({ id }) => id).sort()).toEqual(
     load.acknowledgedData.map(({ purchaseId }) => purchaseId).sort(),
   );
-  expect(await queryDatabase('select from payments')).toHaveLength(purchases.length);
+  expect(await infrastructure.queryDatabase('select from payments')).toHaveLength(purchases.length);
 });
 
 it('fulfils every paid check', async () => {
   await expect
     .poll(
-      () => queryDatabase("select id, state from check_purchases where state <> 'fulfilled'"),
+      () => infrastructure.queryDatabase("select id, state from check_purchases where state <> 'fulfilled'"),
       RECOVERY_POLLING,
     )
     .toEqual([]);
@@ -197,7 +194,9 @@ it("finishes every queued job, the killed workers' included", async () => {
   await expect
     .poll(
       () =>
-        queryDatabase('select task_identifier, locked_by from graphile_worker.jobs where max_attempts > 1'),
+        infrastructure.queryDatabase(
+          'select task_identifier, locked_by from graphile_worker.jobs where max_attempts > 1',
+        ),
       RECOVERY_POLLING,
     )
     .toEqual([]);

@@ -25,13 +25,13 @@ export class BackendProcess {
   }
 
   /** Resolves when the process is ready, and rejects with its output if it exits first. */
-  start(): Promise<void> {
+  startProcess(): Promise<void> {
     const assignments = Object.entries({ PATH: process.env.PATH, ...this.variables }).map(
       ([name, value]) => `${name}=${value}`,
     );
-    const child = spawn('env', ['-i', ...assignments, 'sh', '-c', `exec 2>&1; exec ${this.command}`], {
-      cwd: this.directory,
-    });
+    // `exec` gives Node the shell's process ID, and `env` applies the command's own variable assignments.
+    const script = `exec env ${this.command} 2>&1`;
+    const child = spawn('env', ['-i', ...assignments, 'sh', '-c', script], { cwd: this.directory });
     this.child = child;
 
     return new Promise((resolve, reject) => {
@@ -46,7 +46,7 @@ export class BackendProcess {
   }
 
   /** Resolves to the exit code, or null if `signal` ended the process. */
-  async stop(signal: NodeJS.Signals): Promise<number | null> {
+  async stopProcess(signal: NodeJS.Signals): Promise<number | null> {
     if (this.child && this.isRunning) {
       this.child.kill(signal);
       await once(this.child, 'exit');

@@ -8,6 +8,8 @@ import sharp from 'sharp';
 import type { BackendProcess } from './BackendProcess';
 import type { Infrastructure } from './infrastructure';
 
+export type Owner = Awaited<ReturnType<typeof createOwner>>;
+
 export function createClient({ url }: BackendProcess, token?: string): AxiosInstance {
   return axios.create({
     baseURL: url,
@@ -16,15 +18,20 @@ export function createClient({ url }: BackendProcess, token?: string): AxiosInst
   });
 }
 
+/** Returns the code in the newest message to `email`. */
+export function findSignInCode({ mailServer }: Infrastructure, email: string): string | undefined {
+  const message = mailServer.emails.findLast(({ recipients }) => recipients.includes(email));
+  return message?.subject?.match(/\d+/)?.[0];
+}
+
 /** Signs in with the code that arrives by SMTP, and returns the bearer token. */
 export async function requestToken(
-  { mailServer }: Infrastructure,
+  infrastructure: Infrastructure,
   client: AxiosInstance,
   email = `${randomUUID()}@example.com`,
 ): Promise<string> {
   await client.post('/v1/auth/codes', { email });
-  const message = mailServer.emails.findLast(({ recipients }) => recipients.includes(email));
-  const code = message?.subject?.match(/\d+/)?.[0];
+  const code = findSignInCode(infrastructure, email);
   return (await client.post<Session>('/v1/auth/tokens', { email, code })).data.token;
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, symlink, writeFile } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 
@@ -8,7 +8,7 @@ import { startSmtpInbox, type ReceivedEmail } from '@tickover/dev/server/smtpInb
 import { SERVER_DIRECTORY } from '../../support/paths';
 import { BackendProcess } from './BackendProcess';
 import { findFreePort } from './findFreePort';
-import { createPostgresCluster } from './postgresCluster';
+import { createPostgresCluster, runQuery } from './postgresCluster';
 import { startProviderServer } from './providerServer';
 
 export type Infrastructure = Awaited<ReturnType<typeof startInfrastructure>>;
@@ -23,8 +23,8 @@ async function startMailServer() {
   return {
     url: inbox.url,
     emails,
-    stop: () => inbox.stop(),
-    async start() {
+    stopServer: () => inbox.stop(),
+    async startServer() {
       inbox = await startInbox();
     },
   };
@@ -33,6 +33,10 @@ async function startMailServer() {
 /** Starts what an operator supplies, all on loopback ports. `variables` holds only the required settings. */
 export async function startInfrastructure() {
   const directory = await mkdtemp(path.join(os.tmpdir(), 'tickover-operations-'));
+  // Lets the deployment guide's commands run the checkout's build in `directory`.
+  await symlink(path.join(SERVER_DIRECTORY, 'dist'), path.join(directory, 'dist'));
+  await writeFile(path.join(directory, '.env'), '');
+
   const postgres = await createPostgresCluster();
   const mailServer = await startMailServer();
   const register = await startProviderServer();
@@ -52,7 +56,7 @@ export async function startInfrastructure() {
   async function startProcess(
     command: string,
     processVariables: Record<string, string>,
-    workingDirectory = SERVER_DIRECTORY,
+    workingDirectory = directory,
   ) {
     const localVariables = { HOST: '127.0.0.1', PORT: String(await findFreePort()), TMPDIR: directory };
     const backendProcess = new BackendProcess(command, workingDirectory, {
@@ -60,16 +64,34 @@ export async function startInfrastructure() {
       ...processVariables,
     });
     processes.push(backendProcess);
-    await backendProcess.start();
+    await backendProcess.startProcess();
     return backendProcess;
   }
 
-  async function stop(): Promise<void> {
-    await Promise.all(processes.map((backendProcess) => backendProcess.stop('SIGKILL')));
-    register.stop();
-    checkProvider.stop();
-    await Promise.all([mailServer.stop(), postgres.remove(), rm(directory, { recursive: true })]);
+  function queryDatabase(text: string, values?: unknown[]) {
+    return runQuery(variables.DATABASE_URL, text, values);
   }
 
-  return { directory, postgres, mailServer, register, checkProvider, variables, startProcess, stop };
+  async function stopInfrastructure(): Promise<void> {
+    await Promise.all(processes.map((backendProcess) => backendProcess.stopProcess('SIGKILL')));
+    register.stopServer();
+    checkProvider.stopServer();
+    await Promise.all([
+      mailServer.stopServer(),
+      postgres.deleteCluster(),
+      rm(directory, { recursive: true }),
+    ]);
+  }
+
+  return {
+    directory,
+    postgres,
+    mailServer,
+    register,
+    checkProvider,
+    variables,
+    queryDatabase,
+    startProcess,
+    stopInfrastructure,
+  };
 }

@@ -93,9 +93,9 @@ export function startLoad(infrastructure: Infrastructure, apis: [BackendProcess,
 
   const runs = Array.from({ length: CONCURRENT_USER_COUNT }, simulateUsers);
 
-  async function stop(): Promise<void> {
+  async function stopLoad(): Promise<void> {
     isStopping = true;
     await Promise.all(runs);
   }
-  return { acknowledgedData, unexpectedErrors, counts, stop };
+  return { acknowledgedData, unexpectedErrors, counts, stopLoad };
 }

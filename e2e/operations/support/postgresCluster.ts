@@ -34,16 +34,18 @@ export async function createPostgresCluster() {
   async function runServerProgram(name: string, options: string[]): Promise<void> {
     const program = path.join(binaryDirectory, name);
     const allOptions = ['--pgdata', path.join(directory, 'data'), ...options];
-    if (IS_ROOT)
+    if (IS_ROOT) {
       await runProgram('runuser', ['--user', 'postgres', '--', program, ...allOptions], { cwd: directory });
-    else await runProgram(program, allOptions);
+    } else {
+      await runProgram(program, allOptions);
+    }
   }
 
   const serverOptions = `-h 127.0.0.1 -p ${port} -k ${directory}`;
-  const start = () =>
+  const startServer = () =>
     runServerProgram('pg_ctl', ['--log', path.join(directory, 'log'), '--options', serverOptions, 'start']);
   /** `immediate` is a crash: the next start recovers from the write-ahead log. */
-  const stop = (mode: 'fast' | 'immediate') => runServerProgram('pg_ctl', ['--mode', mode, 'stop']);
+  const stopServer = (mode: 'fast' | 'immediate') => runServerProgram('pg_ctl', ['--mode', mode, 'stop']);
 
   if (IS_ROOT) await runProgram('chown', ['postgres', directory]);
   await runServerProgram('initdb', [
@@ -53,18 +55,18 @@ export async function createPostgresCluster() {
     '--no-locale',
     '--no-sync',
   ]);
-  await start();
+  await startServer();
   const adminUrl = buildUrl('postgres', 'postgres');
   await runQuery(adminUrl, 'create role tickover login');
 
   return {
-    start,
-    stop,
+    startServer,
+    stopServer,
     /** Returns the URL of an empty database, whose owner has no other privilege. */
     async createDatabase(name: string): Promise<string> {
       await runQuery(adminUrl, `create database ${name} owner tickover`);
       return buildUrl('tickover', name);
     },
-    remove: () => stop('immediate').finally(() => rm(directory, { recursive: true })),
+    deleteCluster: () => stopServer('immediate').finally(() => rm(directory, { recursive: true })),
   };
 }

@@ -28,8 +28,9 @@ export async function startProviderServer() {
   const httpServer = createServer((request, response) => {
     void buildBody(request.url).then((body) => response.end(JSON.stringify(body)));
   });
-  const start = () => once(httpServer.listen(port, '127.0.0.1'), 'listening');
+  const startServer = () => once(httpServer.listen(port, '127.0.0.1'), 'listening');
+  const stopServer = () => httpServer.close().closeAllConnections();
 
-  await start();
-  return { url, behaviour, httpServer, start, stop: () => httpServer.close().closeAllConnections() };
+  await startServer();
+  return { url, behaviour, httpServer, startServer, stopServer };
 }
