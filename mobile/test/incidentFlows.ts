@@ -7,6 +7,8 @@ import type { FakeApi } from './FakeApi';
 import { buildIncident, buildIncidentPhoto, INCIDENT_ID } from './helpNow';
 import { createTestApp, pressButton, pressControl, renderApp, type TestApp } from './renderApp';
 
+/** Longer than the delay before a draft is queued. */
+export const UPLOAD_DELAY_MS = 2_000;
 export const COVER = { providerName: 'Roadside Club', phone: '0808 157 0500', membershipNo: 'RC 4471' };
 
 const GENERATED_IDS = [1, 2, 3].map(getFakeId);
@@ -52,6 +54,14 @@ export function createHelpNowApp(incident?: Incident) {
 export async function openHelpNow(app: TestApp): Promise<void> {
   await renderApp(app);
   await pressControl('tab', 'Help Now');
+}
+
+/** Opens the report of the accident that `app` was created with. */
+export async function openReport<App extends TestApp>(app: App): Promise<App> {
+  await openHelpNow(app);
+  await pressButton(/^Incident reports/);
+  await pressButton(/^Accident, \d/);
+  return app;
 }
 
 export async function startFlow(tileTitle: 'Breakdown' | 'Accident'): Promise<void> {

@@ -1,34 +1,29 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { respondWithSubscription } from '../../../test/billing';
 import { buildPage, buildVehicle, NOW } from '../../../test/builders';
-import { buildContact, buildIncident, buildIncidentPhoto, INCIDENT_ID } from '../../../test/helpNow';
-import { createHelpNowApp, openHelpNow, startFlow } from '../../../test/incidentFlows';
+import { buildContact, buildIncident } from '../../../test/helpNow';
+import {
+  createHelpNowApp,
+  openHelpNow,
+  openReport,
+  startFlow,
+  UPLOAD_DELAY_MS,
+} from '../../../test/incidentFlows';
 import {
   advanceTimers,
   fillField,
   pressButton,
   pressControl,
   renderApp,
-  respondWithVehicles,
   restartApp,
   setOnline,
 } from '../../../test/renderApp';
 
-/** Longer than the delay before a draft is queued. */
-const UPLOAD_DELAY_MS = 2_000;
 const HOME_POSITION = { lat: 52, lng: -1, accuracyMetres: 10 };
 
 async function openChecklist(app = createHelpNowApp()) {
   await openHelpNow(app);
   await startFlow('Accident');
-  return app;
-}
-
-async function openReport(app) {
-  await openHelpNow(app);
-  await pressButton(/^Incident reports/);
-  await pressButton(/^Accident, \d/);
   return app;
 }
 
@@ -122,7 +117,9 @@ describe('recording an accident', () => {
 
     expect(await screen.findByText('Red Kia Niro (2018)')).toBeOnTheScreen();
   });
+});
 
+describe('notifying contacts', () => {
   it.each([
     ['sent', { notifiedAt: NOW, composerOpenedAt: null }],
     ['unknown', { notifiedAt: null, composerOpenedAt: NOW }],
@@ -150,6 +147,22 @@ describe('recording an accident', () => {
     expect(app.services.smsComposer.messages).toEqual([
       { phoneNumbers: ['+447700900123'], text: expect.stringContaining('?q=51.45510,-0.97220') },
     ]);
+  });
+
+  it.each([
+    ['Accident', { status: 'found', position: HOME_POSITION }, 0],
+    ['Accident', { status: 'timeout' }, 1],
+    ['Breakdown', { status: 'timeout' }, 1],
+  ])('warns only of a message with no location: %s, %j', async (tileTitle, result, expectedCount) => {
+    const app = createHelpNowApp();
+    app.services.locator.result = result;
+    await openHelpNow(app);
+    await startFlow(tileTitle);
+
+    await pressButton(/^Notify contacts/);
+
+    await screen.findByText('Open message');
+    expect(screen.queryAllByText("This message doesn't say where you are.")).toHaveLength(expectedCount);
   });
 });
 
@@ -227,75 +240,15 @@ describe("the phone's time and position", () => {
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
-});
 
-describe('a report', () => {
-  it('is amended after the trial has ended and the vehicle has been removed', async () => {
-    const app = createHelpNowApp(buildIncident());
-    respondWithVehicles(app.api, []);
-    respondWithSubscription(app.api, { state: 'expired', trialEndsAt: NOW });
-    await openReport(app);
+  it('are not replaced by the valid prefix of an invalid time', async () => {
+    const app = await openReport(createHelpNowApp(buildIncident()));
+    await pressButton('Check now');
 
-    await pressButton('Edit Police');
-    await fillField('Police reference', 'URN 412');
+    await fillField('Time (24-hour)', '146');
+    await fillField('Time (24-hour)', '1465');
     await advanceTimers(UPLOAD_DELAY_MS);
 
-    expect(app.api.getRequests(`PATCH /v1/incidents/${INCIDENT_ID}`).map(({ body }) => body)).toEqual([
-      { policeReference: 'URN 412' },
-    ]);
-  });
-
-  it('shows a corrected date and time', async () => {
-    await openReport(createHelpNowApp(buildIncident()));
-
-    await pressButton('Edit When and where');
-    await fillField('Date', '06/01/2027');
-    await fillField('Time (24-hour)', '0930');
-    await pressButton('Done');
-
-    expect(await screen.findAllByText('6 Jan 2027, 09:30')).toHaveLength(2);
-  });
-
-  it("takes the new vehicle's policy number when its vehicle is corrected", async () => {
-    const app = createHelpNowApp(buildIncident());
-    respondWithVehicles(app.api, [
-      buildVehicle(),
-      buildVehicle({ id: 'vehicle-2', make: 'Kia', insurancePolicyNo: 'NG-208' }),
-    ]);
-    await openReport(app);
-
-    await pressButton('Edit My car and details');
-    await pressButton(/Ford Fiesta/);
-    await pressControl('radio', /^Kia/);
-
-    expect(screen.getByLabelText('Your policy number')).toHaveDisplayValue('NG-208');
-  });
-
-  it('is shared as a PDF offline', async () => {
-    const app = await openReport(createHelpNowApp(buildIncident()));
-    await setOnline(app, false);
-
-    await pressButton('Share as PDF');
-
-    expect(app.services.shareSheet.sharedFiles).toMatchObject([{ name: 'Accident report 8 Jan 2027.pdf' }]);
-  });
-
-  it('asks before it is shared without a photo that cannot be downloaded', async () => {
-    const app = await openReport(createHelpNowApp(buildIncident({ photos: [buildIncidentPhoto()] })));
-    app.services.fileStore.canDownload = false;
-
-    await pressButton('Share as PDF');
-
-    expect(await screen.findByText("1 photo isn't on this phone")).toBeOnTheScreen();
-  });
-
-  it('is deleted after a confirmation', async () => {
-    const app = await openReport(createHelpNowApp(buildIncident()));
-
-    await pressButton('Delete report');
-    await pressButton('Delete');
-
-    await screen.findByText('No reports');
-    expect(app.serverIncidents.size).toBe(0);
+    expect([...app.serverIncidents.values()]).toMatchObject([{ occurredAt: NOW, isTimeConfirmed: false }]);
   });
 });

@@ -2,7 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 
 import { respondWithSubscription } from '../../../test/billing';
 import { buildPage, NOW } from '../../../test/builders';
-import { COVER, createHelpNowApp, openHelpNow, startFlow } from '../../../test/incidentFlows';
+import {
+  COVER,
+  createHelpNowApp,
+  openHelpNow,
+  startFlow,
+  UPLOAD_DELAY_MS,
+} from '../../../test/incidentFlows';
 import {
   advanceTimers,
   createTestApp,
@@ -197,7 +203,7 @@ describe('a breakdown', () => {
     await act(async () =>
       resolvePosition({ status: 'found', position: { lat: 52, lng: -1, accuracyMetres: 900 } }),
     );
-    await advanceTimers(2_000);
+    await advanceTimers(UPLOAD_DELAY_MS);
 
     expect([...app.serverIncidents.values()]).toMatchObject([{ postcode: 'RG1 1AA', lat: null, lng: null }]);
   });

@@ -37,9 +37,9 @@ function ProviderRows({ origin, isApproximate }: { origin: Coordinates; isApprox
   const providersQuery = useNearbyRecovery(origin);
   const providers = providersQuery.data;
 
-  function describeProvider({ distanceMiles, isPositionApproximate, isOpenNow, phone }: RecoveryProvider) {
-    const distance = formatDistance(distanceMiles, isApproximate || isPositionApproximate);
-    return [distance, isOpenNow === false ? t('closed') : phone].join(' · ');
+  function describeProvider(provider: RecoveryProvider) {
+    const distance = formatDistance(provider.distanceMiles, isApproximate || provider.isPositionApproximate);
+    return [distance, provider.isOpenNow === false ? t('closed') : provider.phone].join(' · ');
   }
 
   if (!providers) return <SearchState query={providersQuery} />;

@@ -25,8 +25,7 @@ import { describeContact } from '../../emergencyContacts/services/describeContac
 import { HelpNowHeader } from '../components/HelpNowHeader';
 import { MissingIncidentScreen } from '../components/MissingIncidentScreen';
 import { useIncident } from '../hooks/useIncidents';
-import { isStepRecorded } from '../services/accidentSteps';
-import { buildContactMessage } from '../services/describeIncident';
+import { buildContactMessage, describeMessageLocation } from '../services/describeIncident';
 import { editIncident } from '../services/incidentUploads';
 
 function NotifyContactsForm({ incident }: { incident: Incident }) {
@@ -88,7 +87,7 @@ function NotifyContactsForm({ incident }: { incident: Incident }) {
             {t('previewHint')}
           </Text>
         </Card>
-        {!isStepRecorded(incident, 'location') && (
+        {describeMessageLocation(incident) === '' && (
           <Notice
             tone="warning"
             message={t('noLocation')}

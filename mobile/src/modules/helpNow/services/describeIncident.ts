@@ -75,12 +75,16 @@ function buildMapUrl({ lat, lng }: Coordinates): string {
   return `https://maps.google.com/?q=${lat.toFixed(DEGREE_DECIMAL_PLACES)},${lng.toFixed(DEGREE_DECIMAL_PLACES)}`;
 }
 
-export function buildContactMessage(incident: Incident): string {
-  const { kind, vehicle, locationNote, postcode } = incident;
+/** The location as the message to contacts gives it. Empty when the incident has none. */
+export function describeMessageLocation(incident: Incident): string {
   const coordinates = getCoordinates(incident);
-  const location = [locationNote, coordinates ? buildMapUrl(coordinates) : postcode]
-    .filter(Boolean)
-    .join(', ');
+  const position = coordinates ? buildMapUrl(coordinates) : incident.postcode;
+  return [incident.locationNote, position].filter(Boolean).join(', ');
+}
+
+export function buildContactMessage(incident: Incident): string {
+  const { kind, vehicle } = incident;
+  const location = describeMessageLocation(incident);
 
   const lines = [
     t(`notify.message.${kind}`),

@@ -20,16 +20,25 @@ function OccurredAtFields({ incident }: StepProps) {
     time: initialTime,
   });
   const [errors, setErrors] = useState<Partial<typeof texts>>({});
+  const [incidentBeforeEdit, setIncidentBeforeEdit] = useState(incident);
+  const finishEdit = () => setIncidentBeforeEdit(incident);
+
+  /** Also reverts the edit, because a prefix of invalid text can be valid: typing `1465` passes 01:46. */
+  function rejectTexts(newErrors: typeof errors) {
+    const { occurredAt, isTimeConfirmed } = incidentBeforeEdit;
+    setErrors(newErrors);
+    editIncident(incident, { occurredAt, isTimeConfirmed });
+  }
 
   function saveTexts(newTexts: typeof texts) {
     setTexts(newTexts);
     const date = parseUkDate(newTexts.date);
     const time = parseTime(newTexts.time);
-    if (date === null) return setErrors({ date: t('common:validation.formats.date') });
-    if (time === null) return setErrors({ time: t('accident.time.invalidTime') });
+    if (date === null) return rejectTexts({ date: t('common:validation.formats.date') });
+    if (time === null) return rejectTexts({ time: t('accident.time.invalidTime') });
 
     const occurredAt = new Date(`${date}T${time}:00`);
-    if (occurredAt > clock.getNow()) return setErrors({ time: t('accident.time.future') });
+    if (occurredAt > clock.getNow()) return rejectTexts({ time: t('accident.time.future') });
     setErrors({});
     // After a change to the date alone, the time is still the phone's.
     const isTimeConfirmed = incident.isTimeConfirmed || newTexts.time !== initialTime;
@@ -43,6 +52,7 @@ function OccurredAtFields({ incident }: StepProps) {
         value={texts.date}
         error={errors.date}
         onChangeText={(date) => saveTexts({ ...texts, date })}
+        onBlur={finishEdit}
       />
       <TextField
         label={t('accident.time.time')}
@@ -52,6 +62,7 @@ function OccurredAtFields({ incident }: StepProps) {
         value={texts.time}
         error={errors.time}
         onChangeText={(time) => saveTexts({ ...texts, time })}
+        onBlur={finishEdit}
       />
     </FieldRow>
   );

@@ -35,6 +35,7 @@ export function WitnessesStep({ incident }: StepProps) {
             onChangeText={(name) => saveWitness(index, { name })}
             maxLength={MAX_INCIDENT_LINE_LENGTH}
             autoCapitalize="words"
+            autoComplete="off"
             autoCorrect={false}
           />
           <TextField
@@ -42,6 +43,7 @@ export function WitnessesStep({ incident }: StepProps) {
             value={witness.phone}
             onChangeText={(phone) => saveWitness(index, { phone })}
             maxLength={MAX_INCIDENT_LINE_LENGTH}
+            autoComplete="off"
             keyboardType="phone-pad"
           />
         </Card>
