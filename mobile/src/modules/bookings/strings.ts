@@ -71,6 +71,7 @@ export const bookingStrings = {
     name: 'Your name',
     phone: 'Phone number (optional)',
     notes: 'Note for the garage (optional)',
+    offline: "You're offline. Connect to send your request.",
     submit: 'Request booking',
     noCarTitle: 'Add your car to book',
     noCarMessage: 'The garage needs to know what it will be working on.',

@@ -16,6 +16,7 @@ import {
   CardHeader,
   FormTextField,
   HStack,
+  OfflineNotice,
   PickerField,
   ScrollContent,
   Text,
@@ -59,6 +60,7 @@ export function BookingForm({
   return (
     <>
       <ScrollContent>
+        <OfflineNotice message={t('offline')} />
         <Card>
           <HStack gap="md">
             <VStack flex={1}>

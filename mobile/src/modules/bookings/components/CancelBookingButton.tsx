@@ -22,6 +22,7 @@ export function CancelBookingButton({ booking }: { booking: Booking }) {
     });
     if (!isConfirmed) return;
 
+    // A success unmounts this button, after which `mutate` would not call its callbacks.
     await cancelBooking.mutateAsync();
     showSuccess(t('done'));
   }

@@ -5,6 +5,7 @@ import { RefreshControl } from 'react-native';
 
 import {
   Header,
+  ListHeader,
   MessageState,
   OfflineNotice,
   QueryState,
@@ -67,13 +68,19 @@ export function BookingsScreen() {
               <BookingCard booking={booking} now={now} />
             </VStack>
           )}
-          ListHeaderComponent={<OfflineNotice error={query.error} />}
+          ListHeaderComponent={
+            <ListHeader>
+              <OfflineNotice error={query.error} />
+            </ListHeader>
+          }
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={<RefreshControl {...refreshProps} />}
           contentContainerStyle={contentPadding}
         />
       ) : (
-        <ScrollContent>{query.data ? <NoBookings /> : <QueryState query={query} />}</ScrollContent>
+        <ScrollContent onRefresh={query.refetch}>
+          {query.data ? <NoBookings /> : <QueryState query={query} />}
+        </ScrollContent>
       )}
     </Screen>
   );
