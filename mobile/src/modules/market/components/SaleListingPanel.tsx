@@ -24,7 +24,7 @@ import { ListingSummaryRow } from './ListingSummaryRow';
 function WithdrawRow({ vehicleId }: { vehicleId: string }) {
   const { t } = useTranslation('market', { keyPrefix: 'sell' });
   const { showSuccess, showError } = useFeedback();
-  const setState = useSetSaleListingState(vehicleId);
+  const setListingState = useSetSaleListingState(vehicleId);
 
   async function confirmWithdrawal() {
     const isConfirmed = await confirmAction({
@@ -36,7 +36,8 @@ function WithdrawRow({ vehicleId }: { vehicleId: string }) {
     });
     if (!isConfirmed) return;
 
-    await setState.mutateAsync('withdrawn');
+    // A success unmounts this row, after which `mutate` would not call its callbacks.
+    await setListingState.mutateAsync('withdrawn');
     showSuccess(t('withdrawn'));
   }
 

@@ -24,7 +24,7 @@ export function ListingPreviewScreen({ route }: StaticScreenProps<{ listing: Sal
   const navigation = useNavigation();
   const { showSuccess, showError } = useFeedback();
   const detailQuery = useListing(id);
-  const setState = useSetSaleListingState(vehicleId);
+  const setListingState = useSetSaleListingState(vehicleId);
   const listing = detailQuery.data ?? route.params.listing;
 
   function handlePublished() {
@@ -49,8 +49,10 @@ export function ListingPreviewScreen({ route }: StaticScreenProps<{ listing: Sal
           <VStack flex={1}>
             <Button
               label={t('preview.publish')}
-              isLoading={setState.isPending}
-              onPress={() => setState.mutate('live', { onSuccess: handlePublished, onError: showError })}
+              isLoading={setListingState.isPending}
+              onPress={() =>
+                setListingState.mutate('live', { onSuccess: handlePublished, onError: showError })
+              }
             />
           </VStack>
         </HStack>

@@ -37,9 +37,9 @@ function VehicleOption({ vehicle, listings }: { vehicle: Vehicle; listings: Sale
   return (
     <Touchable
       role="button"
-      aria-label={[getVehicleName(vehicle), formatRegistration(vehicle.registration), badge?.label].join(
-        ', ',
-      )}
+      aria-label={[getVehicleName(vehicle), formatRegistration(vehicle.registration), badge?.label]
+        .filter(Boolean)
+        .join(', ')}
       onPress={openVehicle}
       style={styles.item}
     >

@@ -1,7 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
+import { use, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../../components/ui';
 import { radii, shadows, spacing } from '../../../constants/theme';
@@ -21,6 +23,8 @@ export function MapLayout({ children, pins, ...mapProps }: MapViewProps & { chil
   const { t } = useTranslation('providers', { keyPrefix: 'map' });
   const { MapView } = useServices();
   const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
   const [mapState, setMapState] = useState<'regular' | 'enlarged' | 'hidden' | 'failed'>('regular');
   const [mapSize, setMapSize] = useState<MapSize>(INITIAL_MAP_SIZE);
   const isEnlarged = mapState === 'enlarged';
@@ -58,7 +62,12 @@ export function MapLayout({ children, pins, ...mapProps }: MapViewProps & { chil
       <View style={[styles.panel, isMapVisible && styles.overlappingPanel, { backgroundColor: colors.card }]}>
         {children}
         {mapState === 'hidden' && (
-          <View style={[styles.footer, { borderColor: colors.divider }]}>
+          <View
+            style={[
+              styles.footer,
+              { paddingBottom: isAboveTabBar ? 0 : insets.bottom, borderColor: colors.divider },
+            ]}
+          >
             <Button
               variant="text"
               size="small"
