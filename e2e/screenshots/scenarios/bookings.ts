@@ -10,8 +10,10 @@ import {
   requestBooking,
   respondWithNoItems,
 } from '../../support/directory';
+import { setOffline } from '../../support/phone';
 import { addVehicle } from '../../support/vehicles';
 import type { Scenario } from '../scenario';
+import { runSteps, type Step } from '../steps';
 
 /** `steps` starts on the garages that "Book" opens for a due MOT. */
 function buildMotScenario(
@@ -32,13 +34,13 @@ function buildMotScenario(
   };
 }
 
-function buildOwnerScenario(name: string, buttonNames: RegExp[], expectedText: string): Scenario {
+function buildOwnerScenario(name: string, steps: Step[], expectedText: string): Scenario {
   return {
     name,
     login: 'owner@example.com',
     steps: async ({ page }) => {
       await openBookings(page);
-      for (const buttonName of buttonNames) await pressButton(page, buttonName);
+      await runSteps(page, steps);
       await waitForText(page, expectedText);
     },
   };
@@ -75,6 +77,11 @@ export const scenarios: Scenario[] = [
     await openBookingForm(page);
     await pressButton(page, 'Request booking');
   }),
+  buildMotScenario('form-offline', 'Connect to send your request', async (page) => {
+    await openBookingForm(page);
+    await chooseFirstDate(page);
+    await setOffline(page, true);
+  }),
   buildMotScenario('form-no-slots', 'No slots online', async (page) => {
     await respondWithNoItems(page, '**/slots');
     await openBookingForm(page);
@@ -99,6 +106,10 @@ export const scenarios: Scenario[] = [
     await pressButton(page, /^MOT, /);
     await waitForText(page, 'Your request');
   }),
+  buildRequestScenario('cancelled', 'SA1', 'Ceri Bowen', async (page) => {
+    await runSteps(page, [openBookings, /^MOT, /, 'Cancel booking', 'Yes, cancel']);
+    await waitForText(page, 'You cancelled this booking');
+  }),
   buildRequestScenario('garage-page', 'BA1', 'Morgan Price', (page, garageLink) => page.goto(garageLink)),
   buildRequestScenario('garage-page-confirmed', 'CA1', 'Jo Whitlock', async (page, garageLink) => {
     await page.goto(garageLink);
@@ -109,6 +120,12 @@ export const scenarios: Scenario[] = [
     page.goto(garageLink.slice(0, -1)),
   ),
   buildOwnerScenario('list', [], 'Coming up'),
+  buildOwnerScenario(
+    'list-offline',
+    [(page) => waitForText(page, 'Coming up'), (page) => setOffline(page, true)],
+    "You're offline",
+  ),
+  buildOwnerScenario('confirmed', [/^Service, /], 'Your request'),
   buildOwnerScenario('unanswered', [/No reply yet$/], 'Your request'),
   buildOwnerScenario('completed', [/^Repair, /], 'Your request'),
   buildOwnerScenario('cancel', [/^Service, /, /^Cancel booking/], 'Cancel this booking?'),

@@ -1,15 +1,14 @@
 import { MS_PER_DAY } from '@tickover/contracts/common';
 import type { Page } from 'playwright-core';
 
-import { fillField, pressButton, selectTab, waitForText } from '../../support/actions';
-import { setPlan } from '../../support/billing';
+import { fillField, pressButton, selectOption, selectTab, waitForText } from '../../support/actions';
+import { buyPlan, setPlan } from '../../support/billing';
+import { respondWithNoItems } from '../../support/directory';
 import { startIncidentFlow, takeAccidentPhotos } from '../../support/helpNow';
 import { setOffline, waitForStoredText } from '../../support/phone';
 import { addVehicle } from '../../support/vehicles';
 import type { Scenario, ScenarioContext } from '../scenario';
-
-/** The name of a button to press, or any other action. */
-type Action = string | RegExp | ((page: Page) => Promise<unknown>);
+import { runSteps, type Step } from '../steps';
 
 async function createDriverData({ api }: ScenarioContext, trialAgeDays?: number) {
   const vehicle = await addVehicle(api, 'AB18CDE');
@@ -32,14 +31,13 @@ async function createDriverData({ api }: ScenarioContext, trialAgeDays?: number)
     await setPlan(api, 'free', new Date(Date.now() - trialAgeDays * MS_PER_DAY).toISOString());
 }
 
-function buildOwnerScenario(name: string, actions: Action[], expectedText: string | RegExp): Scenario {
+function buildOwnerScenario(name: string, steps: Step[], expectedText: string | RegExp): Scenario {
   return {
     name,
     login: 'owner@example.com',
     steps: async ({ page }) => {
       await selectTab(page, 'Help Now');
-      for (const action of actions)
-        await (typeof action === 'function' ? action(page) : pressButton(page, action));
+      await runSteps(page, steps);
       await waitForText(page, expectedText);
     },
   };
@@ -47,12 +45,12 @@ function buildOwnerScenario(name: string, actions: Action[], expectedText: strin
 
 function buildFlowScenario(
   name: string,
-  actions: Action[],
+  steps: Step[],
   expectedText: string | RegExp,
   trialAgeDays?: number,
 ): Scenario {
   return {
-    ...buildOwnerScenario(name, actions, expectedText),
+    ...buildOwnerScenario(name, steps, expectedText),
     login: 'newUser',
     arrange: (context) => createDriverData(context, trialAgeDays),
   };
@@ -78,24 +76,63 @@ async function setApproximatePosition(page: Page) {
   });
 }
 
-async function lookUpOtherVehicle(page: Page) {
+async function disableTexts(page: Page) {
+  await page.evaluate(() => {
+    window.previewServices.smsComposer.result = 'unavailable';
+  });
+}
+
+async function lookUpOtherVehicle(page: Page, registration = 'ab12 cde') {
   await pressButton(page, 'Other vehicle');
-  await fillField(page, 'Their registration', 'ab12 cde');
+  await fillField(page, 'Their registration', registration);
   await pressButton(page, 'Look it up');
 }
 
 const startBreakdown = (page: Page) => startIncidentFlow(page, 'Breakdown');
 const startAccident = (page: Page) => startIncidentFlow(page, 'Accident');
 const advanceOneHour = (page: Page) => page.clock.setSystemTime(Date.now() + 3_600_000);
-const reportInjury = (page: Page) => page.getByRole('radio', { name: 'Someone is hurt' }).click();
+const reportInjury = (page: Page) => selectOption(page, 'Someone is hurt');
+const enterPostcode = (page: Page) => fillField(page, 'Postcode', 'rg1 1aa');
+const removeProviders = (page: Page) => respondWithNoItems(page, '**/v1/providers?*');
+
+function addSecondVehicle(scenario: Scenario): Scenario {
+  return {
+    ...scenario,
+    arrange: async (context) => {
+      await scenario.arrange?.(context);
+      await addVehicle(context.api, 'EV22TKO');
+    },
+  };
+}
 
 export const scenarios: Scenario[] = [
   buildOwnerScenario('home', [], '2 reports'),
   { ...buildOwnerScenario('home-no-car', [], 'Free for 14 days'), login: 'buyer@example.com' },
   buildFlowScenario('home-trial-ending', [startAccident, 'Back'], 'Tap to carry on', 12),
+  buildFlowScenario('home-trial-ended', [], 'Your free trial has ended', 20),
   buildFlowScenario('locked', [startBreakdown], 'With Basic', 20),
+  buildFlowScenario('locked-accident', [startAccident], 'With Basic', 20),
+  buildFlowScenario(
+    'unlocked',
+    [startAccident, 'See plans', (page) => buyPlan(page, 'Basic')],
+    'Help Now is ready',
+    20,
+  ),
   buildFlowScenario('get-safe', [/^Breakdown, /], 'Wait behind the barrier'),
+  buildFlowScenario(
+    'get-safe-other-road',
+    [/^Breakdown, /, (page) => selectOption(page, 'Other road')],
+    'Pull over',
+  ),
   buildFlowScenario('recovery', [startBreakdown], /miles? · /),
+  addSecondVehicle(
+    buildFlowScenario(
+      'recovery-postcode-two-cars',
+      [denyPermissions, startBreakdown, enterPostcode, 'Use this postcode'],
+      /miles? · /,
+    ),
+  ),
+  buildFlowScenario('recovery-none-nearby', [removeProviders, startBreakdown], 'Try a nationwide service'),
   buildFlowScenario('recovery-location-denied', [denyPermissions, startBreakdown], 'Location is off'),
   buildFlowScenario('recovery-offline', [goOffline, startBreakdown], 'without a connection'),
   buildFlowScenario('recovery-approximate', [setApproximatePosition, startBreakdown], 'rough position'),
@@ -106,9 +143,23 @@ export const scenarios: Scenario[] = [
   ),
   buildFlowScenario('recovery-change-location', [startBreakdown, 'Change location'], 'Remove location'),
   buildFlowScenario('notify', [startBreakdown, /^Notify contacts/], 'maps.google.com'),
+  buildFlowScenario(
+    'notify-unavailable',
+    [disableTexts, startAccident, /^Notify contacts/, 'Open message'],
+    "can't send texts",
+  ),
+  {
+    ...buildOwnerScenario(
+      'notify-no-contacts-or-location',
+      [denyPermissions, startBreakdown, /^Notify contacts/],
+      'Add your location',
+    ),
+    login: 'newUser',
+  },
   buildOwnerScenario('accident-advice', [/^After an accident/], 'Give your details'),
   buildFlowScenario('checklist', [startAccident], '0 of 9 steps'),
   buildFlowScenario('injuries', [startAccident, 'Injuries', reportInjury], 'Who is hurt'),
+  buildFlowScenario('photos-empty', [startAccident, 'Photos'], 'The whole scene'),
   buildFlowScenario('photos', [startAccident, (page) => takeAccidentPhotos(page, 2)], /^Taken /),
   buildFlowScenario('camera', [startAccident, 'Photos', 'Take photos', 'Take photo'], '1 photo saved'),
   buildFlowScenario(
@@ -122,17 +173,29 @@ export const scenarios: Scenario[] = [
     [goOffline, startAccident, lookUpOtherVehicle],
     'Registration saved',
   ),
+  buildFlowScenario(
+    'other-vehicle-not-found',
+    [startAccident, (page) => lookUpOtherVehicle(page, 'zz9')],
+    'No vehicle found',
+  ),
   buildFlowScenario('other-driver', [startAccident, 'Other driver'], 'Their name'),
   buildFlowScenario('own-details', [startAccident, 'Your details'], 'Your policy number'),
-  {
-    ...buildFlowScenario('own-details-two-cars', [startAccident, 'Your details'], 'Wrong car?'),
-    arrange: async (context) => {
-      await createDriverData(context);
-      await addVehicle(context.api, 'EV22TKO');
-    },
-  },
+  addSecondVehicle(
+    buildFlowScenario('own-details-two-cars', [startAccident, 'Your details'], 'Your policy number'),
+  ),
   buildFlowScenario('witnesses', [startAccident, 'Witnesses'], 'Name of witness 1'),
   buildFlowScenario('when-and-where', [startAccident, /^When and where/], 'Accurate to'),
+  buildFlowScenario(
+    'amend-invalid-time',
+    [
+      denyPermissions,
+      startAccident,
+      'Finish and see report',
+      'Check now',
+      (page) => fillField(page, 'Time (24-hour)', '1465'),
+    ],
+    'Enter a time',
+  ),
   buildFlowScenario('police', [startAccident, 'Police'], 'Police reference'),
   buildFlowScenario('notes', [startAccident, 'What happened'], 'Speed, direction'),
   buildOwnerScenario('report', [/^Incident reports/, /^Accident, \d/], 'Volkswagen Golf'),
@@ -150,6 +213,15 @@ export const scenarios: Scenario[] = [
   buildOwnerScenario('reports', [/^Incident reports/], '4 photos'),
   buildFlowScenario('reports-empty', [/^Incident reports/], 'No reports'),
   buildOwnerScenario('cover', ['Edit breakdown cover'], 'Remove cover'),
+  {
+    ...buildOwnerScenario('cover-errors', [/^Your breakdown cover/, 'Save cover'], 'Fill this in'),
+    login: 'buyer@example.com',
+  },
+  buildOwnerScenario(
+    'contact-errors',
+    [/^Emergency contacts/, 'Add a contact', 'Save contact'],
+    'Fill this in',
+  ),
   buildOwnerScenario('contacts', [/^Emergency contacts/], 'Priya Shah'),
   buildOwnerScenario('contact-edit', [/^Emergency contacts/, 'Edit Priya Shah'], 'Delete contact'),
   {

@@ -1,10 +1,11 @@
 import type { Page, Route } from 'playwright-core';
 
-import { fillField, pressButton, selectOption, selectTab, waitForText } from '../../support/actions';
+import { fillField, selectOption, selectTab, waitForText } from '../../support/actions';
 import { addVehicleToSell, fillListingForm, openSellTab, searchMarket } from '../../support/market';
 import { setOffline } from '../../support/phone';
 import type { Scenario } from '../scenario';
 import { scrollToText } from '../scrollToText';
+import { runSteps, type Step } from '../steps';
 
 const BUYER = 'buyer@example.com';
 const OWNER = 'owner@example.com';
@@ -20,9 +21,6 @@ const LONG_FIELDS = {
   photos: [],
 };
 
-/** The name of a button to press, or an action. */
-type Step = string | RegExp | ((page: Page) => Promise<unknown>);
-
 function buildScenario(
   name: string,
   login: Scenario['login'],
@@ -34,7 +32,7 @@ function buildScenario(
     login,
     arrange: async ({ api }) => login === 'newUser' && addVehicleToSell(api, 'Seat', 'Leon'),
     steps: async ({ page }) => {
-      for (const step of steps) await (typeof step === 'function' ? step(page) : pressButton(page, step));
+      await runSteps(page, steps);
       await scrollToText(page, expectedText);
     },
   };
@@ -60,6 +58,7 @@ const buildItemsPatch = (fields: object) => async (route: Route) => {
 };
 
 const openMarket = (page: Page) => selectTab(page, 'Market');
+const goOffline = (page: Page) => setOffline(page, true);
 const buildOptionStep = (name: string) => (page: Page) => selectOption(page, name);
 const buildSearchStep = (text: string) => (page: Page) => searchMarket(page, text);
 const buildSellTabStep = (vehicleName: string) => (page: Page) => openSellTab(page, vehicleName);
@@ -120,7 +119,7 @@ export const scenarios: Scenario[] = [
   buildScenario(
     'offline',
     BUYER,
-    [(page) => waitForText(page, 'Add your first car'), (page) => setOffline(page, true), openMarket],
+    [(page) => waitForText(page, 'Add your first car'), goOffline, openMarket],
     'Check your signal',
   ),
   buildScenario('saved', BUYER, [openMarket, 'Saved cars'], 'Outlander'),
@@ -135,6 +134,13 @@ export const scenarios: Scenario[] = [
   buildScenario('listing-dealer', BUYER, [openDealerListing], '2.0L Diesel'),
   buildScenario('listing-dealer-seller', BUYER, [openDealerListing], 'Report this listing'),
   buildScenario('listing-private-seller', BUYER, PRIVATE_LISTING_STEPS, 'Next due'),
+  buildScenario('listing-own', OWNER, [buildSellTabStep('Kia Niro'), 'See it as a buyer'], 'Manage listing'),
+  buildScenario(
+    'listing-offline',
+    BUYER,
+    [openMarket, 'Saved cars', (page) => waitForText(page, 'Outlander'), goOffline, /Kia Niro, £/],
+    'Check your signal',
+  ),
   buildScenario('report', BUYER, [...PRIVATE_LISTING_STEPS, 'Report this listing'], 'Send report'),
   buildScenario('enquiry', BUYER, [...PRIVATE_LISTING_STEPS, 'Message seller'], 'Your name'),
   buildScenario(

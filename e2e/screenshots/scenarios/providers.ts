@@ -1,4 +1,4 @@
-import { fillField, pressButton, selectTab, waitForText } from '../../support/actions';
+import { fillField, pressButton, selectOption, selectTab, waitForText } from '../../support/actions';
 import { denyLocation, openFirstResult, openServices, respondWithNoItems } from '../../support/directory';
 import { setOffline } from '../../support/phone';
 import type { Scenario } from '../scenario';
@@ -29,6 +29,15 @@ export const scenarios: Scenario[] = [
       await waitForText(page, 'Opening hours');
     }),
   ]),
+  buildScenario('call-to-book-detail', 'Garages', async ({ page }) => {
+    await openFirstResult(page, /· call to book/);
+    await waitForText(page, 'Opening hours');
+  }),
+  buildScenario('offline-detail', 'Fuel', async ({ page }) => {
+    await setOffline(page, true);
+    await openFirstResult(page, RESULT_PATTERN);
+    await waitForText(page, 'Prices a litre');
+  }),
   buildScenario('list-only', 'Fuel', async ({ page }) => {
     await pressButton(page, 'Hide the map');
     await scrollToText(page, 'Old price');
@@ -56,11 +65,16 @@ export const scenarios: Scenario[] = [
   }),
   buildScenario('loading', 'Garages', async ({ page }) => {
     await page.route('**/v1/providers?*', () => undefined);
-    await page.getByRole('radio', { name: 'Fuel' }).click();
+    await selectOption(page, 'Fuel');
+  }),
+  buildScenario('error', 'Garages', async ({ page }) => {
+    await page.route('**/v1/providers?*', (route) => route.fulfill({ status: 500 }));
+    await selectOption(page, 'Fuel');
+    await waitForText(page, 'Try again');
   }),
   buildScenario('offline', 'Garages', async ({ page }) => {
     await setOffline(page, true);
-    await page.getByRole('radio', { name: 'Fuel' }).click();
+    await selectOption(page, 'Fuel');
     await waitForText(page, 'Check your signal');
   }),
   {
