@@ -9,7 +9,6 @@ export const helpNowStrings = {
     call: 'Call 999',
   },
   call: 'Call {{name}}',
-  wrongVehicle: 'Wrong car?',
   kinds: { breakdown: 'Breakdown', accident: 'Accident' },
   home: {
     title: "What's happened?",

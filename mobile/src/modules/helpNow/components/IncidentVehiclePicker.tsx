@@ -1,30 +1,30 @@
 import type { Incident } from '@tickover/contracts/helpNow';
-import { useTranslation } from 'react-i18next';
 
-import { Row, RowGroup } from '../../../components/ui';
 import { VehiclePicker } from '../../vehicles/components/VehiclePicker';
 import { useVehicles } from '../../vehicles/hooks/useVehicles';
 import { copyVehicleFields } from '../services/copyVehicleFields';
 import { editIncident } from '../services/incidentUploads';
+import { VehicleLine } from './VehicleLine';
 
-/** Corrects a flow that was started for the wrong vehicle. Draws nothing unless the garage offers another. */
+/** A VehicleLine whose plate corrects a flow that was started for the wrong vehicle. */
 export function IncidentVehiclePicker({ incident }: { incident: Incident }) {
-  const { t } = useTranslation('helpNow');
   const { data: vehicles = [] } = useVehicles();
+  if (!incident.vehicle) return null;
+
   const findVehicle = (vehicleId: string | null) => vehicles.find(({ id }) => id === vehicleId);
-  const vehicle = findVehicle(incident.vehicleId);
-  if (!vehicle || vehicles.length < 2) return null;
+  const garageVehicle = findVehicle(incident.vehicleId);
+  if (!garageVehicle) return <VehicleLine vehicle={incident.vehicle} />;
 
   function changeVehicle(vehicleId: string) {
     if (vehicleId !== incident.vehicleId) editIncident(incident, copyVehicleFields(findVehicle(vehicleId)));
   }
 
+  // The incident's copy takes precedence, because the registration can have changed since.
+  const vehicle = { ...garageVehicle, ...incident.vehicle };
   return (
-    <RowGroup>
-      <Row
-        title={t('wrongVehicle')}
-        trailing={<VehiclePicker vehicle={vehicle} onChange={changeVehicle} />}
-      />
-    </RowGroup>
+    <VehicleLine
+      vehicle={vehicle}
+      plate={<VehiclePicker vehicle={vehicle} color="onGradient" onChange={changeVehicle} />}
+    />
   );
 }

@@ -12,7 +12,6 @@ import { MissingIncidentScreen } from '../components/MissingIncidentScreen';
 import { NationwideRecoveryList } from '../components/NationwideRecoveryList';
 import { NearbyRecoveryList } from '../components/NearbyRecoveryList';
 import { NotifyContactsRow } from '../components/NotifyContactsRow';
-import { VehicleLine } from '../components/VehicleLine';
 import { setActiveIncident } from '../helpNowStore';
 import { useBreakdownCover } from '../hooks/useBreakdownCover';
 import { useIncident } from '../hooks/useIncidents';
@@ -36,7 +35,7 @@ export function RecoveryScreen({ route }: StaticScreenProps<{ incidentId: string
       <HelpNowHeader title={t('recovery.title')} />
       <ScrollContent>
         <LocationPanel incident={incident} purpose="current">
-          {incident.vehicle && <VehicleLine vehicle={incident.vehicle} />}
+          <IncidentVehiclePicker incident={incident} />
         </LocationPanel>
         <RowGroup>
           {cover && <BreakdownCoverRow />}
@@ -49,7 +48,6 @@ export function RecoveryScreen({ route }: StaticScreenProps<{ incidentId: string
 
         {incident.kind === 'breakdown' && (
           <>
-            <IncidentVehiclePicker incident={incident} />
             <Button label={t('recovery.finish')} variant="secondary" onPress={finishBreakdown} />
             <DeleteIncidentButton incident={incident} />
           </>

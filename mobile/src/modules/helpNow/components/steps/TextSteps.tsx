@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, HeroCard, Notice } from '../../../../components/ui';
 import { IncidentVehiclePicker } from '../IncidentVehiclePicker';
-import { VehicleLine } from '../VehicleLine';
 import { IncidentTextField, type StepProps } from './IncidentTextField';
 
 export function OtherDriverStep({ incident }: StepProps) {
@@ -23,10 +22,9 @@ export function OwnDetailsStep({ incident }: StepProps) {
     <>
       {incident.vehicle && (
         <HeroCard>
-          <VehicleLine vehicle={incident.vehicle} />
+          <IncidentVehiclePicker incident={incident} />
         </HeroCard>
       )}
-      <IncidentVehiclePicker incident={incident} />
       {/* The key reloads the insurer's fields after a change of vehicle. */}
       <Card key={incident.vehicleId}>
         <IncidentTextField incident={incident} name="driverName" autoCapitalize="words" autoComplete="name" />
