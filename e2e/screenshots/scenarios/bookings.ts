@@ -66,6 +66,7 @@ function buildRequestScenario(
 
 export const scenarios: Scenario[] = [
   buildMotScenario('find-garage', '· book online'),
+  buildMotScenario('find-garage-list-only', 'Show the map', (page) => pressButton(page, 'Hide the map')),
   buildMotScenario('form', 'Date and time', openBookingForm),
   buildMotScenario('form-after-expiry', 'After the MOT expiry date', async (page) => {
     await openBookingForm(page);

@@ -9,7 +9,7 @@ export const bookingStrings = {
     expired: 'Not confirmed',
     confirmed: 'Confirmed',
     completed: 'Confirmed',
-    declined: 'Cancelled by garage',
+    declined: 'Declined',
     cancelled: 'Cancelled',
   } satisfies Record<BookingStatus, string>,
   explanations: {
@@ -17,7 +17,7 @@ export const bookingStrings = {
     unanswered: "The garage hasn't replied in two working days. Call them to check.",
     expired: "The garage didn't confirm this request in time.",
     confirmed: 'The garage is expecting you. You pay them directly.',
-    completed: "Keep the work and its cost in this car's history.",
+    completed: "Work done? Add it and its cost to this car's records.",
     declined: "The garage can't take your car then. Try another time or garage.",
     cancelled: "You cancelled this booking, and we've told the garage.",
   } satisfies Record<BookingStatus, string>,
