@@ -157,7 +157,7 @@ export const scenarios: Scenario[] = [
     login: 'newUser',
   },
   buildOwnerScenario('accident-advice', [/^After an accident/], 'Give your details'),
-  buildFlowScenario('checklist', [startAccident], '0 of 9 steps'),
+  buildFlowScenario('checklist', [startAccident, 'Injuries', reportInjury, 'Next', 'Back'], '1 of 9 steps'),
   buildFlowScenario('injuries', [startAccident, 'Injuries', reportInjury], 'Who is hurt'),
   buildFlowScenario('photos-empty', [startAccident, 'Photos'], 'The whole scene'),
   buildFlowScenario('photos', [startAccident, (page) => takeAccidentPhotos(page, 2)], /^Taken /),
@@ -211,6 +211,11 @@ export const scenarios: Scenario[] = [
     'Delete this report?',
   ),
   buildOwnerScenario('reports', [/^Incident reports/], '4 photos'),
+  buildFlowScenario(
+    'reports-offline',
+    [goOffline, startAccident, 'Back', /^Incident reports/],
+    'not confirmed',
+  ),
   buildFlowScenario('reports-empty', [/^Incident reports/], 'No reports'),
   buildOwnerScenario('cover', ['Edit breakdown cover'], 'Remove cover'),
   {

@@ -7,7 +7,7 @@ export const emergencyContactStrings = {
   count_other: '{{count}} people',
   add: 'Add a contact',
   list: {
-    intro: 'Help Now can text these people your location. Nothing is sent until you confirm it.',
+    intro: 'Help Now can text these people your location. Nothing is sent until you confirm.',
     emptyTitle: 'Who should know?',
     emptyMessage: "Add the people you'd want to text after a breakdown or an accident.",
     call: 'Call {{name}}',

@@ -241,6 +241,15 @@ describe("the phone's time and position", () => {
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  it('cannot be confirmed while the typed time is invalid', async () => {
+    await openReport(createHelpNowApp(buildIncident()));
+    await pressButton('Check now');
+
+    await fillField('Time (24-hour)', '2500');
+
+    expect(screen.getByRole('button', { name: 'Confirm time' })).toBeDisabled();
+  });
+
   it('are not replaced by the valid prefix of an invalid time', async () => {
     const app = await openReport(createHelpNowApp(buildIncident()));
     await pressButton('Check now');

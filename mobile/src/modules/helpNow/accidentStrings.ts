@@ -28,13 +28,13 @@ export const accidentStrings = {
     },
     otherDriver: {
       title: 'Other driver',
-      question: 'Who was driving it?',
+      question: "Who's the other driver?",
       hint: "Stay calm, and don't discuss whose fault it was.",
     },
     ownDetails: {
       title: 'Your details',
       question: 'Give them your details',
-      hint: "Give your name and address, the owner's, and your registration.",
+      hint: "Your name, address and registration. If it isn't your car, the owner's name and address too.",
     },
     witnesses: {
       title: 'Witnesses',
@@ -80,12 +80,12 @@ export const accidentStrings = {
   },
   photos: {
     subjects: {
-      scene: { title: 'The whole scene', hint: 'Every vehicle, where it stopped' },
-      ownDamage: { title: 'Damage to my car', hint: 'Close up, and from a step back' },
-      otherDamage: { title: 'The other vehicle', hint: "Its damage, and what isn't damaged" },
+      scene: { title: 'The whole scene', hint: 'Where each vehicle stopped' },
+      ownDamage: { title: 'Damage to my car', hint: 'Close up, then further back' },
+      otherDamage: { title: 'The other vehicle', hint: 'Every side, damaged or not' },
       otherPlate: { title: 'Their number plate', hint: 'Close enough to read' },
-      road: { title: 'The road', hint: 'Signs, markings and skid marks' },
-      other: { title: 'Extra photo', hint: 'Anything else that might help' },
+      road: { title: 'The road', hint: 'Signs, lines and skid marks' },
+      other: { title: 'Extra photo', hint: 'Anything else that helps' },
     },
     add: 'Add a photo: {{title}}',
     count_one: '1 photo',
@@ -149,7 +149,7 @@ export const accidentStrings = {
   time: {
     date: 'Date',
     time: 'Time (24-hour)',
-    invalidTime: 'Enter a time, like 0930 or 1405',
+    invalidTime: 'Enter a time, like 1405',
     future: "That's in the future",
   },
   police: {

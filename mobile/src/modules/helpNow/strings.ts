@@ -20,7 +20,7 @@ export const helpNowStrings = {
     offlineSection: 'To hand, even without signal',
     motorway: 'Stopped on a motorway',
     motorwayHint: 'What to do first',
-    afterAccidentHint: 'What the law says you must do',
+    afterAccidentHint: 'What the law requires',
   },
   trial: {
     unused: 'Free for {{count}} days from your first breakdown or accident. No card needed.',
@@ -67,6 +67,7 @@ export const helpNowStrings = {
   },
   location: {
     titles: { current: 'Read this out', recorded: 'Where it happened' },
+    questions: { current: 'Where are you?', recorded: 'Where did it happen?' },
     locating: 'Finding where you are…',
     north: '{{degrees}} north',
     south: '{{degrees}} south',
@@ -84,7 +85,7 @@ export const helpNowStrings = {
     title: 'Recovery',
     nearby: 'Mobile recovery nearby',
     nationwide: 'Nationwide',
-    nationwideHint: "If you're not a member, ask the price before you agree.",
+    nationwideHint: 'Not a member? Ask the price before you agree.',
     searching: 'Looking for firms near you…',
     needsLocation: 'Once we know where you are, the nearest firms appear here.',
     offline: "We can't look for nearby firms without a connection. Calls may still get through.",

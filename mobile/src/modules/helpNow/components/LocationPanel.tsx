@@ -3,7 +3,7 @@ import { postcodeRequestSchema } from '@tickover/contracts/postcodes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, FormTextField, HStack, Notice } from '../../../components/ui';
+import { Button, Card, CardHeader, FormTextField, HStack, Notice } from '../../../components/ui';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { LocationFailureNotice } from '../../postcodes/components/LocationFailureNotice';
 import { useIncidentLocator, type LocationPurpose } from '../hooks/useIncidentLocator';
@@ -70,6 +70,7 @@ export function LocationPanel({ incident, purpose, children }: LocationPanelProp
   if (describeLocation(incident) === null || isEditing) {
     return (
       <Card>
+        <CardHeader icon="location-outline" title={t(`location.questions.${purpose}`)} />
         <LocationFailureNotice result={positionResult} />
         <Button
           label={isLocating ? t('location.locating') : t('postcodes:location.useDevice')}

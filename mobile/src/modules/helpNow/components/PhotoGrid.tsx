@@ -3,7 +3,7 @@ import type { IncidentPhoto } from '@tickover/contracts/helpNow';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Text, Touchable } from '../../../components/ui';
+import { IconButton, Text, Touchable } from '../../../components/ui';
 import { radii, spacing } from '../../../constants/theme';
 import { FileImage } from '../../files/components/FileImage';
 import { describePhoto } from '../services/describeIncident';
@@ -44,13 +44,14 @@ export function PhotoGrid({ photos, onRemove }: PhotoGridProps) {
             {timestamp}
           </Text>
           {onRemove && (
-            <Button
-              label={t('removeConfirm')}
-              accessibilityLabel={t('remove', { position: index + 1 })}
-              variant="destructiveText"
-              size="small"
-              onPress={() => onRemove(photo)}
-            />
+            <View style={styles.removeButton}>
+              <IconButton
+                icon="trash-outline"
+                variant="tinted"
+                accessibilityLabel={t('remove', { position: index + 1 })}
+                onPress={() => onRemove(photo)}
+              />
+            </View>
           )}
         </View>
       ))}
@@ -62,4 +63,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.md },
   cell: { width: '48%' },
   image: { aspectRatio: 4 / 3, marginBottom: spacing.xs, borderRadius: radii.control },
+  removeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

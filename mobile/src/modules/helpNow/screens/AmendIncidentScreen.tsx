@@ -6,7 +6,7 @@ import { HelpNowHeader } from '../components/HelpNowHeader';
 import { MissingIncidentScreen } from '../components/MissingIncidentScreen';
 import { StepContent } from '../components/steps/StepContent';
 import { useIncident } from '../hooks/useIncidents';
-import type { AccidentStep } from '../services/accidentSteps';
+import { isStepRecorded, type AccidentStep } from '../services/accidentSteps';
 
 export function AmendIncidentScreen({
   route,
@@ -21,7 +21,11 @@ export function AmendIncidentScreen({
       <HelpNowHeader title={t('report.amendTitle')} />
       <StepContent incident={incident} step={route.params.step} />
       <ActionBar>
-        <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
+        <Button
+          label={t('common:actions.done')}
+          variant={isStepRecorded(incident, route.params.step) ? 'primary' : 'secondary'}
+          onPress={() => navigation.goBack()}
+        />
       </ActionBar>
     </Screen>
   );

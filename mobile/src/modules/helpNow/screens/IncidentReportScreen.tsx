@@ -24,6 +24,7 @@ import { HelpNowHeader } from '../components/HelpNowHeader';
 import { InsurerRow } from '../components/InsurerRow';
 import { MissingIncidentScreen } from '../components/MissingIncidentScreen';
 import { PhotoGrid } from '../components/PhotoGrid';
+import { StackedReportRow } from '../components/StackedReportRow';
 import { UnconfirmedDetailsNotice } from '../components/UnconfirmedDetailsNotice';
 import { VehicleLine } from '../components/VehicleLine';
 import { useIncident } from '../hooks/useIncidents';
@@ -64,6 +65,17 @@ function SectionCard({ incidentId, name, children }: SectionCardProps) {
   );
 }
 
+function SectionRows({ name, rows }: ReportSection) {
+  const SectionRow = name === 'location' ? StackedReportRow : DetailRow;
+  return (
+    <DividedList>
+      {rows.map((row) => (
+        <SectionRow key={row.label} {...row} />
+      ))}
+    </DividedList>
+  );
+}
+
 function IncidentReport({ storedIncident }: { storedIncident: Incident }) {
   const { t } = useTranslation(['helpNow', 'common']);
   const shareReport = useShareReport();
@@ -101,11 +113,7 @@ function IncidentReport({ storedIncident }: { storedIncident: Incident }) {
         )}
         {listReportSections(incident).map(({ name, rows }) => (
           <SectionCard key={name} incidentId={incident.id} name={name}>
-            <DividedList>
-              {rows.map((row) => (
-                <DetailRow key={row.label} {...row} />
-              ))}
-            </DividedList>
+            <SectionRows name={name} rows={rows} />
           </SectionCard>
         ))}
         <SectionCard incidentId={incident.id} name="notes">

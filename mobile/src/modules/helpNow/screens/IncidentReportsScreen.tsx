@@ -49,10 +49,12 @@ function IncidentCard({ incident }: { incident: Incident }) {
         <HStack gap="md">
           <IconTile name={KIND_ICONS[kind]} />
           <VStack flex={1}>
-            <Text variant="cardTitle">{title}</Text>
+            <HStack gap="sm" canWrap>
+              <Text variant="cardTitle">{title}</Text>
+              <UploadPill entityId={id} />
+            </HStack>
             <Text color="textSecondary">{time}</Text>
           </VStack>
-          <UploadPill entityId={id} />
           <Icon name="chevron-forward" size={18} color="textMuted" />
         </HStack>
         {facts.length > 0 && (

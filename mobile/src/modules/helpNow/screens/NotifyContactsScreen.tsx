@@ -80,9 +80,7 @@ function NotifyContactsForm({ incident }: { incident: Incident }) {
 
         <SectionLabel>{t('preview')}</SectionLabel>
         <Card>
-          <Text variant="row" selectable>
-            {message}
-          </Text>
+          <Text selectable>{message}</Text>
           <Text variant="caption" color="textMuted">
             {t('previewHint')}
           </Text>

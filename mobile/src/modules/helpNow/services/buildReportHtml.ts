@@ -5,7 +5,7 @@ import escapeHtml from 'escape-html';
 import { lightColors } from '../../../constants/theme';
 import { i18n } from '../../../i18n/i18n';
 import { describePhoto } from './describeIncident';
-import { listReportSections, type ReportSection } from './reportSections';
+import { listReportSections, type ReportRow, type ReportSection } from './reportSections';
 
 const REFERENCE_LENGTH = 8;
 
@@ -45,11 +45,13 @@ function renderValue(value: string | null): string {
   return value ? escapeHtml(value) : `<span class="muted">${i18n.t('notRecorded')}</span>`;
 }
 
+function renderRow({ label, value, note }: ReportRow): string {
+  const text = [value, note].filter(Boolean).join('\n');
+  return `<tr><th>${label}</th><td>${renderValue(text)}</td></tr>`;
+}
+
 function renderSection({ name, rows }: ReportSection): string {
-  const tableRows = rows.map(
-    ({ label, value }) => `<tr><th>${label}</th><td>${renderValue(value)}</td></tr>`,
-  );
-  return `<section class="details"><h2>${t(`sections.${name}`)}</h2><table>${tableRows.join('')}</table></section>`;
+  return `<section class="details"><h2>${t(`sections.${name}`)}</h2><table>${rows.map(renderRow).join('')}</table></section>`;
 }
 
 function renderPhoto(photo: PrintedPhoto, index: number): string {

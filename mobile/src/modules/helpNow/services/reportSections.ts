@@ -15,9 +15,11 @@ import { isLocationUnconfirmed, isTimeUnconfirmed } from './unconfirmedDetails';
 const t = i18n.getFixedT(null, 'helpNow', 'report');
 
 /** A null or empty `value` reads "Not recorded". */
-interface ReportRow {
+export interface ReportRow {
   label: string;
   value: string | null;
+  /** Qualifies `value`. Only the `location` section has notes. */
+  note?: string;
 }
 
 export interface ReportSection {
@@ -26,18 +28,16 @@ export interface ReportSection {
 }
 
 function listLocationRows(incident: Incident): ReportRow[] {
-  const timeLines = [
-    formatDateTime(incident.occurredAt),
-    isTimeUnconfirmed(incident) && t('unconfirmed.timeNote'),
-  ];
-  const locationLines = [
-    describeLocation(incident),
+  const timeNote = isTimeUnconfirmed(incident) ? t('unconfirmed.timeNote') : undefined;
+  const positionNote = [
     describeAccuracy(incident),
     isLocationUnconfirmed(incident) && t('unconfirmed.locationNote'),
-  ];
+  ]
+    .filter(Boolean)
+    .join('\n');
   return [
-    { label: t('labels.occurredAt'), value: timeLines.filter(Boolean).join('\n') },
-    { label: t('labels.location'), value: locationLines.filter(Boolean).join('\n') },
+    { label: t('labels.occurredAt'), value: formatDateTime(incident.occurredAt), note: timeNote },
+    { label: t('labels.location'), value: describeLocation(incident), note: positionNote },
     { label: t('labels.locationNote'), value: incident.locationNote },
   ];
 }

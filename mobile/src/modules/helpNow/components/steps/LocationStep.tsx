@@ -10,8 +10,18 @@ import { getUnconfirmedDetails } from '../../services/unconfirmedDetails';
 import { LocationPanel } from '../LocationPanel';
 import { IncidentTextField, type StepProps } from './IncidentTextField';
 
+interface OccurredAtErrors {
+  date?: string;
+  time?: string;
+}
+
+interface OccurredAtFieldsProps extends StepProps {
+  errors: OccurredAtErrors;
+  onChangeErrors: (errors: OccurredAtErrors) => void;
+}
+
 /** Saves the date and time whenever both are valid. */
-function OccurredAtFields({ incident }: StepProps) {
+function OccurredAtFields({ incident, errors, onChangeErrors }: OccurredAtFieldsProps) {
   const { t } = useTranslation(['helpNow', 'common']);
   const { clock } = useServices();
   const [initialTime] = useState(formatTime(incident.occurredAt));
@@ -19,14 +29,13 @@ function OccurredAtFields({ incident }: StepProps) {
     date: formatNumericDate(toIsoDate(new Date(incident.occurredAt))),
     time: initialTime,
   });
-  const [errors, setErrors] = useState<Partial<typeof texts>>({});
   const [incidentBeforeEdit, setIncidentBeforeEdit] = useState(incident);
   const finishEdit = () => setIncidentBeforeEdit(incident);
 
   /** Also reverts the edit, because a prefix of invalid text can be valid: typing `1465` passes 01:46. */
-  function rejectTexts(newErrors: typeof errors) {
+  function rejectTexts(newErrors: OccurredAtErrors) {
     const { occurredAt, isTimeConfirmed } = incidentBeforeEdit;
-    setErrors(newErrors);
+    onChangeErrors(newErrors);
     editIncident(incident, { occurredAt, isTimeConfirmed });
   }
 
@@ -39,7 +48,7 @@ function OccurredAtFields({ incident }: StepProps) {
 
     const occurredAt = new Date(`${date}T${time}:00`);
     if (occurredAt > clock.getNow()) return rejectTexts({ time: t('accident.time.future') });
-    setErrors({});
+    onChangeErrors({});
     // After a change to the date alone, the time is still the phone's.
     const isTimeConfirmed = incident.isTimeConfirmed || newTexts.time !== initialTime;
     editIncident(incident, { occurredAt: occurredAt.toISOString(), isTimeConfirmed });
@@ -71,12 +80,13 @@ function OccurredAtFields({ incident }: StepProps) {
 export function LocationStep({ incident }: StepProps) {
   const { t } = useTranslation('helpNow', { keyPrefix: 'accident.unconfirmed' });
   const unconfirmedDetails = getUnconfirmedDetails(incident);
+  const [errors, setErrors] = useState<OccurredAtErrors>({});
 
   return (
     <>
       {unconfirmedDetails && <Notice tone="warning" message={t(`${unconfirmedDetails}.message`)} />}
       <Card>
-        <OccurredAtFields incident={incident} />
+        <OccurredAtFields incident={incident} errors={errors} onChangeErrors={setErrors} />
         <IncidentTextField incident={incident} name="locationNote" />
       </Card>
       <LocationPanel incident={incident} purpose="recorded" />
@@ -84,6 +94,7 @@ export function LocationStep({ incident }: StepProps) {
         <Button
           label={t(`${unconfirmedDetails}.confirm`)}
           icon="checkmark"
+          isDisabled={Boolean(errors.date ?? errors.time)}
           onPress={() => editIncident(incident, { isTimeConfirmed: true, isLocationConfirmed: true })}
         />
       )}

@@ -8,7 +8,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Notice, Pill, Row, RowGroup } from '../../../../components/ui';
+import { Button, Card, Notice, Row, RowGroup, type IconName } from '../../../../components/ui';
 import { useLinks } from '../../../../hooks/useLinks';
 import { useServices } from '../../../../services/ServicesContext';
 import { confirmAction } from '../../../../store/dialogStore';
@@ -16,6 +16,15 @@ import { useFilePicker } from '../../../files/hooks/useFilePicker';
 import { useIncidentPhotos } from '../../hooks/useIncidentPhotos';
 import { PhotoGrid } from '../PhotoGrid';
 import type { StepProps } from './IncidentTextField';
+
+const SUBJECT_ICONS: Record<PhotoSubject, IconName> = {
+  scene: 'scan-outline',
+  ownDamage: 'car-outline',
+  otherDamage: 'car-sport-outline',
+  otherPlate: 'text-outline',
+  road: 'trail-sign-outline',
+  other: 'camera-outline',
+};
 
 /** `children` are drawn between the buttons and the list of subjects. */
 function PhotoSources({ incident, children }: StepProps & { children: ReactNode }) {
@@ -55,9 +64,10 @@ function PhotoSources({ incident, children }: StepProps & { children: ReactNode 
     return (
       <Row
         key={subject}
+        icon={photoCount > 0 ? 'checkmark' : SUBJECT_ICONS[subject]}
+        tone={photoCount > 0 ? 'success' : 'info'}
         title={title}
-        subtitle={t(`subjects.${subject}.hint`)}
-        trailing={photoCount > 0 && <Pill tone="success" label={countText} />}
+        subtitle={photoCount > 0 ? countText : t(`subjects.${subject}.hint`)}
         accessibilityLabel={`${t('add', { title })}, ${countText}`}
         onPress={() => void addFromCamera(subject)}
       />
