@@ -131,6 +131,14 @@ describe('Bookings', () => {
     expect(await screen.findByText(/^You cancelled this booking/)).toBeOnTheScreen();
   });
 
+  it.each(['owner', 'garage'])('offers to book again when cancelledBy=%s', async (cancelledBy) => {
+    await renderBookings(buildBooking({ state: 'cancelled', cancelledBy }));
+
+    await pressButton('Book again');
+
+    expect(await screen.findByText('Choose a garage')).toBeOnTheScreen();
+  });
+
   it('fills in a record from a confirmed booking that has passed', async () => {
     const { api } = await renderBookings(COMPLETED_BOOKING);
     respondWithRecords(api);

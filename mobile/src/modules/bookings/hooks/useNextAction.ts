@@ -26,7 +26,7 @@ export function useNextAction(booking: Booking, status: BookingStatus): (Action 
       navigation.navigate('RecordForm', { vehicleId, prefill: getRecordPrefill(booking) });
     return { icon: 'add', label: t('addRecord'), onPress: openRecordForm };
   }
-  if (vehicle && (status === 'declined' || status === 'expired')) {
+  if (vehicle && (booking.state === 'cancelled' || status === 'expired')) {
     return {
       icon: 'calendar-outline',
       label: t('rebook'),
