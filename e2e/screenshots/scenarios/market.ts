@@ -139,7 +139,7 @@ export const scenarios: Scenario[] = [
     'listing-offline',
     BUYER,
     [openMarket, 'Saved cars', (page) => waitForText(page, 'Outlander'), goOffline, /Kia Niro, £/],
-    'Check your signal',
+    'Connect to see',
   ),
   buildScenario('report', BUYER, [...PRIVATE_LISTING_STEPS, 'Report this listing'], 'Send report'),
   buildScenario('enquiry', BUYER, [...PRIVATE_LISTING_STEPS, 'Message seller'], 'Your name'),

@@ -36,7 +36,7 @@ export const scenarios: Scenario[] = [
   buildScenario('offline-detail', 'Fuel', async ({ page }) => {
     await setOffline(page, true);
     await openFirstResult(page, RESULT_PATTERN);
-    await waitForText(page, 'Prices a litre');
+    await waitForText(page, 'Connect to see the opening hours');
   }),
   buildScenario('list-only', 'Fuel', async ({ page }) => {
     await pressButton(page, 'Hide the map');

@@ -103,6 +103,7 @@ export const marketStrings = {
     passport: 'Car Passport',
     passportHint: 'Checks, MOTs and servicing',
     safety: 'See the car and its V5C log book before you pay anything, even a deposit.',
+    offline: "You're offline. Connect to see its description, MOT and seller.",
     enquire: 'Message seller',
     manage: 'Manage listing',
     goneTitle: 'No longer for sale',

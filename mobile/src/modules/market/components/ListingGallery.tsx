@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Touchable } from '../../../components/ui';
 import { radii, spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getPhotoApiPath } from '../services/marketService';
 import { ListingPhoto } from './ListingPhoto';
 import { PhotoBadge } from './PhotoBadge';
@@ -18,6 +19,7 @@ export function ListingGallery({ listing }: { listing: ListingSummary }) {
   const { t } = useTranslation('market');
   const navigation = useNavigation();
   const colors = useColors();
+  const isOnline = useIsOnline();
   const { width } = useWindowDimensions();
   const pagerRef = useRef<ScrollView>(null);
   const [currentIndex, setCurrentIndex] = useState(0);
@@ -59,11 +61,11 @@ export function ListingGallery({ listing }: { listing: ListingSummary }) {
               onPress={() => openViewer(index)}
               style={pageSize}
             >
-              {/* Only the current photo and its neighbours are downloaded at full size. */}
+              {/* Only the current photo and its neighbours are downloaded at full size. Thumbnails are cached. */}
               <ListingPhoto
                 listing={listing}
                 fileId={fileId}
-                size={Math.abs(index - currentIndex) <= 1 ? 'full' : 'thumbnail'}
+                size={isOnline && Math.abs(index - currentIndex) <= 1 ? 'full' : 'thumbnail'}
               />
             </Touchable>
           ))}

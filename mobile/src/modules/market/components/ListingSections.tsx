@@ -15,6 +15,7 @@ import {
   DividedList,
   HStack,
   Notice,
+  OfflineNotice,
   Pill,
   QueryState,
   Row,
@@ -94,6 +95,11 @@ export function ListingSections({ listing, detailQuery }: ListingSectionsProps) 
   const navigation = useNavigation();
   const detail = detailQuery.data;
   const passportUrl = detail?.passportUrl;
+  const placeholder = detailQuery.isPaused ? (
+    <OfflineNotice message={t('offline')} />
+  ) : (
+    <QueryState query={detailQuery} />
+  );
 
   return (
     <>
@@ -124,7 +130,7 @@ export function ListingSections({ listing, detailQuery }: ListingSectionsProps) 
           <SellerCard listing={detail} />
         </>
       ) : (
-        <QueryState query={detailQuery} />
+        placeholder
       )}
     </>
   );

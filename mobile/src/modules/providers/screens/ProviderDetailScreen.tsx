@@ -10,6 +10,7 @@ import {
   HeroCard,
   HStack,
   IconTile,
+  OfflineNotice,
   Pill,
   QueryState,
   Screen,
@@ -85,6 +86,12 @@ export function ProviderDetailScreen({ route }: StaticScreenProps<ProviderParams
   const { t } = useTranslation('providers');
   const { provider, query } = useProvider(route.params.providerId);
 
+  function renderOpeningHours() {
+    if (query.data) return <OpeningHoursCard openingHours={query.data.openingHours} />;
+    if (provider && query.isPaused) return <OfflineNotice message={t('detail.hoursOffline')} />;
+    return <QueryState query={query} />;
+  }
+
   return (
     <Screen>
       <Header title={t(provider ? `detail.titles.${provider.kind}` : 'title')} />
@@ -96,11 +103,7 @@ export function ProviderDetailScreen({ route }: StaticScreenProps<ProviderParams
             <ProviderOfferCard provider={provider} />
           </>
         )}
-        {query.data ? (
-          <OpeningHoursCard openingHours={query.data.openingHours} />
-        ) : (
-          <QueryState query={query} />
-        )}
+        {renderOpeningHours()}
       </ScrollContent>
       {provider && (
         <ActionBar>
