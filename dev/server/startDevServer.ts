@@ -19,8 +19,6 @@ import { loadSampleData } from './sampleData';
 import { TEST_LOGINS, type TestLogin } from './sampleData/account';
 import { startSmtpInbox, type ReceivedEmail } from './smtpInbox';
 
-export { dropDatabase } from './databases';
-
 export interface DevServerOptions extends DatabaseLocation {
   /** 0 selects a free port. */
   port: number;
