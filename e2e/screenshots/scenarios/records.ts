@@ -42,7 +42,7 @@ function buildOptionStep(name: string): Step {
 }
 
 async function saveFuelEntryOffline(page: Page) {
-  await waitForText(page, 'a mile');
+  await waitForText(page, 'Spent since');
   await setOffline(page, true);
   await enterFuelEntry(page, FUEL_ENTRY);
   await pressButton(page, 'Save');
@@ -75,8 +75,8 @@ function buildFlawedHistoryScenario(name: string, steps: Step[], expectedText: s
 }
 
 export const scenarios: Scenario[] = [
-  buildScenario('timeline', FIESTA, [], 'a mile'),
-  buildScenario('timeline-electric', NIRO, [], 'a mile'),
+  buildScenario('timeline', FIESTA, [], 'Spent since'),
+  buildScenario('timeline-electric', NIRO, [], 'Spent since'),
   buildScenario('timeline-empty', OUTLANDER, [], 'MOT passed'),
   buildScenario('timeline-search', FIESTA, [buildSearchStep('brake')], '£364.00'),
   buildScenario('timeline-no-match', FIESTA, [buildSearchStep('turbo')], 'Nothing matches'),

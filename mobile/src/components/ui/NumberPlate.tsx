@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
   largeBand: { width: 42, paddingBottom: spacing.md },
   largeCountry: { fontSize: 15 },
   largeRegistration: { paddingHorizontal: spacing.md, fontSize: 42, letterSpacing: 2 },
-  input: { flex: 1, minWidth: 0, height: 70, textAlign: 'center' },
+  input: { flex: 1, minWidth: 0, height: 70, paddingHorizontal: 0, textAlign: 'center' },
 });

@@ -10,7 +10,7 @@ export const importStrings = {
   title: 'Import records',
   chooseFile: 'Choose a file',
   chooseAnotherFile: 'Choose another file',
-  offline: "You're offline. Connect to import a file.",
+  offline: "You're offline. Connect to import.",
   fileErrorTitle: "We can't import that",
   tooLarge: 'That file is over 10 MB. Split it into smaller files and import each one.',
   introduction: {

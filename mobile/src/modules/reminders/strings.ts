@@ -13,7 +13,7 @@ export const reminderStrings = {
   },
   next: {
     title: 'Reminders',
-    scheduled: 'Next: {{kind}}, {{date}}',
+    scheduled: 'Next on {{date}} · {{kind}}',
     unknown: 'Choose when we remind you',
     off: 'Reminders are turned off',
   },

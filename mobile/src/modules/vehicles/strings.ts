@@ -167,7 +167,7 @@ export const vehicleStrings = {
   guidance: {
     earliestMot: 'Earliest next MOT',
     earliestMotFuture: 'Test from {{date}} and keep your renewal date',
-    earliestMotNow: 'Test now and keep your renewal date',
+    earliestMotNow: 'Test now, keep your renewal date',
     taxLink: 'Tax this car',
     taxLinkHint: 'On GOV.UK',
     ulez: {
@@ -256,7 +256,7 @@ export const vehicleStrings = {
     action: 'Change registration',
     hint: 'After a private plate goes on or comes off',
     question: "What's the new plate?",
-    explanation: 'Its history and records stay with the car.',
+    explanation: 'The car keeps its history and records.',
     label: 'New registration',
     save: 'Save registration',
     saved: 'Registration changed',
