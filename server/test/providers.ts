@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { getOnlyRow } from '../src/database/rows';
 import { providers, type ProviderValues } from '../src/modules/providers/tables';
 import { createSignedInClient } from './client';
 import type { TestContext } from './testContext';
@@ -19,11 +20,11 @@ export function buildProvider(overrides: Partial<ProviderValues> = {}): Provider
 }
 
 export async function createProvider(context: TestContext, overrides: Partial<ProviderValues> = {}) {
-  const [provider] = await context.database
+  const rows = await context.database
     .insert(providers)
     .values({ dataset: 'test', ...buildProvider(overrides) })
     .returning();
-  return provider;
+  return getOnlyRow(rows);
 }
 
 /** Searches around Reading as a new user. */
