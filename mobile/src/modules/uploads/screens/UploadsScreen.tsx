@@ -12,7 +12,6 @@ import {
   useContentPadding,
   VirtualList,
 } from '../../../components/ui';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { UploadCard } from '../components/UploadCard';
 import { useUnsentUploads } from '../hooks/usePendingChanges';
 
@@ -21,7 +20,6 @@ const SECTION_STATES = ['rejected', 'waiting'] as const;
 export function UploadsScreen() {
   const { t } = useTranslation('uploads');
   const uploads = useUnsentUploads();
-  const isOnline = useIsOnline();
   const contentPadding = useContentPadding();
 
   const items = SECTION_STATES.flatMap((state) => {
