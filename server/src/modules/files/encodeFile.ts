@@ -3,10 +3,10 @@ import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
 import { MAX_IMAGE_PIXELS } from '@tickover/contracts/files';
-import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 
 import { ApiError } from '../../http/apiError';
+import { runHighMemoryTask } from './highMemoryQueue';
 
 const FULL_DIMENSION_PX = 2048;
 /** Sharp enough for a card as wide as a phone. */
@@ -20,9 +20,6 @@ const IMAGE_SIGNATURE_PATTERN = /^(\xFF\xD8\xFF|\x89PNG|RIFF.{4}WEBP)/s;
 
 // Every input is read once, so the cache would only hold memory and file descriptors.
 sharp.cache(false);
-
-/** Decoding a large PNG, WebP or progressive JPEG takes up to 500 MB, so only one is decoded at a time. */
-const runExclusively = pLimit(1);
 
 /** A path on this machine, or the bytes. */
 export type FileSource = string | Buffer;
@@ -74,6 +71,6 @@ export async function encodeImage(source: FileSource): Promise<{ full: Buffer; t
   assertWithinSizeLimits(metadata);
 
   const encodeFullSize = () => encodeJpeg(source, FULL_DIMENSION_PX).catch(throwUnsupportedImage);
-  const full = await (isLowMemoryImage(metadata) ? encodeFullSize() : runExclusively(encodeFullSize));
+  const full = await (isLowMemoryImage(metadata) ? encodeFullSize() : runHighMemoryTask(encodeFullSize));
   return { full, thumbnail: await encodeJpeg(full, THUMBNAIL_DIMENSION_PX) };
 }
