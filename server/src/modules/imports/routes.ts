@@ -9,18 +9,15 @@ import {
   type ImportOptions,
 } from '@tickover/contracts/imports';
 import type { FastifyRequest } from 'fastify';
-import pLimit from 'p-limit';
 
 import type { ServerContext } from '../../context';
 import type { App } from '../../http/types';
+import { runHighMemoryTask } from '../files/highMemoryQueue';
 import { registerMultipart, withUploadedFile } from '../files/transfer';
 import { enforceRateLimit, type RateLimit } from '../rateLimits/service';
 import { importRecords, previewImport, type ImportRequest } from './service';
 
 const IMPORTS_PER_USER_LIMIT: RateLimit = { name: 'import', maxRequests: 60, windowMinutes: 10 };
-
-/** The largest import holds about 30 MB and a database connection for seconds, so further files wait on disk. */
-const limitConcurrency = pLimit(2);
 
 async function handleImportRequest<Result>(
   context: ServerContext,
@@ -31,7 +28,7 @@ async function handleImportRequest<Result>(
   await enforceRateLimit(context, IMPORTS_PER_USER_LIMIT, userId);
 
   return withUploadedFile(request, MAX_IMPORT_BYTES, ({ temporaryPath }) =>
-    limitConcurrency(async () => {
+    runHighMemoryTask(async () => {
       const content = await readFile(temporaryPath);
       return processImport(context, { userId, vehicleId: params.id, content, options: query });
     }),
