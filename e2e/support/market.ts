@@ -55,5 +55,5 @@ export async function fillListingForm(page: Page, { price = '7995', mileage = '6
   await fillField(page, 'Asking price', price);
   await fillField(page, 'Mileage', mileage);
   await selectOption(page, 'Manual');
-  await fillField(page, 'Postcode district', 'rg1');
+  await fillField(page, 'Postcode', 'rg1');
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage, buildVehicle, VEHICLE_ID } from '../../../test/builders';
+import { buildMotTest, buildPage, buildVehicle, VEHICLE_ID } from '../../../test/builders';
 import { buildListing, buildSaleListing, respondWithListings } from '../../../test/market';
 import {
   advanceTimers,
@@ -83,7 +83,7 @@ describe('the Market', () => {
     );
     await fillField('Search make, model or colour', 'tractor');
 
-    await pressButton('Clear filters');
+    await pressButton('Show all cars');
 
     expect(await screen.findByRole('button', { name: GOLF_CARD })).toBeOnTheScreen();
   });
@@ -156,6 +156,15 @@ describe('a listing', () => {
     expect(await screen.findByText(/lower than the 48,112 miles/)).toBeOnTheScreen();
   });
 
+  it('lists the defects of an MOT test', async () => {
+    const motTests = [buildMotTest({ defects: [{ severity: 'advisory', text: 'Front tyre worn' }] })];
+    await renderMarket((api) => api.respond('GET /v1/listings/golf', buildListing({ motTests })));
+
+    await pressButton(GOLF_CARD);
+
+    expect(await screen.findByText('Front tyre worn')).toBeOnTheScreen();
+  });
+
   it('can be reported', async () => {
     const { api } = await renderMarket((api) => api.respond('POST /v1/listings/golf/reports'));
     await pressButton(GOLF_CARD);
@@ -213,6 +222,19 @@ describe('an enquiry', () => {
     await pressButton('Send message');
 
     expect(api.getRequests(ENQUIRY_ROUTE)[0].body.partExchangeVehicleId).toBe(VEHICLE_ID);
+  });
+
+  it('leads to a listing form with part-exchange chosen', async () => {
+    await renderEnquiry((api) => {
+      respondWithVehicles(api, [buildVehicle()]);
+      api.leavePending(`GET /v1/vehicles/${VEHICLE_ID}/passport`);
+      api.leavePending(`GET /v1/vehicles/${VEHICLE_ID}/checks`);
+    });
+
+    await pressButton(/^Part-exchanging/);
+    await pressButton(/^Ford Fiesta, .*Not listed/);
+
+    expect(await screen.findByRole('radio', { name: 'Part-exchange' })).toBeChecked();
   });
 
   it('is repeated unchanged, with its ID, after a failure', async () => {

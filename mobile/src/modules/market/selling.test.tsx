@@ -36,7 +36,7 @@ async function fillNewListing({ price = '7995', mileage = '55000' } = {}) {
   await fillField('Asking price', price);
   await fillField('Mileage', mileage);
   await pressControl('radio', 'Manual');
-  await fillField('Postcode district', 'rg1');
+  await fillField('Postcode', 'rg1');
 }
 
 it.each(['£7,995', '7995.00'])('reads the price "%s" as 799,500 pence', async (price) => {
@@ -54,6 +54,15 @@ it('leaves an estimated mileage for the seller to enter', async () => {
   await pressButton('List my car');
 
   expect(await screen.findByLabelText('Mileage')).toHaveDisplayValue('');
+});
+
+it('names the gearbox when it is not chosen', async () => {
+  await renderSellTab();
+  await pressButton('List my car');
+
+  await pressButton('Save and preview');
+
+  expect(await screen.findByText('Choose a gearbox')).toBeOnTheScreen();
 });
 
 it('questions a mileage below the last MOT reading before saving', async () => {

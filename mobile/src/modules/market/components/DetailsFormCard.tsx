@@ -47,8 +47,8 @@ export function DetailsFormCard({ vehicle, control }: { vehicle: Vehicle; contro
       <FormTextField
         control={control}
         name="postcodeDistrict"
-        label={t('form.district')}
-        hint={t('form.districtHint')}
+        label={t('form.postcode')}
+        hint={t('form.postcodeHint')}
         icon="location-outline"
         autoCapitalize="characters"
         autoComplete="postal-code"

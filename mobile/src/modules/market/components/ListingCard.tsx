@@ -51,10 +51,10 @@ export function ListingCard({ listing }: { listing: ListingSummary }) {
         >
           <VStack gap="sm" style={styles.details}>
             <VStack>
-              <HStack gap="md" align="flex-start">
-                <VStack flex={1}>
-                  <Text variant="cardTitle">{title}</Text>
-                </VStack>
+              <HStack gap="md" align="baseline">
+                <Text variant="cardTitle" style={styles.title}>
+                  {title}
+                </Text>
                 <Text variant={isCompact ? 'cardTitle' : 'title'} color="heading" maxFontSizeMultiplier={1.3}>
                   {price}
                 </Text>
@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
   modeBadge: { position: 'absolute', top: spacing.md, left: spacing.md, pointerEvents: 'none' },
   saveButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   details: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  title: { flex: 1 },
   facts: { columnGap: spacing.md, rowGap: spacing.xs },
   fact: { flexShrink: 1 },
   footer: { marginHorizontal: spacing.lg, paddingVertical: spacing.md, borderTopWidth: 1 },

@@ -1,10 +1,13 @@
 import { formatDate, formatMiles } from '@tickover/contracts/common';
 import { findHigherMotReading, type ListingDetail } from '@tickover/contracts/market';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Card, CardHeader, DividedList, Notice, Row } from '../../../components/ui';
+import { Card, CardHeader, DividedList, Notice, Row, Text, VStack } from '../../../components/ui';
+import { spacing } from '../../../constants/theme';
 import { useToday } from '../../../hooks/useNow';
 import { MotTestRow } from '../../vehicles/components/MotTestRow';
+import { groupDefects } from '../../vehicles/services/groupDefects';
 
 function MotDueRow({ listing: { motDue, motTests } }: { listing: ListingDetail }) {
   const { t } = useTranslation('market', { keyPrefix: 'listing' });
@@ -21,6 +24,24 @@ function MotDueRow({ listing: { motDue, motTests } }: { listing: ListingDetail }
       title={t(isExpired ? 'motOverdue' : 'motValid', { date: formatDate(motDue) })}
       subtitle={subtitle}
     />
+  );
+}
+
+function MotTestEntry({ motTest }: { motTest: ListingDetail['motTests'][number] }) {
+  const defectTexts = groupDefects(motTest.defects).flatMap(({ texts }) => texts);
+  return (
+    <>
+      <MotTestRow motTest={motTest} />
+      {defectTexts.length > 0 && (
+        <VStack gap="xs" style={styles.defects}>
+          {defectTexts.map((text, index) => (
+            <Text key={index} variant="caption" color="textSecondary">
+              {text}
+            </Text>
+          ))}
+        </VStack>
+      )}
+    </>
   );
 }
 
@@ -42,9 +63,11 @@ export function ListingMotCard({ listing }: { listing: ListingDetail }) {
       <DividedList>
         <MotDueRow listing={listing} />
         {listing.motTests.map((motTest) => (
-          <MotTestRow key={motTest.id} motTest={motTest} />
+          <MotTestEntry key={motTest.id} motTest={motTest} />
         ))}
       </DividedList>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ defects: { paddingBottom: spacing.md } });

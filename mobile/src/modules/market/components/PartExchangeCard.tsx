@@ -25,7 +25,7 @@ export function PartExchangeCard({ vehicleId, onChange }: PartExchangeCardProps)
           icon="swap-horizontal-outline"
           title={t('partExchangeUnlisted')}
           subtitle={t('partExchangeUnlistedHint')}
-          onPress={() => navigation.navigate('SellVehicle')}
+          onPress={() => navigation.navigate('SellVehicle', { defaultMode: 'partExchange' })}
         />
       </RowGroup>
     );

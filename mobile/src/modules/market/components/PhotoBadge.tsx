@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.round,
-    backgroundColor: fixedColors.scrim,
+    backgroundColor: fixedColors.navy,
     pointerEvents: 'none',
   },
 });

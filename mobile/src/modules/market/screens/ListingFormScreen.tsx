@@ -30,13 +30,19 @@ import { useListingPhotos } from '../hooks/useListingPhotos';
 import { useSaleListings, useSaveSaleListing } from '../hooks/useSaleListings';
 import { listingFormSchema, toListingFormValues, type ListingFormOutput } from '../services/listingForm';
 
-function ListingForm({ vehicle, listing }: { vehicle: VehicleDetail; listing: SaleListing | undefined }) {
+interface ListingFormProps {
+  vehicle: VehicleDetail;
+  listing: SaleListing | undefined;
+  defaultMode?: SaleListing['mode'];
+}
+
+function ListingForm({ vehicle, listing, defaultMode }: ListingFormProps) {
   const { t } = useTranslation('market', { keyPrefix: 'form' });
   const navigation = useNavigation();
-  const { showSuccess, showError } = useFeedback();
+  const { showSuccess, showError, showErrorMessage } = useFeedback();
   const { control, formState, handleSubmit, setError, setFocus, setValue } = useZodForm(
     listingFormSchema,
-    toListingFormValues(vehicle, listing),
+    toListingFormValues(vehicle, listing, defaultMode),
   );
   const photos = useListingPhotos(listing);
   const { releaseGuard } = useDiscardGuard(formState.isDirty || photos.hasChanges);
@@ -87,6 +93,11 @@ function ListingForm({ vehicle, listing }: { vehicle: VehicleDetail; listing: Sa
     );
   }
 
+  const submitForm = handleSubmit(submitValues, (errors) => {
+    // The chips cannot take the focus, so their error may be off the screen.
+    if (errors.gearbox) showErrorMessage(t('chooseGearbox'));
+  });
+
   function setPrice(priceGbpPence: number) {
     setValue('priceGbpPence', String(priceGbpPence / 100), { shouldDirty: true, shouldValidate: true });
   }
@@ -108,21 +119,25 @@ function ListingForm({ vehicle, listing }: { vehicle: VehicleDetail; listing: Sa
         <Button
           label={t(listing?.state === 'live' ? 'saveChanges' : 'saveDraft')}
           isLoading={saveListing.isPending}
-          onPress={() => void handleSubmit(submitValues)()}
+          onPress={() => void submitForm()}
         />
       </ActionBar>
     </Screen>
   );
 }
 
-export function ListingFormScreen({ route }: StaticScreenProps<{ vehicleId: string }>) {
+export function ListingFormScreen({
+  route,
+}: StaticScreenProps<{ vehicleId: string; defaultMode?: SaleListing['mode'] }>) {
   const { t } = useTranslation('market', { keyPrefix: 'form' });
   const vehicleQuery = useVehicleDetail(route.params.vehicleId);
   const listingsQuery = useSaleListings();
 
   if (vehicleQuery.data && listingsQuery.data) {
     const listing = listingsQuery.data.find(({ vehicleId }) => vehicleId === route.params.vehicleId);
-    return <ListingForm vehicle={vehicleQuery.data} listing={listing} />;
+    return (
+      <ListingForm vehicle={vehicleQuery.data} listing={listing} defaultMode={route.params.defaultMode} />
+    );
   }
   return (
     <Screen>

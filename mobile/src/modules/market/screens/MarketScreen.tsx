@@ -91,7 +91,7 @@ export function MarketScreen({ route }: StaticScreenProps<{ filters: ListingFilt
               icon="search-outline"
               title={t('browse.noMatchTitle')}
               message={t('browse.noMatchMessage')}
-              action={{ label: t('browse.clearFilters'), onPress: clearSearch }}
+              action={{ label: t('browse.showAll'), onPress: clearSearch }}
             />
           ) : (
             <MessageState

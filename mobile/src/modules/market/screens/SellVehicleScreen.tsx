@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { SaleListing } from '@tickover/contracts/market';
 import { formatRegistration, getVehicleName, type Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
@@ -24,14 +24,20 @@ import { SaleVehicleCard } from '../components/SaleVehicleCard';
 import { useSaleListings } from '../hooks/useSaleListings';
 import { getSaleBadge } from '../services/saleStatus';
 
-function VehicleOption({ vehicle, listings }: { vehicle: Vehicle; listings: SaleListing[] | undefined }) {
+interface VehicleOptionProps {
+  vehicle: Vehicle;
+  listings: SaleListing[] | undefined;
+  defaultMode?: SaleListing['mode'];
+}
+
+function VehicleOption({ vehicle, listings, defaultMode }: VehicleOptionProps) {
   const navigation = useNavigation();
   const listing = listings?.find(({ vehicleId }) => vehicleId === vehicle.id);
   const badge = listings && getSaleBadge(listing);
 
   function openVehicle() {
     if (listing) navigation.navigate('VehicleDetail', { vehicleId: vehicle.id, tab: 'sell' });
-    else navigation.navigate('ListingForm', { vehicleId: vehicle.id });
+    else navigation.navigate('ListingForm', { vehicleId: vehicle.id, defaultMode });
   }
 
   return (
@@ -48,7 +54,9 @@ function VehicleOption({ vehicle, listings }: { vehicle: Vehicle; listings: Sale
   );
 }
 
-export function SellVehicleScreen() {
+export function SellVehicleScreen({
+  route,
+}: StaticScreenProps<{ defaultMode: SaleListing['mode'] } | undefined>) {
   const { t } = useTranslation('market', { keyPrefix: 'chooseVehicle' });
   const navigation = useNavigation();
   const contentPadding = useContentPadding();
@@ -64,7 +72,9 @@ export function SellVehicleScreen() {
         <VirtualList
           data={vehicles}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <VehicleOption vehicle={item} listings={listings} />}
+          renderItem={({ item }) => (
+            <VehicleOption vehicle={item} listings={listings} defaultMode={route.params?.defaultMode} />
+          )}
           ListHeaderComponent={
             <Text role="heading" variant="title">
               {t('heading')}

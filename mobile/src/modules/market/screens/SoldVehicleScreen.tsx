@@ -25,6 +25,7 @@ import { usePassport } from '../../passports/hooks/usePassport';
 import { MissingVehicleScreen } from '../../vehicles/components/MissingVehicleScreen';
 import { useRemoveVehicle } from '../../vehicles/hooks/useVehicleMutations';
 import { useVehicle } from '../../vehicles/hooks/useVehicles';
+import { SaleVehicleCard } from '../components/SaleVehicleCard';
 
 function Checklist({ vehicle: { insurerPhone } }: { vehicle: Vehicle }) {
   const { t } = useTranslation('market', { keyPrefix: 'sold' });
@@ -99,6 +100,7 @@ export function SoldVehicleScreen({ route }: StaticScreenProps<{ vehicleId: stri
     <Screen>
       <Header title={t('title')} />
       <ScrollContent>
+        <SaleVehicleCard vehicle={vehicle} />
         <VStack gap="xs">
           <Text role="heading" variant="title">
             {t('heading')}

@@ -20,10 +20,14 @@ export type ListingFormOutput = z.output<typeof listingFormSchema>;
 export type ListingFormControl = Control<ListingFormInput, unknown, ListingFormOutput>;
 
 /** An estimated mileage is left blank, so that a listing only shows a figure that its seller entered. */
-export function toListingFormValues(vehicle: Vehicle, listing: SaleListing | undefined): ListingFormInput {
+export function toListingFormValues(
+  vehicle: Vehicle,
+  listing: SaleListing | undefined,
+  defaultMode: SaleListing['mode'] = 'sale',
+): ListingFormInput {
   const confirmedMileage = vehicle.mileageIsEstimate ? null : vehicle.mileage;
   return {
-    mode: listing?.mode ?? 'sale',
+    mode: listing?.mode ?? defaultMode,
     priceGbpPence: listing ? String(listing.priceGbpPence / 100) : '',
     mileage: String(listing?.mileage ?? confirmedMileage ?? ''),
     gearbox: listing?.gearbox ?? (vehicle.fuelType === 'electric' ? 'automatic' : null),
