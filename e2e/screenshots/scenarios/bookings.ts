@@ -111,6 +111,20 @@ export const scenarios: Scenario[] = [
     await runSteps(page, [openBookings, /^MOT, /, 'Cancel booking', 'Yes, cancel']);
     await waitForText(page, 'You cancelled this booking');
   }),
+  buildRequestScenario('find-garage-already-requested', 'IP1', 'Dev Kapoor', async (page) => {
+    await runSteps(page, [openBookings, /^MOT, /, 'Cancel booking', 'Yes, cancel', 'Book again']);
+    await fillField(page, 'Postcode', 'IP1');
+    await runSteps(page, [
+      'Use this postcode',
+      openBookingForm,
+      chooseFirstDate,
+      'Request booking',
+      'Done',
+      /^Bookings/,
+      'Book again',
+    ]);
+    await waitForText(page, 'MOT already requested');
+  }),
   buildRequestScenario('garage-page', 'BA1', 'Morgan Price', (page, garageLink) => page.goto(garageLink)),
   buildRequestScenario('garage-page-confirmed', 'CA1', 'Jo Whitlock', async (page, garageLink) => {
     await page.goto(garageLink);

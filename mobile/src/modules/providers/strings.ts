@@ -82,6 +82,7 @@ export const providerStrings = {
     hoursOffline: "You're offline. Connect to see the opening hours.",
     closedDay: 'Closed',
     allDay: '24 hours',
+    alwaysOpen: 'Open 24 hours, every day',
   },
   credits: {
     title: 'Where our data comes from',

@@ -11,13 +11,8 @@ import { useZodForm } from '../../../hooks/useZodForm';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { usePostcodeLocation } from '../hooks/usePostcodeLocation';
 
-interface PostcodeFormProps {
-  onSubmit: (location: PostcodeLocation) => void;
-  buttonVariant?: 'primary' | 'secondary';
-}
-
 /** Names the town as soon as the text resolves. An error waits for the submit, since the text may be unfinished. */
-export function PostcodeForm({ onSubmit, buttonVariant }: PostcodeFormProps) {
+export function PostcodeForm({ onSubmit }: { onSubmit: (location: PostcodeLocation) => void }) {
   const { t } = useTranslation('postcodes', { keyPrefix: 'form' });
   const { control, handleSubmit, setError, formState } = useZodForm(postcodeRequestSchema, { postcode: '' });
   const text = useWatch({ control, name: 'postcode' });
@@ -54,7 +49,7 @@ export function PostcodeForm({ onSubmit, buttonVariant }: PostcodeFormProps) {
         />
       )}
       <Button
-        variant={buttonVariant}
+        variant="secondary"
         label={t('submit')}
         isLoading={formState.isSubmitting}
         onPress={() => void submitPostcode()}

@@ -37,7 +37,7 @@ export function SearchLocationForm({ onSaved }: { onSaved?: () => void }) {
         onPress={() => locateDevice.mutate(undefined, { onSuccess: savePosition })}
       />
       <LocationFailureNotice result={locateDevice.data} />
-      <PostcodeForm buttonVariant="secondary" onSubmit={savePostcode} />
+      <PostcodeForm onSubmit={savePostcode} />
     </VStack>
   );
 }
