@@ -84,7 +84,7 @@ export const sellingStrings = {
     description: 'Description (optional)',
     descriptionHint: 'Condition, service history and keys. Leave out your contact details.',
     postcode: 'Postcode',
-    postcodeHint: 'We keep and show only the first part, like RG1.',
+    postcodeHint: 'Buyers see only the first part, like RG1.',
     passport: 'Attach the Car Passport',
     passportHint: 'Buyers can open it while you share it. It shows the registration',
     passportUnshared: "Your Passport isn't shared",
@@ -102,8 +102,7 @@ export const sellingStrings = {
   },
   sold: {
     title: 'Sold your car',
-    heading: 'Before it goes',
-    message: 'What to do, and what to hand over.',
+    checklist: 'Before it goes',
     dvla: 'Tell DVLA',
     dvlaHint: 'Use the 11-digit number on the V5C log book, and give the buyer the green new keeper slip',
     tax: "Tax doesn't transfer",

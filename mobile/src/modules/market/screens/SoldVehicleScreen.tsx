@@ -13,7 +13,6 @@ import {
   ScrollContent,
   SectionLabel,
   Text,
-  VStack,
 } from '../../../components/ui';
 import { LINKS } from '../../../constants/links';
 import { useFeedback } from '../../../hooks/useFeedback';
@@ -101,12 +100,7 @@ export function SoldVehicleScreen({ route }: StaticScreenProps<{ vehicleId: stri
       <Header title={t('title')} />
       <ScrollContent>
         <SaleVehicleCard vehicle={vehicle} />
-        <VStack gap="xs">
-          <Text role="heading" variant="title">
-            {t('heading')}
-          </Text>
-          <Text color="textSecondary">{t('message')}</Text>
-        </VStack>
+        <SectionLabel>{t('checklist')}</SectionLabel>
         <Checklist vehicle={vehicle} />
         <SectionLabel>{t('handover')}</SectionLabel>
         <Handover vehicle={vehicle} />
