@@ -2,6 +2,7 @@ import type { RecordCategory } from '@tickover/contracts/records';
 import { and, desc, eq, getTableColumns, gt, ne, sql } from 'drizzle-orm';
 
 import type { Queryable, Transaction } from '../../database/connection';
+import { definePreparedQuery } from '../../database/preparedQuery';
 import { users } from '../account/tables';
 import { providers } from '../providers/tables';
 import { records } from '../records/tables';
@@ -42,16 +43,21 @@ function buildUpcomingCondition(now: Date) {
   return and(ne(bookings.state, 'cancelled'), gt(bookings.slot, now));
 }
 
-/** Latest slot first. */
+const getUserBookingsQuery = definePreparedQuery((database) =>
+  selectBookings(database)
+    .where(eq(vehicles.userId, sql.placeholder('userId')))
+    .orderBy(desc(bookings.slot), bookings.id)
+    .limit(sql.placeholder('limit'))
+    .prepare('list_user_bookings'),
+);
+
+/** Latest slot first. A `limit` of null returns every booking. */
 export function listUserBookings(
   database: Queryable,
   userId: string,
-  limit?: number,
+  limit: number | null = null,
 ): Promise<JoinedBookingRow[]> {
-  const query = selectBookings(database)
-    .where(eq(vehicles.userId, userId))
-    .orderBy(desc(bookings.slot), bookings.id);
-  return limit === undefined ? query : query.limit(limit);
+  return getUserBookingsQuery(database).execute({ userId, limit });
 }
 
 export async function lockOwnedBooking(
