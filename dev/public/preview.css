@@ -31,6 +31,11 @@
   scrollbar-width: none;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 html {
   height: 100%;
   background: #c5cad6;

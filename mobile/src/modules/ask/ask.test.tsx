@@ -104,12 +104,23 @@ it('retries an unanswered question under the same ID, after a restart', async ()
   await openVehicleTab('Ask');
   acceptQuestions(app.api);
 
-  await pressButton('Try again');
+  await pressButton('Send again');
   await screen.findByText(REPLY_TEXT);
 
   const [firstRequest, secondRequest] = app.api.getRequests(QUESTION_ROUTE);
   expect(secondRequest.body).toEqual(firstRequest.body);
   expect(screen.getAllByText(QUESTION)).toHaveLength(1);
+});
+
+it('offers no suggestion that would replace an unanswered question', async () => {
+  const { api } = await renderAsk({ messages: [buildMessage()] });
+  await screen.findByRole('button', { name: 'When is my MOT due?' });
+  api.failWithNetworkError(QUESTION_ROUTE);
+
+  await sendQuestion();
+
+  await screen.findByText('No reply yet');
+  expect(screen.queryByRole('button', { name: 'When is my MOT due?' })).toBeNull();
 });
 
 it('disables the input offline', async () => {

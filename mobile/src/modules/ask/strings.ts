@@ -4,14 +4,14 @@ export const askStrings = {
   locked: {
     title: 'Ask about your car',
     benefits: [
-      'Plain-English answers on MOT, tax, servicing and costs',
+      'Plain answers on MOT, tax, servicing and costs',
       'Know what to fix before the next MOT',
-      "Every answer comes from your car's own data, and shows where",
+      "Each answer uses your car's own data and names its source",
     ],
   },
   welcome: {
     title: 'Ask about your {{name}}',
-    message: 'Answers come from its MOT history, your records and the checks you own.',
+    message: 'Answers come from its MOT history, your records and your checks.',
     suggestions: 'Try asking',
   },
   composer: {
@@ -30,7 +30,8 @@ export const askStrings = {
     urgent: 'Safety first',
     dataUsed: 'Data used: {{fields}}',
     noReplyTitle: 'No reply yet',
-    noReplyMessage: 'Check your signal, then send it again.',
+    noReplyMessage: 'Your signal may be weak.',
+    resend: 'Send again',
   },
   fields: {
     registration: 'registration',

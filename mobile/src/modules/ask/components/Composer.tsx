@@ -19,6 +19,8 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { setDraft, useAskStore } from '../askStore';
 
 const CONTROL_HEIGHT = 48;
+/** About four lines, after which the text scrolls. */
+const MAX_INPUT_HEIGHT = 108;
 
 interface ComposerProps {
   vehicleId: string;
@@ -67,7 +69,7 @@ export function Composer({ vehicleId, suggestions, canAsk, onAsk }: ComposerProp
           {t('tooLong', { length: question.length, maxLength: MAX_QUESTION_LENGTH })}
         </Text>
       )}
-      <HStack gap="sm">
+      <HStack gap="sm" align="flex-end">
         <TextInput
           aria-label={t('label')}
           aria-disabled={!isOnline}
@@ -77,6 +79,8 @@ export function Composer({ vehicleId, suggestions, canAsk, onAsk }: ComposerProp
           value={draft}
           onChangeText={(text) => setDraft(vehicleId, text)}
           onSubmitEditing={sendDraft}
+          multiline
+          submitBehavior="submit"
           returnKeyType="send"
           enablesReturnKeyAutomatically
           maxFontSizeMultiplier={2}
@@ -102,7 +106,9 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: CONTROL_HEIGHT,
+    maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: spacing.lg,
+    paddingVertical: 13,
     borderWidth: 1,
     borderRadius: radii.sheet,
     fontSize: 16,

@@ -50,7 +50,8 @@ export function Conversation({ vehicle, routeQuestion }: ConversationProps) {
     .slice(0, SUGGESTION_COUNT);
   const isEmpty = messages.length === 0 && !pendingQuestion;
   const [newestMessage] = messages;
-  const hidesChips = isEmpty || newestMessage?.isUrgent || Boolean(newestMessage?.suggestions.length);
+  const showsChips =
+    !pendingQuestion && newestMessage && !newestMessage.isUrgent && newestMessage.suggestions.length === 0;
 
   return (
     <KeyboardAvoidingView
@@ -74,7 +75,7 @@ export function Conversation({ vehicle, routeQuestion }: ConversationProps) {
       </VStack>
       <Composer
         vehicleId={vehicle.id}
-        suggestions={hidesChips ? [] : suggestions}
+        suggestions={showsChips ? suggestions : []}
         canAsk={canAsk}
         onAsk={askOrDraftQuestion}
       />

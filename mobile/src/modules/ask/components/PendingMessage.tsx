@@ -15,9 +15,8 @@ interface PendingMessageProps {
 }
 
 export function PendingMessage({ text, isAwaitingReply, error, onRetry }: PendingMessageProps) {
-  const { t } = useTranslation(['ask', 'common']);
-  const failureMessage =
-    error && !isNetworkError(error) ? getErrorMessage(error) : t('thread.noReplyMessage');
+  const { t } = useTranslation('ask', { keyPrefix: 'thread' });
+  const failureMessage = error && !isNetworkError(error) ? getErrorMessage(error) : t('noReplyMessage');
   return (
     <VStack gap="md">
       <QuestionBubble text={text} />
@@ -28,9 +27,9 @@ export function PendingMessage({ text, isAwaitingReply, error, onRetry }: Pendin
       ) : (
         <Notice
           tone="warning"
-          title={t('thread.noReplyTitle')}
+          title={t('noReplyTitle')}
           message={failureMessage}
-          action={{ label: t('common:actions.retry'), onPress: onRetry }}
+          action={{ label: t('resend'), onPress: onRetry }}
         />
       )}
     </VStack>
