@@ -11,7 +11,7 @@ export const billingStrings = {
     free: { name: 'Free', tagline: 'MOT and tax reminders' },
     basic: { name: 'Basic', tagline: 'Help at the roadside' },
     plus: { name: 'Plus', tagline: 'Answers about your car' },
-    premium: { name: 'Premium', tagline: 'Everything in Tickover' },
+    premium: { name: 'Premium', tagline: 'Live engine diagnostics' },
   },
   features: {
     reminders: {
@@ -20,7 +20,7 @@ export const billingStrings = {
     },
     helpNow: {
       name: 'Help Now',
-      hint: 'Step-by-step help after a breakdown or accident. Free for your first 14 days.',
+      hint: 'Step-by-step help after a breakdown or accident. Free for 14 days from first use.',
     },
     ask: { name: 'Ask', hint: "Plain-English answers from your car's own data." },
     diagnostics: {
@@ -35,8 +35,8 @@ export const billingStrings = {
       message: 'Your 14-day Help Now trial starts the first time you use it.',
     },
     trial: {
-      badge_one: '1 day left',
-      badge_other: '{{count}} days left',
+      badge_one: 'Trial: 1 day left',
+      badge_other: 'Trial: {{count}} days left',
       message: "Your Help Now trial ends on {{date}}. You won't be charged.",
     },
     trialEnded: {
@@ -44,7 +44,7 @@ export const billingStrings = {
       message: 'Your Help Now trial ended on {{date}}. Any paid plan brings it back.',
     },
     expired: {
-      badge: 'Expired',
+      badge: 'Paid plan ended',
       message: 'Your paid plan ended on {{date}}. Your cars, records and reminders stay free.',
     },
     onHold: { badge: 'On hold', message: 'Your {{plan}} plan is paused or unpaid. Resume it in {{store}}.' },
@@ -80,7 +80,7 @@ export const billingStrings = {
     nothing: 'We found nothing to restore in {{store}}',
   },
   renewalTerms:
-    'Paid plans are charged through {{store}} and renew each month at the price shown, unless you cancel at least 24 hours before renewal. After cancelling, you keep your plan until the month you paid for ends.',
+    'Paid plans are charged through {{store}} and renew each month at the price shown, unless you cancel at least 24 hours before renewal. After cancelling, you keep your plan for the month you paid for.',
   purchase: {
     offline: "You're offline. Connect to buy.",
     pending: PAYMENT_PENDING_MESSAGE,

@@ -341,3 +341,20 @@ it('shows a gap in the history as not recorded', async () => {
   await screen.findByRole('heading', { name: 'History incomplete' });
   expect(screen.getByText('Not recorded')).toBeOnTheScreen();
 });
+
+it("lists each finance agreement's reference after its own lender", async () => {
+  const financeAgreements = [
+    { type: null, date: null, lender: 'First Bank', agreementNumber: 'First-1' },
+    { type: null, date: null, lender: 'Second Bank', agreementNumber: 'Second-2' },
+  ];
+
+  await openHistory(buildOwnedHistory({ ...CLEAR_HISTORY, financeAgreements }));
+
+  const values = await screen.findAllByText(/^(First|Second)/);
+  expect(values.flatMap(({ children }) => children)).toEqual([
+    'First Bank',
+    'First-1',
+    'Second Bank',
+    'Second-2',
+  ]);
+});

@@ -7,7 +7,7 @@ export const checkStrings = {
   disclaimer: 'Results depend on what the registers hold.',
   includedTitle: "What's included",
   buy: 'Buy for {{price}}',
-  buyTerms: 'One payment for this car. No subscription needed.',
+  buyTerms: 'One payment for this car. No subscription.',
   refresh: 'Check again for {{price}}',
   oneOff: 'one-off',
   products: {
@@ -92,9 +92,9 @@ export const checkStrings = {
     extrasTitle: 'Also included',
     extras: [
       'MOT history, mileage and your service records',
-      'A link for buyers that you can switch off at any time',
+      'A link for buyers that you can switch off',
       'A PDF to print or send',
-      'None of your personal details',
+      'Privacy: buyers see no personal details',
     ],
   },
   fetching: {
@@ -111,7 +111,7 @@ export const checkStrings = {
     refundHint: 'Your refund is on its way',
     title: "{{names}} didn't arrive",
     unusedTitle: "A payment for {{names}} wasn't used",
-    retryMessage: 'Trying again is free.',
+    retryMessage: 'Your Passport covers it.',
     appleMessage:
       "You've paid, so trying again is free. If you'd rather have your money back, ask Apple for a refund.",
     googleMessage: "We're refunding you through Google Play. There's nothing you need to do.",
@@ -120,7 +120,7 @@ export const checkStrings = {
   },
   refunded: {
     hint: 'Your last purchase was refunded',
-    message: 'Your last purchase was refunded. It can take a few days to reach you.',
+    message: 'Your last purchase was refunded. The money can take a few days to reach you.',
   },
   history: { agreementNumber: 'Reference' },
   service: {
@@ -135,12 +135,12 @@ export const checkStrings = {
     trade: 'Trade-in',
     private: 'Private sale',
     dealer: 'Dealer price',
-    privateGain: 'Selling privately could bring you {{amount}} more than trading it in.',
+    privateGain: 'Selling privately could bring {{amount}} more than a trade-in.',
     marketTitle: 'Market insight',
   },
   runningCost: {
     chartTitle: 'Cost each year',
-    partialChartTitle: 'Recorded costs each year',
+    partialChartTitle: 'Known costs each year',
     chartSummary: 'Forecast cost by year. {{years}}.',
     mileage: 'Based on {{miles}} a year.',
     breakdownTitle_one: 'Where it goes in 1 year',

@@ -40,7 +40,7 @@ export function PlanCard({ plan, isCurrent, isSelected, onPress }: PlanCardProps
       })}
       onPress={onPress}
     >
-      <Card style={[styles.card, { borderColor: isSelected ? colors.primary : colors.card }]}>
+      <Card style={[styles.card, { borderColor: isSelected ? colors.primary : colors.divider }]}>
         <HStack gap="md">
           <Icon
             name={isSelected ? 'radio-button-on' : 'radio-button-off'}

@@ -6,9 +6,13 @@ const PAST = '2027-01-02T12:00:00.000Z';
 
 it.each([
   [{}, 'Trial available', 'starts the first time you use it'],
-  [{ state: 'trial', trialEndsAt: '2027-01-13T09:00:00.000Z' }, '5 days left', 'trial ends on 13 Jan 2027'],
+  [
+    { state: 'trial', trialEndsAt: '2027-01-13T09:00:00.000Z' },
+    'Trial: 5 days left',
+    'trial ends on 13 Jan 2027',
+  ],
   [{ state: 'expired', trialEndsAt: PAST }, 'Trial ended', 'trial ended on 2 Jan 2027'],
-  [{ state: 'expired', endsAt: PAST }, 'Expired', 'plan ended on 2 Jan 2027'],
+  [{ state: 'expired', endsAt: PAST }, 'Paid plan ended', 'plan ended on 2 Jan 2027'],
   [{ state: 'expired', renewalPlan: 'plus', store: 'googlePlay' }, 'On hold', 'Resume it in Google Play'],
   [{ plan: 'plus', state: 'grace' }, 'Payment failed', 'in the App Store by 8 Feb 2027'],
   [{ plan: 'plus', renewalPlan: 'basic' }, 'Active', 'Changes to Basic on 8 Feb 2027'],

@@ -76,7 +76,7 @@ function CheckRow({ vehicle, vehicleChecks, hidesOwnedBadge, code }: CheckRowsPr
   const showsChevron = hidesOwnedBadge && check && !isBeingFetched(progress);
   return (
     <Row
-      icon={CHECK_ICONS[code]}
+      icon={iconTone === 'error' || iconTone === 'warning' ? 'warning-outline' : CHECK_ICONS[code]}
       tone={iconTone}
       title={CHECK_NAMES[code]}
       subtitle={subtitle}
@@ -99,5 +99,11 @@ export function CheckRows(props: CheckRowsProps) {
 }
 
 const styles = StyleSheet.create({
-  priceTag: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.control },
+  priceTag: {
+    minWidth: 66,
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
 });

@@ -1,4 +1,9 @@
-import { listHistoryFindings, type CheckResult, type HistoryFinding } from '@tickover/contracts/checks';
+import {
+  listFinanceFacts,
+  listHistoryFindings,
+  type CheckResult,
+  type HistoryFinding,
+} from '@tickover/contracts/checks';
 import { useTranslation } from 'react-i18next';
 
 import { Card, HStack, IconTile, Pill, Text, type IconName } from '../../../../components/ui';
@@ -13,11 +18,11 @@ const TOPIC_ICONS: Record<HistoryFinding['topic'], IconName> = {
 
 export function HistoryResult({ result }: { result: CheckResult<'history'> }) {
   const { t } = useTranslation('checks');
-  // The findings are shared with the public Passport, so they omit these.
-  const agreementFacts = (result.financeAgreements ?? []).map(({ agreementNumber }) => ({
-    label: t('history.agreementNumber'),
-    value: agreementNumber,
-  }));
+  // The findings are shared with the public Passport, so they omit `agreementNumber`.
+  const financeFacts = (result.financeAgreements ?? []).flatMap((agreement) => [
+    ...listFinanceFacts(agreement),
+    { label: t('history.agreementNumber'), value: agreement.agreementNumber },
+  ]);
 
   return listHistoryFindings(result).map(({ topic, label, tone, summary, explanation, facts }) => (
     <Card key={topic}>
@@ -31,9 +36,7 @@ export function HistoryResult({ result }: { result: CheckResult<'history'> }) {
         </HStack>
       </HStack>
       <Text color="textSecondary">{explanation}</Text>
-      {facts.length > 0 && (
-        <FactList facts={topic === 'financeAgreements' ? [...facts, ...agreementFacts] : facts} />
-      )}
+      {facts.length > 0 && <FactList facts={topic === 'financeAgreements' ? financeFacts : facts} />}
     </Card>
   ));
 }

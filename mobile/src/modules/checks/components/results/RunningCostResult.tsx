@@ -17,9 +17,10 @@ export function RunningCostResult({ result }: { result: CheckResult<'runningCost
   const yearSummaries = years.map(
     ({ year, totalGbpPence }) => `${year}: ${formatWholePounds(totalGbpPence)}`,
   );
-  const largestCategoryGbpPence = Math.max(
-    ...forecast.categories.map(({ totalGbpPence }) => totalGbpPence ?? 0),
+  const categories = [...forecast.categories].sort(
+    (first, second) => (second.totalGbpPence ?? 0) - (first.totalGbpPence ?? 0),
   );
+  const largestCategoryGbpPence = categories[0]?.totalGbpPence ?? 0;
 
   return (
     <>
@@ -44,7 +45,7 @@ export function RunningCostResult({ result }: { result: CheckResult<'runningCost
       </Card>
       <Card>
         <CardHeader icon="pie-chart-outline" title={t('breakdownTitle', { count: forecast.years.length })} />
-        {forecast.categories.map(({ category, label, totalGbpPence }) => (
+        {categories.map(({ category, label, totalGbpPence }) => (
           <BarRow
             key={category}
             label={label}
