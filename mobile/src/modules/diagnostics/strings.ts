@@ -1,8 +1,8 @@
 export const diagnosticsStrings = {
   locked: {
-    title: 'See what your engine sees',
+    title: 'Live diagnostics',
     adapterTitle: 'Adapter sold separately',
-    adapterMessage: "You'll need a Bluetooth LE OBD-II adapter. Wi-Fi and older Bluetooth ones won't work.",
+    adapterMessage: 'Get a Bluetooth LE OBD-II one, not Wi-Fi or older Bluetooth.',
   },
   benefits: {
     title: "What you'll see",
@@ -14,7 +14,7 @@ export const diagnosticsStrings = {
   },
   electric: {
     title: 'May not work with this car',
-    message: "Many electric cars don't share standard readings or fault codes with an adapter.",
+    message: "Many electric cars don't share readings or fault codes.",
   },
   start: {
     title: 'Pair your adapter',
@@ -23,7 +23,8 @@ export const diagnosticsStrings = {
     permission: 'Allow Bluetooth when your phone asks',
     find: 'Find my adapter',
     pairedTitle: 'Ready to connect',
-    pairedMessage: 'Plug in your adapter, {{name}}, and switch the ignition on.',
+    pairedMessage: 'Plug in {{name}} and switch the ignition on.',
+    unnamedAdapter: 'your adapter',
     connect: 'Connect',
     change: 'Use a different adapter',
   },
@@ -49,7 +50,7 @@ export const diagnosticsStrings = {
   },
   connecting: {
     title: 'Connecting',
-    message: 'Keep the ignition on. It can take 30 seconds.',
+    message: 'Keep the ignition on. This can take up to 30 seconds.',
   },
   failures: {
     denied: {
@@ -73,7 +74,7 @@ export const diagnosticsStrings = {
     },
     ignitionOff: {
       title: 'Switch the ignition on',
-      message: "The adapter works, but the car isn't answering. Switch on until the dashboard lights up.",
+      message: "The adapter works, but the car isn't answering. The dashboard should be lit.",
     },
     connectionLost: {
       title: 'Connection lost',
@@ -209,6 +210,7 @@ export const diagnosticsStrings = {
     },
   },
   trends: {
+    title: 'Trends',
     selector: 'Trend to show',
     summary: '{{title}}, across {{count}} recordings, from {{firstValue}} to {{lastValue}}',
     empty: 'A trend appears once two recordings have this reading.',
@@ -245,7 +247,7 @@ export const diagnosticsStrings = {
   },
   recording: {
     length: 'Length',
-    restingVoltage: 'Battery at rest',
+    restingVoltage: 'Resting volts',
     notRead: "Fault codes weren't read during this recording.",
     chartTitle: '{{label}}, {{unit}}',
     range: '{{minimum}} to {{maximum}}',

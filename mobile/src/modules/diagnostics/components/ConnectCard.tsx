@@ -66,7 +66,7 @@ export function ConnectCard({ vehicle, onScan, onConnect }: ConnectCardProps) {
         <Heading vehicle={vehicle} title={t('start.pairedTitle')} />
         <Instruction
           icon="bluetooth"
-          text={t('start.pairedMessage', { name: adapter.name ?? t('scan.unnamed') })}
+          text={t('start.pairedMessage', { name: adapter.name ?? t('start.unnamedAdapter') })}
         />
         <Button variant="inverse" label={t('start.connect')} onPress={() => onConnect(adapter)} />
       </HeroCard>

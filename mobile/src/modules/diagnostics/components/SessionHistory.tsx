@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Row, RowGroup } from '../../../components/ui';
 import { useObdSessions } from '../hooks/useObdSessions';
 import { SavedFaultsCard } from './SavedFaultsCard';
-import { TrendsCard } from './TrendsCard';
+import { TrendsSection } from './TrendsSection';
 
 interface SessionHistoryProps {
   vehicleId: string;
@@ -32,7 +32,7 @@ export function SessionHistory({ vehicleId, showsFaultCodes = true, emptyState }
           caption={t('faults.lastRead', { date: formatDate(latestFaultRead.startedAt) })}
         />
       )}
-      {latestSession && <TrendsCard sessions={sessions} />}
+      {latestSession && <TrendsSection sessions={sessions} />}
       <RowGroup>
         <Row
           icon="pulse-outline"

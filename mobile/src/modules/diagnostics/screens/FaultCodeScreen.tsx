@@ -52,10 +52,15 @@ export function FaultCodeScreen({ route }: StaticScreenProps<FaultCodeParams>) {
   const navigation = useNavigation();
   const startBooking = useStartBooking();
   const fault = describeFaultCode(code);
+  const mustStopDriving = fault.urgency === 'stop';
 
   const helpNowAction = {
     label: t('faultCode.helpNow'),
     onPress: () => navigation.navigate('MainTabs', { screen: 'HelpNow' }, { pop: true }),
+  };
+  const garageAction = {
+    label: t('faultCode.findGarage'),
+    onPress: () => startBooking(vehicleId, 'diagnostics'),
   };
 
   function openAsk() {
@@ -80,14 +85,12 @@ export function FaultCodeScreen({ route }: StaticScreenProps<FaultCodeParams>) {
             </Text>
           </VStack>
         </HeroCard>
-        <Notice
-          {...URGENCY_APPEARANCES[fault.urgency]}
-          title={fault.urgencyLabel}
-          action={fault.urgency === 'stop' ? helpNowAction : undefined}
-        />
+        <Notice {...URGENCY_APPEARANCES[fault.urgency]} title={fault.urgencyLabel} />
         <Card>
           <CardHeader icon="information-circle-outline" title={t('faultCode.meaning')} />
           <Text>{fault.meaning}</Text>
+        </Card>
+        <Card>
           <CardHeader icon="construct-outline" title={t('faultCode.nextStep')} />
           <Text>{fault.nextStep}</Text>
         </Card>
@@ -102,11 +105,14 @@ export function FaultCodeScreen({ route }: StaticScreenProps<FaultCodeParams>) {
             />
           ))}
           <Row icon="chatbubbles-outline" title={t('faultCode.ask')} onPress={openAsk} />
+          {mustStopDriving && (
+            <Row icon="construct-outline" title={garageAction.label} onPress={garageAction.onPress} />
+          )}
         </RowGroup>
         {freezeFrame?.faultCode === code && <FreezeFrameCard freezeFrame={freezeFrame} />}
       </ScrollContent>
       <ActionBar>
-        <Button label={t('faultCode.findGarage')} onPress={() => startBooking(vehicleId, 'diagnostics')} />
+        {mustStopDriving ? <Button variant="destructive" {...helpNowAction} /> : <Button {...garageAction} />}
       </ActionBar>
     </Screen>
   );

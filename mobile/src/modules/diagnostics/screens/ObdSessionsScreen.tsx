@@ -2,9 +2,10 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { formatDateTime } from '@tickover/contracts/common';
 import type { ObdSessionSummary } from '@tickover/contracts/diagnostics';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl } from 'react-native';
 
 import {
+  CardSeparator,
   Header,
   ListHeader,
   MessageState,
@@ -17,7 +18,6 @@ import {
   useContentPadding,
   VirtualList,
 } from '../../../components/ui';
-import { spacing } from '../../../constants/theme';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { loadNextPage } from '../../../services/http/loadNextPage';
 import { UploadsNotice } from '../../uploads/components/UploadsNotice';
@@ -33,17 +33,15 @@ function SessionRow({ session }: { session: ObdSessionSummary }) {
     : t('faults.notRead');
 
   return (
-    <View style={styles.item}>
-      <RowGroup>
-        <Row
-          icon={hasFaults ? 'warning-outline' : 'pulse-outline'}
-          tone={hasFaults ? 'warning' : 'info'}
-          title={formatDateTime(session.startedAt)}
-          subtitle={`${formatSessionLength(session)} · ${faultSummary}`}
-          onPress={() => navigation.navigate('ObdSession', { session })}
-        />
-      </RowGroup>
-    </View>
+    <RowGroup>
+      <Row
+        icon={hasFaults ? 'warning-outline' : 'pulse-outline'}
+        tone={hasFaults ? 'warning' : 'info'}
+        title={formatDateTime(session.startedAt)}
+        subtitle={`${formatSessionLength(session)} · ${faultSummary}`}
+        onPress={() => navigation.navigate('ObdSession', { session })}
+      />
+    </RowGroup>
   );
 }
 
@@ -63,6 +61,7 @@ export function ObdSessionsScreen({ route }: StaticScreenProps<{ vehicleId: stri
           data={sessions}
           keyExtractor={(session) => session.id}
           renderItem={({ item }) => <SessionRow session={item} />}
+          ItemSeparatorComponent={CardSeparator}
           ListHeaderComponent={
             <ListHeader>
               <OfflineNotice error={query.error} />
@@ -90,7 +89,3 @@ export function ObdSessionsScreen({ route }: StaticScreenProps<{ vehicleId: stri
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  item: { paddingBottom: spacing.md },
-});

@@ -5,15 +5,15 @@ import type { Pid } from '../obd/pids';
 interface DisplayUnit {
   suffix: string;
   hasDecimal?: boolean;
-  /** The PID's own unit is kilometres. */
-  isMiles?: boolean;
+  /** Converts from the PID's standard unit, where the display unit differs. */
+  convertValue?: (value: number) => number;
 }
 
 const PERCENT = { suffix: '%' };
 const PRECISE_PERCENT = { suffix: '%', hasDecimal: true };
 const CELSIUS = { suffix: ' °C' };
 const KILOPASCALS = { suffix: ' kPa' };
-const MILES = { suffix: ' miles', isMiles: true };
+const MILES = { suffix: ' miles', convertValue: convertKilometresToMiles };
 
 const DISPLAY_UNITS: Record<Pid, DisplayUnit> = {
   '04': PERCENT,
@@ -22,12 +22,12 @@ const DISPLAY_UNITS: Record<Pid, DisplayUnit> = {
   '07': PRECISE_PERCENT,
   '0B': KILOPASCALS,
   '0C': { suffix: ' rpm' },
-  '0D': { suffix: ' mph', isMiles: true },
+  '0D': { suffix: ' mph', convertValue: convertKilometresToMiles },
   '0E': { suffix: '°', hasDecimal: true },
   '0F': CELSIUS,
   '10': { suffix: ' g/s', hasDecimal: true },
   '11': PERCENT,
-  '1F': { suffix: ' s' },
+  '1F': { suffix: ' min', convertValue: (seconds) => seconds / 60 },
   '21': MILES,
   '23': KILOPASCALS,
   '2F': PERCENT,
@@ -49,7 +49,7 @@ export function formatReading(pid: Pid, value: number): string {
 }
 
 export function toDisplayValue(pid: Pid, value: number): number {
-  return DISPLAY_UNITS[pid].isMiles ? convertKilometresToMiles(value) : value;
+  return DISPLAY_UNITS[pid].convertValue?.(value) ?? value;
 }
 
 export function formatDisplayValue(pid: Pid, displayValue: number): string {

@@ -44,6 +44,7 @@ it.each([
 it.each([
   ['0D', 113, '70 mph'],
   ['0C', 1_840.25, '1,840 rpm'],
+  ['1F', 1_834, '31 min'],
   ['42', 12.675, '12.7 V'],
 ])('formats PID %s value %d as "%s"', (pid, value, expectedText) => {
   expect(formatReading(pid, value)).toBe(expectedText);

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Card,
   CardHeader,
+  SectionLabel,
   SegmentedControl,
   Text,
   TrendChart,
@@ -44,7 +45,7 @@ function listPoints(sessions: ObdSessionSummary[], statistic: Statistic): TrendP
     .reverse();
 }
 
-export function TrendsCard({ sessions }: { sessions: ObdSessionSummary[] }) {
+export function TrendsSection({ sessions }: { sessions: ObdSessionSummary[] }) {
   const { t } = useTranslation('diagnostics', { keyPrefix: 'trends' });
   const [selectedStatistic, setSelectedStatistic] = useState<Statistic>();
   const firstChartedStatistic = STATISTICS.find((candidate) => listPoints(sessions, candidate).length > 1);
@@ -56,31 +57,34 @@ export function TrendsCard({ sessions }: { sessions: ObdSessionSummary[] }) {
   const values = points.map(({ value }) => formatReadingNumber(pid, value));
 
   return (
-    <Card>
-      <CardHeader icon={icon} title={title} />
-      {points.length > 1 ? (
-        <TrendChart
-          points={points}
-          summary={t('summary', {
-            title,
-            count: points.length,
-            firstValue: values[0],
-            lastValue: values.at(-1),
-          })}
-          formatValue={formatAxisValue}
-        />
-      ) : (
-        <Text color="textSecondary">{t('empty')}</Text>
-      )}
-      <Text variant="caption" color="textMuted">
-        {t(`${statistic}.hint`)}
-      </Text>
+    <>
+      <SectionLabel>{t('title')}</SectionLabel>
       <SegmentedControl
         accessibilityLabel={t('selector')}
         options={STATISTICS.map((value) => ({ value, label: t(`${value}.option`) }))}
         value={statistic}
         onChange={setSelectedStatistic}
       />
-    </Card>
+      <Card>
+        <CardHeader icon={icon} title={title} />
+        {points.length > 1 ? (
+          <TrendChart
+            points={points}
+            summary={t('summary', {
+              title,
+              count: points.length,
+              firstValue: values[0],
+              lastValue: values.at(-1),
+            })}
+            formatValue={formatAxisValue}
+          />
+        ) : (
+          <Text color="textSecondary">{t('empty')}</Text>
+        )}
+        <Text variant="caption" color="textMuted">
+          {t(`${statistic}.hint`)}
+        </Text>
+      </Card>
+    </>
   );
 }
