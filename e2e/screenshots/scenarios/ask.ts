@@ -1,13 +1,15 @@
-import type { Page, Route } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
 import { fillField, waitForText } from '../../support/actions';
 import { addPlusVehicle, openAskTab, sendQuestion, THREAD_URL_PATTERN } from '../../support/ask';
 import { buyCheck } from '../../support/billing';
+import { leavePending, overrideResponse, respondWithError } from '../../support/network';
 import { setOffline } from '../../support/phone';
 import { addVehicle } from '../../support/vehicles';
 import type { Scenario } from '../scenario';
 
 type Steps = (page: Page) => Promise<unknown>;
+type Interceptor = (page: Page, urlPattern: string) => Promise<void>;
 
 /** `steps` start on an empty thread, for a vehicle that has a Full history check. */
 function buildScenario(name: string, steps?: Steps): Scenario {
@@ -30,32 +32,30 @@ function buildReplyScenario(name: string, question: string, expectedText: string
   });
 }
 
-function buildUnansweredScenario(
-  name: string,
-  handleRoute: (route: Route) => unknown,
-  steps: Steps,
-): Scenario {
+function buildUnansweredScenario(name: string, interceptRequests: Interceptor, steps: Steps): Scenario {
   return buildScenario(name, async (page) => {
-    await page.route(THREAD_URL_PATTERN, handleRoute);
+    await interceptRequests(page, THREAD_URL_PATTERN);
     await sendQuestion(page, 'When was the cambelt last changed?');
     await steps(page);
   });
 }
 
-function buildOwnerScenario(name: string, steps: Steps, handleRoute?: (route: Route) => unknown): Scenario {
+function buildOwnerScenario(name: string, steps: Steps, interceptRequests?: Interceptor): Scenario {
   return {
     name,
     login: 'owner@example.com',
     steps: async ({ page }) => {
-      if (handleRoute) await page.route(THREAD_URL_PATTERN, handleRoute);
+      await interceptRequests?.(page, THREAD_URL_PATTERN);
       await openAskTab(page);
       await steps(page);
     },
   };
 }
 
-const leavePending = () => undefined;
-const failRequest = (route: Route) => route.fulfill({ status: 500 });
+async function failOlderPage(page: Page, urlPattern: string) {
+  await overrideResponse(page, urlPattern, { nextCursor: 'older' });
+  await respondWithError(page, `${urlPattern}cursor=older`);
+}
 
 export const scenarios: Scenario[] = [
   {
@@ -69,7 +69,7 @@ export const scenarios: Scenario[] = [
   },
   buildUnansweredScenario('timed-out', leavePending, (page) => waitForText(page, 'No reply yet')),
   buildUnansweredScenario('typing', leavePending, (page) => page.getByRole('progressbar').waitFor()),
-  buildUnansweredScenario('reply-failed', failRequest, (page) => waitForText(page, 'No reply yet')),
+  buildUnansweredScenario('reply-failed', respondWithError, (page) => waitForText(page, 'No reply yet')),
   buildScenario('empty'),
   buildScenario('too-long', (page) => fillField(page, 'Your question', 'When is it due? '.repeat(33))),
   buildReplyScenario('two-questions', 'is it legal to drive and has it been written off', /^Checked on/),
@@ -84,5 +84,10 @@ export const scenarios: Scenario[] = [
     await waitForText(page, /^You're offline/);
   }),
   buildOwnerScenario('loading', (page) => page.getByRole('textbox').waitFor(), leavePending),
-  buildOwnerScenario('load-failed', (page) => waitForText(page, /Something went wrong/), failRequest),
+  buildOwnerScenario('load-failed', (page) => waitForText(page, /Something went wrong/), respondWithError),
+  buildOwnerScenario(
+    'older-page-failed',
+    (page) => waitForText(page, 'your earlier questions'),
+    failOlderPage,
+  ),
 ];

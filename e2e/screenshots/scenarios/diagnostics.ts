@@ -13,6 +13,8 @@ import { scrollToText } from '../scrollToText';
 
 const FIND_BUTTON = 'Find my adapter';
 const PAIRING_BUTTONS = [FIND_BUTTON, /^OBDII Link/];
+const RECORDING_BUTTONS = [...PAIRING_BUTTONS, 'Read again', 'Stop and save'];
+const DELETION_BUTTONS = [...RECORDING_BUTTONS, /^Recordings/, /Under 1 min/, 'Delete recording'];
 
 interface TabScenarioOptions {
   /** Uses the sample recordings of owner@example.com, in place of a new user. */
@@ -68,6 +70,7 @@ export const scenarios: Scenario[] = [
   buildScenario('locked-electric', 'May not work with this car', { plan: 'plus', plateText: 'EV22 TKO' }),
   buildScenario('first-use', 'Pair your adapter'),
   buildScenario('scanning', 'Likely adapters', { buttons: [FIND_BUTTON] }),
+  buildScenario('scan-finished', 'Choose your adapter', { buttons: [FIND_BUTTON] }),
   buildScenario('nothing-found', 'No adapter found', {
     configure: ({ obdTransport }) => (obdTransport.adapter.isInRange = false),
     buttons: [FIND_BUTTON],
@@ -79,6 +82,15 @@ export const scenarios: Scenario[] = [
   buildScenario('bluetooth-denied', 'Open settings', {
     configure: ({ obdTransport }) => (obdTransport.bluetoothStatus = 'denied'),
     buttons: [FIND_BUTTON],
+  }),
+  buildScenario('bluetooth-unsupported', 'No Bluetooth LE', {
+    configure: ({ obdTransport }) => (obdTransport.bluetoothStatus = 'unsupported'),
+    buttons: [FIND_BUTTON],
+  }),
+  buildScenario('unreachable', "Couldn't connect", { buttons: [FIND_BUTTON, /^Studio Buds/] }),
+  buildScenario('not-an-adapter', "That isn't an adapter", {
+    configure: ({ obdTransport }) => obdTransport.adapter.scriptedResponses.set('ATZ', '?'),
+    buttons: PAIRING_BUTTONS,
   }),
   buildScenario('confirm-vehicle', 'Is it plugged into this car?', {
     isOwner: true,
@@ -100,17 +112,16 @@ export const scenarios: Scenario[] = [
     configure: ({ obdTransport }) => (obdTransport.adapter.vehicle.storedCodes = ['P0524']),
     buttons: [...PAIRING_BUTTONS, /^P0524/],
   }),
-  buildScenario('overheating', 'The engine is overheating', {
-    configure: ({ obdTransport }) => {
-      obdTransport.adapter.vehicle.fixedState = {
-        rpm: 780,
-        speedKph: 0,
-        coolantTemperatureC: 124,
-        voltage: 12.6,
-      };
-    },
-    buttons: PAIRING_BUTTONS,
+  buildScenario('fault-code-manufacturer', "The manufacturer's own code", {
+    configure: ({ obdTransport }) => (obdTransport.adapter.vehicle.permanentCodes = ['P1632']),
+    buttons: [...PAIRING_BUTTONS, /^P1632/],
   }),
+  buildInterruptedScenario('overheating', 'The engine is overheating', (page) =>
+    page.evaluate(() => {
+      const { vehicle } = window.previewServices.obdTransport.adapter;
+      vehicle.fixedState = { rpm: 780, speedKph: 0, coolantTemperatureC: 124, voltage: 12.6 };
+    }),
+  ),
   buildScenario('clear-codes', 'Clear fault codes?', { buttons: [...PAIRING_BUTTONS, 'Clear fault codes'] }),
   buildScenario('codes-cleared', 'No fault codes', {
     buttons: [...PAIRING_BUTTONS, 'Clear fault codes', 'Clear codes'],
@@ -122,6 +133,13 @@ export const scenarios: Scenario[] = [
   buildInterruptedScenario('stale', /no update/, (page) =>
     page.evaluate(() => (window.previewServices.obdTransport.adapter.vehicle.isIgnitionOn = false)),
   ),
+  buildInterruptedScenario('reconnecting', 'Reconnecting', (page) =>
+    page.evaluate(() => {
+      const { adapter } = window.previewServices.obdTransport;
+      adapter.scriptedResponses.set('0100', null);
+      adapter.dropLink();
+    }),
+  ),
   buildInterruptedScenario('connection-lost', 'Connection lost', (page) =>
     page.evaluate(() => {
       const { adapter } = window.previewServices.obdTransport;
@@ -130,9 +148,11 @@ export const scenarios: Scenario[] = [
     }),
   ),
   buildScenario('saved', 'Ready to connect', {
-    buttons: [...PAIRING_BUTTONS, 'Read again', 'Stop and save'],
+    buttons: RECORDING_BUTTONS,
   }),
   buildScenario('trends', 'A steady fall', { isOwner: true }),
   buildScenario('recordings', '12 min', { isOwner: true, buttons: [/^Recordings/] }),
   buildScenario('recording', 'Engine speed, rpm', { isOwner: true, buttons: [/^Recordings/, /, 6 min/] }),
+  buildScenario('recording-delete', 'Delete this recording?', { buttons: DELETION_BUTTONS }),
+  buildScenario('recordings-empty', 'No recordings', { buttons: [...DELETION_BUTTONS, 'Delete'] }),
 ];

@@ -4,6 +4,7 @@ import type { Page } from 'playwright-core';
 import { pressButton, waitForText } from '../../support/actions';
 import { openChecksStore } from '../../support/billing';
 import { searchMarket } from '../../support/market';
+import { leavePending, respondWithError } from '../../support/network';
 import { addVehicleWithPassport, createShareUrl, openPassport } from '../../support/passports';
 import { REPOSITORY_DIRECTORY } from '../../support/paths';
 import { setOffline } from '../../support/phone';
@@ -48,10 +49,9 @@ function buildUnsharedScenario(name: string, plateText: string): Scenario {
 }
 
 function buildErrorScenario(name: string, status: number, code: string, expectedText: string): Scenario {
-  const json = { error: { code, message: 'Simulated error' } };
   return {
     ...buildSampleScenario(name, (page) => waitForText(page, expectedText)),
-    arrange: ({ page }) => page.route(PASSPORT_URL_PATTERN, (route) => route.fulfill({ status, json })),
+    arrange: ({ page }) => respondWithError(page, PASSPORT_URL_PATTERN, status, code),
   };
 }
 
@@ -90,7 +90,7 @@ export const scenarios: Scenario[] = [
   buildErrorScenario('error', 500, 'internal_error', "That didn't load"),
   {
     ...buildSampleScenario('loading', waitForSkeleton),
-    arrange: ({ page }) => page.route(PASSPORT_URL_PATTERN, () => undefined),
+    arrange: ({ page }) => leavePending(page, PASSPORT_URL_PATTERN),
   },
   {
     name: 'fetching',
@@ -106,7 +106,7 @@ export const scenarios: Scenario[] = [
   buildBuyerScenario('buyer', waitForWebView),
   {
     ...buildBuyerScenario('buyer-loading', waitForSkeleton),
-    arrange: ({ page }) => page.route(SHARE_URL_PATTERN, () => undefined),
+    arrange: ({ page }) => leavePending(page, SHARE_URL_PATTERN),
   },
   {
     ...buildBuyerScenario('buyer-offline', (page) => waitForText(page, "You're offline")),
