@@ -47,7 +47,10 @@ export const billingStrings = {
       badge: 'Paid plan ended',
       message: 'Your paid plan ended on {{date}}. Your cars, records and reminders stay free.',
     },
-    onHold: { badge: 'On hold', message: 'Your {{plan}} plan is paused or unpaid. Resume it in {{store}}.' },
+    onHold: {
+      badge: 'Paid plan on hold',
+      message: 'Your {{plan}} plan is paused or unpaid. Resume it in {{store}}.',
+    },
     grace: {
       badge: 'Payment failed',
       message: 'Update your payment method in {{store}} by {{date}} to keep your plan.',
@@ -80,13 +83,14 @@ export const billingStrings = {
     nothing: 'We found nothing to restore in {{store}}',
   },
   renewalTerms:
-    'Paid plans are charged through {{store}} and renew each month at the price shown, unless you cancel at least 24 hours before renewal. After cancelling, you keep your plan for the month you paid for.',
+    'Paid plans are charged through {{store}} and renew each month at the price shown, unless you cancel at least 24 hours before renewal. A cancelled plan runs to the end of its paid month.',
   purchase: {
     offline: "You're offline. Connect to buy.",
     pending: PAYMENT_PENDING_MESSAGE,
     refused: "The payment didn't go through, and you haven't been charged.",
     undelivered:
       "Your payment went through. We'll finish your purchase as soon as we can, and you won't pay again.",
+    finish: 'Finish it now',
     heldElsewhere:
       "Your plan is on another store account, or on hold. Change it there, so you don't pay twice.",
     storeFailed: "We couldn't finish that in {{store}}. Try again.",
@@ -95,7 +99,7 @@ export const billingStrings = {
   declinedPayment: {
     action: 'Was it declined?',
     title: 'Was the payment declined?',
-    message: "You'll be able to buy again. If the first payment is still approved later, you'll pay twice.",
+    message: "You'll be able to buy again. If the first payment is approved after all, you'll pay twice.",
     confirm: 'Yes, it was declined',
     cancel: 'Keep waiting',
   },

@@ -145,6 +145,16 @@ describe('buying', () => {
     expect(await screen.findByText(/waiting for approval/)).toBeOnTheScreen();
   });
 
+  it('does not promise to finish a purchase whose receipt is orphaned', async () => {
+    const app = await openHistory();
+    app.api.respondWithError(RECEIPTS_ROUTE, 410, 'receipt_orphaned');
+
+    await pressButton('Buy for £9.99');
+    await pressButton('Close');
+
+    expect(await screen.findByText(/an account that has been deleted/)).toBeOnTheScreen();
+  });
+
   it('opens no payment sheet when the server refuses the purchase', async () => {
     const app = await openHistory();
     app.api.respondWithError(PURCHASES_ROUTE, 409, 'check_in_progress');
@@ -257,13 +267,13 @@ describe('an interrupted purchase', () => {
     expect(await screen.findByRole('heading', { name: 'All clear' })).toBeOnTheScreen();
   });
 
-  it('is not charged again when Buy is pressed again', async () => {
+  it('is not charged again when the owner finishes it', async () => {
     const app = await openHistory();
     await payWithoutReachingServer(app);
     await advanceTimers(1_000);
     acceptReceipts(app.api);
 
-    await pressButton('Buy for £9.99');
+    await pressButton('Finish it now');
 
     await screen.findByRole('heading', { name: 'All clear' });
     expect(app.services.billing.purchaseRequests).toHaveLength(1);

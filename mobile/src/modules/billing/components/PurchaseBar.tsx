@@ -1,5 +1,6 @@
-import { ActionBar, Button, Notice, Text } from '../../../components/ui';
+import { ActionBar, Text } from '../../../components/ui';
 import type { Purchase } from '../hooks/usePurchase';
+import { PurchaseButton } from './PurchaseButton';
 
 interface PurchaseBarProps {
   purchase: Purchase;
@@ -10,13 +11,7 @@ interface PurchaseBarProps {
 export function PurchaseBar({ purchase, label, terms }: PurchaseBarProps) {
   return (
     <ActionBar>
-      {purchase.notice && <Notice {...purchase.notice} />}
-      <Button
-        label={label}
-        isLoading={purchase.isPending}
-        isDisabled={purchase.isAwaitingApproval}
-        onPress={purchase.startPurchase}
-      />
+      <PurchaseButton purchase={purchase} label={label} />
       <Text variant="caption" color="textSecondary" align="center">
         {terms}
       </Text>

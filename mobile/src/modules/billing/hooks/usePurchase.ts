@@ -60,6 +60,8 @@ export interface Purchase {
   isPending: boolean;
   /** The store holds a payment for approval, and a second one could be approved as well. */
   isAwaitingApproval: boolean;
+  /** The last attempt was paid for, so `startPurchase` sends its receipt and takes no payment. */
+  isUndelivered: boolean;
   /** Why the last attempt did not complete. */
   notice: { tone: Tone; message: string; action?: Action } | null;
 }
@@ -111,7 +113,13 @@ export function usePurchase(
     return { tone: NOTICE_TONES[status], message: t(`purchase.${status}`) };
   }
 
-  return { startPurchase, isPending, isAwaitingApproval: pendingPaymentNotice !== null, notice: getNotice() };
+  return {
+    startPurchase,
+    isPending,
+    isAwaitingApproval: pendingPaymentNotice !== null,
+    isUndelivered: status === 'undelivered',
+    notice: getNotice(),
+  };
 }
 
 export function useRestorePurchases() {

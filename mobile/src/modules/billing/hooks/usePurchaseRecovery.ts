@@ -5,14 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../../../hooks/useFeedback';
 import type { StorePurchase } from '../../../services/device/billing';
-import { hasErrorCode } from '../../../services/http/ApiError';
 import { TRANSIENT_QUERY } from '../../../services/http/queryCache';
-import { deliverReceipt } from '../services/deliverReceipt';
+import { deliverReceipt, isPermanentReceiptError } from '../services/deliverReceipt';
 import { purchaseMutationKey, purchaseRecoveryKey, usePurchaseContext } from './usePurchase';
 import { useSubscription } from './useSubscription';
 
 const RETRY_INTERVAL_MS = 30_000;
-const PERMANENT_ERROR_CODES = ['receipt_invalid', 'receipt_orphaned', 'receipt_owned_by_another_account'];
 
 /** Completes interrupted purchases at launch, in the foreground, on reconnecting and on a store update. */
 export function usePurchaseRecovery(): void {
@@ -26,7 +24,7 @@ export function usePurchaseRecovery(): void {
 
   async function recoverPurchase(storePurchase: StorePurchase) {
     const purchase = await deliverReceipt(context, storePurchase).catch((error: unknown) => {
-      if (PERMANENT_ERROR_CODES.some((code) => hasErrorCode(error, code))) return null;
+      if (isPermanentReceiptError(error)) return null;
       throw error;
     });
     if (purchase?.state === 'paid')

@@ -11,12 +11,19 @@ import { removePendingPayment } from '../pendingPaymentStore';
 import { subscriptionKey } from './subscriptionCache';
 import { submitSubscriptionReceipt } from './subscriptionService';
 
+const PERMANENT_ERROR_CODES = ['receipt_invalid', 'receipt_orphaned', 'receipt_owned_by_another_account'];
+
 export interface PurchaseContext {
   api: ApiClient;
   billing: Billing;
   queryClient: QueryClient;
   /** Called for a payment that bought nothing, including one made by a deleted account. */
   onUnusedPayment: () => void;
+}
+
+/** Whether sending the same receipt again would fail in the same way. */
+export function isPermanentReceiptError(error: unknown): boolean {
+  return PERMANENT_ERROR_CODES.some((code) => hasErrorCode(error, code));
 }
 
 async function submitReceipt(

@@ -13,7 +13,11 @@ it.each([
   ],
   [{ state: 'expired', trialEndsAt: PAST }, 'Trial ended', 'trial ended on 2 Jan 2027'],
   [{ state: 'expired', endsAt: PAST }, 'Paid plan ended', 'plan ended on 2 Jan 2027'],
-  [{ state: 'expired', renewalPlan: 'plus', store: 'googlePlay' }, 'On hold', 'Resume it in Google Play'],
+  [
+    { state: 'expired', renewalPlan: 'plus', store: 'googlePlay' },
+    'Paid plan on hold',
+    'Resume it in Google Play',
+  ],
   [{ plan: 'plus', state: 'grace' }, 'Payment failed', 'in the App Store by 8 Feb 2027'],
   [{ plan: 'plus', renewalPlan: 'basic' }, 'Active', 'Changes to Basic on 8 Feb 2027'],
   [{ plan: 'plus' }, 'Active', 'Yours until 8 Feb 2027'],

@@ -5,7 +5,7 @@ import type { Vehicle } from '@tickover/contracts/vehicles';
 import type { PurchaseOutcome, PurchaseRequest } from '../../../services/device/billing';
 import { hasErrorCode } from '../../../services/http/ApiError';
 import { createPurchase } from '../../checks/services/checkService';
-import { deliverReceipt, type PurchaseContext } from './deliverReceipt';
+import { deliverReceipt, isPermanentReceiptError, type PurchaseContext } from './deliverReceipt';
 import { assertOnSale, fetchSubscription } from './subscriptionService';
 
 /** `undelivered`: paid, but the server has not stored the receipt. `heldElsewhere`: it would be a second plan. */
@@ -20,8 +20,7 @@ async function payForProduct(context: PurchaseContext, request: PurchaseRequest)
     await deliverReceipt(context, outcome.purchase);
     return 'purchased';
   } catch (error) {
-    if (hasErrorCode(error, 'receipt_invalid') || hasErrorCode(error, 'receipt_owned_by_another_account'))
-      throw error;
+    if (isPermanentReceiptError(error)) throw error;
     return hasErrorCode(error, 'payment_pending') ? 'pending' : 'undelivered';
   }
 }

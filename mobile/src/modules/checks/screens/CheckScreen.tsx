@@ -10,16 +10,9 @@ import {
 import type { Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Header,
-  Notice,
-  OfflineNotice,
-  QueryState,
-  Screen,
-  ScrollContent,
-} from '../../../components/ui';
+import { Header, Notice, OfflineNotice, QueryState, Screen, ScrollContent } from '../../../components/ui';
 import { PurchaseBar } from '../../billing/components/PurchaseBar';
+import { PurchaseButton } from '../../billing/components/PurchaseButton';
 import { usePrices } from '../../billing/hooks/usePrices';
 import { MissingVehicleScreen } from '../../vehicles/components/MissingVehicleScreen';
 import { useVehicle } from '../../vehicles/hooks/useVehicles';
@@ -64,17 +57,12 @@ function CheckContent({ vehicle, code, vehicleChecks, checksQuery }: CheckConten
         )}
 
         {check && canBuyCheck(progress) && (
-          <>
-            {purchase.notice && <Notice {...purchase.notice} />}
-            <Button
-              variant="secondary"
-              icon="refresh"
-              label={t('refresh', { price })}
-              isLoading={purchase.isPending}
-              isDisabled={purchase.isAwaitingApproval}
-              onPress={purchase.startPurchase}
-            />
-          </>
+          <PurchaseButton
+            purchase={purchase}
+            variant="secondary"
+            icon="refresh"
+            label={t('refresh', { price })}
+          />
         )}
       </ScrollContent>
       {!check && canBuyCheck(progress) && (
