@@ -22,6 +22,7 @@ export const passportStrings = {
     copied: 'Link copied',
   },
   preview: { title: 'Preview', hint: 'Exactly what a buyer sees' },
+  sell: { title: 'Sell this car', hint: 'List it in the Market' },
   pdf: {
     title: 'Passport PDF',
     hint: 'Save, print or send a copy',

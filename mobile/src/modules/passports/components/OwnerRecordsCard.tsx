@@ -5,6 +5,7 @@ import { CATEGORY_LABELS, WORK_ITEM_LABELS } from '@tickover/contracts/records';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CardHeader, DividedList, Row, Text } from '../../../components/ui';
+import { CATEGORY_APPEARANCES } from '../../records/services/describeRecord';
 
 const VISIBLE_RECORD_COUNT = 3;
 
@@ -32,7 +33,7 @@ export function OwnerRecordsCard({ passport: { vehicleId, records } }: { passpor
         {records.slice(0, VISIBLE_RECORD_COUNT).map((record, index) => (
           <Row
             key={index}
-            icon="construct-outline"
+            {...CATEGORY_APPEARANCES[record.category]}
             title={`${CATEGORY_LABELS[record.category]} · ${formatDate(record.date)}`}
             subtitle={describeRecord(record)}
           />

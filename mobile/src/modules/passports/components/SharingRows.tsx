@@ -29,18 +29,24 @@ function CopyLinkRow({ shareUrl }: { shareUrl: string }) {
 }
 
 export function SharingRows({ passport: { vehicleId, shareUrl } }: { passport: Passport }) {
-  const { t } = useTranslation('passports', { keyPrefix: 'preview' });
+  const { t } = useTranslation('passports');
   const navigation = useNavigation();
   return (
     <RowGroup>
       {shareUrl !== null && <CopyLinkRow shareUrl={shareUrl} />}
       <Row
         icon="eye-outline"
-        title={t('title')}
-        subtitle={t('hint')}
+        title={t('preview.title')}
+        subtitle={t('preview.hint')}
         onPress={() => navigation.navigate('PassportPreview', { vehicleId })}
       />
       <PassportPdfRow vehicleId={vehicleId} />
+      <Row
+        icon="pricetag-outline"
+        title={t('sell.title')}
+        subtitle={t('sell.hint')}
+        onPress={() => navigation.navigate('VehicleDetail', { vehicleId, tab: 'sell' }, { pop: true })}
+      />
       {shareUrl !== null && <RevokeLinkRow vehicleId={vehicleId} />}
     </RowGroup>
   );

@@ -121,6 +121,15 @@ describe('sharing', () => {
     expect(app.services.shareSheet.sharedLinks).toMatchObject([{ url: SHARE_URL }]);
   });
 
+  it('leads to the Sell tab', async () => {
+    const { api } = await renderPassport(SHARED_PASSPORT);
+    api.leavePending('GET /v1/sale-listings');
+
+    await pressButton(/^Sell this car/);
+
+    expect(await screen.findByRole('tab', { name: 'Sell' })).toBeSelected();
+  });
+
   it('copies the link', async () => {
     const { services } = await renderPassport(SHARED_PASSPORT);
 
