@@ -69,8 +69,7 @@ export const diagnosticsStrings = {
     },
     notAnAdapter: {
       title: "That isn't an adapter",
-      message:
-        "The device didn't answer like an OBD-II adapter. If it is one, unplug it and plug it in again.",
+      message: "It didn't answer like an OBD-II adapter. If it is one, unplug it and plug it in again.",
     },
     ignitionOff: {
       title: 'Switch the ignition on',
@@ -255,8 +254,7 @@ export const diagnosticsStrings = {
     chartSummary: '{{title}}, during this recording: {{range}}',
     delete: 'Delete recording',
     deleteTitle: 'Delete this recording?',
-    deleteMessage:
-      "Its readings and saved fault codes will go, and it will leave your trends. This can't be undone.",
+    deleteMessage: "This removes its readings, fault codes and trend points. This can't be undone.",
     deleted: 'Recording deleted',
   },
 };

@@ -77,7 +77,6 @@ export function AdapterScan({ onSelect, onRestart, onCancel }: AdapterScanProps)
             </VStack>
             {isScanning && <Spinner color="onGradient" />}
           </HStack>
-          {!isScanning && <Button variant="inverse" size="small" {...restartAction} />}
         </HeroCard>
       ) : (
         <MessageState
@@ -103,7 +102,10 @@ export function AdapterScan({ onSelect, onRestart, onCancel }: AdapterScanProps)
         devices={otherDevices}
         onSelect={onSelect}
       />
-      <Button variant="text" label={t('common:actions.cancel')} onPress={onCancel} />
+      <HStack justify="space-evenly" canWrap>
+        <Button variant="text" label={t('common:actions.cancel')} onPress={onCancel} />
+        {!isScanning && adapters.length > 0 && <Button variant="text" {...restartAction} />}
+      </HStack>
     </>
   );
 }
