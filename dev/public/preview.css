@@ -31,9 +31,10 @@
   scrollbar-width: none;
 }
 
-/* A multiline TextInput grows with its text on a phone. */
+/* A multiline TextInput on a phone grows with its text, and keeps the caret clear of its edges. */
 textarea {
   field-sizing: content;
+  scroll-padding-block: 12px;
 }
 
 html {

@@ -28,6 +28,9 @@ export async function expandViewport(page: Page, viewport: ViewportSize): Promis
         .filter((element) => getComputedStyle(element).overflowY === 'auto')
         .map((element) => element.scrollHeight - element.clientHeight),
     );
-  const height = Math.min(viewport.height + Math.max(0, ...overflowsPx), MAX_VIEWPORT_HEIGHT_PX);
+  const overflowPx = Math.max(0, ...overflowsPx);
+  if (overflowPx === 0) return;
+
+  const height = Math.min(viewport.height + overflowPx, MAX_VIEWPORT_HEIGHT_PX);
   await page.setViewportSize({ width: viewport.width, height });
 }

@@ -7,6 +7,7 @@ import { leavePending, overrideResponse, respondWithError } from '../../support/
 import { setOffline } from '../../support/phone';
 import { addVehicle } from '../../support/vehicles';
 import type { Scenario } from '../scenario';
+import { scrollToText } from '../scrollToText';
 
 type Steps = (page: Page) => Promise<unknown>;
 type Interceptor = (page: Page, urlPattern: string) => Promise<void>;
@@ -87,7 +88,10 @@ export const scenarios: Scenario[] = [
   buildOwnerScenario('load-failed', (page) => waitForText(page, /Something went wrong/), respondWithError),
   buildOwnerScenario(
     'older-page-failed',
-    (page) => waitForText(page, 'your earlier questions'),
+    async (page) => {
+      await scrollToText(page, 'What did I spend');
+      await scrollToText(page, 'your earlier questions');
+    },
     failOlderPage,
   ),
 ];

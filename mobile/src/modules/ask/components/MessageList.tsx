@@ -97,6 +97,7 @@ export function MessageList({ thread, onAsk }: { thread: AskThread; onAsk: (text
       ListFooterComponent={<OlderMessagesState query={query} />}
       onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
       onEndReached={loadOlderMessages}
+      onEndReachedThreshold={0.5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
