@@ -57,7 +57,7 @@ export async function captureScenario(
     await scenario.arrange?.({ page, api });
     await page.goto(urls.previewUrl);
     await scenario.steps({ page, api });
-    if (isFullHeight) await expandViewport(page, page.viewportSize() ?? viewport);
+    if (isFullHeight) await expandViewport(page, viewport);
 
     for (const colourScheme of COLOUR_SCHEMES) {
       await page.emulateMedia({ colorScheme: colourScheme });

@@ -73,7 +73,7 @@ export const diagnosticsStrings = {
     },
     ignitionOff: {
       title: 'Switch the ignition on',
-      message: "The adapter works, but the car isn't answering. The dashboard should be lit.",
+      message: "The adapter works, but the car isn't answering. Switch on until the dashboard lights up.",
     },
     connectionLost: {
       title: 'Connection lost',

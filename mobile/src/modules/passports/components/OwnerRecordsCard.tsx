@@ -33,7 +33,7 @@ export function OwnerRecordsCard({ passport: { vehicleId, records } }: { passpor
         {records.slice(0, VISIBLE_RECORD_COUNT).map((record, index) => (
           <Row
             key={index}
-            {...CATEGORY_APPEARANCES[record.category]}
+            icon={CATEGORY_APPEARANCES[record.category].icon}
             title={`${CATEGORY_LABELS[record.category]} · ${formatDate(record.date)}`}
             subtitle={describeRecord(record)}
           />
