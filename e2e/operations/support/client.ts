@@ -8,8 +8,6 @@ import sharp from 'sharp';
 import type { BackendProcess } from './BackendProcess';
 import type { Infrastructure } from './infrastructure';
 
-export type Owner = Awaited<ReturnType<typeof createOwner>>;
-
 export function createClient({ url }: BackendProcess, token?: string): AxiosInstance {
   return axios.create({
     baseURL: url,
