@@ -110,6 +110,7 @@ export function TrendChart({ points, summary, formatValue, startsAtZero = false 
             hideDataPoints={points.length > MAX_MARKER_COUNT}
             dataPointsWidth={MARKER_SIZE}
             dataPointsHeight={MARKER_SIZE}
+            overflowBottom={MARKER_SIZE}
           />
           {points.map(renderLabel)}
         </>

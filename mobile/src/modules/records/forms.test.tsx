@@ -138,7 +138,7 @@ describe('fuel entry form', () => {
     const app = await renderForm('Add fuel');
     await fillField('Mileage', '54310');
     await fillField('Litres', '40');
-    await turnOnSwitch("Make this the car's current mileage");
+    await turnOnSwitch("Update the car's mileage");
 
     await pressButton('Save');
 

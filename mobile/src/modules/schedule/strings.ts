@@ -8,6 +8,10 @@ export const scheduleStrings = {
   chooseTask: 'What needs doing?',
   interval: 'Every {{interval}}',
   eitherInterval: 'Every {{months}} or {{miles}}',
+  intervalMonths_one: 'month',
+  intervalMonths_other: '{{count}} months',
+  intervalYears_one: 'year',
+  intervalYears_other: '{{count}} years',
   status: { overdue: 'Overdue', today: 'Today', upcoming: 'In {{duration}}' },
   due: {
     byDate: 'Due {{date}}',

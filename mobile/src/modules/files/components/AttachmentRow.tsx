@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StoredFile } from '@tickover/contracts/files';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { HStack } from '../../../components/ui';
+import { spacing } from '../../../constants/theme';
 import { useFilePicker, type FileSource } from '../hooks/useFilePicker';
 import { useShareFile } from '../hooks/useShareFile';
 import { AddTile, FileTile } from './AttachmentTiles';
@@ -45,7 +47,7 @@ export function AttachmentRow({ files, editing }: AttachmentRowProps) {
   }
 
   return (
-    <HStack gap="sm" canWrap>
+    <HStack gap="sm" canWrap style={editing && styles.editableRow}>
       {files.map((file) => (
         <FileTile
           key={file.id}
@@ -68,3 +70,8 @@ export function AttachmentRow({ files, editing }: AttachmentRowProps) {
     </HStack>
   );
 }
+
+const styles = StyleSheet.create({
+  // The remove buttons extend above their tiles.
+  editableRow: { paddingTop: spacing.xs },
+});

@@ -3,7 +3,7 @@ import { stripManualReference } from '@tickover/contracts/vehicles';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DividedList, SwitchRow, Text } from '../../../components/ui';
+import { Card, CardHeader, DividedList, SwitchRow } from '../../../components/ui';
 import { useVehicleDetail } from '../../vehicles/hooks/useVehicles';
 import { useRecordOverview } from '../hooks/useRecordOverview';
 import { isGarageWork } from '../services/describeRecord';
@@ -43,7 +43,7 @@ export function AdvisoriesCard({ vehicleId, record, category }: AdvisoriesCardPr
 
   return (
     <Card>
-      <Text variant="label">{t('fields.fixedAdvisories')}</Text>
+      <CardHeader icon="construct-outline" title={t('fields.fixedAdvisories')} />
       <DividedList>
         {advisories.map((advisory, index) => (
           <SwitchRow

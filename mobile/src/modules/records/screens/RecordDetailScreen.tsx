@@ -48,7 +48,7 @@ function RecordHero({ record }: { record: VehicleRecord }) {
             {formatDate(date)}
           </Text>
           {costGbpPence !== null && (
-            <Text variant="display" color="onGradient">
+            <Text variant="display" color="onGradient" numberOfLines={1} adjustsFontSizeToFit>
               {formatPounds(costGbpPence)}
             </Text>
           )}

@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Header, MessageState, Row, RowGroup, Screen, ScrollContent, VStack } from '../../../components/ui';
+import { Header, IntroductionCard, Row, RowGroup, Screen, ScrollContent } from '../../../components/ui';
 import { ExportRecordsRow } from '../../exports/components/ExportRecordsRow';
 import { MissingVehicleScreen } from '../../vehicles/components/MissingVehicleScreen';
 import { useVehicle } from '../../vehicles/hooks/useVehicles';
@@ -17,9 +17,7 @@ export function RecordTransferScreen({ route }: StaticScreenProps<{ vehicleId: s
     <Screen>
       <Header title={t('title')} />
       <ScrollContent>
-        <VStack>
-          <MessageState icon="swap-vertical" title={t('heading')} message={t('message')} />
-        </VStack>
+        <IntroductionCard icon="swap-vertical" title={t('heading')} message={t('message')} />
         <RowGroup>
           <Row
             icon="download-outline"

@@ -59,11 +59,11 @@ export function describeDuePoint({ dueDate, dueMileage, isDueByMileage }: Servic
   });
 }
 
-/** `12 months`, `18 months` or `2 years` */
+/** `year`, `18 months` or `2 years`, to follow "Every". */
 function formatMonthCount(monthCount: number): string {
   const yearCount = monthCount / 12;
-  if (Number.isInteger(yearCount) && yearCount > 1) return i18n.t('duration.years', { count: yearCount });
-  return i18n.t('duration.months', { count: monthCount });
+  if (Number.isInteger(yearCount)) return t('intervalYears', { count: yearCount });
+  return t('intervalMonths', { count: monthCount });
 }
 
 export function describeInterval({ intervalMonths, intervalMiles }: SchedulePreset): string {

@@ -1,5 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, HStack, IconTile, Text, VStack, type IconName } from '../../../components/ui';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
@@ -39,12 +40,16 @@ function RejectionActions({ upload }: { upload: Upload }) {
   return (
     <HStack gap="sm" canWrap>
       {editRoute && (
-        <Button
-          {...getButtonProps('fix')}
-          onPress={() => navigation.dispatch(CommonActions.navigate(editRoute.name, editRoute.params))}
-        />
+        <View style={styles.action}>
+          <Button
+            {...getButtonProps('fix')}
+            onPress={() => navigation.dispatch(CommonActions.navigate(editRoute.name, editRoute.params))}
+          />
+        </View>
       )}
-      <Button {...getButtonProps('retry')} variant="secondary" onPress={() => retryUpload(upload)} />
+      <View style={styles.action}>
+        <Button {...getButtonProps('retry')} variant="secondary" onPress={() => retryUpload(upload)} />
+      </View>
       <Button
         {...getButtonProps('discard')}
         variant="destructiveText"
@@ -75,3 +80,7 @@ export function UploadCard({ upload }: { upload: Upload }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

@@ -8,7 +8,16 @@ import type { DeadlineDescription } from '../services/describeDeadlines';
 const MIN_COLUMN_WIDTH = 72;
 
 export function DeadlineCountdown({ deadline }: { deadline: DeadlineDescription }) {
-  const { label, shortLabel, tone, status, detail, shortDetail, remainingFraction = 0 } = deadline;
+  const {
+    label,
+    shortLabel,
+    tone,
+    status,
+    shortStatus,
+    detail,
+    shortDetail,
+    remainingFraction = 0,
+  } = deadline;
   const { fontScale } = useWindowDimensions();
   const isCompact = useIsCompactLayout();
 
@@ -22,7 +31,7 @@ export function DeadlineCountdown({ deadline }: { deadline: DeadlineDescription 
           variant={isCompact ? 'label' : 'value'}
           color={tone === 'success' ? 'text' : toneColors[tone].foreground}
         >
-          {status}
+          {shortStatus ?? status}
         </Text>
       </VStack>
       <ProgressBar fraction={tone === 'error' ? 1 : remainingFraction} tone={tone} />

@@ -35,7 +35,8 @@ export function VehicleTiles({ vehicle }: { vehicle: Vehicle }) {
     navigation.navigate('EditVehicle', { vehicleId: vehicle.id, focusedField });
 
   function getMileageCaption() {
-    if (vehicle.mileage !== null && vehicle.mileageIsEstimate) return t('mileageEstimate');
+    if (vehicle.mileage === null) return t('mileageUnsetHint');
+    if (vehicle.mileageIsEstimate) return t('mileageEstimate');
     return vehicle.mileageDate === null ? undefined : formatDate(vehicle.mileageDate);
   }
 

@@ -89,7 +89,7 @@ export function AddVehicleScreen({ route }: StaticScreenProps<{ shouldReturn: bo
         {existingVehicleId !== null && (
           <Notice
             tone="info"
-            title={t('errors.vehicle_already_added')}
+            message={t('errors.vehicle_already_added')}
             action={{ label: t('add.openExisting'), onPress: () => openVehicle(existingVehicleId) }}
           />
         )}

@@ -26,18 +26,24 @@ const t = i18n.getFixedT(null, 'vehicles', 'deadlines');
 export interface DeadlineDescription {
   icon: IconName;
   label: string;
-  /** `label` where there is less room. */
+  /** `label` where there is less room: "First MOT". */
   shortLabel?: string;
   tone: Tone;
   /** The answer in a word or two: "20 days", "Taxed", "Expired". */
   status: string;
   /** `status` where there is more room: "20 days left". */
   longStatus?: string;
+  /** `status` where there is less room: "No date". */
+  shortStatus?: string;
   detail?: string;
   /** `detail` where there is less room: "Due 1 Aug". */
   shortDetail?: string;
   /** How much of a year's term remains. */
   remainingFraction?: number;
+}
+
+function describeUnknownDate() {
+  return { tone: 'neutral', status: t('unknown'), shortStatus: t('unknownShort') } as const;
 }
 
 function describeCountdown(dueDate: IsoDate, today: IsoDate) {
@@ -56,7 +62,7 @@ export function describeMot(vehicle: VehicleLookup, today: IsoDate): DeadlineDes
   const heading = { icon: 'construct-outline', label: t('mot') } as const;
   if (motDue === null) {
     const detail = isPossiblyMotExempt(vehicle, today) ? t('possiblyExempt') : undefined;
-    return { ...heading, tone: 'neutral', status: t('unknown'), detail };
+    return { ...heading, ...describeUnknownDate(), detail };
   }
 
   const date = formatDate(motDue);
@@ -79,10 +85,12 @@ export function describeTax(vehicle: VehicleLookup, today: IsoDate): DeadlineDes
   if (dueStatus === 'sorn') {
     return { ...heading, tone: 'neutral', status: t('sorn'), detail: t('sornDetail') };
   }
-  if (dueStatus === 'unknown') return { ...heading, tone: 'neutral', status: t('unknown') };
+  if (dueStatus === 'unknown') return { ...heading, ...describeUnknownDate() };
   if (taxStatus === 'untaxed') {
-    const detail = taxDue !== null && taxDue <= today ? t('since', { date: formatDate(taxDue) }) : undefined;
-    return { ...heading, tone: 'error', status: t('untaxed'), detail };
+    const untaxed = { ...heading, tone: 'error', status: t('untaxed') } as const;
+    if (taxDue === null || taxDue > today) return untaxed;
+    const date = formatDate(taxDue);
+    return { ...untaxed, detail: t('since', { date }), shortDetail: date };
   }
   if (taxDue === null) return { ...heading, tone: 'success', status: t('taxed') };
 
