@@ -5,15 +5,13 @@ import { setOffline } from '../../support/phone';
 import { enterFuelEntry, openRecordsTab } from '../../support/records';
 import { addVehicle } from '../../support/vehicles';
 import type { Scenario, ScenarioContext } from '../scenario';
+import { runSteps, type Step } from '../steps';
 
 const FIESTA = { login: 'owner@example.com', plateText: 'AB18 CDE' } as const;
 const NIRO = { login: 'owner@example.com', plateText: 'EV22 TKO' } as const;
 /** A plug-in hybrid with no records. */
 const OUTLANDER = { login: 'newUser', plateText: 'PH69 EVV' } as const;
 const FUEL_ENTRY = { mileage: '54310', litres: '36.4', total: '49.83' };
-
-/** A button's name, or any other action. */
-type Step = string | RegExp | ((page: Page) => Promise<unknown>);
 
 function buildScenario(
   name: string,
@@ -27,7 +25,7 @@ function buildScenario(
     arrange: login === 'newUser' ? ({ api }) => addVehicle(api, plateText) : undefined,
     steps: async ({ page }) => {
       await openRecordsTab(page, plateText);
-      for (const step of steps) await (typeof step === 'function' ? step(page) : pressButton(page, step));
+      await runSteps(page, steps);
       await waitForText(page, expectedText);
     },
   };

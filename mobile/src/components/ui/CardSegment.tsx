@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   segment: { paddingHorizontal: spacing.lg, borderLeftWidth: 1, borderRightWidth: 1 },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  // FlashList tolerates an error of one pixel in a row's height, which would show as a gap.
-  overlapping: { marginBottom: -1, paddingBottom: 1 },
+  // FlashList tolerates an error of one pixel in a row's height, which would leave a gap or hide the divider.
+  overlapping: { marginBottom: -1, paddingBottom: 2 },
   divided: { borderBottomWidth: 1 },
 });

@@ -60,6 +60,28 @@ export function AddTile({ source, activeSource, onPress }: AddTileProps) {
   );
 }
 
+/** The remove button on the top right corner of its parent. */
+export function RemoveBadge({
+  accessibilityLabel,
+  onPress,
+}: {
+  accessibilityLabel: string;
+  onPress: () => void;
+}) {
+  const colors = useColors();
+  return (
+    <Touchable
+      role="button"
+      aria-label={accessibilityLabel}
+      hitSlop={REMOVE_HIT_SLOP}
+      onPress={onPress}
+      style={[styles.remove, { backgroundColor: colors.text, borderColor: colors.card }]}
+    >
+      <Icon name="close" size={14} color="card" />
+    </Touchable>
+  );
+}
+
 interface FileTileProps {
   file: StoredFile;
   label: string;
@@ -90,17 +112,7 @@ export function FileTile({ file, label, isOpening, onOpen, onRemove }: FileTileP
           />
         )}
       </Touchable>
-      {onRemove && (
-        <Touchable
-          role="button"
-          aria-label={t('remove', { label })}
-          hitSlop={REMOVE_HIT_SLOP}
-          onPress={onRemove}
-          style={[styles.remove, { backgroundColor: colors.text, borderColor: colors.card }]}
-        >
-          <Icon name="close" size={14} color="card" />
-        </Touchable>
-      )}
+      {onRemove && <RemoveBadge accessibilityLabel={t('remove', { label })} onPress={onRemove} />}
     </View>
   );
 }
