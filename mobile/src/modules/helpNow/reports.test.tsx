@@ -40,6 +40,16 @@ describe('a report', () => {
     expect(await screen.findAllByText('6 Jan 2027, 09:30')).toHaveLength(2);
   });
 
+  it('keeps a postcode that was typed but not submitted', async () => {
+    await openReport(createHelpNowApp(buildIncident()));
+    await pressButton('Edit When and where');
+    await fillField('Postcode', 'rg11aa');
+
+    await pressButton('Done');
+
+    expect(await screen.findByText('RG1 1AA')).toBeOnTheScreen();
+  });
+
   it("takes the new vehicle's policy number when its vehicle is corrected", async () => {
     const app = createHelpNowApp(buildIncident());
     respondWithVehicles(app.api, [

@@ -1,6 +1,6 @@
 import type { Incident } from '@tickover/contracts/helpNow';
-import { postcodeRequestSchema } from '@tickover/contracts/postcodes';
-import { useState, type ReactNode } from 'react';
+import { normalizePostcode, postcodeRequestSchema } from '@tickover/contracts/postcodes';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, CardHeader, FormTextField, HStack, Notice } from '../../../components/ui';
@@ -9,30 +9,6 @@ import { LocationFailureNotice } from '../../postcodes/components/LocationFailur
 import { useIncidentLocator, type LocationPurpose } from '../hooks/useIncidentLocator';
 import { describeLocation, isPositionApproximate } from '../services/describeIncident';
 import { LocationCard } from './LocationCard';
-
-/** Checks only the format, so that it works offline. */
-function TypedPostcodeForm({ onSubmit }: { onSubmit: (postcode: string) => void }) {
-  const { t } = useTranslation('postcodes', { keyPrefix: 'form' });
-  const { control, handleSubmit } = useZodForm(postcodeRequestSchema, { postcode: '' });
-  const submitPostcode = handleSubmit(({ postcode }) => onSubmit(postcode));
-
-  return (
-    <>
-      <FormTextField
-        control={control}
-        name="postcode"
-        label={t('label')}
-        hint={t('hint')}
-        autoCapitalize="characters"
-        // Autofill would offer the postcode of the user's home.
-        autoComplete="off"
-        autoCorrect={false}
-        onSubmitEditing={() => void submitPostcode()}
-      />
-      <Button label={t('submit')} variant="secondary" onPress={() => void submitPostcode()} />
-    </>
-  );
-}
 
 interface LocationPanelProps {
   incident: Incident;
@@ -51,9 +27,24 @@ export function LocationPanel({ incident, purpose, children }: LocationPanelProp
   const [isEditing, setIsEditing] = useState(false);
   const [wasUpdated, setWasUpdated] = useState(false);
   const mayBeOutdated = purpose === 'current' && incident.kind === 'breakdown' && !isAtScene && !wasUpdated;
+  const isFormVisible = describeLocation(incident) === null || isEditing;
+  // Checks only the format, so that it works offline.
+  const { control, getValues, handleSubmit, reset } = useZodForm(postcodeRequestSchema, { postcode: '' });
+
+  // The other fields of a step save as they are typed, so leaving the step must not lose this one.
+  const saveUnsubmittedPostcode = useEffectEvent(() => {
+    const postcode = normalizePostcode(getValues('postcode'));
+    if (purpose === 'recorded' && isFormVisible && postcode !== null) savePostcode(postcode);
+  });
+  useEffect(() => () => saveUnsubmittedPostcode(), []);
+
+  function closeForm() {
+    setIsEditing(false);
+    reset();
+  }
 
   function finishEditing() {
-    setIsEditing(false);
+    closeForm();
     setWasUpdated(true);
   }
 
@@ -62,12 +53,14 @@ export function LocationPanel({ incident, purpose, children }: LocationPanelProp
     finishEditing();
   }
 
+  const submitPostcode = handleSubmit(({ postcode }) => handlePostcode(postcode));
+
   function updatePosition() {
     setIsEditing(true);
     savePosition(finishEditing);
   }
 
-  if (describeLocation(incident) === null || isEditing) {
+  if (isFormVisible) {
     return (
       <Card>
         <CardHeader icon="location-outline" title={t(`location.questions.${purpose}`)} />
@@ -79,15 +72,25 @@ export function LocationPanel({ incident, purpose, children }: LocationPanelProp
           isLoading={isLocating}
           onPress={() => savePosition(finishEditing)}
         />
-        <TypedPostcodeForm onSubmit={handlePostcode} />
+        <FormTextField
+          control={control}
+          name="postcode"
+          label={t('postcodes:form.label')}
+          hint={t('postcodes:form.hint')}
+          autoCapitalize="characters"
+          // Autofill would offer the postcode of the user's home.
+          autoComplete="off"
+          autoCorrect={false}
+          onSubmitEditing={() => void submitPostcode()}
+        />
+        <Button
+          label={t('postcodes:form.submit')}
+          variant="secondary"
+          onPress={() => void submitPostcode()}
+        />
         {isEditing && (
           <HStack justify="space-evenly" canWrap>
-            <Button
-              label={t('common:actions.cancel')}
-              variant="text"
-              size="small"
-              onPress={() => setIsEditing(false)}
-            />
+            <Button label={t('common:actions.cancel')} variant="text" size="small" onPress={closeForm} />
             <Button
               label={t('location.remove')}
               variant="destructiveText"
