@@ -3,8 +3,9 @@ import type { IncidentPhoto } from '@tickover/contracts/helpNow';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Text, Touchable } from '../../../components/ui';
+import { Text, Touchable } from '../../../components/ui';
 import { radii, spacing } from '../../../constants/theme';
+import { RemoveBadge } from '../../files/components/AttachmentTiles';
 import { FileImage } from '../../files/components/FileImage';
 import { describePhoto } from '../services/describeIncident';
 
@@ -44,14 +45,10 @@ export function PhotoGrid({ photos, onRemove }: PhotoGridProps) {
             {timestamp}
           </Text>
           {onRemove && (
-            <View style={styles.removeButton}>
-              <IconButton
-                icon="trash-outline"
-                variant="tinted"
-                accessibilityLabel={t('remove', { position: index + 1 })}
-                onPress={() => onRemove(photo)}
-              />
-            </View>
+            <RemoveBadge
+              accessibilityLabel={t('remove', { position: index + 1 })}
+              onPress={() => onRemove(photo)}
+            />
           )}
         </View>
       ))}
@@ -63,5 +60,4 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.md },
   cell: { width: '48%' },
   image: { aspectRatio: 4 / 3, marginBottom: spacing.xs, borderRadius: radii.control },
-  removeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });
