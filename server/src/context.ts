@@ -18,7 +18,7 @@ export type VehicleRemovedListener = (
   now: Date,
 ) => Promise<void>;
 
-/** Returns one feature's part of the account export, keyed by entity name. */
+/** Returns one feature's part of the account export, keyed by entity name. A large list can be a Readable. */
 export type UserDataExporter = (context: ServerContext, userId: string) => Promise<Record<string, unknown>>;
 
 /** What an entry point supplies. */

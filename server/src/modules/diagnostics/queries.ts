@@ -78,9 +78,9 @@ export async function deleteSession(
   await database.delete(obdSessions).where(matchSession(vehicleId, sessionId));
 }
 
-export function listUserSessions(database: Queryable, userId: string): Promise<ObdSessionRow[]> {
+export function listUserSessionKeys(database: Queryable, userId: string) {
   return database
-    .select({ ...summaryColumns, readings })
+    .select({ vehicleId: obdSessions.vehicleId, id: obdSessions.id })
     .from(obdSessions)
     .innerJoin(vehicles, eq(vehicles.id, obdSessions.vehicleId))
     .where(eq(vehicles.userId, userId))

@@ -5,7 +5,7 @@ import { describe, expect } from 'vitest';
 import { expectError, findTablesContaining, it } from '../../../test';
 import { setPlan } from '../../../test/billing';
 import { createVehicleOwner } from '../../../test/records';
-import { exportObdSessions, findLatestFaultCodes } from './service';
+import { findLatestFaultCodes } from './service';
 
 const STARTED_AT = '2027-01-09T09:00:00.000Z';
 const READINGS = [
@@ -167,7 +167,7 @@ it("exports only the user's own sessions", async ({ context }) => {
   const { id } = await owner.createSession();
   await otherOwner.createSession();
 
-  expect(await exportObdSessions(context, owner.client.userId)).toMatchObject({
+  expect((await owner.client.get('/v1/account/export')).json()).toMatchObject({
     obdSessions: [{ id, readings: READINGS }],
   });
 });

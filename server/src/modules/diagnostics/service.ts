@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 
 import type { Page } from '@tickover/contracts/common';
 import {
@@ -26,7 +27,7 @@ import {
   getSession,
   insertSession,
   listSessionSummaries,
-  listUserSessions,
+  listUserSessionKeys,
 } from './queries';
 
 const PAGE_SIZE = 30;
@@ -130,7 +131,14 @@ export async function findLatestFaultCodes(
   return { readAt: startedAt, faultCodes: sortByUrgency(presentCodes), clearedFaultCodes };
 }
 
+/** Loads one session at a time, because the readings of a few thousand exceed the API's heap. */
+async function* generateUserSessions(database: Queryable, userId: string): AsyncGenerator<ObdSession> {
+  for (const { vehicleId, id } of await listUserSessionKeys(database, userId)) {
+    const session = await findSession(database, vehicleId, id);
+    if (session) yield toObdSession(session);
+  }
+}
+
 export async function exportObdSessions({ database }: ServerContext, userId: string) {
-  const rows = await listUserSessions(database, userId);
-  return { obdSessions: rows.map(toObdSession) };
+  return { obdSessions: Readable.from(generateUserSessions(database, userId)) };
 }

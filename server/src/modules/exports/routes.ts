@@ -1,7 +1,10 @@
+import { Readable } from 'node:stream';
+
 import { idParamsSchema } from '@tickover/contracts/common';
 
 import type { ServerContext } from '../../context';
 import type { App } from '../../http/types';
+import { generateJson } from './generateJson';
 import { exportAccount, exportRecordsCsv } from './service';
 
 export function registerExportRoutes(app: App, context: ServerContext): void {
@@ -16,7 +19,6 @@ export function registerExportRoutes(app: App, context: ServerContext): void {
 
   app.get('/v1/account/export', async ({ userId }, reply) => {
     const data = await exportAccount(context, userId);
-    // Indented, because people read this file.
-    return reply.type('application/json').send(JSON.stringify(data, null, 2));
+    return reply.type('application/json; charset=utf-8').send(Readable.from(generateJson(data)));
   });
 }
