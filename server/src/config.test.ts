@@ -74,10 +74,10 @@ it.each(['APP_STORE_ROOT_CERTIFICATE', 'GOOGLE_PLAY_PRIVATE_KEY', 'TRUSTED_PROXI
   },
 );
 
-it('accepts addresses and CIDR ranges in TRUSTED_PROXIES', () => {
-  const variables = { ...VARIABLES, TRUSTED_PROXIES: '127.0.0.1, ::1,10.0.0.0/8, fd00::/8' };
+it('accepts addresses, CIDR ranges and named ranges in TRUSTED_PROXIES', () => {
+  const variables = { ...VARIABLES, TRUSTED_PROXIES: '127.0.0.1, ::1,10.0.0.0/8, fd00::/8, loopback' };
 
-  expect(parseEnvironment(variables).TRUSTED_PROXIES).toBe('127.0.0.1, ::1,10.0.0.0/8, fd00::/8');
+  expect(parseEnvironment(variables).TRUSTED_PROXIES).toBe('127.0.0.1, ::1,10.0.0.0/8, fd00::/8, loopback');
 });
 
 it('accepts a private key with escaped line breaks', () => {

@@ -27,7 +27,8 @@ const privateKeySchema = createParsedSchema('a PEM private key', (text) =>
   createPrivateKey(text.replaceAll('\\n', '\n')),
 );
 
-const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const namedRangeSchema = z.enum(['loopback', 'linklocal', 'uniquelocal']);
+const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), namedRangeSchema]);
 const proxyListSchema = z
   .string()
   .refine(
