@@ -10,6 +10,7 @@ import type { ServerContext } from '../../context';
 import { noContentSchema } from '../../http/schemas';
 import type { App } from '../../http/types';
 import { enforceRateLimit, type RateLimit } from '../rateLimits/service';
+import { getClientNetwork } from './clientNetwork';
 import { getBearerToken } from './requireAuthentication';
 import { createSession, revokeToken, sendSignInCode } from './service';
 
@@ -21,7 +22,9 @@ export function registerSignInRoutes(app: App, context: ServerContext): void {
     maxRequests: context.config.signInClientLimit,
     windowMinutes: 60,
   };
-  app.addHook('preHandler', (request) => enforceRateLimit(context, clientLimit, request.ip));
+  app.addHook('preHandler', (request) =>
+    enforceRateLimit(context, clientLimit, getClientNetwork(request.ip)),
+  );
 
   app.post(
     '/v1/auth/codes',
