@@ -31,7 +31,7 @@ describe('describeFaultCode', () => {
 
   it.each([
     ['P049B', 'Emissions control', false],
-    ['P16A4', 'Engine computer', true],
+    ['P16A4', 'Engine electronics', true],
     ['P0A80', 'Hybrid or electric drive', false],
     ['P3000', 'Engine or gearbox', true],
     ['P3400', 'Engine or gearbox', false],

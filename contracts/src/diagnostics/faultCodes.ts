@@ -28,7 +28,7 @@ const SYSTEM_PATTERNS: [RegExp, string][] = [
   [/^P[012]3/, 'Ignition'],
   [/^P[012]4/, 'Emissions control'],
   [/^P[01]5/, 'Speed, idle or auxiliary control'],
-  [/^P[012]6/, 'Engine computer'],
+  [/^P[012]6/, 'Engine electronics'],
   [/^P([01][789]|27)/, 'Gearbox'],
   [/^P0[A-E]/, 'Hybrid or electric drive'],
   [/^B/, 'Body'],
