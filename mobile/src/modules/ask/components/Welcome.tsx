@@ -1,4 +1,4 @@
-import type { Vehicle } from '@tickover/contracts/vehicles';
+import { getShortVehicleName, type Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
 
 import { IntroductionCard, Row, RowGroup, SectionLabel } from '../../../components/ui';
@@ -15,7 +15,7 @@ export function Welcome({ vehicle, suggestions, onAsk }: WelcomeProps) {
     <>
       <IntroductionCard
         icon="chatbubbles-outline"
-        title={t('title', { name: vehicle.model || vehicle.make })}
+        title={t('title', { name: getShortVehicleName(vehicle) })}
         message={t('message')}
       />
       <SectionLabel>{t('suggestions')}</SectionLabel>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Vehicle } from '@tickover/contracts/vehicles';
+import { getShortVehicleName, type Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -27,7 +27,7 @@ function SellIntroduction({ vehicle }: { vehicle: Vehicle }) {
       <HeroCard>
         <VStack gap="xs">
           <Text role="heading" variant="title" color="onGradient">
-            {t('heading', { name: vehicle.model || vehicle.make })}
+            {t('heading', { name: getShortVehicleName(vehicle) })}
           </Text>
           <Text color="onGradientSecondary">{t('message')}</Text>
         </VStack>

@@ -1,4 +1,4 @@
-import type { Vehicle } from '@tickover/contracts/vehicles';
+import { getShortVehicleName, type Vehicle } from '@tickover/contracts/vehicles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,7 +19,7 @@ export function VehicleShortcuts({ vehicle }: { vehicle: Vehicle }) {
         <Touchable
           key={label}
           role="button"
-          aria-label={t('shortcutLabel', { label, name: vehicle.model || vehicle.make })}
+          aria-label={t('shortcutLabel', { label, name: getShortVehicleName(vehicle) })}
           onPress={onPress}
           style={[styles.shortcut, index > 0 && styles.divided, { borderColor: colors.divider }]}
         >
