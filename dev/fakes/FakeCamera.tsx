@@ -7,11 +7,12 @@ import { Image, StyleSheet } from 'react-native';
 
 import type { FakePhotoSource } from './FakePhotoSource';
 
-function FakeCameraView({ ref, camera, onReady }: CameraViewProps & { camera: FakeCamera }) {
+function FakeCameraView({ ref, camera, onReady, onError }: CameraViewProps & { camera: FakeCamera }) {
   useImperativeHandle(ref, () => camera);
   useEffect(() => {
-    onReady();
-  }, [onReady]);
+    if (camera.canStart) onReady();
+    else onError();
+  }, [camera, onReady, onError]);
 
   return <Image aria-hidden source={{ uri: camera.source.getSceneUri() }} style={StyleSheet.absoluteFill} />;
 }
@@ -20,6 +21,7 @@ export class FakeCamera implements Camera {
   permissionStatus: PermissionStatus = 'undetermined';
   /** The status that the system prompt sets. The prompt appears only while the status is `undetermined`. */
   promptResult: PermissionStatus = 'granted';
+  canStart = true;
 
   constructor(
     private readonly clock: Clock,

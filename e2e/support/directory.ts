@@ -17,12 +17,6 @@ export function denyLocation(page: Page): Promise<void> {
   });
 }
 
-export async function respondWithNoItems(page: Page, urlPattern: string): Promise<void> {
-  await page.route(urlPattern, async (route) =>
-    route.fulfill({ response: await route.fetch(), json: { items: [] } }),
-  );
-}
-
 /** Opens the Services tab at the fake position, which is in Reading. */
 export async function openServices(page: Page, segment: 'Garages' | 'Fuel' | 'Charging'): Promise<void> {
   await selectTab(page, 'Services');

@@ -23,3 +23,7 @@ export async function overrideResponse(page: Page, urlPattern: string, overrides
     await route.fulfill({ response, json: { ...((await response.json()) as object), ...overrides } });
   });
 }
+
+export function respondWithNoItems(page: Page, urlPattern: string): Promise<void> {
+  return overrideResponse(page, urlPattern, { items: [], nextCursor: null });
+}

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import type { Page } from 'playwright-core';
 
 import { fillField, pressButton, waitForText } from '../../support/actions';
+import { respondWithError } from '../../support/network';
 import { setOffline } from '../../support/phone';
 import { createUniqueEmail } from '../../support/users';
 import type { Scenario } from '../scenario';
@@ -63,6 +64,12 @@ export const scenarios: Scenario[] = [
       await submitEmail(page, 'sam@example.com');
       await waitForText(page, 'Connect to sign in');
     },
+  },
+  {
+    name: 'sign-in-session-ended',
+    login: 'newUser',
+    arrange: ({ page }) => respondWithError(page, '**/v1/vehicles', 401, 'unauthenticated'),
+    steps: ({ page }) => waitForText(page, "You've been signed out"),
   },
   {
     name: 'code',

@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@tickover/contracts/common';
 import type { Page } from 'playwright-core';
 
 import { fillField, openVehicle, pressButton, waitForText } from '../../support/actions';
@@ -8,8 +9,8 @@ import {
   openServices,
   readGarageLink,
   requestBooking,
-  respondWithNoItems,
 } from '../../support/directory';
+import { respondWithNoItems } from '../../support/network';
 import { setOffline } from '../../support/phone';
 import { addVehicle } from '../../support/vehicles';
 import type { Scenario } from '../scenario';
@@ -110,6 +111,12 @@ export const scenarios: Scenario[] = [
   buildRequestScenario('cancelled', 'SA1', 'Ceri Bowen', async (page) => {
     await runSteps(page, [openBookings, /^MOT, /, 'Cancel booking', 'Yes, cancel']);
     await waitForText(page, 'You cancelled this booking');
+  }),
+  buildRequestScenario('expired', 'HR1', 'Gwen Lloyd', async (page) => {
+    await page.clock.setSystemTime(Date.now() + 30 * MS_PER_DAY);
+    await page.reload();
+    await runSteps(page, [openBookings, /^MOT, /]);
+    await waitForText(page, "didn't confirm this request");
   }),
   buildRequestScenario('find-garage-already-requested', 'IP1', 'Dev Kapoor', async (page) => {
     await runSteps(page, [openBookings, /^MOT, /, 'Cancel booking', 'Yes, cancel', 'Book again']);

@@ -4,7 +4,7 @@ import type { CheckCode, PurchaseCode, Store } from '@tickover/contracts/billing
 
 import { openVehicleTab, pressButton, waitForText } from '../../support/actions';
 import { buyCheck, openChecksStore } from '../../support/billing';
-import { leavePending, respondWithError } from '../../support/network';
+import { leavePending, overrideResponse, respondWithError } from '../../support/network';
 import { setOffline } from '../../support/phone';
 import { addVehicle } from '../../support/vehicles';
 import type { Scenario } from '../scenario';
@@ -115,6 +115,22 @@ export const scenarios: Scenario[] = [
     steps: async ({ page }) => {
       await openVehicleTab(page, 'AB18 CDE', 'Checks');
       await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+    },
+  },
+  {
+    name: 'refreshing',
+    login: 'newUser',
+    arrange: async ({ api, page }) => {
+      const purchase = await buyCheck(api, await addVehicle(api, 'AB18 CDE'), 'valuation');
+      const fetches = [{ code: 'valuation', state: 'fetching', failedAttemptCount: 0 }];
+      await overrideResponse(page, CHECKS_URL_PATTERN, {
+        purchases: [{ ...purchase, state: 'paid', fetches }],
+      });
+    },
+    steps: async ({ page }) => {
+      await openChecksStore(page, 'AB18 CDE');
+      await pressButton(page, /^Valuation/);
+      await waitForText(page, 'here is the previous one');
     },
   },
   {

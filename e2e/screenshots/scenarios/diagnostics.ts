@@ -130,6 +130,10 @@ export const scenarios: Scenario[] = [
     configure: ({ obdTransport }) => obdTransport.adapter.scriptedResponses.set('03', 'BUFFER FULL'),
     buttons: PAIRING_BUTTONS,
   }),
+  buildScenario('codes-incomplete', 'some may be missing', {
+    configure: ({ obdTransport }) => obdTransport.adapter.scriptedResponses.set('0101', '7E80641018507E500'),
+    buttons: PAIRING_BUTTONS,
+  }),
   buildInterruptedScenario('stale', /no update/, (page) =>
     page.evaluate(() => (window.previewServices.obdTransport.adapter.vehicle.isIgnitionOn = false)),
   ),

@@ -1,9 +1,10 @@
 import { MS_PER_DAY } from '@tickover/contracts/common';
+import { MAX_INCIDENT_PHOTOS } from '@tickover/contracts/helpNow';
 import type { Page } from 'playwright-core';
 
 import { fillField, pressButton, selectOption, selectTab, waitForText } from '../../support/actions';
 import { buyPlan, setPlan } from '../../support/billing';
-import { respondWithNoItems } from '../../support/directory';
+import { respondWithNoItems } from '../../support/network';
 import { startIncidentFlow, takeAccidentPhotos } from '../../support/helpNow';
 import { setOffline, waitForStoredText } from '../../support/phone';
 import { addVehicle } from '../../support/vehicles';
@@ -80,6 +81,20 @@ async function disableTexts(page: Page) {
   await page.evaluate(() => {
     window.previewServices.smsComposer.result = 'unavailable';
   });
+}
+
+async function disableCamera(page: Page) {
+  await page.evaluate(() => {
+    window.previewServices.camera.canStart = false;
+  });
+}
+
+/** Reconnects after the list has become stale, so that the app fetches it again and finds it empty. */
+async function deleteReportsElsewhere(page: Page) {
+  await respondWithNoItems(page, '**/v1/incidents*');
+  await setOffline(page, true);
+  await advanceOneHour(page);
+  await setOffline(page, false);
 }
 
 async function lookUpOtherVehicle(page: Page, registration = 'ab12 cde') {
@@ -167,6 +182,17 @@ export const scenarios: Scenario[] = [
     [denyPermissions, startAccident, 'Photos', 'Take photos'],
     'Camera access is off',
   ),
+  buildFlowScenario('camera-failed', [disableCamera, startAccident, 'Photos', 'Take photos'], "didn't start"),
+  buildFlowScenario(
+    'photos-limit',
+    [startAccident, 'Photos', 'Take photos', ...Array<Step>(MAX_INCIDENT_PHOTOS).fill('Take photo')],
+    'Remove one to add another',
+  ),
+  buildFlowScenario(
+    'photo-remove',
+    [startAccident, (page) => takeAccidentPhotos(page, 1), /^Remove/],
+    'Remove this photo?',
+  ),
   buildFlowScenario('other-vehicle', [startAccident, lookUpOtherVehicle], 'Volkswagen Golf'),
   buildFlowScenario(
     'other-vehicle-offline',
@@ -210,6 +236,11 @@ export const scenarios: Scenario[] = [
     [/^Incident reports/, /^Breakdown, \d/, 'Delete report'],
     'Delete this report?',
   ),
+  buildOwnerScenario(
+    'report-missing',
+    [/^Incident reports/, /^Breakdown, \d/, deleteReportsElsewhere],
+    'Report not found',
+  ),
   buildOwnerScenario('reports', [/^Incident reports/], '4 photos'),
   buildFlowScenario(
     'reports-offline',
@@ -218,6 +249,7 @@ export const scenarios: Scenario[] = [
   ),
   buildFlowScenario('reports-empty', [/^Incident reports/], 'No reports'),
   buildOwnerScenario('cover', ['Edit breakdown cover'], 'Remove cover'),
+  buildOwnerScenario('cover-remove', ['Edit breakdown cover', 'Remove cover'], 'Remove your cover?'),
   {
     ...buildOwnerScenario('cover-errors', [/^Your breakdown cover/, 'Save cover'], 'Fill this in'),
     login: 'buyer@example.com',

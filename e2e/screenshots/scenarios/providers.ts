@@ -1,5 +1,6 @@
 import { fillField, pressButton, selectOption, selectTab, waitForText } from '../../support/actions';
-import { denyLocation, openFirstResult, openServices, respondWithNoItems } from '../../support/directory';
+import { denyLocation, openFirstResult, openServices } from '../../support/directory';
+import { respondWithNoItems } from '../../support/network';
 import { setOffline } from '../../support/phone';
 import type { Scenario } from '../scenario';
 import { scrollToText } from '../scrollToText';

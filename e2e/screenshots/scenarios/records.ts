@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { fillField, pressButton, selectOption, waitForText } from '../../support/actions';
+import { leavePending, respondWithError, respondWithNoItems } from '../../support/network';
 import { setOffline } from '../../support/phone';
 import { enterFuelEntry, openRecordsTab } from '../../support/records';
 import { addVehicle } from '../../support/vehicles';
@@ -81,11 +82,11 @@ export const scenarios: Scenario[] = [
   buildScenario('timeline-waiting', FIESTA, [saveFuelEntryOffline], '36.4 litres'),
   {
     ...buildScenario('timeline-error', FIESTA, [], "That didn't load"),
-    arrange: ({ page }) => page.route('**/records', (route) => route.fulfill({ status: 500 })),
+    arrange: ({ page }) => respondWithError(page, '**/records'),
   },
   {
     ...buildScenario('timeline-loading', FIESTA, [], 'Add fuel'),
-    arrange: ({ page }) => page.route('**/records', () => undefined),
+    arrange: ({ page }) => leavePending(page, '**/records'),
   },
   buildFlawedHistoryScenario('timeline-long-text', [buildSearchStep('e')], '£12,480.50'),
   buildScenario('detail', FIESTA, [buildSearchStep('stamped'), /^Service, .*£189/], 'Receipts'),
@@ -103,6 +104,18 @@ export const scenarios: Scenario[] = [
   ),
   buildFlawedHistoryScenario('detail-long-text', [/^Drive battery/], 'Notes'),
   buildFlawedHistoryScenario('detail-delete', [/^Drive battery/, 'Delete record'], 'Its receipts go too'),
+  {
+    ...buildScenario(
+      'detail-deleted',
+      FIESTA,
+      [buildSearchStep('stamped'), /^Service, .*£189/],
+      'no longer in',
+    ),
+    arrange: async ({ page }) => {
+      await respondWithNoItems(page, '**/records');
+      await respondWithError(page, '**/records/*', 404, 'not_found');
+    },
+  },
   buildScenario('form', FIESTA, ['Add record'], 'MOT advisories fixed'),
   buildScenario('form-fuel', FIESTA, [(page) => enterFuelEntry(page, FUEL_ENTRY)], 'Last reading'),
   buildScenario('form-fuel-invalid', OUTLANDER, ['Add fuel', 'Save'], 'Enter this or the total'),

@@ -104,6 +104,16 @@ describe('recording an accident', () => {
     ]);
   });
 
+  it('explains a camera that does not start', async () => {
+    const app = await openChecklist();
+    app.services.camera.canStart = false;
+    await pressButton('Photos');
+
+    await pressButton('Take photos');
+
+    expect(await screen.findByText("The camera didn't start")).toBeOnTheScreen();
+  });
+
   it('fills in the other vehicle when the connection returns', async () => {
     const app = await openChecklist();
     app.api.respond('GET /v1/vehicle-lookups/AB12CDE', buildVehicle({ make: 'Kia', model: 'Niro' }));
