@@ -13,7 +13,7 @@ import {
   Touchable,
   VStack,
 } from '../../../components/ui';
-import { radii, spacing } from '../../../constants/theme';
+import { MAX_FONT_SCALE, radii, spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { setDraft, useAskStore } from '../askStore';
@@ -83,7 +83,7 @@ export function Composer({ vehicleId, suggestions, canAsk, onAsk }: ComposerProp
           submitBehavior="submit"
           returnKeyType="send"
           enablesReturnKeyAutomatically
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.input, inputStyle]}
         />
         <Touchable
