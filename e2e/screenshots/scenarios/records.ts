@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { fillField, pressButton, selectOption, waitForText } from '../../support/actions';
-import { leavePending, respondWithError, respondWithNoItems } from '../../support/network';
+import { leavePending, respondWithError } from '../../support/network';
 import { setOffline } from '../../support/phone';
 import { enterFuelEntry, openRecordsTab } from '../../support/records';
 import { addVehicle } from '../../support/vehicles';
@@ -112,7 +112,7 @@ export const scenarios: Scenario[] = [
       'no longer in',
     ),
     arrange: async ({ page }) => {
-      await respondWithNoItems(page, '**/records');
+      await leavePending(page, '**/records');
       await respondWithError(page, '**/records/*', 404, 'not_found');
     },
   },
