@@ -106,9 +106,9 @@ export const billingStrings = {
   unusedPayment: {
     title: "You're due a refund",
     appStore:
-      "A check was paid for twice, or for a car that's been removed or has a new registration. Only you can ask Apple for the refund.",
+      'A check was paid for twice, or for a car, plate or account you no longer have. Only you can ask Apple for the refund.',
     googlePlay:
-      "A check was paid for twice, or for a car that's been removed or has a new registration. Google Play will refund it automatically.",
+      'A check was paid for twice, or for a car, plate or account you no longer have. Google Play will refund it automatically.',
     actions: { appStore: 'Ask Apple for a refund', googlePlay: 'See order history' },
   },
   deleteAccountWarning:

@@ -20,7 +20,7 @@ export const importStrings = {
     spreadsheet: { title: 'Your own spreadsheet', hint: 'Excel, Numbers or Sheets, saved as CSV' },
     apps: { title: 'Fuelly, Fuelio or LubeLogger', hint: "The app's CSV export, as it is" },
     tickover: { title: 'A Tickover export', hint: "Your own, or one from the car's last owner" },
-    limits: 'Up to 20,000 rows or 10 MB. Importing the same file twice adds nothing.',
+    limits: 'Up to 20,000 rows or 10 MB. Importing the same file twice adds no duplicates.',
   },
   formats: {
     spreadsheet: 'Spreadsheet',

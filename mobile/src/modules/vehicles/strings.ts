@@ -117,7 +117,7 @@ export const vehicleStrings = {
     registrationLabel: 'Registration',
     invalidRegistration: 'Enter 2 to 8 letters or numbers',
     offline: 'Connect to add a car',
-    notFoundHint: 'Check the plate: O and 0, or I and 1, are easy to mix up.',
+    notFoundHint: 'Check the plate. The letters O and I are easy to mistake for the numbers 0 and 1.',
     openExisting: 'Open this car',
     find: 'Find my car',
     found: 'We found it',
@@ -163,7 +163,7 @@ export const vehicleStrings = {
   missing: {
     headerTitle: 'Your car',
     title: 'Not in your garage',
-    message: 'This car has been removed. Add its registration again to bring its record back.',
+    message: 'This car has been removed. Add its registration again to bring its records back.',
     action: 'Go to my garage',
   },
   guidance: {
@@ -267,7 +267,7 @@ export const vehicleStrings = {
     action: 'Remove this car',
     title: 'Remove {{name}}?',
     message:
-      'Its reminders will stop, and any bookings, listing or Passport link will end. Add the same registration again and its record comes back.',
+      'Its reminders will stop, and any bookings, listing or Passport link will end. Add the same registration again and its records come back.',
     confirm: 'Remove car',
     pending: 'Removing…',
     done: 'Car removed',
