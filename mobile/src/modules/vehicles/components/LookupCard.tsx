@@ -24,12 +24,12 @@ export function LookupCard({ vehicle }: { vehicle: VehicleLookup }) {
       </VStack>
       <DividedList>
         {[describeMot(vehicle, today), describeTax(vehicle, today)].map(
-          ({ icon, label, detail, tone, status }) => (
+          ({ icon, label, detail, longDetail, tone, status }) => (
             <Row
               key={label}
               icon={icon}
               title={label}
-              subtitle={detail}
+              subtitle={longDetail ?? detail}
               trailing={<Pill tone={tone} label={status} />}
             />
           ),

@@ -27,6 +27,15 @@ it('shows the colour, year and fuel of the vehicle found', async () => {
   expect(await screen.findByText('Red · 2018 · Petrol')).toBeOnTheScreen();
 });
 
+it('labels the MOT date of the vehicle found as its due date', async () => {
+  const { api } = await renderApp();
+  api.respond(LOOKUP_ROUTE, buildVehicle({ motDue: '2027-09-27' }));
+
+  await findVehicle();
+
+  expect(await screen.findByText('Due 27 Sep 2027')).toBeOnTheScreen();
+});
+
 it('opens Car Detail after saving', async () => {
   const { api } = await renderApp();
   api.respond(LOOKUP_ROUTE, buildVehicle());

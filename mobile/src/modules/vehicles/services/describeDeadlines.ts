@@ -36,6 +36,8 @@ export interface DeadlineDescription {
   /** `status` where there is less room: "No date". */
   shortStatus?: string;
   detail?: string;
+  /** `detail` where there is more room: "Due 28 Jan 2027". */
+  longDetail?: string;
   /** `detail` where there is less room: "Due 1 Aug". */
   shortDetail?: string;
   /** How much of a year's term remains. */
@@ -74,7 +76,8 @@ export function describeMot(vehicle: VehicleLookup, today: IsoDate): DeadlineDes
 
   const labels =
     motDueSource === 'certificate' ? {} : { label: t('firstMot'), shortLabel: t('firstMotShort') };
-  return { ...heading, ...describeCountdown(motDue, today), ...labels, detail };
+  const longDetail = motDueSource === 'firstTestEstimate' ? undefined : t('due', { date });
+  return { ...heading, ...describeCountdown(motDue, today), ...labels, detail, longDetail };
 }
 
 export function describeTax(vehicle: VehicleLookup, today: IsoDate): DeadlineDescription {
