@@ -30,8 +30,8 @@ export const bookingStrings = {
   },
   existing: { requested: '{{service}} already requested', confirmed: '{{service}} already booked' },
   summary: {
-    requested: '{{service}} requested: {{date}}, {{time}}',
-    confirmed: '{{service}} booked: {{date}}, {{time}}',
+    requested: '{{service}} requested: {{date}},\u00A0{{time}}',
+    confirmed: '{{service}} booked: {{date}},\u00A0{{time}}',
     completed: '{{service}} done on {{date}}? Add it to your records',
     view: 'View',
     viewLabel: 'View booking: {{service}}',

@@ -2,7 +2,8 @@ export const diagnosticsStrings = {
   locked: {
     title: 'Live diagnostics',
     adapterTitle: 'Adapter sold separately',
-    adapterMessage: 'Get a Bluetooth LE OBD-II one, not Wi-Fi or older Bluetooth.',
+    adapterMessage:
+      "You need an OBD-II adapter with Bluetooth LE. Wi-Fi and older Bluetooth ones won't work.",
   },
   benefits: {
     title: "What you'll see",

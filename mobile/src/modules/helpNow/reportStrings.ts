@@ -51,7 +51,7 @@ export const reportStrings = {
     },
     message: 'The report and its PDF say so until you confirm.',
     action: 'Check now',
-    dateTime: '{{dateTime}} (not confirmed)',
+    dateTime: '{{dateTime}} (not\u00A0confirmed)',
     timeNote: 'Not confirmed: the time this record was started',
     locationNote: 'Not confirmed: where this record was made',
   },
@@ -71,7 +71,7 @@ export const reportStrings = {
   delete: {
     action: 'Delete report',
     title: 'Delete this report?',
-    message: "Its details and photos will be deleted for good. This can't be undone.",
+    message: "Its details and photos will be deleted. This can't be undone.",
     done: 'Report deleted',
   },
   pdf: {

@@ -22,7 +22,7 @@ export const postcodeStrings = {
   },
   distance: {
     exact: '{{miles}} miles',
-    approximate: 'about {{distance}}',
+    approximate: 'About {{distance}}',
   },
   errors: {
     postcode_not_found: "We can't find that postcode. Check it and try again.",

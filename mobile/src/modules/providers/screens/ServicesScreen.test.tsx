@@ -154,7 +154,7 @@ describe('with location denied', () => {
     await fillField('Postcode', 'LS1 4AP');
     await pressButton('Use this postcode');
 
-    expect(await screen.findByText(/^about 1 mile/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^About 1 mile/)).toBeOnTheScreen();
   });
 
   it('remembers the postcode after a restart', async () => {

@@ -54,7 +54,7 @@ it('shows the price of the chosen service', () => {
 it.each([
   [{ distanceMiles: 9.97 }, '10 miles · call to book'],
   [{ distanceMiles: 14.4 }, '14 miles · call to book'],
-  [{ isPositionApproximate: true }, 'about 1 mile · call to book'],
+  [{ isPositionApproximate: true }, 'About 1 mile · call to book'],
   [{ isOpenNow: false }, '0.6 miles · call to book · closed now'],
 ])('describes a garage with %j', (override, expectedSubtitle) => {
   expect(describeProviders({ kind: 'garage' }, override)[0].subtitle).toBe(expectedSubtitle);
