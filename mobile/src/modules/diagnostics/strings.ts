@@ -3,7 +3,7 @@ export const diagnosticsStrings = {
     title: 'Live diagnostics',
     adapterTitle: 'Adapter sold separately',
     adapterMessage:
-      "You need an OBD-II adapter with Bluetooth LE. Wi-Fi and older Bluetooth ones won't work.",
+      "You need an OBD-II adapter with Bluetooth LE. Older Bluetooth and Wi-Fi ones won't work.",
   },
   benefits: {
     title: "What you'll see",
