@@ -19,13 +19,13 @@ export async function takeScreenshot(page: Page): Promise<Buffer> {
   return image;
 }
 
-/** Increases the viewport's height until no scroll view overflows. */
+/** Increases the viewport's height until neither the page nor a scroll view overflows. */
 export async function expandViewport(page: Page, viewport: ViewportSize): Promise<void> {
   const overflowsPx = await page
-    .locator('div')
+    .locator('html, div')
     .evaluateAll((elements) =>
       elements
-        .filter((element) => getComputedStyle(element).overflowY === 'auto')
+        .filter((element) => element.matches('html') || getComputedStyle(element).overflowY === 'auto')
         .map((element) => element.scrollHeight - element.clientHeight),
     );
   const overflowPx = Math.max(0, ...overflowsPx);

@@ -10,8 +10,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const TOAST_DURATIONS_MS = { success: 2_500, error: 6_000 };
+/** Clears the header, which in Help Now holds the 999 button. */
+const TOAST_TOP_OFFSET = 76;
 
-/** Draws the toast of `showToast` at the top of the screen, clear of the keyboard. Touches pass through it. */
+/** Draws the toast of `showToast` below the header, clear of the keyboard. Touches pass through it. */
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
@@ -28,7 +30,7 @@ export function ToastHost() {
   return (
     <Animated.View
       entering={FadeInUp.duration(200)}
-      style={[styles.container, { top: insets.top + spacing.xs }]}
+      style={[styles.container, { top: insets.top + TOAST_TOP_OFFSET }]}
     >
       <Card role="status" style={styles.toast}>
         <Icon

@@ -60,7 +60,7 @@ export function ListingScreen({ route }: StaticScreenProps<{ listing: ListingSum
 
   return (
     <Screen>
-      <Header title={getVehicleName(listing)} trailing={<SaveButton listing={listing} />} />
+      <Header title={getVehicleName(listing)} trailing={!ownVehicleId && <SaveButton listing={listing} />} />
       <ScrollContent hero={<ListingGallery listing={listing} />} onRefresh={detailQuery.refetch}>
         <ListingSections listing={listing} detailQuery={detailQuery} />
         {ownVehicleId === null && <ReportListingButton listingId={listing.id} />}
