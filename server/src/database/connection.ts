@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 import type { ServerConfig } from '../config';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-const CASING = 'snake_case';
+export const CASING = 'snake_case';
 
 type DrizzleTransaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
 type RunTransaction = <Value>(runStatements: (transaction: Transaction) => Promise<Value>) => Promise<Value>;

@@ -4,6 +4,7 @@ import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import { buildJsonObject } from '../../database/jsonObject';
+import { prerenderSql } from '../../database/prerenderSql';
 import { toPage, toSinglePage } from '../../http/paging';
 import { toListingSummary } from './mappers';
 import { summaryColumns, type SummaryRow } from './queries';
@@ -14,7 +15,7 @@ import { isLive, listings } from './tables';
 const PAGE_SIZE = 20;
 
 const nameCollator = new Intl.Collator('en-GB', { numeric: true });
-const summaryJson = buildJsonObject<SummaryRow>(summaryColumns);
+const summaryJson = prerenderSql(buildJsonObject<SummaryRow>(summaryColumns));
 
 /** PostgreSQL 15 reads the position index in order only when distance is the one sort key. */
 function limitToNearest(condition: SQL | undefined, distance: SQLWrapper): SQL {
