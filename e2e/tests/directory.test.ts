@@ -22,7 +22,7 @@ test('finds the cheapest fuel by postcode when location is denied', async ({ pag
 
   await expect(getVisibleText(page, 'Leeds, LS1')).toBeVisible();
   await expect(page.getByRole('button', { name: /miles? · as of/ }).first()).toHaveAccessibleName(
-    /Cheapest, about/,
+    /Cheapest, About/,
   );
 });
 
