@@ -250,6 +250,7 @@ export const scenarios: Scenario[] = [
   buildFlowScenario('reports-empty', [/^Incident reports/], 'No reports'),
   buildOwnerScenario('cover', ['Edit breakdown cover'], 'Remove cover'),
   buildOwnerScenario('cover-remove', ['Edit breakdown cover', 'Remove cover'], 'Remove your cover?'),
+  buildFlowScenario('cover-saved', ['Edit breakdown cover', 'Save cover'], /saved/),
   {
     ...buildOwnerScenario('cover-errors', [/^Your breakdown cover/, 'Save cover'], 'Fill this in'),
     login: 'buyer@example.com',

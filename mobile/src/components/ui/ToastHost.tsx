@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { shadows, spacing } from '../../constants/theme';
@@ -10,10 +11,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const TOAST_DURATIONS_MS = { success: 2_500, error: 6_000 };
-/** Clears the header, which in Help Now holds the 999 button. */
-const TOAST_TOP_OFFSET = 76;
+/** Clears the tab bar or an action bar. The top of the screen is left to Help Now's 999 button. */
+const TOAST_BOTTOM_OFFSET = 88;
 
-/** Draws the toast of `showToast` below the header, clear of the keyboard. Touches pass through it. */
+/** Draws the toast of `showToast` near the bottom, above the keyboard. Touches pass through it. */
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
@@ -28,19 +29,21 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <Animated.View
-      entering={FadeInUp.duration(200)}
-      style={[styles.container, { top: insets.top + TOAST_TOP_OFFSET }]}
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}
     >
-      <Card role="status" style={styles.toast}>
-        <Icon
-          name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
-          size={22}
-          color={toast.tone}
-        />
-        <Text variant="label">{toast.message}</Text>
-      </Card>
-    </Animated.View>
+      <Animated.View entering={FadeInDown.duration(200)}>
+        <Card role="status" style={styles.toast}>
+          <Icon
+            name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
+            size={22}
+            color={toast.tone}
+          />
+          <Text variant="label">{toast.message}</Text>
+        </Card>
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
