@@ -5,6 +5,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { shadows, spacing } from '../../constants/theme';
+import { useColors } from '../../hooks/useColors';
 import { hideToast, useToastStore } from '../../store/toastStore';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -17,6 +18,7 @@ const TOAST_BOTTOM_OFFSET = 88;
 /** Draws the toast of `showToast` near the bottom, above the keyboard. Touches pass through it. */
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
+  const colors = useColors();
   const insets = useSafeAreaInsets();
 
   useEffect(() => hideToast, []);
@@ -34,7 +36,7 @@ export function ToastHost() {
       style={[styles.container, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}
     >
       <Animated.View entering={FadeInDown.duration(200)}>
-        <Card role="status" style={styles.toast}>
+        <Card role="status" style={[styles.toast, { borderColor: colors[toast.tone] }]}>
           <Icon
             name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
             size={22}
